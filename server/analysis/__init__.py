@@ -1,0 +1,1 @@
+"""Turns English text into briefs, tasks, answers and plans. Imports no Django."""

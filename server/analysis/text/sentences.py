@@ -1,0 +1,76 @@
+"""Rebuilds sentences from segments, which a recogniser cuts at pauses rather than at sentence ends."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from functools import cached_property
+
+from analysis.text.boundaries import find_sentence_ends
+from analysis.text.disfluencies import remove_disfluencies
+from analysis.text.tokens import Token, join_tokens, tokenize
+from analysis.types import Segment
+
+MAX_BACKCHANNEL_LENGTH = 2
+
+
+@dataclass(frozen=True)
+class Sentence:
+    """One speaker's sentence without disfluencies. `tokens` is never empty, and keeps the segments' offsets."""
+
+    speaker: str | None
+    tokens: tuple[Token, ...]
+
+    @cached_property
+    def text(self) -> str:
+        return join_tokens(self.tokens)
+
+    @cached_property
+    def words(self) -> tuple[str, ...]:
+        return tuple(token.word for token in self.tokens)
+
+    @cached_property
+    def segment_indexes(self) -> tuple[int, ...]:
+        return tuple(dict.fromkeys(token.segment_index for token in self.tokens))
+
+
+def build_sentences(segments: Sequence[Segment]) -> list[Sentence]:
+    """Return the sentences of `segments` in the order in which they start."""
+    sentences = [
+        sentence
+        for speaker, tokens in _group_turns(segments)
+        for sentence in _split_turn(speaker, remove_disfluencies(tokens))
+    ]
+    return sorted(sentences, key=lambda sentence: sentence.tokens[0].segment_index)
+
+
+def _group_turns(segments: Sequence[Segment]) -> list[tuple[str | None, list[Token]]]:
+    """Join a speaker's consecutive segments, also across a listener's "Mm-hmm". Passages are never joined."""
+    turns: list[tuple[str | None, list[Token]]] = []
+    open_turn: tuple[str | None, list[Token]] = (None, [])
+    for segment_index, segment in enumerate(segments):
+        tokens = tokenize(segment.text, segment_index=segment_index)
+        if segment.speaker is not None and segment.speaker == open_turn[0]:
+            open_turn[1].extend(tokens)
+            continue
+        turns.append((segment.speaker, tokens))
+        if not _is_backchannel(tokens):
+            open_turn = turns[-1]
+    return turns
+
+
+def _is_backchannel(tokens: Sequence[Token]) -> bool:
+    return len(tokens) <= MAX_BACKCHANNEL_LENGTH and all(token.tag == "UH" for token in tokens)
+
+
+def _split_turn(speaker: str | None, tokens: Sequence[Token]) -> Iterator[Sentence]:
+    start = 0
+    for end in find_sentence_ends(tokens):
+        inner_tokens = (_drop_pause_mark(tokens[index], tokens[index + 1]) for index in range(start, end - 1))
+        yield Sentence(speaker, (*inner_tokens, tokens[end - 1]))
+        start = end
+
+
+def _drop_pause_mark(token: Token, next_token: Token) -> Token:
+    """Remove the full stop that a recogniser put at a pause inside a sentence."""
+    if token.segment_index != next_token.segment_index and "." in token.punctuation:
+        return token._replace(punctuation="")
+    return token
