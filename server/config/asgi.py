@@ -1,0 +1,12 @@
+import os
+
+from channels.routing import ProtocolTypeRouter
+from django.core.asgi import get_asgi_application
+
+from config.startup import exit_if_misconfigured
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+exit_if_misconfigured()
+http_application = get_asgi_application()
+
+application = ProtocolTypeRouter({"http": http_application})

@@ -1,0 +1,11 @@
+"""The models that jobs and the data commands use."""
+
+from pathlib import Path
+
+from config.settings.environment import DATA_DIRECTORY, env
+
+MODEL_DIRECTORY = Path(env.str("MODEL_DIRECTORY", default=str(DATA_DIRECTORY / "models")))
+DOWNLOAD_MODELS = env.bool("DOWNLOAD_MODELS", default=False)
+
+LANGUAGE_MODEL_URL = env.str("LANGUAGE_MODEL_URL", default="") or None
+LANGUAGE_MODEL_NAME = env.str("LANGUAGE_MODEL_NAME", default="llama3.1")

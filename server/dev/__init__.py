@@ -1,0 +1,1 @@
+"""Development settings, stand-ins and sample data. Production runs with this package deleted."""
