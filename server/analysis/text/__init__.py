@@ -3,6 +3,7 @@
 Word lists
     load_word_list(path)         One lower-case word or phrase a line, `#` comments -> frozenset (cached)
     load_word_map(path)          `key: value` lines -> dict (cached)
+    load_word_classes(path)      `[name]` headings over comma-separated phrases -> dict of frozensets (cached)
     STOP_WORDS                   Function words and conversational filler
 Tokens
     tokenize(text)               -> list[Token]: `text`, `word`, `tag`, `start`, `end`, `punctuation`
@@ -19,19 +20,27 @@ Disfluencies
 Sentences
     build_sentences(segments)    -> list[Sentence]: `speaker`, `tokens`, `words`, `text`, `segment_indexes`
                                  Joins what the recogniser split at a pause, and removes disfluencies
+Rules and classifiers
+    TokenPattern("i (will | shall) <adverb>* (?P<verb> _)", word_classes).search(sentence.words)
+    load_classifier(path).predict_probability({"feature name": 1.0})
 """
 
+from analysis.text.classifier import LinearClassifier, load_classifier
 from analysis.text.disfluencies import clean_text, remove_disfluencies, strip_discourse_markers
 from analysis.text.lexicon import get_lemma, inflect_verb, is_base_verb, is_common_word, is_noun
+from analysis.text.patterns import TokenMatch, TokenPattern
 from analysis.text.sentences import Sentence, build_sentences
 from analysis.text.stems import STOP_WORDS, get_content_stems, stem_word
 from analysis.text.tokens import Token, capitalize_first, join_tokens, tokenize
-from analysis.text.word_lists import load_word_list, load_word_map
+from analysis.text.word_lists import load_word_classes, load_word_list, load_word_map
 
 __all__ = [
     "STOP_WORDS",
+    "LinearClassifier",
     "Sentence",
     "Token",
+    "TokenMatch",
+    "TokenPattern",
     "build_sentences",
     "capitalize_first",
     "clean_text",
@@ -42,6 +51,8 @@ __all__ = [
     "is_common_word",
     "is_noun",
     "join_tokens",
+    "load_classifier",
+    "load_word_classes",
     "load_word_list",
     "load_word_map",
     "remove_disfluencies",

@@ -1,0 +1,71 @@
+"""Regular expressions whose unit is the word, so that a language rule reads like the sentence that it matches."""
+
+import re
+from collections.abc import Iterator, Mapping, Sequence
+from dataclasses import dataclass
+
+_WORD = r"[\w'][\w'.-]*"
+_WORD_CLASS = r"<\w+>"
+_GROUP_START = r"\((?:\?P<\w+>|\?[=!])?"
+_OPERATOR = r"[)|?*+$^]|\{\d*,?\d*\}"
+ELEMENT_PATTERN = re.compile("|".join([_GROUP_START, _OPERATOR, _WORD_CLASS, _WORD]))
+
+
+@dataclass(frozen=True)
+class TokenMatch:
+    """Indexes into the matched words. `groups` holds the named groups that took part in the match."""
+
+    start: int
+    end: int
+    groups: Mapping[str, slice]
+
+
+class TokenPattern:
+    """A pattern over `Token.word` values: `TokenPattern("i (will | shall) <adverb>* (?P<verb> _)", word_classes)`.
+
+    `_` is any word, and `<name>` is any phrase of `word_classes[name]`. Groups, alternatives, quantifiers,
+    look-aheads, `^` and `$` are those of `re`.
+    """
+
+    def __init__(self, pattern: str, word_classes: Mapping[str, frozenset[str]] | None = None) -> None:
+        elements = (_translate_element(element, word_classes or {}) for element in ELEMENT_PATTERN.findall(pattern))
+        self._regex = re.compile(rf"(?<!\S)(?:{''.join(elements)})")
+
+    def match(self, words: Sequence[str], start: int = 0) -> TokenMatch | None:
+        """Match at `words[start]`."""
+        match = self._regex.match(_join_words(words[start:]))
+        return _convert_match(match, start) if match else None
+
+    def fullmatch(self, words: Sequence[str]) -> TokenMatch | None:
+        match = self._regex.fullmatch(_join_words(words))
+        return _convert_match(match) if match else None
+
+    def search(self, words: Sequence[str]) -> TokenMatch | None:
+        return next(self.finditer(words), None)
+
+    def finditer(self, words: Sequence[str]) -> Iterator[TokenMatch]:
+        return map(_convert_match, self._regex.finditer(_join_words(words)))
+
+
+def _translate_element(element: str, word_classes: Mapping[str, frozenset[str]]) -> str:
+    if element == "_":
+        return r"(?:\S+ )"
+    if element == "(":
+        return "(?:"
+    if re.fullmatch(_WORD_CLASS, element):
+        longest_first = sorted(word_classes[element.strip("<>")], key=lambda phrase: (-len(phrase), phrase))
+        return f"(?:(?:{'|'.join(map(re.escape, longest_first))}) )"
+    return f"(?:{re.escape(element)} )" if re.fullmatch(_WORD, element) else element
+
+
+def _join_words(words: Sequence[str]) -> str:
+    return " ".join(words) + " " if words else ""
+
+
+def _convert_match(match: re.Match[str], offset: int = 0) -> TokenMatch:
+    def get_slice(group: int | str) -> slice:
+        return slice(*(offset + match.string.count(" ", 0, position) for position in match.span(group)))
+
+    groups = {name: get_slice(name) for name, text in match.groupdict().items() if text is not None}
+    whole = get_slice(0)
+    return TokenMatch(whole.start, whole.stop, groups)
