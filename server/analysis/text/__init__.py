@@ -20,12 +20,10 @@ Disfluencies
 Sentences
     build_sentences(segments)    -> list[Sentence]: `speaker`, `tokens`, `words`, `text`, `segment_indexes`
                                  Joins what the recogniser split at a pause, and removes disfluencies
-Rules and classifiers
+Rules
     TokenPattern("i (will | shall) <adverb>* (?P<verb> _)", word_classes).search(sentence.words)
-    load_classifier(path).predict_probability({"feature name": 1.0})
 """
 
-from analysis.text.classifier import LinearClassifier, load_classifier
 from analysis.text.disfluencies import clean_text, remove_disfluencies, strip_discourse_markers
 from analysis.text.lexicon import get_lemma, inflect_verb, is_base_verb, is_common_word, is_noun
 from analysis.text.patterns import TokenMatch, TokenPattern
@@ -36,7 +34,6 @@ from analysis.text.word_lists import load_word_classes, load_word_list, load_wor
 
 __all__ = [
     "STOP_WORDS",
-    "LinearClassifier",
     "Sentence",
     "Token",
     "TokenMatch",
@@ -51,7 +48,6 @@ __all__ = [
     "is_common_word",
     "is_noun",
     "join_tokens",
-    "load_classifier",
     "load_word_classes",
     "load_word_list",
     "load_word_map",
