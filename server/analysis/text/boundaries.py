@@ -1,23 +1,86 @@
-"""Finds where the sentences of one speaker's turn end."""
+"""Finds where the sentences of one speaker's turn end, from punctuation, pauses and the words on both sides."""
 
 from collections.abc import Sequence
 
-from analysis.text.lexicon import WORD_CLASSES
+from analysis.linear_model import load_linear_model
+from analysis.text.lexicon import WORD_CLASSES, is_common_word
 from analysis.text.tokens import Token
+from analysis.text.word_lists import DATA_DIRECTORY
+
+MODEL_PATH = DATA_DIRECTORY / "sentence_end_model.json"
+CONTEXT_LENGTH = 3
+
+# The probability that the model must reach, by (is_punctuated transcript, is at a segment's end, mark).
+# A position without an entry follows its punctuation.
+MIN_PROBABILITIES = {
+    (True, True, "."): 0.03,
+    (True, True, ","): 0.6,
+    (True, True, ""): 0.4,
+    (False, True, "."): 0.2,
+    (False, True, ""): 0.2,
+    (False, False, ""): 0.55,
+}
 
 
-def find_sentence_ends(tokens: Sequence[Token]) -> list[int]:
+def find_sentence_ends(tokens: Sequence[Token], *, is_punctuated: bool) -> list[int]:
     """Return the exclusive end index of each sentence."""
-    ends = [index for index in range(1, len(tokens)) if _is_boundary(tokens[index - 1], tokens[index])]
+    ends = [index for index in range(1, len(tokens)) if _is_sentence_start(tokens, index, is_punctuated)]
     return [*ends, len(tokens)] if tokens else []
 
 
-def _is_boundary(token: Token, next_token: Token) -> bool:
-    if token.word in WORD_CLASSES["abbreviation"]:
-        return False
-    has_end_mark = any(mark in token.punctuation for mark in ".?!")
-    if token.segment_index == next_token.segment_index or "?" in token.punctuation:
-        return has_end_mark
-    if token.word in WORD_CLASSES["non_final"]:
-        return False
-    return has_end_mark or (not token.punctuation and next_token.tag in {"PRP", "UH", "CC"})
+def get_mark(token: Token) -> str:
+    """Reduce the punctuation after a token to one of "?", "!", ".", "," and ""."""
+    is_initial = len(token.text) == 1 and token.text.isupper() and token.start == 0
+    if not token.punctuation or is_initial or token.word in WORD_CLASSES["abbreviation"]:
+        return ""
+    return next((mark for mark in "?!." if mark in token.punctuation), ",")
+
+
+def extract_boundary_features(tokens: Sequence[Token], index: int) -> dict[str, float]:
+    """Describe the gap before `tokens[index]`. In a feature's name, "|" is the gap and "_" is any word."""
+    window = [
+        tokens[i] if 0 <= i < len(tokens) else None for i in range(index - CONTEXT_LENGTH, index + CONTEXT_LENGTH)
+    ]
+    _, left_word_2, left_word, word, word_2, _ = (token.word if token else "EDGE" for token in window)
+    left_tag_3, left_tag_2, left_tag, tag, tag_2, tag_3 = (_get_category(token) for token in window)
+    names = [
+        f"{left_word_2} _|",
+        f"{left_word}|",
+        f"|{word}",
+        f"|_ {word_2}",
+        f"{left_word_2} {left_word}|",
+        f"{left_word}|{word}",
+        f"|{word} {word_2}",
+        f"{left_tag}|",
+        f"|{tag}",
+        f"{left_tag}|{tag}",
+        f"{left_tag}|{word}",
+        f"{left_word}|{tag}",
+        f"{left_tag_2} {left_word}|",
+        f"|{word} {tag_2}",
+        f"{left_tag_3} {left_tag_2} {left_tag}|",
+        f"{left_tag_2} {left_tag}|{tag}",
+        f"{left_tag}|{tag} {tag_2}",
+        f"|{tag} {tag_2} {tag_3}",
+    ]
+    return dict.fromkeys(names, 1.0)
+
+
+def _is_sentence_start(tokens: Sequence[Token], index: int, is_punctuated: bool) -> bool:
+    mark = get_mark(tokens[index - 1])
+    is_segment_end = tokens[index - 1].segment_index != tokens[index].segment_index
+    min_probability = MIN_PROBABILITIES.get((is_punctuated, is_segment_end, mark))
+    if min_probability is None or tokens[index].is_clitic:
+        return mark in {".", "?", "!"}
+    features = extract_boundary_features(tokens, index)
+    return load_linear_model(MODEL_PATH).predict_probability(features) >= min_probability
+
+
+def _get_category(token: Token | None) -> str:
+    if token is None:
+        return "EDGE"
+    if token.word in WORD_CLASSES["day"]:
+        return "DAY"
+    if token.word in WORD_CLASSES["subject_pronoun"]:
+        return "SUBJECT"
+    return "NNP" if token.tag.startswith("NN") and not is_common_word(token.word) else token.tag

@@ -1,7 +1,7 @@
 """Dictionary look-ups for single lower-case words."""
 
 from collections.abc import Mapping
-from functools import lru_cache
+from functools import cache, lru_cache
 from typing import Literal
 
 import lemminflect
@@ -44,12 +44,27 @@ def is_noun(word: str) -> bool:
 
 def is_common_word(word: str) -> bool:
     """Tell whether the word is ordinary vocabulary. "mark" is, "priya" is not."""
-    return bool(_get_lemmas(word)) or not get_default_tag(word).startswith(("NN", "JJ", "VB", "FW"))
+    if word in WORD_CLASSES["stop_word"] or _get_lemmas(word):
+        return True
+    return not get_default_tag(word).startswith(("NN", "JJ", "VB", "RB", "FW"))
 
 
 @lru_cache(maxsize=WORD_CACHE_SIZE)
 def _get_lemmas(word: str) -> Mapping[str, tuple[str, ...]]:
-    return lemminflect.getAllLemmas(word) or _get_prefixed_verb_lemmas(word)
+    lemmas = lemminflect.getAllLemmas(word) or _get_prefixed_verb_lemmas(word)
+    extra_lemma = _get_extra_verb_forms().get(word)
+    return {**lemmas, "VERB": (extra_lemma,)} if extra_lemma else lemmas
+
+
+@cache
+def _get_extra_verb_forms() -> dict[str, str]:
+    """Map each form of the verbs that the dictionary lacks to its lemma: "texted" to "text"."""
+    return {
+        form: verb
+        for verb in WORD_CLASSES["extra_verb"]
+        for root in (verb.removesuffix("e"), verb + verb[-1])
+        for form in (verb, f"{verb}s", f"{root}ed", f"{root}ing")
+    }
 
 
 def _get_prefixed_verb_lemmas(word: str) -> Mapping[str, tuple[str, ...]]:

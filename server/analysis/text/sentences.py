@@ -1,5 +1,6 @@
 """Rebuilds sentences from segments, which a recogniser cuts at pauses rather than at sentence ends."""
 
+import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from functools import cached_property
@@ -10,6 +11,9 @@ from analysis.text.tokens import Token, join_tokens, tokenize
 from analysis.types import Segment
 
 MAX_BACKCHANNEL_LENGTH = 2
+# Punctuated speech has a mark inside a segment about every 8 words.
+MAX_WORDS_PER_MARK = 30
+INNER_MARK_PATTERN = re.compile(r"[,?]|[.!] ")
 
 
 @dataclass(frozen=True)
@@ -34,15 +38,24 @@ class Sentence:
 
 def build_sentences(segments: Sequence[Segment]) -> list[Sentence]:
     """Return the sentences of `segments` in the order in which they start."""
+    has_punctuation = is_punctuated(segments)
     sentences = [
         sentence
-        for speaker, tokens in _group_turns(segments)
-        for sentence in _split_turn(speaker, remove_disfluencies(tokens))
+        for speaker, tokens in group_turns(segments)
+        for sentence in _split_turn(speaker, remove_disfluencies(tokens), has_punctuation or speaker is None)
     ]
     return sorted(sentences, key=lambda sentence: sentence.tokens[0].segment_index)
 
 
-def _group_turns(segments: Sequence[Segment]) -> list[tuple[str | None, list[Token]]]:
+def is_punctuated(segments: Sequence[Segment]) -> bool:
+    """Tell whether punctuation shows the grammar, rather than being absent or only marking pauses."""
+    word_count = sum(len(segment.text.split()) for segment in segments)
+    mark_count = sum(len(INNER_MARK_PATTERN.findall(segment.text)) for segment in segments)
+    has_full_stop = any(segment.text.endswith(".") for segment in segments)
+    return word_count <= MAX_WORDS_PER_MARK * (mark_count + has_full_stop)
+
+
+def group_turns(segments: Sequence[Segment]) -> list[tuple[str | None, list[Token]]]:
     """Join a speaker's consecutive segments, also across a listener's "Mm-hmm". Passages are never joined."""
     turns: list[tuple[str | None, list[Token]]] = []
     open_turn: tuple[str | None, list[Token]] = (None, [])
@@ -61,9 +74,9 @@ def _is_backchannel(tokens: Sequence[Token]) -> bool:
     return len(tokens) <= MAX_BACKCHANNEL_LENGTH and all(token.tag == "UH" for token in tokens)
 
 
-def _split_turn(speaker: str | None, tokens: Sequence[Token]) -> Iterator[Sentence]:
+def _split_turn(speaker: str | None, tokens: Sequence[Token], has_punctuation: bool) -> Iterator[Sentence]:
     start = 0
-    for end in find_sentence_ends(tokens):
+    for end in find_sentence_ends(tokens, is_punctuated=has_punctuation):
         inner_tokens = (_drop_pause_mark(tokens[index], tokens[index + 1]) for index in range(start, end - 1))
         yield Sentence(speaker, (*inner_tokens, tokens[end - 1]))
         start = end

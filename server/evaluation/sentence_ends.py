@@ -1,0 +1,42 @@
+"""Trains the model that finds sentence ends in text without punctuation."""
+
+from collections.abc import Iterator, Sequence
+
+from analysis.linear_model import LinearModel
+from analysis.text import Token, remove_disfluencies
+from analysis.text.boundaries import extract_boundary_features, get_mark
+from analysis.text.sentences import group_turns, is_punctuated
+from analysis.types import Segment
+from evaluation.training import fit_linear_model
+
+REGULARIZATION = 4.0
+MIN_FEATURE_COUNT = 4
+MIN_WEIGHT = 0.15
+CLAUSE_START_TAGS = frozenset({"PRP", "EX", "MD"})
+
+
+def train_sentence_end_model(weighted_meetings: Sequence[tuple[Sequence[Segment], float]]) -> LinearModel:
+    """Learn from the punctuation of `(segments, sample weight)` pairs. Small weights are dropped to shrink the file."""
+    examples = [(*example, weight) for segments, weight in weighted_meetings for example in _build_examples(segments)]
+    feature_rows, labels, sample_weights = zip(*examples, strict=True)
+    model = fit_linear_model(
+        feature_rows, labels, regularization=REGULARIZATION, min_count=MIN_FEATURE_COUNT, sample_weights=sample_weights
+    )
+    weights = {name: round(weight, 2) for name, weight in model.weights.items() if abs(weight) >= MIN_WEIGHT}
+    return LinearModel(weights=weights, bias=model.bias)
+
+
+def _build_examples(segments: Sequence[Segment]) -> Iterator[tuple[dict[str, float], bool]]:
+    if not is_punctuated(segments):
+        return
+    for _, turn_tokens in group_turns(segments):
+        tokens = remove_disfluencies(turn_tokens)
+        for index in range(1, len(tokens)):
+            if not tokens[index].is_clitic:
+                yield extract_boundary_features(tokens, index), _is_boundary(tokens[index - 1], tokens[index])
+
+
+def _is_boundary(token: Token, next_token: Token) -> bool:
+    """Count a comma between two clauses ("It's late, I'll call them") as a sentence end."""
+    mark = get_mark(token)
+    return next_token.tag in CLAUSE_START_TAGS if mark == "," else bool(mark)
