@@ -1,0 +1,161 @@
+import {flow, types} from 'mobx-state-tree';
+import {getErrorCode, isTransientError} from '../utils/errors';
+import {createMutex} from '../utils/mutex';
+import {BaseStore} from './models/BaseStore';
+import {pushEntry} from './sync/push_changes';
+import {transferMedia} from './sync/transfer_media';
+
+/** Exchanges changes with the server: all of them for an account, deletes and receipts for a guest. */
+export const Sync = BaseStore.named('Sync')
+  .props({
+    cursor: types.frozen(null),
+    clockOffsetMs: 0,
+    lastSyncedAt: types.maybeNull(types.string),
+    // A guest's finished jobs, whose data the server purges once it has the receipt.
+    receivedJobIds: types.array(types.string),
+  })
+  .volatile(() => ({
+    isSyncing: false,
+    errorCode: null,
+    nextSync: null,
+    mediaTransferController: null,
+    runSyncExclusive: createMutex(),
+    // Every request that returns records holds this lock, so that an older reply never overwrites a
+    // newer one, and so that the signed-in user does not change during a request.
+    runExclusive: createMutex(),
+  }))
+  .views(self => ({
+    /** How many changes and recordings signing out would lose. */
+    get pendingCount() {
+      const {outbox, recorder, runs} = self.root;
+      const unsentRuns = runs.briefRuns.filter(run => !run.isSubmitted);
+      return outbox.records.size + unsentRuns.length + recorder.drafts.length;
+    },
+  }))
+  .actions(self => {
+    const {root} = self;
+
+    async function pullPage() {
+      if (!root.account.isSignedIn) {
+        return false;
+      }
+      const page = await self.api.getChanges(self.cursor);
+      await self.receivePage(page);
+      return page.hasMore;
+    }
+
+    /** An entry that the server refuses stays in the outbox, and does not hold up the others. */
+    async function pushEntries(entries) {
+      let refusal = null;
+      for (const {id} of entries) {
+        try {
+          await self.runExclusive(() => pushEntry(root, id));
+        } catch (error) {
+          if (isTransientError(error)) {
+            throw error;
+          }
+          refusal = error;
+        }
+      }
+      if (refusal) {
+        throw refusal;
+      }
+    }
+
+    async function syncAccount() {
+      let hasMore = true;
+      while (hasMore) {
+        hasMore = await self.runExclusive(pullPage);
+      }
+      await pushEntries(root.outbox.sortedEntries).finally(() => {
+        self.startMediaTransfer();
+      });
+    }
+
+    async function syncGuest() {
+      await pushEntries(
+        root.outbox.sortedEntries.filter(
+          ({type, changes}) => type === 'brief' && changes.deleted,
+        ),
+      );
+      await self.runExclusive(self.sendReceipt);
+      await self.runExclusive(root.account.refreshProfile);
+    }
+
+    return {
+      receivePage(page) {
+        root.account.receiveProfile(page.account);
+        root.briefs.receiveBriefs(page.briefs);
+        root.tasks.receiveTasks(page.tasks);
+        self.cursor = page.since;
+        self.clockOffsetMs = Date.parse(page.serverTime) - Date.now();
+        self.lastSyncedAt = new Date().toISOString();
+        return root.briefs.removeBriefs(page.deletedBriefIds);
+      },
+
+      sendReceipt: flow(function* () {
+        const jobIds = [...self.receivedJobIds];
+        if (jobIds.length > 0) {
+          // After the receipt, this device holds the only copy.
+          yield root.flushWrites();
+          yield self.api.confirmReceipt(jobIds);
+          self.receivedJobIds = self.receivedJobIds.filter(
+            id => !jobIds.includes(id),
+          );
+        }
+      }),
+
+      enqueueReceipt(jobId) {
+        if (!root.account.isSignedIn) {
+          self.receivedJobIds.push(jobId);
+          self.requestSync();
+        }
+      },
+
+      /** Resolves, and never rejects, when a sync that started after this call has ended. */
+      requestSync() {
+        self.nextSync ??= self.runSyncExclusive(self.runSync);
+        return self.nextSync;
+      },
+
+      runSync: flow(function* () {
+        self.nextSync = null;
+        if (!root.canReachServer) {
+          return;
+        }
+        self.isSyncing = true;
+        try {
+          yield root.account.isSignedIn ? syncAccount() : syncGuest();
+          self.errorCode = null;
+        } catch (error) {
+          self.errorCode = getErrorCode(error);
+          root.account.handleRequestError(error);
+        }
+        self.isSyncing = false;
+      }),
+
+      startMediaTransfer: flow(function* () {
+        if (self.mediaTransferController) {
+          return;
+        }
+        const controller = new AbortController();
+        self.mediaTransferController = controller;
+        try {
+          yield transferMedia(root, controller.signal);
+        } catch (error) {
+          self.errorCode = controller.signal.aborted
+            ? null
+            : getErrorCode(error);
+        }
+        self.mediaTransferController = null;
+      }),
+
+      resetSync() {
+        self.mediaTransferController?.abort();
+        self.cursor = null;
+        self.lastSyncedAt = null;
+        self.errorCode = null;
+        self.receivedJobIds.clear();
+      },
+    };
+  });
