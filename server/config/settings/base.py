@@ -15,6 +15,10 @@ INSTALLED_APPS = [
     "corsheaders",
     "rest_framework",
     "drf_spectacular",
+    "accounts",
+    "billing",
+    "uploads",
+    "briefs",
     "processing",
     "evaluation",
 ]
@@ -27,6 +31,7 @@ MIDDLEWARE = [
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
 ]
 
+AUTH_USER_MODEL = "accounts.User"
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
 TIME_ZONE = "UTC"

@@ -1,0 +1,1 @@
+"""Users and guests, sign-in codes, tokens, rate limits and account deletion."""

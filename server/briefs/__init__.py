@@ -1,0 +1,1 @@
+"""Briefs with their sessions, transcripts, content, tasks and answers."""

@@ -1,0 +1,1 @@
+"""What every Django application here shares: errors, serializer fields and conflict resolution."""
