@@ -1,0 +1,80 @@
+"""Finds the dates that a transcript gives to its events, for deadlines such as "two days before the launch"."""
+
+from collections.abc import Sequence
+from datetime import date
+
+from analysis.deadlines.corrections import merge_corrections
+from analysis.deadlines.grammar import DATE_RULES, parse_text
+from analysis.deadlines.patterns import UNRESOLVED, RuleList, apply_rules
+from analysis.deadlines.rules import offsets
+from analysis.deadlines.rules.fragments import DETERMINER
+from analysis.deadlines.word_lists import FUNCTION_WORDS, build_alternation
+
+# PERIOD tokens stay unresolved, since "the launch is in June" gives no day to count from.
+EVENT_DAY_RULES = (*DATE_RULES, *offsets.RULES)
+STATEMENT_RULES = RuleList()
+
+LINK = f"{build_alternation('event_link_words')}+ (at TIME)? (on|for|to|until)?"
+PRONOUN = "it"
+MAX_PRONOUN_DISTANCE = 2
+
+Statement = tuple[str, date]  # event name or PRONOUN, date
+
+
+@STATEMENT_RULES.register(
+    "STATEMENT",
+    f"name:(EVENT_NAME|EVENT_NOUN) {LINK} day:DAY",
+    "(move|moved|moving|push|pushed|pushing|postponed|scheduled|booked|set) name:EVENT_NAME back? (to|for) day:DAY",
+    "day:DAY (is|'s) name:EVENT_NAME",
+    f"{DETERMINER} day:DAY name:EVENT_NOUN",
+    "day:DAY 's name:EVENT_NOUN",
+)
+@STATEMENT_RULES.register(
+    "STATEMENT", "name:EVENT_NAME on? day:DAY", after="^|and|so|but|because|okay|well|remember|have|got|with|before"
+)
+@STATEMENT_RULES.register("STATEMENT", "name:EVENT_NAME on day:DAY", after="for")
+def parse_named_event(name: str, day: date) -> Statement:
+    """Example: "the launch is on June 5th", "we open on the 9th of July", "Friday's demo"."""
+    return name, day
+
+
+@STATEMENT_RULES.register("STATEMENT", f"the first:WORD? noun:WORD (is|'s|are) ({LINK}|on)? day:DAY")
+def parse_unlisted_event(noun: str, day: date, first: str = "") -> Statement | None:
+    """Example: "the concrete pour is on Friday"."""
+    return (f"{first} {noun}".strip(), day) if FUNCTION_WORDS.isdisjoint((first, noun)) else None
+
+
+@STATEMENT_RULES.register("STATEMENT", f"(it|that|which) {LINK} day:DAY")
+def parse_pronoun_event(day: date) -> Statement:
+    """Example: "it's confirmed for October 21st"."""
+    return PRONOUN, day
+
+
+@STATEMENT_RULES.register("QUESTION", "(when|what (day|date)) (is|'s) name:EVENT_NAME", "date (for|of) name:EVENT_NAME")
+def parse_date_question(name: str) -> str:
+    """Example: "when is the audit", "do we have a date for the mediation"."""
+    return name
+
+
+@STATEMENT_RULES.register("STATEMENT", "^ on? day:DAY")
+def parse_short_answer(day: date) -> Statement:
+    """Example: "On the 21st."."""
+    return PRONOUN, day
+
+
+def find_event_dates(sentences: Sequence[str], *, reference_date: date) -> dict[str, date]:
+    """Return the date of each event by its lower-case name. A later statement replaces an earlier one."""
+    event_dates: dict[str, date] = {}
+    asked_name, asked_index = None, 0
+    for sentence_index, sentence in enumerate(sentences):
+        tokens = merge_corrections(parse_text(sentence, EVENT_DAY_RULES, reference_date))
+        for token in apply_rules(STATEMENT_RULES, tokens, {}):
+            if token.symbol == "QUESTION":
+                asked_name, asked_index = token.value, sentence_index
+            elif token.symbol == "STATEMENT" and token.value is not UNRESOLVED:
+                name, day = token.value
+                if name != PRONOUN:
+                    event_dates[name] = day
+                elif asked_name and sentence_index - asked_index <= MAX_PRONOUN_DISTANCE:
+                    event_dates[asked_name], asked_name = day, None
+    return event_dates

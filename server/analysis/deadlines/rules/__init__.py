@@ -1,0 +1,1 @@
+"""One function per construction. See patterns.py for the notation and grammar.py for the order of the modules."""
