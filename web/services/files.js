@@ -1,3 +1,4 @@
+import {createDownloadError} from '../../src/utils/download_error';
 import {
   deleteBlob,
   listFileNames,
@@ -40,10 +41,8 @@ export const files = {
 
   async downloadFile({url, headers, fileName, onProgress}) {
     const response = await fetch(url, {headers});
-    const {status} = response;
     if (!response.ok) {
-      const message = `Download of fileName=${fileName} returned status=${status}`;
-      throw Object.assign(new Error(message), {status});
+      throw createDownloadError(fileName, response.status);
     }
     const totalBytes = Number(response.headers.get('Content-Length'));
     const body = response.body.pipeThrough(
