@@ -54,6 +54,7 @@ module.exports = {
   plugins: ['import'],
   env: {es2022: true},
   ignorePatterns: [
+    '!.ci',
     '/build/',
     '/coverage/',
     '/playwright-report/',
@@ -88,7 +89,10 @@ module.exports = {
         ],
       },
     },
-    {files: ['dev/**', 'e2e/**', 'web/**'], env: {browser: true, node: true}},
+    {
+      files: ['.ci/**', 'dev/**', 'e2e/**', 'web/**'],
+      env: {browser: true, node: true},
+    },
     {files: ['__tests__/**', 'test/**'], env: {jest: true, node: true}},
   ],
 };

@@ -1,5 +1,8 @@
 module.exports = api => {
-  if (api.env('production') && !process.env.API_URL) {
+  const isPhone = api.caller(caller =>
+    ['android', 'ios'].includes(caller?.platform),
+  );
+  if (api.env('production') && isPhone && !process.env.API_URL) {
     throw new Error('API_URL must be set for a release build');
   }
   return {

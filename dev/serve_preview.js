@@ -2,14 +2,14 @@ const Metro = require('metro');
 const sirv = require('sirv');
 const metroConfig = require('../web/metro.config');
 const {writeStaticFiles} = require('../web/site');
-const {apiUrl, previewPort} = require('./settings');
+const {apiUrl, previewBundleUrl, previewPort} = require('./settings');
 
 const outputDirectory = `build/preview-${previewPort}`;
 
 writeStaticFiles({
   outputDirectory,
   apiUrl,
-  bundleUrl: '/dev/index.bundle?platform=web&dev=true',
+  bundleUrl: previewBundleUrl,
 });
 Metro.runServer(Metro.mergeConfig(metroConfig, {server: {port: previewPort}}), {
   host: '127.0.0.1',

@@ -6,4 +6,5 @@ module.exports = {
   apiUrl: process.env.API_URL ?? `http://localhost:${apiPort}`,
   metroPort: Number(process.env.RCT_METRO_PORT ?? 8081),
   previewPort: Number(process.env.PREVIEW_PORT ?? 8090),
+  previewBundleUrl: '/dev/index.bundle?platform=web&dev=true',
 };

@@ -1,11 +1,8 @@
-// Usage: API_URL=https://api.example.com node web/build.js ENTRY OUTPUT_DIRECTORY
 const {buildSite} = require('./site');
 
-const [entry, outputDirectory] = process.argv.slice(2);
-const apiUrl = process.env.API_URL;
+const outputDirectory = 'build/web';
+const apiUrl = process.env.API_URL ?? 'http://localhost:8000';
 
-if (!URL.canParse(apiUrl)) {
-  console.error(`API_URL=${apiUrl ?? ''} must be the address of the server`);
-  process.exit(1);
-}
-buildSite({entry, outputDirectory, apiUrl});
+buildSite({entry: 'web/index.js', outputDirectory, apiUrl}).then(() =>
+  console.log(`Built ${outputDirectory} for API_URL=${apiUrl}`),
+);
