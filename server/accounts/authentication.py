@@ -31,12 +31,6 @@ def get_user(request: Request) -> User:
     return request.user
 
 
-def require_member(user: User) -> User:
-    if user.is_guest:
-        raise ApiError(ErrorCode.UNAUTHORIZED, "This operation needs a signed-in account")
-    return user
-
-
 class TokenOrDeviceAuthentication(BaseAuthentication):
     def authenticate(self, request: Request) -> tuple[User, None]:
         authorization = request.headers.get("Authorization")

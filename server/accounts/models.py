@@ -8,6 +8,10 @@ from django.utils import timezone
 from common.models import LastWriteWinsModel
 
 
+def normalize_email(email: str) -> str:
+    return "".join(email.split()).lower()
+
+
 class User(LastWriteWinsModel, AbstractBaseUser):
     """A member, identified by `email`, or a guest, identified by `device_id_hash`."""
 

@@ -2,13 +2,14 @@ from typing import Any
 
 from rest_framework import serializers
 
+from accounts.models import normalize_email
 from common.languages import LANGUAGE_CODES
 from common.serializers import TextField, TimeOfDayField
 
 
 class NormalizedEmailField(serializers.EmailField):
     def to_internal_value(self, data: Any) -> str:
-        return "".join(super().to_internal_value(data).split()).lower()
+        return normalize_email(super().to_internal_value(data))
 
 
 class CodeRequestSerializer(serializers.Serializer):

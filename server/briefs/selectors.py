@@ -8,6 +8,8 @@ from django.db.models import Exists, OuterRef, QuerySet
 from accounts.models import User
 from briefs.models import Brief, BriefContent, Session, Task
 from common.errors import ApiError, ErrorCode
+from uploads.file_types import AUDIO_CONTENT_TYPES
+from uploads.models import Upload
 
 Record = TypeVar("Record", Brief, Task)
 
@@ -56,6 +58,13 @@ def get_session(*, user: User, session_id: UUID) -> Session:
     if session is None:
         raise build_not_found_error(Session, session_id)
     return session
+
+
+def get_session_audio(*, user: User, session_id: UUID) -> Upload:
+    upload = get_session(user=user, session_id=session_id).upload
+    if upload is None or upload.file_type not in AUDIO_CONTENT_TYPES:
+        raise ApiError(ErrorCode.NOT_FOUND, f"session_id={session_id} has no audio")
+    return upload
 
 
 def build_not_found_error(model: type, record_id: UUID) -> ApiError:

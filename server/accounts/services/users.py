@@ -8,6 +8,7 @@ from accounts.events import send_event_on_commit
 from accounts.models import RateLimitCounter, SignInCode, TokenFamily, User
 from accounts.services.revisions import advance_revision, lock_user
 from accounts.signals import account_deleting
+from common.errors import ApiError, ErrorCode
 
 # For this long, a late attempt gets code_expired and not invalid_code.
 EXPIRED_CODE_RETENTION = timedelta(days=1)
@@ -26,6 +27,9 @@ def update_settings(*, user: User, updated_at: datetime, **changes: Any) -> User
 
 @transaction.atomic
 def delete_account(*, user: User) -> None:
+    if user.is_guest:
+        # Deleting a guest's ledger would renew the trial.
+        raise ApiError(ErrorCode.UNAUTHORIZED, "A guest has no account to delete")
     user = lock_user(user_id=user.id)
     account_deleting.send(sender=User, user=user)
     # The user's other devices respond with a sync, and learn from its 401 that they are signed out.
