@@ -19,6 +19,7 @@ export default function Button({
   icon,
   variant = 'primary',
   isLoading = false,
+  maxFontSizeMultiplier,
   onPress,
   style,
   ...touchableProps
@@ -46,6 +47,7 @@ export default function Button({
         variant="bodyStrong"
         color={foreground}
         isCentered
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.title}>
         {title}
         {detail && (

@@ -3,18 +3,22 @@ import {sizes, spacing} from '../theme';
 import IconTile from './icon_tile';
 import Text from './text';
 
-/** A centred explanation of an empty or failed state. `children` are its actions. */
+/**
+ * A centred explanation of an empty or failed state. `children` are its actions.
+ * `isFlush` removes the side padding, for a parent that has its own.
+ */
 export default function EmptyState({
   icon,
   tone,
   illustration,
   title,
   message,
+  isFlush,
   style,
   children,
 }) {
   return (
-    <View style={[styles.container, style]}>
+    <View style={[styles.container, isFlush && styles.flush, style]}>
       <View style={styles.illustration}>
         {illustration ?? <IconTile icon={icon} tone={tone} size={64} />}
       </View>
@@ -40,6 +44,7 @@ const styles = StyleSheet.create({
     maxWidth: sizes.formWidth,
     padding: spacing.gutter,
   },
+  flush: {paddingHorizontal: 0},
   illustration: {alignItems: 'center', marginBottom: spacing.xl},
   message: {marginTop: spacing.sm, paddingHorizontal: spacing.md},
   actions: {gap: spacing.md, marginTop: spacing.xl},

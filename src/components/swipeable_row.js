@@ -1,5 +1,5 @@
 import {useEffect, useRef} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {I18nManager, StyleSheet, View} from 'react-native';
 import {Pressable} from 'react-native-gesture-handler';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {useLayoutDirection} from '../i18n/direction';
@@ -7,6 +7,9 @@ import {spacing, useTheme} from '../theme';
 import Icon from './icon';
 import Text from './text';
 import Touchable, {PressableContext} from './touchable';
+
+// The library positions its actions by I18nManager, which follows a language change only after a restart.
+const SWIPEABLE_DIRECTION = I18nManager.isRTL ? 'rtl' : 'ltr';
 
 /** Returns the props that offer `actions` to screen readers. Spread them on the row's control. */
 export function getAccessibilityActionProps(actions) {
@@ -20,7 +23,8 @@ export function getAccessibilityActionProps(actions) {
 /** `actions` is [{name, label, icon, isDestructive, onPress}], revealed at the row's end. */
 export default function SwipeableRow({itemId, actions, children}) {
   const {colors} = useTheme();
-  const isRightToLeft = useLayoutDirection() === 'rtl';
+  const direction = useLayoutDirection();
+  const isRightToLeft = direction === 'rtl';
   const swipeableRef = useRef(null);
 
   // FlashList recycles rows, so an open row would otherwise reappear under another item.
@@ -59,7 +63,8 @@ export default function SwipeableRow({itemId, actions, children}) {
         overshootRight={false}
         renderLeftActions={isRightToLeft ? renderActions : undefined}
         renderRightActions={isRightToLeft ? undefined : renderActions}
-        childrenContainerStyle={{backgroundColor: colors.surface}}>
+        containerStyle={{direction: SWIPEABLE_DIRECTION}}
+        childrenContainerStyle={{direction, backgroundColor: colors.surface}}>
         {children}
       </ReanimatedSwipeable>
     </PressableContext>

@@ -1,3 +1,5 @@
+import {normalizeSearchText} from '../utils/search_text';
+
 export const DEFAULT_LANGUAGE = 'en';
 
 // Names are listed here because Hermes has no Intl.DisplayNames.
@@ -94,12 +96,4 @@ export function searchLanguages(query) {
   return LANGUAGES.filter(({name, englishName}) =>
     normalizeSearchText(`${name} ${englishName}`).includes(searchText),
   ).sort((first, second) => first.name.localeCompare(second.name));
-}
-
-function normalizeSearchText(text) {
-  return text
-    .trim()
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
 }

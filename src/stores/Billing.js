@@ -1,5 +1,8 @@
 import {flow} from 'mobx-state-tree';
+import {sortByKey} from '../utils/sorting';
 import {BaseStore} from './models/BaseStore';
+
+const MONTHS_PER_PERIOD = {month: 1, year: 12};
 
 /** The Paywall's state. Only the server, after verifying a receipt, changes the plan. */
 export const Billing = BaseStore.named('Billing')
@@ -10,6 +13,25 @@ export const Billing = BaseStore.named('Billing')
      */
     status: 'loading',
     products: [],
+  }))
+  .views(self => ({
+    get isBusy() {
+      return self.status === 'purchasing' || self.status === 'restoring';
+    },
+
+    /** The products, cheapest a month first, with `monthlyPrice` and `savingFraction` against the dearest. */
+    get offers() {
+      const getMonthlyPrice = ({price, period}) =>
+        price / MONTHS_PER_PERIOD[period];
+      const maxMonthlyPrice = Math.max(...self.products.map(getMonthlyPrice));
+      return sortByKey(self.products, getMonthlyPrice).map(product => {
+        const monthlyPrice = getMonthlyPrice(product);
+        // Rounded down to a whole percent, so that the saving is never overstated.
+        const savingFraction =
+          Math.floor(100 * (1 - monthlyPrice / maxMonthlyPrice)) / 100;
+        return {...product, monthlyPrice, savingFraction};
+      });
+    },
   }))
   .actions(self => {
     const {billing} = self.services;

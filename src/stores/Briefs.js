@@ -19,6 +19,11 @@ export const Briefs = RecordStore.named('Briefs')
       );
     },
 
+    /** True when there is neither a brief nor a recording or document that will become one. */
+    get isListEmpty() {
+      return self.records.size === 0 && self.root.runs.briefRuns.length === 0;
+    },
+
     get searchIndex() {
       return self.sortedBriefs.map(brief => ({
         brief,

@@ -25,6 +25,11 @@ export const Sync = BaseStore.named('Sync')
     runExclusive: createMutex(),
   }))
   .views(self => ({
+    /** True from sign-in until the first page of the account's records has arrived. */
+    get isFirstSyncPending() {
+      return self.root.account.isSignedIn && self.lastSyncedAt === null;
+    },
+
     /** How many changes and recordings signing out would lose. */
     get pendingCount() {
       const {outbox, recorder, runs} = self.root;

@@ -43,6 +43,7 @@ export const tones = {
   accent: {background: 'accentMuted', foreground: 'accent'},
   danger: {background: 'dangerMuted', foreground: 'danger'},
   highlight: {background: 'highlight', foreground: 'text'},
+  recording: {background: 'danger', foreground: 'onAccent'},
 };
 
 export const spacing = {

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import ActionSheet, {
+  getSheetStack,
   ScrollView,
   SheetManager,
   useSheetRef,
@@ -14,11 +15,19 @@ export async function openSheet(name, props = {}) {
   return response?.result;
 }
 
+export function closeAllSheets() {
+  // Closing the first sheet also unmounts those opened from it.
+  const [firstSheet] = getSheetStack();
+  if (firstSheet) {
+    SheetManager.hide(firstSheet.id, {context: firstSheet.context});
+  }
+}
+
 /** Returns closeSheet(result) for the enclosing sheet. */
 export function useCloseSheet() {
   const sheetRef = useSheetRef();
   // The library discards falsy return values, so the result is wrapped.
-  return result => sheetRef.current.hide({result});
+  return result => sheetRef.current?.hide({result});
 }
 
 /** The frame of every sheet. `header` stays in view while `children` scroll. */

@@ -1,5 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 
+export const RUN_STAGES = ['uploading', 'transcribing', 'briefing'];
 const INACTIVE_STATUSES = ['ready', 'failed', 'waiting'];
 // An estimate from less progress than this is mostly start-up time.
 const MIN_PROGRESS_FOR_ESTIMATE = 0.1;
@@ -33,6 +34,16 @@ export function createRun(fields) {
     createdAt: new Date().toISOString(),
     ...fields,
   };
+}
+
+/** Returns the index in RUN_STAGES of the stage that an active or ready run is in or queued for. */
+export function getStageIndex(run) {
+  if (run.status === 'queued') {
+    return run.isSubmitted ? 1 : 0;
+  }
+  return run.status === 'ready'
+    ? RUN_STAGES.length
+    : RUN_STAGES.indexOf(run.status);
 }
 
 export function isRunActive(run) {

@@ -1,0 +1,98 @@
+import {observer} from 'mobx-react';
+import {useEffect, useMemo, useState} from 'react';
+import {StatusBar, useColorScheme, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
+import {
+  SafeAreaProvider,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import {AppContext, useIsCompanion, useStore} from '../components/app_context';
+import {registerSheets} from '../components/sheets/registry';
+import {ToastProvider} from '../components/toast';
+import {useLayoutDirection} from '../i18n/direction';
+import {createRootStore} from '../stores/Root';
+import {createThemedStyles, ThemeProvider, useTheme} from '../theme';
+import {useInterfaceLanguage} from './launch/interface_language';
+import Launch from './launch/Launch';
+import Welcome from './sign_in/Welcome';
+import Navigation from './stacks/Navigation';
+
+registerSheets();
+
+const Content = observer(({linking}) => {
+  const store = useStore();
+  const isCompanion = useIsCompanion();
+  useInterfaceLanguage();
+
+  if (!store.isReady) {
+    return <Launch />;
+  }
+  // Navigation mounts after sign-in, and then opens the URL that the user asked for.
+  return isCompanion && !store.account.isSignedIn ? (
+    <Welcome />
+  ) : (
+    <Navigation linking={linking} />
+  );
+});
+
+function Window({children}) {
+  const styles = useStyles();
+  const {colorScheme} = useTheme();
+  const direction = useLayoutDirection();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.window,
+        {direction, paddingHorizontal: Math.max(insets.left, insets.right)},
+      ]}>
+      <StatusBar
+        barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      <ToastProvider>{children}</ToastProvider>
+    </View>
+  );
+}
+
+/** `linking` enables URLs. `createStore(services)` builds the root store. */
+export default function App({
+  services,
+  linking,
+  isCompanion = false,
+  createStore = createRootStore,
+}) {
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const [store] = useState(() => createStore(services));
+  const context = useMemo(
+    () => ({store, services, isCompanion}),
+    [store, services, isCompanion],
+  );
+
+  useEffect(() => {
+    store.start();
+    return () => store.stop();
+  }, [store]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <AppContext value={context}>
+            <ThemeProvider
+              colorScheme={colorScheme}
+              bodyFontFamily={services.bodyFontFamily}>
+              <Window>
+                <Content linking={linking} />
+              </Window>
+            </ThemeProvider>
+          </AppContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  window: {flex: 1, backgroundColor: colors.background},
+}));

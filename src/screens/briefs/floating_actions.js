@@ -1,0 +1,115 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsCompanion} from '../../components/app_context';
+import Icon from '../../components/icon';
+import Text from '../../components/text';
+import Touchable from '../../components/touchable';
+import {
+  createThemedStyles,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+  useIsCompactLayout,
+  useIsWideLayout,
+} from '../../theme';
+import {useAddActions} from '../add/add_actions';
+
+function SideAction({icon, label, onPress}) {
+  const styles = useStyles();
+  const isCompact = useIsCompactLayout();
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.sideAction}>
+      <Icon name={icon} size={isCompact ? 24 : 20} />
+      {!isCompact && (
+        <Text
+          variant="label"
+          isCentered
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}>
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+export default function FloatingActions({onLayout}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isCompanion = useIsCompanion();
+  const insets = useSafeAreaInsets();
+  // On a phone the tab bar already covers the bottom inset.
+  const bottomInset = useIsWideLayout() ? insets.bottom : 0;
+  const {uploadAudio, addDocument} = useAddActions();
+  return (
+    <View
+      onLayout={onLayout}
+      style={[styles.overlay, {paddingBottom: bottomInset + spacing.md}]}>
+      <View style={styles.bar}>
+        <SideAction
+          icon="upload"
+          label={t('briefs.uploadAudio')}
+          onPress={uploadAudio}
+        />
+        {!isCompanion && (
+          <Touchable
+            onPress={() => navigation.navigate('Recorder')}
+            style={styles.record}>
+            <Icon name="microphone" color="onAccent" />
+            <Text
+              variant="bodyStrong"
+              color="onAccent"
+              maxFontSizeMultiplier={1.3}>
+              {t('briefs.record')}
+            </Text>
+          </Touchable>
+        )}
+        <SideAction
+          icon="documentAdd"
+          label={t('briefs.addDocument')}
+          onPress={addDocument}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  overlay: {
+    position: 'absolute',
+    start: spacing.lg,
+    end: spacing.lg,
+    bottom: 0,
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    flexDirection: 'row',
+    padding: 6,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    ...shadows.floating,
+  },
+  sideAction: {
+    flex: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    paddingHorizontal: spacing.xs,
+  },
+  record: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+}));
