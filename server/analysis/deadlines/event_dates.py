@@ -38,7 +38,7 @@ def parse_named_event(name: str, day: date) -> Statement:
     return name, day
 
 
-@STATEMENT_RULES.register("STATEMENT", f"the first:WORD? noun:WORD (is|'s|are) ({LINK}|on)? day:DAY")
+@STATEMENT_RULES.register("STATEMENT", f"the first:WORD? noun:WORD (is|'s|are) ({LINK}|on)? day:DAY", not_before="'s")
 def parse_unlisted_event(noun: str, day: date, first: str = "") -> Statement | None:
     """Example: "the concrete pour is on Friday"."""
     return (f"{first} {noun}".strip(), day) if FUNCTION_WORDS.isdisjoint((first, noun)) else None

@@ -12,6 +12,7 @@ import holidays
 class Holiday:
     """An entry of data/holidays.toml."""
 
+    name: str
     month: int = 0
     day: int = 0
     country: str = ""

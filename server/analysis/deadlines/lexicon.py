@@ -52,9 +52,10 @@ def generate_calendar_entries() -> Iterator[Entry]:
 
 def generate_holiday_entries() -> Iterator[Entry]:
     for fields in read_data_file("holidays.toml")["holidays"]:
-        for name in fields.pop("names"):
+        names = fields.pop("names")
+        for name in names:
             for possessive in ("'s", "s", ""):
-                yield name.replace("'s", possessive), "HOLIDAY", Holiday(**fields)
+                yield name.replace("'s", possessive), "HOLIDAY", Holiday(names[0], **fields)
 
 
 def generate_phrase_entries() -> Iterator[Entry]:

@@ -18,7 +18,6 @@ from analysis.deadlines.rules.period_parts import resolve_nth_week
 
 RULES = RuleList()
 
-NEW_YEAR = Holiday(month=1, day=1)
 MAX_SHORT_YEAR_DISTANCE = 5
 # Fractions and idioms that have the form of a day and a month.
 NON_DATE_PAIRS = frozenset({"1/2", "1/3", "2/3", "1/4", "3/4", "24/7", "1/1"})
@@ -96,7 +95,7 @@ def resolve_day_and_month(day_number: int, month: int, reference_date: date, yea
 @RULES.register("VAGUE", "early? in the holiday:HOLIDAY")
 def match_new_year_season(holiday: Holiday) -> Unresolved | None:
     """Example: "in the new year", which is not 1 January."""
-    return UNRESOLVED if holiday == NEW_YEAR else None
+    return UNRESOLVED if (holiday.month, holiday.day) == (1, 1) else None
 
 
 @RULES.register("DAY", "the? next holiday:HOLIDAY")
@@ -108,6 +107,7 @@ def resolve_next_holiday(holiday: Holiday, reference_date: date) -> date:
 @RULES.register(
     "DAY", f"this? holiday:HOLIDAY {YEAR_SUFFIX}?", after=f"{DATE_INTRODUCTION}|at|over", is_phrase_final=True
 )
+@RULES.register("DAY", "the holiday:HOLIDAY", after=DEADLINE_PREPOSITION, is_phrase_final=True)
 @RULES.register("DAY", "the? holiday:HOLIDAY", before="week|weekend")
 @RULES.register("DAY", "year:(YEAR|RELATIVE_YEAR) 's? holiday:HOLIDAY", is_phrase_final=True)
 def resolve_holiday(holiday: Holiday, reference_date: date, year: int | None = None) -> date:

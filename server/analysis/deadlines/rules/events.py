@@ -3,6 +3,7 @@
 from collections.abc import Mapping
 from datetime import date
 
+from analysis.deadlines.holiday_dates import Holiday
 from analysis.deadlines.patterns import UNRESOLVED, RuleList, Unresolved
 from analysis.deadlines.rules.fragments import DEADLINE_PREPOSITION, DETERMINER, DURATION_UNIT
 from analysis.deadlines.word_lists import FUNCTION_WORDS, WORD_LISTS
@@ -11,7 +12,7 @@ NAME_RULES = RuleList()
 RULES = RuleList()
 
 MEETING_NOUNS = frozenset(WORD_LISTS["meeting_nouns"])
-MODIFIERS = "(first:(WORD|UNDATED_PERIOD|EVENT_NOUN|HOLIDAY|MONTH) 's?)? second:(WORD|EVENT_NOUN)?"
+MODIFIERS = "(first:(WORD|UNDATED_PERIOD|EVENT_NOUN|EVENT_MODIFIER) 's?)? second:(WORD|EVENT_NOUN)?"
 
 
 def find_event_date(name: str, event_dates: Mapping[str, date]) -> date | Unresolved:
@@ -51,6 +52,12 @@ def resolve_event_named_by_day(day: date, first: str = "") -> date | None:
     return None if first in FUNCTION_WORDS else day
 
 
+@NAME_RULES.register("EVENT_MODIFIER", "holiday:HOLIDAY", "month:MONTH", after=DETERMINER, before="WORD? EVENT_NOUN")
+def parse_event_modifier(holiday: Holiday | None = None, month: int = 0) -> str:
+    """Example: "Christmas" in "the Christmas party", "October" in "the October board meeting"."""
+    return holiday.name if holiday else WORD_LISTS["months"][month - 1][0]
+
+
 @NAME_RULES.register("EVENT_NAME", "first:next? noun:EVENT_NOUN", after="^|before|until|after|by", is_phrase_final=True)
 @NAME_RULES.register(
     "EVENT_NAME",
@@ -60,9 +67,9 @@ def resolve_event_named_by_day(day: date, first: str = "") -> date | None:
     "(we|we're|they|they're|it) (are|will)? noun:(EVENT_VERB|EVENT_NOUN)",
     "the first:WORD noun:EVENT_VERB",
 )
-def parse_event_name(noun: str, first: object = "", second: str = "") -> str | None:
+def parse_event_name(noun: str, first: str = "", second: str = "") -> str | None:
     """Example: "the board meeting" and "the board meets" are both "board meeting"."""
-    words = [str(word) for word in (first, second, noun) if word]
+    words = [word for word in (first, second, noun) if word]
     return " ".join(words) if FUNCTION_WORDS.isdisjoint(words) else None
 
 

@@ -16,7 +16,7 @@ RULES = RuleList()
 
 PERIOD_INTRODUCTION = f"{DATE_INTRODUCTION}|{PERIOD_PART}|in|during|within"
 QUARTER_PATTERNS = (
-    f"the? number:ORDINAL quarter {YEAR_SUFFIX}?",
+    f"the? number:ORDINAL quarter ({YEAR_SUFFIX}|of the year)?",
     "year:YEAR q number:NUMBER",
     f"(q|quarter) number:NUMBER {YEAR_SUFFIX}?",
 )

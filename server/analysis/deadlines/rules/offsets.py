@@ -70,7 +70,7 @@ def resolve_duration_from_now(duration: Duration, reference_date: date) -> date:
 
 @RULES.register(
     "DAY",
-    f"within DURATION (of|from|after|following) {DETERMINER}? (WORD|EVENT_NOUN|PERIOD) date?",
+    f"within DURATION (of|from|after|following) (the date of)? {DETERMINER}? (WORD|EVENT|EVENT_NOUN|PERIOD) date?",
     f"in? DURATION (before|after) ({DETERMINER} WORD|that|PERIOD)",
     "the DAY (before|after) (that|$)",
 )

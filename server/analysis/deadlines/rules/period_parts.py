@@ -22,7 +22,7 @@ RULES = RuleList()
 
 POSITION = "the? position:(ORDINAL|REVERSE_ORDINAL)"
 OF_PERIOD = "(of|in) period:PERIOD"
-PART = f"the? very? part:{PERIOD_PART} (part? of|on? in)? around?"
+PART = f"the? very? ({PERIOD_PART} (to|or))? part:{PERIOD_PART} (part? of|on? in)? around?"
 OFFSET_BY_PART_AND_UNIT = {
     ("early", "week"): relativedelta(days=1),
     ("early", "month"): relativedelta(day=10),

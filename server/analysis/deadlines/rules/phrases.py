@@ -34,7 +34,7 @@ def match_bare_hour(hour: int | str) -> bool | None:
     f"day:DAY ({TIME_PREPOSITION}? {TIME_OF_DAY})+",
     "day:DAY ORDINAL half",
     "the? (DAY_PART|end|start|close) of day:DAY",
-    f"(TIME|DAY_END|DAY_BOUNDARY) {TIME_OF_DAY}? (on|of)? day:DAY",
+    f"(TIME|DAY_END|DAY_BOUNDARY) {TIME_OF_DAY}? (on|of|in)? day:DAY",
     "(in the)? DAY_PART on? day:DAY",
 )
 def match_day_with_time(day: date) -> date:
@@ -117,8 +117,9 @@ def match_open_ended_date() -> Unresolved:
     return UNRESOLVED
 
 
+@RULES.register("DAY", "DAY_BOUNDARY", after="it|that|them|him|her", before="$|and|then")
 @RULES.register("DAY", "later on?", not_before="than", is_phrase_final=True)
 @RULES.register("DAY", "VAGUE+", not_before="of")
 def match_vague_phrase() -> Unresolved:
-    """Example: "ASAP", "soon", "later"."""
+    """Example: "ASAP", "soon", "later", "I'll do it first thing"."""
     return UNRESOLVED

@@ -36,16 +36,18 @@ def resolve_next_working_day(reference_date: date) -> date:
     return add_duration(reference_date, Duration(working_days=1))
 
 
+@RULES.register("DAY", "overnight", before="$|and|so")
 @RULES.register("DAY", "tomorrow")
 def resolve_tomorrow(reference_date: date) -> date:
-    """Example: "tomorrow"."""
+    """Example: "tomorrow", "run it overnight"."""
     return reference_date + timedelta(days=1)
 
 
+@RULES.register("DAY", "now", after="(i'll|we'll|will) WORD (it|that|them)", before="$|and|then")
 @RULES.register("DAY", "SAME_DAY", not_before="after|before|following")
 @RULES.register("DAY", "today", "tonight", "this DAY_PART")
 def resolve_today(reference_date: date) -> date:
-    """Example: "today", "this arvo", "right away"."""
+    """Example: "today", "this arvo", "right away", "I'll do it now"."""
     return reference_date
 
 
@@ -77,6 +79,12 @@ def resolve_period_after_next(unit: str, reference_date: date) -> Period:
 def resolve_relative_year(reference_date: date, modifier: str | None = None) -> int:
     """Example: "next year"."""
     return reference_date.year + (1 if modifier else 0)
+
+
+@RULES.register("PERIOD", f"this {UNIT} or the? next", not_before=f"WEEKDAY|{CALENDAR_UNIT}")
+def resolve_current_or_next_period(unit: str, reference_date: date) -> Period:
+    """Example: "this week or next"."""
+    return get_period(unit, reference_date, offset=1)
 
 
 @RULES.register("PERIOD", f"this {UNIT}", "(the|this)? coming unit:weekend")

@@ -1,6 +1,7 @@
 """Weekdays and days of the month that are named without a month."""
 
 from datetime import date, timedelta
+from itertools import islice
 
 from analysis.deadlines.arithmetic import (
     Duration,
@@ -22,8 +23,8 @@ WEEKDAY = "weekday:WEEKDAY"
 MODIFIED_WEEKDAY = f"this? (next|coming)? {WEEKDAY}"
 FROM_NOW = "(from (now|DAY)|later|hence)"
 NON_DATE_CONTINUATION = f"of|NUMBER|DURATION|{build_alternation('ranked_nouns')}"
-# Beyond this distance, a weekday that agrees with a day of the month is more likely a slip than the speaker's intent.
-MAX_AGREEMENT_DISTANCE = timedelta(days=70)
+# A weekday that agrees only with a later occurrence of the day number is more likely a speaker's error.
+MAX_OCCURRENCE_COUNT = 3
 
 
 @RULES.register("WEEKDAY", f"{WEEKDAY} (DAY_PART|{TIME_PREPOSITION}? TIME)+", before="of? PERIOD|DAY|the ORDINAL")
@@ -56,9 +57,8 @@ def resolve_weekday_of_week(weekday: int, period: Period) -> date | None:
 @RULES.register("DAY", f"{MODIFIED_WEEKDAY} the? day_number:ORDINAL", not_before="NUMBER", is_phrase_final=True)
 def resolve_weekday_with_ordinal(weekday: int, day_number: int, reference_date: date) -> date | Unresolved:
     """Example: "Friday the 12th"."""
-    days = (day for day in generate_occurrences(day_number, reference_date) if day.weekday() == weekday)
-    day = next(days, date.max)
-    return day if day - reference_date <= MAX_AGREEMENT_DISTANCE else UNRESOLVED
+    days = islice(generate_occurrences(day_number, reference_date), MAX_OCCURRENCE_COUNT)
+    return next((day for day in days if day.weekday() == weekday), UNRESOLVED)
 
 
 @RULES.register("DAY", f"{MODIFIED_WEEKDAY} the? day? day_number:NUMBER", before="$|at|TIME")
@@ -98,7 +98,7 @@ def resolve_next_weekday(weekday: int, modifier: str, reference_date: date) -> d
     return get_weekday_in_week(weekday, reference_date + timedelta(weeks=2 if modifier == "next_to_next" else 1))
 
 
-@RULES.register("DAY", f"this {WEEKDAY}")
+@RULES.register("DAY", f"this {WEEKDAY}", not_before="coming")
 def resolve_this_weekday(weekday: int, reference_date: date) -> date:
     """Example: "this Friday", which said on a Friday is that day."""
     return get_weekday_on_or_after(weekday, reference_date)
@@ -110,7 +110,9 @@ def resolve_weekday(weekday: int, reference_date: date) -> date:
     return get_weekday_after(weekday, reference_date)
 
 
-@RULES.register("DAY", "the? day_number:ORDINAL", after=DATE_INTRODUCTION, not_before=NON_DATE_CONTINUATION)
+@RULES.register(
+    "DAY", "the? day_number:ORDINAL", after=f"{DATE_INTRODUCTION}|it|them", not_before=NON_DATE_CONTINUATION
+)
 def resolve_high_ordinal(day_number: int, reference_date: date) -> date | None:
     """Example: "he said the fifteenth". Ordinals from the tenth up rarely rank anything but days."""
     return get_next_occurrence(day_number, None, reference_date) if 10 <= day_number <= 31 else None

@@ -14,6 +14,7 @@ EVENT_DATE = date(2027, 6, 7)
         (["The launch is on June 7th."], "launch"),
         (["the board meeting has been moved to the seventh of june"], "board meeting"),
         (["The board meets on June 7th."], "board meeting"),
+        (["The Easter review is on June 7th."], "easter review"),
         (["We open on the 7th of June."], "opening"),
         (["We go live on June 7th."], "go live"),
         (["The concrete pour is on June 7th."], "concrete pour"),

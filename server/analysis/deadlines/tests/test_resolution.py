@@ -71,7 +71,12 @@ def test_weekday_resolves_to_expected_week(expression, expected):
             "the day after tomorrow",
             "by day after",
         ],
-        "2027-03-09": ["Tuesday morning next week", "March 9 10 am", "at five on the ninth"],
+        "2027-03-09": [
+            "Tuesday morning next week",
+            "March 9 10 am",
+            "at five on the ninth",
+            "seven in the evening of the 9th",
+        ],
     }
 )
 def test_time_of_day_does_not_change_day(expression, expected):
@@ -92,7 +97,13 @@ def test_time_of_day_does_not_change_day(expression, expected):
         "2027-05-31": ["before June", "May"],
         "2027-06-04": ["the first week of June", "June first week"],
         "2027-06-15": ["mid-June", "the middle of June"],
-        "2027-06-30": ["by June", "next quarter", "the second quarter", "end of H1", "the first half of the year"],
+        "2027-06-30": [
+            "by June",
+            "next quarter",
+            "the second quarter of the year",
+            "end of H1",
+            "the first half of the year",
+        ],
         "2027-07-30": ["the last working day of July"],
         "2027-10-22": ["the second to last Friday of October"],
         "2027-10-29": ["the last Friday of October"],
