@@ -36,7 +36,7 @@ class TusView(APIView):
             detail = f"Tus-Resumable must be {TUS_VERSION}"
             raise ApiError(ErrorCode.UNSUPPORTED_TUS_VERSION, detail, {"Tus-Version": TUS_VERSION})
 
-    def options(self, request: Request, *args: Any, **kwargs: Any) -> Response:
+    def options(self, request: Any, *args: Any, **kwargs: Any) -> Response:
         return Response(status=204, headers={"Tus-Version": TUS_VERSION, "Tus-Extension": "creation"})
 
 
