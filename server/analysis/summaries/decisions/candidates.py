@@ -1,0 +1,92 @@
+"""Collects the clauses that could be decisions and can be written as a whole line."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass, replace
+
+from analysis.summaries.decisions.constructions import Commitment, Wording, find_wording
+from analysis.summaries.decisions.cues import MIN_CUE_SCORE, is_contested, score_cues
+from analysis.summaries.statements.antecedents import resolve_object_pronoun
+from analysis.summaries.statements.clauses import Clause
+from analysis.summaries.statements.grammar import is_whole_imperative, is_whole_statement
+from analysis.summaries.statements.phrases import Phrase
+from analysis.summaries.statements.references import has_dangling_reference
+from analysis.summaries.statements.trimming import list_prefixes
+from analysis.summaries.supersession import list_value_kinds
+from analysis.summaries.transcript import Transcript
+from analysis.summaries.vocabulary import WORD_CLASSES, contains_phrase
+
+ASKING_CONSTRUCTIONS = frozenset({"proposal", "question", "poll"})
+MAX_CLAUSE_LENGTH = 60
+
+
+@dataclass(frozen=True)
+class Candidate:
+    """`score` ranks the accepted candidates. `sources` are the clauses besides `clause` that the line cites."""
+
+    clause: Clause
+    wording: Wording
+    cue_score: int
+    score: float = 0.0
+    sources: tuple[Clause, ...] = ()
+
+
+def find_candidates(transcript: Transcript) -> list[Candidate]:
+    return [candidate for clause in transcript.clauses if (candidate := _build_candidate(clause, transcript))]
+
+
+def _build_candidate(clause: Clause, transcript: Transcript) -> Candidate | None:
+    if not clause.body.stems or is_contested(clause, transcript):
+        return None
+    for wording in _list_wordings(clause.body[:MAX_CLAUSE_LENGTH]):
+        if clause.is_question and wording.construction not in ASKING_CONSTRUCTIONS:
+            continue
+        phrase = resolve_object_pronoun(wording.phrase, clause, transcript)
+        for prefix in list_prefixes(phrase):
+            if _is_presentable(shortened := replace(wording, phrase=prefix)):
+                cue_score = score_cues(shortened, clause, transcript)
+                is_open = wording.construction in ASKING_CONSTRUCTIONS and cue_score < MIN_CUE_SCORE
+                is_past = contains_phrase(clause.spoken.words, "past_marker")
+                return None if is_open or is_past else Candidate(clause, shortened, cue_score)
+    return None
+
+
+def _list_wordings(body: Phrase) -> Iterator[Wording]:
+    """Yield the wording of `body`, then of a decision that starts inside it after a false start or a run-on."""
+    yield find_wording(body)
+    blockers = WORD_CLASSES["conditional"] | WORD_CLASSES["negation"] | WORD_CLASSES["hedge"] | {"before", "until"}
+    for index in range(1, len(body)):
+        if body.words[index - 1] in blockers or body.shape[index - 1] == "W":
+            return
+        if body.words[index] in {"we", "let"} and body.shape[index - 1] not in "MA":
+            wording = find_wording(body[index:])
+            if wording.commitment == Commitment.EXPLICIT or body.shape[index - 1] not in "NH":
+                yield wording
+
+
+def _is_presentable(wording: Wording) -> bool:
+    phrase = wording.phrase
+    is_whole = is_whole_imperative(phrase) if wording.is_imperative else is_whole_statement(phrase)
+    return (
+        is_whole
+        and not has_dangling_reference(phrase)
+        and WORD_CLASSES["hedge"].isdisjoint(phrase.words)
+        and WORD_CLASSES["vague_word"].isdisjoint(phrase.words)
+        and bool(phrase.subject_stems or any(list_value_kinds(phrase)))
+        and not _is_procedure(wording)
+    )
+
+
+def _is_procedure(wording: Wording) -> bool:
+    """Match "move on to the next item" and "discuss the budget"."""
+    phrase = wording.phrase
+    verb = re.match(r"(?:AR)?V|P[RMA]*V(?:TV)?", phrase.shape)
+    if (
+        verb
+        and wording.commitment < Commitment.EXPLICIT
+        and phrase.words[verb.end() - 1] in WORD_CLASSES["procedure_verb"]
+    ):
+        return wording.construction != "wish" or "T" in verb.group()
+    if contains_phrase(phrase.words, "procedure_phrase"):
+        return True
+    return wording.commitment < Commitment.EXPLICIT and contains_phrase(phrase.words, "procedure_noun")

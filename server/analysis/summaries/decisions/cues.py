@@ -1,0 +1,90 @@
+"""Scores the signs around a clause that it settles a matter. A score of `MIN_CUE_SCORE` makes a decision."""
+
+from analysis.summaries.decisions.constructions import Wording
+from analysis.summaries.statements.clauses import Clause
+from analysis.summaries.transcript import Transcript
+from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase
+
+MIN_CUE_SCORE = 3
+REPLY_CLAUSE_COUNT = 2
+QUESTION_CLAUSE_COUNT = 6
+DIRECT_ANSWER_DISTANCE = 2
+
+RATIFICATION = compile_pattern("<ratification> | ^ <opening_filler>* <short_ratification> then? $")
+CHOICE_QUESTION = compile_pattern(
+    "(shall | should | are | do) we (?! have | know | all here | on) | which | are we all happy"
+)
+CHOICE_VERB = compile_pattern("(do not)? <choice_verb>")
+AGREEMENT = compile_pattern("<agreement>")
+PROPOSING_CONSTRUCTIONS = frozenset({"proposal", "question", "poll", "suggestion"})
+
+
+def score_cues(wording: Wording, clause: Clause, transcript: Transcript) -> int:
+    if _is_ratified(clause, transcript):
+        return MIN_CUE_SCORE + wording.commitment + _score_verb(wording)
+    if wording.construction in PROPOSING_CONSTRUCTIONS:
+        acceptance_score = 1 if wording.construction == "suggestion" else 2
+        return wording.commitment + _score_verb(wording) + acceptance_score if _is_accepted(clause, transcript) else 0
+    return (
+        wording.commitment
+        + _score_verb(wording)
+        + min(len(WORD_CLASSES["conclusion_marker"].intersection(clause.opening)), 1 + wording.is_imperative)
+        + 2 * contains_phrase(clause.spoken.words, "policy_marker")
+        + 2 * _answers_choice_question(wording, clause, transcript)
+    )
+
+
+def is_contested(clause: Clause, transcript: Transcript) -> bool:
+    """Tell whether the first reply is an objection: "Let's drop the demo." "No, sales needs it."."""
+    reply = _find_reply(clause, transcript)
+    is_negative = not WORD_CLASSES["negation"].isdisjoint(clause.body.words)
+    return reply is not None and not is_negative and compile_pattern("<refusal>").match(reply.spoken.words) is not None
+
+
+def _score_verb(wording: Wording) -> int:
+    if not wording.is_imperative:
+        return 0
+    verb = wording.phrase.words[wording.phrase.shape.index("V")]
+    if CHOICE_VERB.match(wording.phrase.words):
+        return 2
+    if verb in WORD_CLASSES["policy_verb"]:
+        # The simple present also describes habits: "We keep the logs for a week."
+        return 1 if wording.construction == "present" else 2
+    return int(verb in WORD_CLASSES["weak_policy_verb"] or wording.phrase.words[:2] == ("do", "not"))
+
+
+def _is_ratified(clause: Clause, transcript: Transcript) -> bool:
+    """Match "..., that's final", a reply of "Agreed", and "Motion carries, ..."."""
+    if contains_phrase(clause.spoken.words, "ratification"):
+        return True
+    for other in transcript.get_following_clauses(clause, REPLY_CLAUSE_COUNT + 1):
+        if RATIFICATION.search(other.spoken.words) and len(other.body.stems) <= 2:
+            return True
+        if len(other.body.stems) > 1:
+            break
+    return any(
+        contains_phrase(other.spoken.words, "vote") and other.speaker == clause.speaker
+        for other in transcript.get_preceding_clauses(clause, REPLY_CLAUSE_COUNT)
+    )
+
+
+def _is_accepted(clause: Clause, transcript: Transcript) -> bool:
+    reply = _find_reply(clause, transcript)
+    if reply is None or not WORD_CLASSES["objection"].isdisjoint(reply.spoken.words):
+        return False
+    return AGREEMENT.match(reply.spoken.words) is not None
+
+
+def _find_reply(clause: Clause, transcript: Transcript) -> Clause | None:
+    following = transcript.get_following_clauses(clause, REPLY_CLAUSE_COUNT)
+    return next((other for other in following if other.speaker != clause.speaker), None)
+
+
+def _answers_choice_question(wording: Wording, clause: Clause, transcript: Transcript) -> bool:
+    """Match "Should we drill before the rains?" ... "We shall drill in July."."""
+    for other in transcript.get_preceding_clauses(clause, QUESTION_CLAUSE_COUNT):
+        if other.is_question and CHOICE_QUESTION.match(other.body.words):
+            is_direct = wording.is_imperative and clause.index - other.index <= DIRECT_ANSWER_DISTANCE
+            if is_direct or other.body.stems & clause.body.stems:
+                return True
+    return False

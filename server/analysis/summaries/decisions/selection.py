@@ -1,0 +1,82 @@
+"""Chooses the decisions of a brief, and the passages that each one cites."""
+
+import math
+from collections.abc import Iterator, Sequence
+from dataclasses import replace
+
+from analysis.summaries.decisions.candidates import Candidate, find_candidates
+from analysis.summaries.decisions.constructions import Commitment
+from analysis.summaries.decisions.cues import MIN_CUE_SCORE
+from analysis.summaries.decisions.passage_model import predict_probabilities
+from analysis.summaries.decisions.revisions import apply_revisions
+from analysis.summaries.lines import Line
+from analysis.summaries.statements.clauses import Clause
+from analysis.summaries.transcript import Transcript
+
+SHORTLIST_LENGTH = 30
+MAX_PASSAGE_COUNT = 5
+MIN_PASSAGE_GAP = 3
+LIKELY_CLAUSE_COUNT = 120
+MAX_SUBJECT_SHARE = 0.05
+MIN_MODEL_SCORE = 0.15
+STATEMENT_WEIGHT = 0.6
+CUE_WEIGHT = 2.0
+
+
+def rank_decisions(transcript: Transcript) -> list[Line]:
+    """Return the decisions in their final form, the most certain first."""
+    candidates = find_candidates(transcript)
+    if transcript.is_long:
+        accepted = list(_accept_with_model(candidates, transcript))
+    else:
+        accepted = [replace(item, score=item.cue_score) for item in candidates if item.cue_score >= MIN_CUE_SCORE]
+    shortlist = _sort_by_score(accepted)[:SHORTLIST_LENGTH]
+    decisions = apply_revisions(sorted(shortlist, key=lambda item: item.clause.index), transcript)
+    return [_build_line(decision) for decision in _sort_by_score(decisions)]
+
+
+def _accept_with_model(candidates: Sequence[Candidate], transcript: Transcript) -> Iterator[Candidate]:
+    """In a long meeting most intentions are passing ideas, so only an explicit decision needs no model score."""
+    probabilities = predict_probabilities(transcript)
+    likely_clauses = sorted(transcript.clauses, key=lambda clause: -probabilities[clause.index])[:LIKELY_CLAUSE_COUNT]
+    for candidate in candidates:
+        sources = _find_related_passages(candidate, likely_clauses, transcript)
+        own_score = probabilities[candidate.clause.index] * _get_wording_weight(candidate)
+        subject_score = 1 - math.prod(1 - probabilities[clause.index] for clause in (candidate.clause, *sources))
+        score = math.sqrt(own_score * subject_score)
+        if score >= MIN_MODEL_SCORE or candidate.cue_score >= Commitment.EXPLICIT:
+            yield replace(candidate, score=score, sources=sources)
+
+
+def _get_wording_weight(candidate: Candidate) -> float:
+    if candidate.cue_score >= MIN_CUE_SCORE:
+        return CUE_WEIGHT
+    return STATEMENT_WEIGHT if candidate.wording.construction == "statement" else 1.0
+
+
+def _find_related_passages(
+    candidate: Candidate, likely_clauses: Sequence[Clause], transcript: Transcript
+) -> tuple[Clause, ...]:
+    """Return one clause of each other passage in which the same subject is proposed, agreed or recapped."""
+    stems = candidate.wording.phrase.subject_stems
+    # A word that runs through the whole meeting, such as the product's name, links unrelated passages.
+    max_count = MAX_SUBJECT_SHARE * len(transcript.clauses)
+    stems = frozenset(stem for stem in stems if transcript.stem_counts[stem] <= max_count) or stems
+    passages = [candidate.clause]
+    for clause in likely_clauses:
+        if len(passages) < MAX_PASSAGE_COUNT and not stems.isdisjoint(clause.body.stems):
+            gap = min(abs(clause.segment_indexes[0] - other.segment_indexes[0]) for other in passages)
+            if gap >= MIN_PASSAGE_GAP:
+                passages.append(clause)
+    return tuple(passages[1:])
+
+
+def _sort_by_score(candidates: Sequence[Candidate]) -> list[Candidate]:
+    """Of two equal candidates the later comes first, since a recap is the fuller and final form."""
+    return sorted(candidates, key=lambda item: (-item.score, -item.clause.index))
+
+
+def _build_line(decision: Candidate) -> Line:
+    passage_starts = [clause.segment_indexes[0] for clause in (decision.clause, *decision.sources)]
+    segment_indexes = tuple(dict.fromkeys([*passage_starts, *decision.clause.segment_indexes]))
+    return Line(decision.wording.phrase, segment_indexes, decision.clause, is_imperative=decision.wording.is_imperative)

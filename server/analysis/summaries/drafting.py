@@ -1,0 +1,64 @@
+"""Assembles the brief of one meeting."""
+
+import math
+from collections.abc import Mapping, Sequence
+
+from analysis.summaries.decisions.selection import rank_decisions
+from analysis.summaries.executive_summary import write_summary
+from analysis.summaries.follow_ups import rank_follow_ups
+from analysis.summaries.key_phrases import rank_key_phrases
+from analysis.summaries.key_points import rank_key_points
+from analysis.summaries.lines import convert_action_item, select_distinct, write_lines
+from analysis.summaries.titles import write_title
+from analysis.summaries.transcript import build_transcript
+from analysis.types import ActionItem, BriefDraft, Segment
+
+MAX_DECISION_COUNT = 7
+MAX_FOLLOW_UP_COUNT = 4
+MIN_KEY_POINT_LIMIT = 3
+MAX_KEY_POINT_LIMIT = 7
+DECISION_TOPIC_WEIGHT = 2.5
+TASK_TOPIC_WEIGHT = 1.2
+OTHER_TOPIC_WEIGHT = 0.8
+
+
+def summarize_meeting(
+    segments: Sequence[Segment], *, action_items: Sequence[ActionItem], speaker_names: Mapping[str, str]
+) -> BriefDraft:
+    """No line of the result repeats another list's line or one of `action_items`."""
+    transcript = build_transcript(segments, speaker_names)
+    tasks = [convert_action_item(item) for item in action_items]
+    decisions = select_distinct(rank_decisions(transcript), shown_lines=tasks, max_count=MAX_DECISION_COUNT)
+    outcomes = [*tasks, *decisions]
+    follow_ups = select_distinct(rank_follow_ups(transcript), shown_lines=outcomes, max_count=MAX_FOLLOW_UP_COUNT)
+    key_points = select_distinct(
+        rank_key_points(transcript, outcomes),
+        shown_lines=[*outcomes, *follow_ups],
+        max_count=_compute_key_point_limit(transcript.word_count),
+    )
+    key_phrases = rank_key_phrases(
+        transcript,
+        weighted_lines=[
+            *((DECISION_TOPIC_WEIGHT, line) for line in decisions),
+            *((TASK_TOPIC_WEIGHT, line) for line in tasks),
+            *((OTHER_TOPIC_WEIGHT, line) for line in (*key_points, *follow_ups)),
+        ],
+        person_names={*speaker_names.values(), *(item.owner for item in action_items if item.owner)},
+    )
+    # The best key point moves to the summary, unless it is the only one and the summary has outcomes to report.
+    lead_points = key_points[:1] if len(key_points) > 1 or not outcomes else []
+    return BriefDraft(
+        title=write_title(transcript, key_phrases, decisions),
+        summary=write_summary(
+            transcript, key_phrases=key_phrases, lead_points=lead_points, decisions=decisions, action_items=action_items
+        ),
+        key_points=write_lines(key_points[len(lead_points) :]),
+        decisions=write_lines(decisions),
+        follow_ups=write_lines(follow_ups),
+        action_items=tuple(action_items),
+    )
+
+
+def _compute_key_point_limit(word_count: int) -> int:
+    """Allow one more key point each time that the meeting doubles in length, from 3 at 150 words."""
+    return min(max(round(math.log2(1 + word_count / 20)), MIN_KEY_POINT_LIMIT), MAX_KEY_POINT_LIMIT)

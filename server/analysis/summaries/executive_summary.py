@@ -1,0 +1,107 @@
+"""Writes two to four sentences: what the meeting was about, the main news, what was decided and what happens next."""
+
+from collections.abc import Sequence
+
+from analysis.summaries.key_phrases import KeyPhrase
+from analysis.summaries.lines import Line, sort_by_time, write_lines
+from analysis.summaries.statements.grammar import is_whole_imperative
+from analysis.summaries.statements.phrases import parse_imperative
+from analysis.summaries.statements.references import has_dangling_reference
+from analysis.summaries.transcript import Transcript
+from analysis.text import capitalize_first, inflect_verb
+from analysis.types import ActionItem, BriefLine
+
+MAX_NAMED_OUTCOME_COUNT = 2
+MAX_TASK_WORD_COUNT = 12
+
+
+def write_summary(
+    transcript: Transcript,
+    *,
+    key_phrases: Sequence[KeyPhrase],
+    lead_points: Sequence[Line],
+    decisions: Sequence[Line],
+    action_items: Sequence[ActionItem],
+) -> tuple[BriefLine, ...]:
+    """`key_phrases` and `decisions` are ranked, best first. `lead_points` holds at most one statement."""
+    if not transcript.clauses:
+        return ()
+    outcomes = [*_describe_decisions(decisions, transcript), *_describe_tasks(action_items, transcript)]
+    topics = _describe_topics(key_phrases, transcript)
+    if not outcomes:
+        outcomes = [BriefLine("No decisions or tasks were recorded.", topics.segment_indexes)]
+    return (topics, *write_lines(lead_points), *outcomes)
+
+
+def _describe_topics(key_phrases: Sequence[KeyPhrase], transcript: Transcript) -> BriefLine:
+    topics = key_phrases[: 4 if transcript.is_long else 3]
+    if not topics:
+        return BriefLine("The recording has no clear topic.", transcript.clauses[0].segment_indexes)
+    names = [f"the {topic.phrase.text}" if topic.has_determiner else topic.phrase.text for topic in topics]
+    opening = "This memo covers" if transcript.is_memo else "The meeting covered"
+    return _build_sentence(f"{opening} {_join_list(names)}", [topic.segment_index for topic in topics])
+
+
+def _describe_decisions(decisions: Sequence[Line], transcript: Transcript) -> list[BriefLine]:
+    if not decisions:
+        return []
+    same_form = [line for line in decisions if line.is_imperative == decisions[0].is_imperative]
+    named = sort_by_time(same_form[:MAX_NAMED_OUTCOME_COUNT])
+    opening = "The decision was" if transcript.is_memo else "It was agreed"
+    text = f"{opening} {_join_list([_write_complement(line) for line in named])}"
+    return [_build_sentence(text, [line.segment_indexes[0] for line in named])]
+
+
+def _write_complement(decision: Line) -> str:
+    """Return "to move the launch", "not to discount kegs" or "that the case will be rubber"."""
+    if not decision.is_imperative:
+        return f"that {decision.phrase.lower_first_word().text}"
+    if decision.phrase.words[:2] == ("do", "not"):
+        return f"not to {decision.phrase[2:].text}"
+    return f"to {decision.phrase.text}"
+
+
+def _describe_tasks(action_items: Sequence[ActionItem], transcript: Transcript) -> list[BriefLine]:
+    if not action_items:
+        return []
+    named = _select_main_tasks(action_items, transcript)
+    texts = [item.text[:1].lower() + item.text[1:].rstrip(".") for item in named]
+    if not named:
+        text = "One task was recorded" if len(action_items) == 1 else f"There are {len(action_items)} tasks to do"
+    elif len(named) < len(action_items):
+        text = f"The next steps include {_join_list([_write_gerund(text) for text in texts])}"
+    elif len({item.owner for item in named if _has_named_owner(item)}) == len(named):
+        text = ", and ".join(f"{item.owner} will {text}" for item, text in zip(named, texts, strict=True))
+    else:
+        text = f"The next {'step is' if len(named) == 1 else 'steps are'} to {_join_list(texts)}"
+    return [_build_sentence(text, [index for item in named or action_items[:1] for index in item.segment_indexes[:1]])]
+
+
+def _select_main_tasks(action_items: Sequence[ActionItem], transcript: Transcript) -> list[ActionItem]:
+    """Return the short tasks that are closest to the meeting's topics, in spoken order."""
+    weights = {}
+    for index, item in enumerate(action_items):
+        phrase = parse_imperative(item.text)
+        is_simple = len(phrase) <= MAX_TASK_WORD_COUNT and "KV" not in phrase.shape and "not" not in phrase.words
+        if is_simple and is_whole_imperative(phrase) and not has_dangling_reference(phrase):
+            weights[index] = transcript.sum_weights(phrase.subject_stems)
+    best_indexes = sorted(weights, key=lambda index: -weights[index])[:MAX_NAMED_OUTCOME_COUNT]
+    return [action_items[index] for index in sorted(best_indexes)]
+
+
+def _has_named_owner(item: ActionItem) -> bool:
+    """A label such as "Speaker 2" would go stale in the summary when the user names that speaker."""
+    return item.owner is not None and item.owner != item.owner_speaker
+
+
+def _write_gerund(task_text: str) -> str:
+    verb, _, rest = task_text.partition(" ")
+    return f"{inflect_verb(verb, 'VBG')} {rest}"
+
+
+def _join_list(parts: Sequence[str]) -> str:
+    return parts[0] if len(parts) == 1 else f"{', '.join(parts[:-1])} and {parts[-1]}"
+
+
+def _build_sentence(text: str, segment_indexes: Sequence[int]) -> BriefLine:
+    return BriefLine(f"{capitalize_first(text)}.", tuple(dict.fromkeys(segment_indexes)))

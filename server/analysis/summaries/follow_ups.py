@@ -1,0 +1,98 @@
+"""Finds what a meeting left open: matters put off, and questions that nobody could answer."""
+
+import re
+from typing import NamedTuple
+
+from analysis.summaries.lines import Line
+from analysis.summaries.statements.antecedents import resolve_object_pronoun
+from analysis.summaries.statements.clauses import Clause
+from analysis.summaries.statements.grammar import is_fluent
+from analysis.summaries.statements.phrases import Phrase, parse_imperative
+from analysis.summaries.statements.references import has_dangling_reference
+from analysis.summaries.statements.trimming import list_prefixes
+from analysis.summaries.transcript import Transcript
+from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase
+
+MAX_CLAUSE_LENGTH = 40
+
+_PLAN = (
+    "((we | i) <adverb>* (will | can | should | could | shall | are going to)? <adverb>* ((need | have) to)? | let us)"
+)
+_WH = "(whether | if | who | what | when | where | which | why | how)"
+_MUST_DECIDE = "will? (need | have | have yet) to (decide | figure out | work out) | have not yet? decided"
+_IS_UNKNOWN = "we still? (do not yet? know | are still? not sure) | nobody knows | it is still? (unclear | not clear)"
+
+
+class Rewrite(NamedTuple):
+    """The line is `verb`, followed by the words that the group `rest` of `pattern` matches."""
+
+    verb: str
+    pattern: str
+
+
+REWRITES = (
+    # "Let's come back to annual pricing once the test ends." "Park the rebrand for now."
+    Rewrite("revisit", f"({_PLAN}? <revisit> | {_PLAN} <defer>) (?P<rest> _+?) (for now | for today)? $"),
+    Rewrite("revisit", "<defer> (?P<rest> _+) for now $"),
+    # "We'll discuss the budget next week."
+    Rewrite("", f"{_PLAN} (?P<rest> <discuss> _+ <later> _*)"),
+    # "We still need to decide whether to renew the lease."
+    Rewrite("decide", f"we <adverb>* ({_MUST_DECIDE}) (?P<rest> ({_WH} | on) _+?) yet? $"),
+    # "We don't know yet when the permit arrives."
+    Rewrite("find out", f"({_IS_UNKNOWN}) yet? (?P<rest> {_WH} _+?) yet? $"),
+    # "The open question is who pays for shipping."
+    Rewrite("work out", f"_? (open | remaining | big)? question (is | remains) (?P<rest> {_WH} _+)"),
+    # "We're still waiting on the permit."
+    Rewrite("", "(?P<rest> we (are still? waiting (on | for | to hear) | still? have not heard) _+)"),
+    # "The venue is still undecided."
+    Rewrite("", "(?P<rest> _{1,8} (is | are | remains) <unresolved> _*)"),
+)
+UNKNOWN_REPLY = compile_pattern("<opening_filler>* <unknown>")
+
+
+def rank_follow_ups(transcript: Transcript) -> list[Line]:
+    """Return the open matters, those closest to the meeting's topics first."""
+    lines = [line for clause in transcript.clauses if (line := _build_line(clause, transcript))]
+    return sorted(lines, key=lambda line: -transcript.sum_weights(line.phrase.subject_stems))
+
+
+def _build_line(clause: Clause, transcript: Transcript) -> Line | None:
+    if not 1 < len(clause.body) <= MAX_CLAUSE_LENGTH:
+        return None
+    if clause.is_question:
+        is_open = _is_unanswered(clause, transcript) and _is_whole_question(clause.body)
+        return Line(clause.body, clause.segment_indexes, clause, is_question=True) if is_open else None
+    for verb, pattern in REWRITES:
+        if match := compile_pattern(pattern).match(clause.body.words):
+            phrase = resolve_object_pronoun(
+                parse_imperative(verb) + clause.body[match.groups["rest"]], clause, transcript
+            )
+            prefix = next(filter(_is_presentable, list_prefixes(phrase)), None)
+            return Line(prefix, clause.segment_indexes, clause) if prefix else None
+    return None
+
+
+def _is_unanswered(question: Clause, transcript: Transcript) -> bool:
+    """Match "When is the audit?" "No idea."."""
+    return any(
+        reply.speaker != question.speaker and UNKNOWN_REPLY.match(reply.spoken.words)
+        for reply in transcript.get_following_clauses(question, 1)
+    )
+
+
+def _is_whole_question(phrase: Phrase) -> bool:
+    """Check the words after the inverted verb, which would look like a restart in a statement."""
+    opening = re.match(r"(W[QJRN]*)?[AM]R?P?", phrase.shape)
+    return opening is not None and _is_presentable(phrase[opening.end() :])
+
+
+def _is_presentable(phrase: Phrase) -> bool:
+    # An indirect question may end in its verb: "when the audit is".
+    checked = phrase[:-1] if re.search(r"W.*NA$", phrase.shape) else phrase
+    return (
+        bool(phrase.subject_stems)
+        and is_fluent(checked, clause_count=1)
+        and not has_dangling_reference(phrase)
+        and WORD_CLASSES["vague_word"].isdisjoint(phrase.words)
+        and not contains_phrase(phrase.words, "procedure_phrase")
+    )

@@ -1,0 +1,61 @@
+"""A line of a brief before it is written out, and the selection of lines that do not repeat one another."""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+
+from analysis.summaries.statements.clauses import Clause
+from analysis.summaries.statements.phrases import Phrase, parse_imperative, write_sentence
+from analysis.types import ActionItem, BriefLine
+
+MIN_REPEATED_SHARE = 0.7
+MIN_REPEATED_SHARE_IN_SEGMENT = 0.6
+
+
+@dataclass(frozen=True)
+class Line:
+    """`clause` is where the line was said. A task has none."""
+
+    phrase: Phrase
+    segment_indexes: tuple[int, ...]
+    clause: Clause | None = None
+    is_imperative: bool = False
+    is_question: bool = False
+
+
+def convert_action_item(item: ActionItem) -> Line:
+    return Line(parse_imperative(item.text), item.segment_indexes, is_imperative=True)
+
+
+def select_distinct(ranked_lines: Iterable[Line], *, shown_lines: Sequence[Line], max_count: int) -> list[Line]:
+    """Return the first `max_count` of `ranked_lines` that repeat neither one another nor one of `shown_lines`."""
+    selected: list[Line] = []
+    for line in ranked_lines:
+        if len(selected) == max_count:
+            break
+        if not any(_is_repeat(line, other) for other in (*selected, *shown_lines)):
+            selected.append(line)
+    return selected
+
+
+def write_lines(lines: Iterable[Line]) -> tuple[BriefLine, ...]:
+    """Return `lines` as sentences, in spoken order."""
+    return tuple(
+        BriefLine(write_sentence(line.phrase, "?" if line.is_question else "."), line.segment_indexes)
+        for line in sort_by_time(lines)
+    )
+
+
+def sort_by_time(lines: Iterable[Line]) -> list[Line]:
+    return sorted(lines, key=lambda line: (line.segment_indexes[0], line.clause.index if line.clause else 0))
+
+
+def _is_repeat(line: Line, other: Line) -> bool:
+    if line.clause is other.clause:
+        return True
+    stems, other_stems = line.phrase.stems, other.phrase.stems
+    shared_count = len(stems & other_stems)
+    if line.segment_indexes[0] in other.segment_indexes[: 1 if other.clause else None]:
+        return shared_count >= max(MIN_REPEATED_SHARE_IN_SEGMENT * min(len(stems), len(other_stems)), 1)
+    # "The venue holds ninety" adds to the task "Book the venue", so the share is that of the new line.
+    is_covered = shared_count >= MIN_REPEATED_SHARE * len(stems)
+    return is_covered or (other.clause is not None and len(other_stems) > 1 and other_stems <= stems)

@@ -1,0 +1,124 @@
+"""Tells whole statements from the fragments and restarts of speech. In doubt, a phrase is rejected."""
+
+import re
+from itertools import pairwise
+
+from analysis.summaries.statements.phrases import Phrase
+from analysis.summaries.statements.shapes import CLAUSE_START_PATTERN, NOUN_PHRASE
+from analysis.summaries.vocabulary import WORD_CLASSES
+from analysis.text import STOP_WORDS, get_rarity, is_common_word
+
+MAX_WORD_COUNT = 26
+MAX_FRAGMENT_LENGTH = 4
+MIN_FRAGMENT_RARITY = 0.6
+MIN_REPEAT_DISTANCE = 4
+
+FRONTED_PHRASE_PATTERN = re.compile(rf"I{NOUN_PHRASE}(?=[PDX])|I(?=C)|[JQ]?N(?=P)|KR(?=[PD])|R(?=[PDX])")
+FINITE_GROUP_PATTERN = re.compile(r"[PYXH]Q?R*[MAVZE]|(?<=[NC])R*[MAZ]")
+CONNECTOR_PATTERN = re.compile(r"[SWHK]")
+BROKEN_SEQUENCE_PATTERN = re.compile(
+    r"""
+      [Dp][^NJCGERQ] | DR+[^RJEGCQ]   # "the we", "a very of"
+    | T[PMTKZS] | I[MAKVZ]            # "to we", "with is"
+    | PQ?R*[PYDNIJCKSGTWOHX]          # "we the"
+    | MR*[^RVA]                       # "will the"
+    | AR*[MPZ] | [VZ][MZ]             # "is can", "make goes"
+    | DJ+[DPYMAIT]                    # "a small the"
+    | [KS][KSM] | WK | U              # "and but"
+    | N{5}
+    """,
+    re.VERBOSE,
+)
+
+
+def is_whole_statement(phrase: Phrase) -> bool:
+    """Accept a subject, a finite verb and a complete ending: "The appeal brought in eighteen thousand"."""
+    start = find_clause_start(phrase)
+    return start is not None and start.end() < len(phrase) and is_fluent(phrase, clause_count=1)
+
+
+def is_whole_imperative(phrase: Phrase) -> bool:
+    """Accept a base verb and a complete ending: "Move the launch to March"."""
+    return len(phrase) > 1 and phrase.shape[0] in "VA" and is_fluent(phrase, clause_count=0)
+
+
+def find_clause_start(phrase: Phrase) -> re.Match[str] | None:
+    """Match the subject and its verb in `phrase.shape`, also after a fronted phrase such as "in March"."""
+    fronted = FRONTED_PHRASE_PATTERN.match(phrase.shape)
+    match = CLAUSE_START_PATTERN.match(phrase.shape[:MAX_WORD_COUNT], fronted.end() if fronted else 0)
+    if match and any(token.punctuation for token in phrase.tokens[match.start() : match.end()]):
+        return None
+    return match
+
+
+def is_fluent(phrase: Phrase, *, clause_count: int) -> bool:
+    """Tell whether `phrase` runs to its end without a restart. It may hold `clause_count` unconnected clauses."""
+    return (
+        0 < len(phrase) <= MAX_WORD_COUNT
+        and _has_complete_ending(phrase)
+        and not BROKEN_SEQUENCE_PATTERN.search(phrase.shape)
+        and _count_unconnected_clauses(phrase) <= clause_count
+        and not _has_stray_preposition(phrase)
+        and not _has_stray_comma(phrase)
+        and not _has_restart(phrase)
+        and not _has_word_fragment(phrase)
+        and WORD_CLASSES["profanity"].isdisjoint(phrase.words)
+    )
+
+
+def _has_complete_ending(phrase: Phrase) -> bool:
+    if phrase.words[-1] in WORD_CLASSES["incomplete_ending"] or re.search(r"[DI]R*J+$|DR$", phrase.shape):
+        return phrase.words[-1].endswith(("th", "first", "second", "third", "usual", "good", "free"))
+    return phrase.shape[-1] in "NCJREGVZYO" or phrase.words[-1] in WORD_CLASSES["particle"]
+
+
+def _count_unconnected_clauses(phrase: Phrase) -> int:
+    links = WORD_CLASSES["reporting_verb"] | WORD_CLASSES["contact_clause_head"] | {"until", "till", "before", "after"}
+    connector_count = len(CONNECTOR_PATTERN.findall(phrase.shape[1:])) + sum(word in links for word in phrase.words)
+    return len(FINITE_GROUP_PATTERN.findall(phrase.shape)) - connector_count
+
+
+def _has_stray_preposition(phrase: Phrase) -> bool:
+    """Find the restart in "depends of on the cost" and "a lot of we need"."""
+    for match in re.finditer(r"(?=[IT][ITP])", phrase.shape):
+        first, second = phrase.words[match.start() : match.start() + 2]
+        is_compound = f"{first} {second}" in WORD_CLASSES["compound_preposition"] or first in WORD_CLASSES["particle"]
+        is_clause_link = first in {"until", "till", "before", "after", "since", "than", "as"}
+        if not (is_compound or is_clause_link or second in WORD_CLASSES["approximator"]):
+            return True
+    return False
+
+
+def _has_stray_comma(phrase: Phrase) -> bool:
+    """Find the break in "we need the, a case" and any inner dash, colon or quotation."""
+    return any(
+        (letter in "DPMATKSpH" and bool(token.punctuation)) or bool(token.punctuation.strip(",.'’"))
+        for token, letter in zip(phrase.tokens[:-1], phrase.shape, strict=False)
+    )
+
+
+def _has_restart(phrase: Phrase) -> bool:
+    """Find the second attempt in "the case of the case" and "is was"."""
+    pairs = list(pairwise(phrase.words))
+    if len(set(pairs)) < len(pairs) or any(
+        {first, second} <= {"is", "are", "was", "were", "has"} for first, second in pairs
+    ):
+        return True
+    return any(
+        word not in STOP_WORDS and letter != "C" and word in phrase.words[index + 1 : index + MIN_REPEAT_DISTANCE]
+        for index, (word, letter) in enumerate(zip(phrase.words, phrase.shape, strict=True))
+    )
+
+
+def _has_word_fragment(phrase: Phrase) -> bool:
+    """Find a broken-off word, such as "rever" or "th"."""
+    for index, token in enumerate(phrase.tokens):
+        if not token.word.isalpha() or token.word in STOP_WORDS or (index > 0 and not token.text.islower()):
+            continue
+        following = phrase.words[index + 1 : index + MIN_REPEAT_DISTANCE]
+        if len(token.word) <= 2 or any(word.startswith(token.word) for word in following):
+            return not token.text.isupper() or len(token.word) == 1
+        is_short = len(token.word) <= MAX_FRAGMENT_LENGTH and token.text.islower()
+        if is_short and not is_common_word(token.word) and get_rarity(token.word) > MIN_FRAGMENT_RARITY:
+            return True
+    return False

@@ -1,0 +1,85 @@
+"""A shape has one letter per word for its part of speech, so that grammar rules are short regular expressions.
+
+"We will ship the new build" has the shape "PMVDJN".
+
+    D determiner    Q quantifier    p possessive 's    J adjective     N noun          C number
+    P I, we, they   Y it, you       O me, us, them     X there         H that          W wh-word
+    M modal         A auxiliary     V base verb        Z verb in -s    E verb in -ed   G verb in -ing
+    R adverb        I preposition   T to               K conjunction   S subordinator  U interjection
+"""
+
+import re
+from collections.abc import Sequence
+
+from analysis.summaries.vocabulary import WORD_CLASSES
+from analysis.text import Token, get_lemma, is_base_verb, is_common_word, is_noun
+
+_LETTER_BY_CLASS = {
+    "determiner": "D",
+    "quantifier": "Q",
+    "subject_pronoun": "P",
+    "neutral_pronoun": "Y",
+    "object_pronoun": "O",
+    "modal": "M",
+    "auxiliary": "A",
+    "conjunction": "K",
+    "subordinator": "S",
+    "weekday": "N",
+    "month": "N",
+}
+LETTER_BY_WORD = {word: letter for name, letter in _LETTER_BY_CLASS.items() for word in WORD_CLASSES[name]}
+LETTER_BY_WORD |= {"'s": "p", "that": "H", "there": "X", "to": "T", "be": "V", "next": "J", "not": "R"}
+LETTER_BY_TAG = {"VBZ": "Z", "VBD": "E", "VBN": "E", "VBG": "G"}
+LETTER_BY_TAG_PREFIX = {"VB": "V", "JJ": "J", "RB": "R", "RP": "R", "CD": "C", "IN": "I", "UH": "U", "CC": "K"}
+
+NOUN_PHRASE = r"Q?D?[QRCJGENp]*[NC]"
+SUBJECT = rf"(?:[PYXH]Q?|(?:{NOUN_PHRASE}|Q)(?:[IK]{NOUN_PHRASE}){{0,2}})"
+CLAUSE_START_PATTERN = re.compile(rf"(?P<subject>{SUBJECT})R*(?P<verb>[MAVZE])")
+
+
+def compute_shape(tokens: Sequence[Token]) -> str:
+    letters = [_get_letter(token) for token in tokens]
+    previous = "^"
+    for index, token in enumerate(tokens):
+        following = letters[index + 1] if index + 1 < len(tokens) and not token.punctuation else "$"
+        letters[index] = _correct_letter(token.word, previous + letters[index] + following)
+        if token.punctuation:
+            previous = "^"
+        elif letters[index] != "R":
+            previous = letters[index]
+    return "".join(letters)
+
+
+def _get_letter(token: Token) -> str:
+    if token.text.isupper() and len(token.text) > 1 and token.tag != "UH":
+        return "N"
+    if token.word in LETTER_BY_WORD:
+        return LETTER_BY_WORD[token.word]
+    if token.tag.startswith("W"):
+        return "W"
+    return LETTER_BY_TAG.get(token.tag) or LETTER_BY_TAG_PREFIX.get(token.tag[:2], "N")
+
+
+# Each context is three letters: the previous word, the word itself and the next word.
+BASE_VERB_CONTEXT = re.compile(r"[PM][NJI].|ME.|T[NJE][DYOQH]|\^N[DO]")
+THIRD_PERSON_VERB_CONTEXT = re.compile(r"[NYH]N[DYOC]|PN.")
+NOUN_CONTEXT = re.compile(r"[DJpI][VZ].|[NC][VZ][AMZ]|NV[$]|[DJ][JG][AMZI$]|[VG]V.")
+GERUND_CONTEXT = re.compile(r"A[NJ][NDYOQC]|AN.|.N[DYO]")
+MODIFIER_CONTEXT = re.compile(r"[DJp][EG][NJ]")
+
+
+def _correct_letter(word: str, context: str) -> str:
+    """Tell "we lease" from "the lease", and "the venue costs ten" from "the costs are high"."""
+    if word == "may" and context[2] in "VA" and context[0] not in "ITD":
+        return "M"
+    if BASE_VERB_CONTEXT.match(context) and is_base_verb(word):
+        return "V"
+    if THIRD_PERSON_VERB_CONTEXT.match(context) and word.endswith("s") and get_lemma(word, "VERB") != word:
+        return "Z"
+    if NOUN_CONTEXT.match(context) and is_noun(word) and word not in LETTER_BY_WORD:
+        return "N"
+    if GERUND_CONTEXT.match(context) and word.endswith("ing") and get_lemma(word, "VERB") != word:
+        return "G"
+    if context == "DJ$" and not is_common_word(word):
+        return "N"
+    return "J" if MODIFIER_CONTEXT.match(context) else context[1]
