@@ -5,8 +5,8 @@ from collections.abc import Iterator, Mapping
 from datetime import date, datetime
 from pathlib import Path
 from typing import Any
-from zoneinfo import ZoneInfo
 
+from analysis.deadlines import get_reference_date
 from analysis.types import Segment
 
 
@@ -41,4 +41,4 @@ def parse_segments(row: Mapping[str, Any]) -> list[Segment]:
 
 def parse_reference_date(row: Mapping[str, Any]) -> date:
     """Return the local date of `row["recorded_at"]` in `row["time_zone"]`, which defaults to UTC."""
-    return datetime.fromisoformat(row["recorded_at"]).astimezone(ZoneInfo(row.get("time_zone") or "UTC")).date()
+    return get_reference_date(datetime.fromisoformat(row["recorded_at"]), row.get("time_zone") or "UTC")

@@ -1,45 +1,62 @@
-"""First-person commitments and self-introductions."""
+"""Runs the stages in order."""
 
 from collections.abc import Collection, Sequence
 from datetime import date
 
-from analysis.text import build_sentences, capitalize_first, get_content_stems, is_common_word, join_tokens
+from analysis.action_items.evidence import build_action_item
+from analysis.action_items.meeting import build_meeting
+from analysis.action_items.mentions import Task
+from analysis.action_items.revisions import find_revisions
+from analysis.action_items.tracking import track_tasks
 from analysis.types import ActionItem, Segment
+
+# Names do not depend on the date, but the rules that find them need deadlines to be marked.
+ARBITRARY_REFERENCE_DATE = date(2000, 1, 1)
 
 
 def extract_action_items(
     segments: Sequence[Segment], *, reference_date: date, known_names: Collection[str] = ()
 ) -> list[ActionItem]:
-    names = identify_speaker_names(segments, known_names=known_names)
-    return [
-        ActionItem(
-            text=capitalize_first(join_tokens(sentence.tokens[index + 2 :]).rstrip(".?!")),
-            segment_indexes=sentence.segment_indexes,
-            owner=names.get(sentence.speaker or "", sentence.speaker),
-            owner_speaker=sentence.speaker,
-        )
-        for sentence in build_sentences(segments)
-        for index in range(len(sentence.words) - 4)
-        if sentence.words[index : index + 2] == ("i", "will") and sentence.words[index + 2] not in {"be", "not"}
-    ]
+    """Return the tasks in order of first mention. A name in `known_names` corrects an owner that sounds like it."""
+    meeting = build_meeting(segments, reference_date=reference_date, known_names=known_names)
+    return [_convert_task(task) for task in track_tasks(meeting)]
 
 
 def identify_speaker_names(segments: Sequence[Segment], *, known_names: Collection[str] = ()) -> dict[str, str]:
-    return {
-        sentence.speaker: token.text
-        for sentence in build_sentences(segments)
-        for index, token in enumerate(sentence.tokens[2:])
-        if sentence.speaker and sentence.words[index : index + 2] == ("i", "am") and not is_common_word(token.word)
-    }
-
-
-def find_same_task(text: str, candidate_texts: Sequence[str]) -> int | None:
-    stems = set(get_content_stems(text))
-    return next((index for index, other in enumerate(candidate_texts) if set(get_content_stems(other)) == stems), None)
+    """Return the name of each speaker label that the transcript establishes."""
+    meeting = build_meeting(segments, reference_date=ARBITRARY_REFERENCE_DATE, known_names=known_names)
+    return dict(meeting.speaker_names)
 
 
 def find_task_updates(
     segments: Sequence[Segment], *, task_texts: Sequence[str], reference_date: date, known_names: Collection[str] = ()
 ) -> dict[int, ActionItem]:
-    items = extract_action_items(segments, reference_date=reference_date, known_names=known_names)
-    return {index: item for item in items if (index := find_same_task(item.text, task_texts)) is not None}
+    """Return a new mention, by index into `task_texts`, of each earlier task whose date or owner a session changes.
+
+    A mention keeps the earlier text, and a field that the session does not change is None.
+    """
+    meeting = build_meeting(segments, reference_date=reference_date, known_names=known_names)
+    revisions = [
+        revision for utterance in meeting.utterances for revision in find_revisions(meeting, utterance, task_texts)
+    ]
+    updates = {}
+    for task_index in sorted({revision.task_index for revision in revisions}):
+        latest_first = [revision for revision in reversed(revisions) if revision.task_index == task_index]
+        updates[task_index] = build_action_item(
+            task_texts[task_index],
+            task_tokens=latest_first[0].tokens,
+            owner=next((revision.owner for revision in latest_first if revision.owner), None),
+            deadline=next((revision.deadline for revision in latest_first if revision.deadline), None),
+        )
+    return updates
+
+
+def _convert_task(task: Task) -> ActionItem:
+    candidate = task.main_mention.candidate
+    return build_action_item(
+        task.text,
+        task_tokens=candidate.utterance.get_tokens([candidate.verb_index, *candidate.complement]),
+        owner=task.owner,
+        deadline=task.deadline,
+        other_segment_indexes=(utterance.tokens[0].segment_index for utterance in task.utterances),
+    )

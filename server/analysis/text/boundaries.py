@@ -9,6 +9,7 @@ from analysis.text.word_lists import DATA_DIRECTORY
 
 MODEL_PATH = DATA_DIRECTORY / "sentence_end_model.json"
 CONTEXT_LENGTH = 3
+MAX_FRAGMENT_LENGTH = 2
 
 # The probability that the model must reach, by (is_punctuated transcript, is at a segment's end, mark).
 # A position without an entry follows its punctuation.
@@ -70,10 +71,20 @@ def _is_sentence_start(tokens: Sequence[Token], index: int, is_punctuated: bool)
     mark = get_mark(tokens[index - 1])
     is_segment_end = tokens[index - 1].segment_index != tokens[index].segment_index
     min_probability = MIN_PROBABILITIES.get((is_punctuated, is_segment_end, mark))
-    if min_probability is None or tokens[index].is_clitic:
+    if min_probability is None or tokens[index].is_clitic or (mark == "." and tokens[index].tag == "CC"):
         return mark in {".", "?", "!"}
+    if is_segment_end and not is_punctuated and _is_leftover_fragment(tokens, index):
+        return False
     features = extract_boundary_features(tokens, index)
     return load_linear_model(MODEL_PATH).predict_probability(features) >= min_probability
+
+
+def _is_leftover_fragment(tokens: Sequence[Token], index: int) -> bool:
+    """Match the last segment of "within five working." "Days."."""
+    following = tokens[index : index + MAX_FRAGMENT_LENGTH + 1]
+    fragment = [token for token in following if token.segment_index == tokens[index].segment_index]
+    is_nominal = all(token.tag in {"NN", "NNS", "VBG", "CD"} and is_common_word(token.word) for token in fragment)
+    return len(fragment) <= MAX_FRAGMENT_LENGTH and is_nominal
 
 
 def _get_category(token: Token | None) -> str:

@@ -7,7 +7,7 @@ from functools import cached_property
 
 from analysis.text.boundaries import find_sentence_ends
 from analysis.text.disfluencies import remove_disfluencies
-from analysis.text.tokens import Token, join_tokens, tokenize
+from analysis.text.tokens import Token, join_tokens, spell_tokens, tokenize
 from analysis.types import Segment
 
 MAX_BACKCHANNEL_LENGTH = 2
@@ -34,6 +34,17 @@ class Sentence:
     @cached_property
     def segment_indexes(self) -> tuple[int, ...]:
         return tuple(dict.fromkeys(token.segment_index for token in self.tokens))
+
+    def get_token_indexes(self, start: int, end: int) -> range:
+        """Return the indexes of the tokens that overlap `text[start:end]`."""
+        indexes = []
+        offset = 0
+        for index, (token, part) in enumerate(zip(self.tokens, spell_tokens(self.tokens), strict=True)):
+            offset += len(part)
+            word_end = offset - len(token.punctuation)
+            if word_end > start and word_end - len(token.text) < end:
+                indexes.append(index)
+        return range(indexes[0], indexes[-1] + 1) if indexes else range(0)
 
 
 def build_sentences(segments: Sequence[Segment]) -> list[Sentence]:

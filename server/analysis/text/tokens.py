@@ -48,15 +48,17 @@ def tokenize(text: str, *, segment_index: int = 0) -> list[Token]:
 
 
 def join_tokens(tokens: Sequence[Token]) -> str:
-    """Write tokens as text. A clitic that has lost its host is written in full: "will", not "'ll"."""
-    parts = []
+    return "".join(spell_tokens(tokens))
+
+
+def spell_tokens(tokens: Sequence[Token]) -> Iterator[str]:
+    """Yield each token with its space and punctuation. A clitic without its host is written in full: "will"."""
     for index, token in enumerate(tokens):
         if token.is_clitic and index > 0 and tokens[index - 1].end == token.start:
-            parts.append(token.text + token.punctuation)
+            yield token.text + token.punctuation
         else:
             text = token.word if token.is_clitic else token.text
-            parts.append(f" {token.opening_punctuation}{text}{token.punctuation}")
-    return "".join(parts).strip()
+            yield f"{' ' if index else ''}{token.opening_punctuation}{text}{token.punctuation}"
 
 
 def capitalize_first(text: str) -> str:

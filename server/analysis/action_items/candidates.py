@@ -1,0 +1,196 @@
+"""Stage 3: finds the phrases of one utterance that may state a task."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, replace
+
+from analysis.action_items.constructions import CONSTRUCTIONS, IMPERATIVE, Construction, SpeechAct, VerbForm
+from analysis.action_items.noun_phrases import find_noun_phrases
+from analysis.action_items.utterances import Utterance
+from analysis.action_items.verb_phrases import find_coordinated_verb, find_phrase_end, is_imperative_verb
+from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
+from analysis.text import TokenMatch, get_lemma, is_base_verb, is_common_word
+
+PADDING = compile_pattern("(<padding> | DATE)*")
+INSERTED_NAME = compile_pattern("NAME+ <padding>*")
+DEPENDENT_STEP = compile_pattern(
+    """_ <particle>? <preposition>? (it | them | that | those | him | her | one) (<particle> | <preposition> | DATE | $)
+    | let _{1,2} know | (get | come | report | circle) back | see | find out | make sure | (tell | ask) (them | him | her)"""
+)
+
+
+@dataclass(frozen=True)
+class Candidate:
+    """Token indexes into `utterance`. In "I'll send it to Ana", `start` is at "I" and `complement` is "it to Ana"."""
+
+    utterance: Utterance
+    construction: Construction
+    start: int
+    subject: range
+    verb_index: int
+    complement: tuple[int, ...] = ()
+    end: int = 0
+
+    @property
+    def act(self) -> SpeechAct:
+        return self.construction.act
+
+    @property
+    def verb(self) -> str:
+        word = self.utterance.tokens[self.verb_index].word
+        return word if is_base_verb(word) else get_lemma(word, "VERB")
+
+    @property
+    def symbols(self) -> tuple[str, ...]:
+        """The verb's lemma and its complement, without the deadline."""
+        complement = (self.utterance.symbols[index] for index in self.complement)
+        return (self.verb, *(symbol for symbol in complement if symbol != DATE))
+
+    @property
+    def subject_symbols(self) -> tuple[str, ...]:
+        return self.utterance.symbols[self.subject.start : self.subject.stop]
+
+
+def find_candidates(utterance: Utterance) -> list[Candidate]:
+    """Return one candidate for each task verb, in order. "I'll print the flyers and book the hall" has two."""
+    heads = _find_heads(utterance)
+    limits = [*(head.start for head in heads[1:]), len(utterance.tokens)]
+    candidates = [
+        candidate for head, limit in zip(heads, limits, strict=False) for candidate in _read_phrases(head, limit)
+    ]
+    return sorted([*candidates, *_find_imperatives(utterance, candidates)], key=lambda candidate: candidate.verb_index)
+
+
+def _find_heads(utterance: Utterance) -> list[Candidate]:
+    """Match every construction, up to and including its verb. Of two overlapping matches the first one stays."""
+    heads: dict[int, Candidate] = {}
+    for construction in CONSTRUCTIONS.values():
+        for match in construction.pattern.finditer(utterance.symbols):
+            if head := _build_head(utterance, construction, match):
+                heads.setdefault(head.verb_index, head)
+    ordered = sorted(heads.values(), key=lambda head: head.verb_index)
+    # In "I'll need you to call", the verb of "I'll" is a part of the next construction.
+    return [
+        head
+        for head, following in zip(ordered, [*ordered[1:], None], strict=False)
+        if not following or head.verb_index < following.start
+    ]
+
+
+def _build_head(utterance: Utterance, construction: Construction, match: TokenMatch) -> Candidate | None:
+    if construction.is_clause_initial and not _is_clause_initial(utterance, match.start):
+        return None
+    verb_index = _skip_padding(utterance, match.end, allows_name=construction.act is SpeechAct.REQUEST)
+    if not _has_verb_form(utterance, verb_index, construction.verb_form):
+        return None
+    subject = match.groups.get("subject", slice(0, 0))
+    head = Candidate(utterance, construction, match.start, range(subject.start, subject.stop), verb_index)
+    return _attach_passive_subject(head) if construction.verb_form is VerbForm.PASSIVE else head
+
+
+def _is_clause_initial(utterance: Utterance, index: int) -> bool:
+    """Without punctuation, "the launch to March Ana to send" shows a new clause only by a noun before the name."""
+    previous_tag = utterance.get_tag(index - 1)
+    follows_noun = previous_tag.startswith("NN") and utterance.symbols[index - 1] not in WORDS["contact_verb"]
+    return (
+        utterance.is_clause_start(index) or previous_tag == NAME or (follows_noun and utterance.symbols[index] == NAME)
+    )
+
+
+def _skip_padding(utterance: Utterance, index: int, *, allows_name: bool = False) -> int:
+    name = INSERTED_NAME.match(utterance.symbols, index) if allows_name else None
+    padding = name or PADDING.match(utterance.symbols, index)
+    return padding.end if padding else index
+
+
+def _has_verb_form(utterance: Utterance, index: int, verb_form: VerbForm) -> bool:
+    symbol = utterance.get_symbol(index)
+    is_inflected = get_lemma(symbol, "VERB") != symbol
+    if verb_form is VerbForm.INFINITIVE:
+        is_jargon = symbol.islower() and not is_common_word(symbol) and utterance.get_tag(index + 1) in {"DT", "PRP"}
+        return is_base_verb(symbol) or is_jargon
+    if verb_form is VerbForm.GERUND or utterance.get_symbol(index - 1) in {"need", "needs", "wants"}:
+        return is_inflected and symbol.endswith("ing")
+    return (is_inflected and not symbol.endswith(("ing", "s"))) or symbol in {
+        "put",
+        "set",
+        "cut",
+        "reset",
+        "read",
+        "run",
+    }
+
+
+def _attach_passive_subject(head: Candidate) -> Candidate | None:
+    """Make the subject of "the register has to be audited" the object of "audit"."""
+    utterance, previous_symbol = head.utterance, head.utterance.get_symbol(head.start - 1)
+    if previous_symbol in {"i", "we", "you", "he", "she", "not", ""}:
+        return None
+    phrases = [phrase for phrase in find_noun_phrases(utterance) if phrase.head_index < head.start]
+    adjacent = [phrase for phrase in phrases if phrase.indexes.stop >= head.start]
+    if not adjacent and previous_symbol in {"that", "which"}:
+        adjacent = phrases[-1:]
+    if adjacent:
+        indexes = range(adjacent[0].indexes.start, min(adjacent[0].indexes.stop, head.start))
+    elif previous_symbol in WORDS["object_pronoun"] | {"they"}:
+        indexes = range(head.start - 1, head.start)
+    else:
+        return None
+    return replace(head, start=indexes.start, complement=tuple(indexes))
+
+
+def _read_phrases(head: Candidate, limit: int) -> Iterator[Candidate]:
+    """Yield the head's own phrase and each phrase that is coordinated with it."""
+    utterance = head.utterance
+    verb_index = head.verb_index
+    end = find_phrase_end(utterance, verb_index, limit)
+    while (next_verb_index := _find_next_verb(head, end)) is not None and next_verb_index < limit:
+        next_end = find_phrase_end(utterance, next_verb_index, limit)
+        if not _is_same_task(utterance.symbols[verb_index:end], utterance.symbols[next_verb_index:next_end]):
+            yield _complete_phrase(head, verb_index, end)
+            verb_index = next_verb_index
+        end = next_end
+    yield _complete_phrase(head, verb_index, end)
+
+
+def _find_next_verb(head: Candidate, index: int) -> int | None:
+    utterance = head.utterance
+    if head.construction.verb_form is not VerbForm.GERUND:
+        return find_coordinated_verb(utterance, index)
+    is_coordinated = utterance.get_symbol(index) == "and" and _has_verb_form(utterance, index + 1, VerbForm.GERUND)
+    return index + 1 if is_coordinated else None
+
+
+def _complete_phrase(head: Candidate, verb_index: int, end: int) -> Candidate:
+    return replace(head, verb_index=verb_index, complement=(*head.complement, *range(verb_index + 1, end)), end=end)
+
+
+def _is_same_task(first: Sequence[str], second: Sequence[str]) -> bool:
+    """Match "draft the letter and send it" and "call the plumber and get a quote", unless each has a deadline."""
+    if DATE in first and DATE in second:
+        return False
+    is_purpose = first[0] in WORDS["contact_verb"] - {"write", "email"} and second[0] in WORDS["purpose_verb"]
+    return is_purpose or DEPENDENT_STEP.match(second) is not None
+
+
+def _find_imperatives(utterance: Utterance, candidates: Sequence[Candidate]) -> Iterator[Candidate]:
+    """Match "Email the contract today" at each clause start that no other candidate covers."""
+    covered = {index for candidate in candidates for index in range(candidate.start, candidate.end)}
+    for start in range(len(utterance.tokens)):
+        if start in covered or not _can_start_imperative(utterance, start):
+            continue
+        match = IMPERATIVE.pattern.match(utterance.symbols, start)
+        head = _build_head(utterance, IMPERATIVE, match) if match else None
+        if head and head.verb_index not in covered and is_imperative_verb(utterance, head.verb_index):
+            limit = min((index for index in covered if index > head.verb_index), default=len(utterance.tokens))
+            for candidate in _read_phrases(head, limit):
+                covered.update(range(start, candidate.end))
+                yield candidate
+
+
+def _can_start_imperative(utterance: Utterance, index: int) -> bool:
+    """ "And" inside a sentence is left out: in "they come in and check the stock" the verb has a subject."""
+    if index == 0 or utterance.symbols[index] == "so":
+        return True
+    if utterance.symbols[index] == NAME:
+        return utterance.is_clause_start(index)
+    return bool(utterance.tokens[index - 1].punctuation) and utterance.symbols[index] not in {"and", "then", "but"}

@@ -1,0 +1,97 @@
+"""Stage 6: decides which of an utterance's dates is a task's deadline. `analysis.deadlines` computes the date."""
+
+from collections.abc import Sequence
+
+from analysis.action_items.candidates import Candidate
+from analysis.action_items.utterances import DeadlineMention, Utterance
+from analysis.action_items.vocabulary import compile_pattern
+
+PRONOUN = "(it | that | them | those | they | this | one | both)"
+DELIVERED = "(done | ready | finished | sorted | sent | there | <particle> | (to | with | for) (you | me | us | NAME+))"
+APPROXIMATELY = (
+    "(probably | hopefully | maybe | ideally | realistically | definitely | more like | <preposition> | till | until)"
+)
+
+FRONTED_GAP = compile_pattern("(<opener> | NAME | <padding>)*")
+BARE_DATE_LEAD = compile_pattern(f"(<opener> | <agreement> | <commitment> | {APPROXIMATELY} | NAME | both | i think)*")
+BARE_DATE_TAIL = compile_pattern(
+    "$ | <tail> | <commitment> | please | if | i (think | hope | promise | will) | yeah | okay"
+)
+PROPOSAL_LEAD = compile_pattern(
+    f"""(make (it | that) | say | call it | (aim | aiming | shoot | go) for | (how | what) about | i (mean | meant)
+    | (can | could) (i | we | you)? <padding>* (do | manage) | give me | (can | could) i have | let us do
+    | (push | move | bring | change | leave) {PRONOUN} _? | (deadline | cutoff | cut-off) (is | 's) | due)
+    {APPROXIMATELY}* $"""
+)
+DELIVERY_LEAD = compile_pattern(
+    f"""((need | needs | want | wants | like | have | get | do) {PRONOUN} | {PRONOUN} can wait
+    | ({PRONOUN} | ^) (will | would | should | might | can | must | (has | have | need | needs | is got | is going) to)
+    not? <padding>* (be | go) | (can | could) {PRONOUN} (be | wait)) {DELIVERED}* {APPROXIMATELY}* $"""
+)
+REPORT_LEAD = compile_pattern(
+    f"(he | she | they | NAME) _? (said | says | promised | reckons | thinks) {APPROXIMATELY}* $"
+)
+APPROVAL_TAIL = compile_pattern(
+    """('s | is | would be | will be | should be)? (fine | okay | ok | good | better | doable | great | perfect | easier
+    | all right | alright | safer | more realistic) | works | work | suits | it is | then $ | instead | at the latest | will do"""
+)
+NEGATION_LEAD = compile_pattern("(not (do | make | manage | by)? | no way) $")
+
+
+def find_own_deadline(candidate: Candidate, siblings: Sequence[Candidate]) -> DeadlineMention | None:
+    """Return the deadline inside the phrase, else one before it, else one after a phrase that is coordinated with it."""
+    coordinated = [other for other in siblings if other.start == candidate.start and other.end > candidate.end]
+    trailing = (_find_inner_deadline(other) for other in coordinated)
+    return (
+        _find_inner_deadline(candidate)
+        or _find_fronted_deadline(candidate, siblings)
+        or next(filter(None, trailing), None)
+    )
+
+
+def is_deadline_statement(utterance: Utterance, deadline: DeadlineMention) -> bool:
+    """Tell whether a date outside a task's phrase sets the deadline of the task being discussed."""
+    preceding = utterance.symbols[: deadline.indexes.start]
+    if NEGATION_LEAD.search(preceding) and deadline.tokens[0].word not in {"till", "until", "before"}:
+        return False
+    return (
+        _is_bare_date(utterance, deadline)
+        or any(lead.search(preceding) for lead in (PROPOSAL_LEAD, DELIVERY_LEAD, REPORT_LEAD))
+        or APPROVAL_TAIL.match(utterance.symbols, deadline.indexes.stop) is not None
+    )
+
+
+def has_deadline_preposition(deadline: DeadlineMention) -> bool:
+    return deadline.tokens[0].word in {"by", "before", "within"}
+
+
+def _find_inner_deadline(candidate: Candidate) -> DeadlineMention | None:
+    """Prefer a date to a vague phrase, and "by Friday" to "on Monday" in "tell them by Friday about Monday"."""
+    deadlines = [
+        deadline
+        for deadline in candidate.utterance.deadlines
+        if candidate.start <= deadline.indexes.start < candidate.end
+    ]
+    return max(
+        deadlines, key=lambda deadline: (bool(deadline.due_date), has_deadline_preposition(deadline)), default=None
+    )
+
+
+def _find_fronted_deadline(candidate: Candidate, siblings: Sequence[Candidate]) -> DeadlineMention | None:
+    """Example: "Tomorrow I'll call the bank", "By Friday, Ana, can you send it?"."""
+    utterance = candidate.utterance
+    for deadline in utterance.deadlines:
+        start, stop = deadline.indexes.start, deadline.indexes.stop
+        is_taken = any(other.start <= start < other.end for other in siblings)
+        is_adjacent = stop <= candidate.start and FRONTED_GAP.fullmatch(utterance.symbols[stop : candidate.start])
+        if is_adjacent and not is_taken and utterance.is_clause_start(start):
+            return deadline
+    return None
+
+
+def _is_bare_date(utterance: Utterance, deadline: DeadlineMention) -> bool:
+    """Example: "By Thursday.", "Yeah, probably early next week.", "I'm away, so Monday."."""
+    start, stop = deadline.indexes.start, deadline.indexes.stop
+    clause_starts = (index for index in range(start, max(-1, start - 6), -1) if utterance.is_clause_start(index))
+    has_bare_lead = any(BARE_DATE_LEAD.fullmatch(utterance.symbols[index:start]) for index in clause_starts)
+    return has_bare_lead and bool(deadline.tokens[-1].punctuation or BARE_DATE_TAIL.match(utterance.symbols, stop))

@@ -1,0 +1,116 @@
+"""Rejects candidates that have the grammar of a task but are no work for after the meeting."""
+
+from analysis.action_items.candidates import Candidate
+from analysis.action_items.constructions import IMPERATIVE, SpeechAct, VerbForm
+from analysis.action_items.vocabulary import DATE, NAME, compile_pattern
+
+NON_TASK_VERB = compile_pattern("(?! <task_phrase>) <non_task_verb>")
+NON_TASK_PHRASE = compile_pattern("(?! take care of | sit down with | (summarise | summarize) the) <non_task_phrase>")
+MEETING_TIME = compile_pattern("<meeting_time>")
+HABIT = compile_pattern("<habit_marker>")
+SPECULATION = compile_pattern("<speculation_marker>")
+HEDGE = compile_pattern("<hedge> that? $")
+CONDITION = compile_pattern("(if | unless) (?! <politeness_condition>) (?P<subject> _)")
+QUOTATION = compile_pattern("(he | she | they | NAME | i | you) _? <reporting_verb> that? (i | we)")
+SUBORDINATOR = compile_pattern(
+    "(when | whenever | how | what | why | where | before | until | whether | do | does | did | than | unless | nobody) $"
+)
+ABSENCE = compile_pattern(
+    """take (the | a | some)? _? off $ | take (a | some | annual)? (leave | holiday | vacation)
+    | (pick up | collect | get | fetch | drop off) (my | the) (kids | son | daughter | children)
+    | catch (a | my | the) (train | bus | flight | plane) | (run | drop | drop off | jump | head | shoot | fly | hop off) $
+    | (fly | travel | head | go | drive) <particle>? to (NAME | _ $)"""
+)
+
+
+def is_excluded(candidate: Candidate) -> bool:
+    return any(
+        rule(candidate)
+        for rule in (
+            is_state_or_idiom,
+            is_inside_meeting,
+            is_absence,
+            is_habit,
+            is_hypothetical,
+            is_quoted,
+            is_past,
+            is_embedded,
+            is_statement,
+        )
+    )
+
+
+def is_state_or_idiom(candidate: Candidate) -> bool:
+    """Example: "I'll be honest", "Ana will love that", "let me share my screen"."""
+    return bool(NON_TASK_VERB.match(candidate.symbols) or NON_TASK_PHRASE.match(candidate.symbols))
+
+
+def is_inside_meeting(candidate: Candidate) -> bool:
+    """Example: "I'll cover the budget in a minute"."""
+    return MEETING_TIME.search(_get_clause_words(candidate)) is not None
+
+
+def is_absence(candidate: Candidate) -> bool:
+    """Example: "I'm taking Friday off", "I have to run"."""
+    return ABSENCE.match(candidate.symbols) is not None
+
+
+def is_habit(candidate: Candidate) -> bool:
+    """Example: "I'll usually check the fridge", "I have to restart it every morning"."""
+    return HABIT.search(_get_clause_words(candidate)) is not None
+
+
+def is_hypothetical(candidate: Candidate) -> bool:
+    """Example: "If it breaks again, I'll replace it", "Maybe I'll repaint it one day"."""
+    symbols = candidate.utterance.symbols
+    preceding = symbols[: candidate.start]
+    if SPECULATION.search(_get_clause_words(candidate, margin=4)):
+        return True
+    if DATE in symbols[candidate.start : candidate.end] or candidate.act is SpeechAct.REQUEST:
+        return "if" in preceding and candidate.construction.is_tentative
+    # "If you send me the list, I'll order them" is an agreement rather than a condition.
+    condition = CONDITION.search(preceding) or CONDITION.match(symbols, candidate.end)
+    return bool(HEDGE.search(preceding) or (condition and symbols[condition.groups["subject"]] != ("you",)))
+
+
+def is_quoted(candidate: Candidate) -> bool:
+    """Example: "He keeps writing, I'll come home by Christmas", but not "Like I said, I'll send it"."""
+    utterance = candidate.utterance
+    match = QUOTATION.search(utterance.symbols[: candidate.start + 1])
+    return match is not None and utterance.get_symbol(match.start - 1) not in {"like", "as"}
+
+
+def is_embedded(candidate: Candidate) -> bool:
+    """Example: "Do we need to tell them?", "The email from Ana will explain it"."""
+    utterance = candidate.utterance
+    preceding = utterance.symbols[: candidate.start]
+    if not preceding or utterance.tokens[candidate.start - 1].punctuation:
+        return False
+    if candidate.act is SpeechAct.ASSIGNMENT and preceding[-1] in {"to", "with", "for", "from", "of", "the", "a", "if"}:
+        return True
+    is_deadline_question = preceding[-1] == "when" and candidate.act is SpeechAct.REQUEST
+    return SUBORDINATOR.search(preceding) is not None and not is_deadline_question
+
+
+def is_past(candidate: Candidate) -> bool:
+    """Example: "Somebody should have told her"."""
+    return candidate.verb == "have" and candidate.utterance.get_tag(candidate.verb_index + 1) in {"VBN", "VBD"}
+
+
+def is_statement(candidate: Candidate) -> bool:
+    """Example: "Order numbers are down", where the first word is a noun, and "Is the gate going to be fixed?"."""
+    utterance = candidate.utterance
+    if candidate.construction.verb_form is VerbForm.PASSIVE:
+        return utterance.is_question and candidate.end == len(utterance.tokens)
+    if candidate.construction is not IMPERATIVE:
+        return False
+    if candidate.verb in {"have", "do"} and (utterance.is_question or "been" in candidate.symbols):
+        return True
+    if utterance.get_tag(candidate.verb_index + 1) in {"DT", "PRP", "PRP$", NAME}:
+        return False
+    return any(utterance.get_tag(index) in {"VBZ", "VBD", "VBP", "MD"} for index in candidate.complement[:3])
+
+
+def _get_clause_words(candidate: Candidate, margin: int = 1) -> list[str]:
+    tokens = candidate.utterance.tokens[max(0, candidate.start - margin) : candidate.end + margin - 1]
+    return [token.word for token in tokens]

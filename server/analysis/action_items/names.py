@@ -1,0 +1,151 @@
+"""Decides which words are people's names, with or without capitals, and how each name is spelled."""
+
+import re
+import unicodedata
+from collections import Counter
+from collections.abc import Collection, Sequence
+
+import jellyfish
+from wordfreq import zipf_frequency
+
+from analysis.action_items.vocabulary import WORDS, compile_pattern
+from analysis.text import Sentence, Token, is_base_verb, is_common_word
+
+MIN_SPELLING_SIMILARITY = 0.75
+NAME_SHAPE_PATTERN = re.compile(r"(?:[od]')?[^\W\d_]{2,}(?:-[^\W\d_]+)?")
+WORD_SUFFIX_PATTERN = re.compile(r"\w{3}(?:ed|ing|tion|ment|ness|ly|[^aeiou]s)$")
+NON_NAME_PREDECESSOR_TAGS = frozenset({"DT", "PRP$", "CD"})
+
+AFTER_NAME = compile_pattern(
+    """(can | could | would | will | do | did | are | have) you | you | your | please | what | how | where | anything
+    | (is | 's | are) going to | will | can | needs to | has (agreed | offered) | and i | here $"""
+)
+BEFORE_NAME = compile_pattern(
+    "(thanks | thank you | cheers | hi | hello | hey | morning | i am | this is | name is | over to | you | <title>) $"
+)
+
+
+class NameDetector:
+    """Finds the names of one transcript. How a word is written elsewhere in it counts as evidence."""
+
+    def __init__(self, sentences: Sequence[Sentence], known_names: Collection[str]) -> None:
+        tokens = [token for sentence in sentences for token in sentence.tokens]
+        self._word_counts = Counter(token.word for token in tokens)
+        self._lower_case_words = {token.word for token in tokens if token.text.islower()}
+        self._has_capitals = any(token.text.istitle() and token.word != "i" for token in tokens)
+        self._known_words = {word for name in known_names for word in name.lower().split() if word.isalpha()}
+        self._known_words -= WORDS["team"] | WORDS["everyone"] | {"and", "speaker", "the", "team"}
+
+    def find_name_indexes(self, sentence: Sentence) -> set[int]:
+        tokens = sentence.tokens
+        indexes = {index for index in range(len(tokens)) if self._is_name(sentence, index)}
+        for index in sorted(indexes):
+            indexes.update(self._find_adjacent_names(tokens, index))
+        return indexes
+
+    def _is_name(self, sentence: Sentence, index: int) -> bool:
+        token = sentence.tokens[index]
+        word = remove_accents(token.word)
+        if word in WORDS["given_name"] or (token.word in self._known_words and not is_common_word(word)):
+            return True
+        is_capitalized = _is_capitalized_inside_sentence(sentence.tokens, index)
+        if word in WORDS["ambiguous_name"] or token.word in self._known_words:
+            return is_capitalized or (self._allows_name(token) and _is_ambiguous_name_position(sentence, index))
+        if is_capitalized and sentence.words[index - 1] in WORDS["title"] and sentence.tokens[index - 1].text.istitle():
+            return "," not in sentence.tokens[index - 1].punctuation and word != "i"
+        return self._is_plausible_name(token) and (is_capitalized or _is_name_position(sentence, index))
+
+    def _allows_name(self, token: Token) -> bool:
+        return not self._has_capitals or token.text[0].isupper()
+
+    def _is_plausible_name(self, token: Token) -> bool:
+        """Accept an unlisted name such as "Tendai", and reject a misheard one such as "Alundered"."""
+        word = token.word
+        if is_common_word(word) or word in WORDS["non_name"] or word in WORDS["team"] or token.text.isupper():
+            return False
+        if not NAME_SHAPE_PATTERN.fullmatch(word) or WORD_SUFFIX_PATTERN.search(word):
+            return False
+        if self._has_capitals and word in self._lower_case_words:
+            return False
+        return self._word_counts[word] > 1 or zipf_frequency(remove_accents(word), "en") > 0
+
+    def _find_adjacent_names(self, tokens: Sequence[Token], index: int) -> list[int]:
+        """Extend a name to its title ("Dr. Menon"), its other half ("Wei Ling") or its partner ("Grace and Minh")."""
+        indexes = []
+        if index > 0 and tokens[index - 1].word in WORDS["title"] and "," not in tokens[index - 1].punctuation:
+            indexes.append(index - 1)
+        for step in (-1, 1):
+            is_pair = 0 <= index + step < len(tokens) and tokens[index + step].word == "and"
+            other_index = index + (2 * step if is_pair else step)
+            if 0 <= other_index < len(tokens) and self._allows_name(other := tokens[other_index]):
+                if self._is_plausible_name(other) or (is_pair and other.word in WORDS["ambiguous_name"]):
+                    indexes.append(other_index)
+        return indexes
+
+
+def format_name(tokens: Sequence[Token], known_names: Collection[str] = ()) -> str:
+    """Write a name with capitals, in the spelling that the user has given it."""
+    words = [token.text.title() if token.text.islower() else token.text for token in tokens]
+    if tokens[0].word in WORDS["title"] and tokens[0].punctuation == ".":
+        words[0] += "."
+    return correct_name(" ".join(words), known_names)
+
+
+def correct_name(name: str, known_names: Collection[str]) -> str:
+    """Return the only known name that sounds like `name` ("Ana" for "Anna"), unless `name` is itself known."""
+    spellings = {spelling for known_name in known_names for spelling in (known_name, *known_name.split()[:1])}
+    same_spellings = sorted(spelling for spelling in spellings if spelling.lower() == name.lower())
+    matches = same_spellings[:1] or [spelling for spelling in spellings if is_homophone(name, spelling)]
+    return matches[0] if len(matches) == 1 else name
+
+
+def is_homophone(first_name: str, second_name: str) -> bool:
+    """Match "Anna" with "Ana" and "Dimitri" with "Dmitri", but not "Tim" with "Tom" or "Dan" with "Dana"."""
+    first, second = remove_accents(first_name.lower()), remove_accents(second_name.lower())
+    return first == second or (
+        _get_sound_key(first) == _get_sound_key(second)
+        and jellyfish.jaro_similarity(first, second) >= MIN_SPELLING_SIMILARITY
+    )
+
+
+def remove_accents(word: str) -> str:
+    if word.isascii():
+        return word
+    return "".join(letter for letter in unicodedata.normalize("NFD", word) if not unicodedata.combining(letter))
+
+
+def _get_sound_key(name: str) -> tuple[str, str, str]:
+    """Metaphone drops vowels, but the first and the final vowel tell names apart: Tim and Tom, Maria and Mario."""
+    spelling = re.sub(r"(ie|ey|ee)$|y", "i", name.removesuffix("h"))
+    vowels = re.findall("[aeiou]", spelling)
+    final_vowel = spelling[-1:] if spelling.endswith(("a", "i", "o", "u")) else ""
+    return jellyfish.metaphone(name), "".join(vowels[:1]), final_vowel
+
+
+def _is_capitalized_inside_sentence(tokens: Sequence[Token], index: int) -> bool:
+    return index > 0 and tokens[index].start > 0 and tokens[index].text[0].isupper()
+
+
+def _is_name_position(sentence: Sentence, index: int) -> bool:
+    """Match "Tendai, will you", "Tendai to send", "thanks Tendai" and "Tendai?"."""
+    tokens, words = sentence.tokens, sentence.words
+    if index > 0 and tokens[index - 1].tag in NON_NAME_PREDECESSOR_TAGS and not tokens[index - 1].punctuation:
+        return False
+    if AFTER_NAME.match(words, index + 1) or BEFORE_NAME.search(words[max(0, index - 2) : index]):
+        return True
+    is_first = index == 0 or words[index - 1] in WORDS["opener"]
+    is_set_off = index == len(words) - 1 or bool(tokens[index].punctuation)
+    return is_first and (is_set_off or words[index + 1] in {"to", "'s", "is", "has", "said", "says", "i", "and"})
+
+
+def _is_ambiguous_name_position(sentence: Sentence, index: int) -> bool:
+    """Match "Will, can you" and "Mark quarantine those", but not "Will you", "I will" or "Mark the boxes"."""
+    token, words = sentence.tokens[index], sentence.words
+    previous_word = words[index - 1] if index else ""
+    next_word = words[index + 1] if index + 1 < len(words) else ""
+    if token.is_clitic or previous_word in WORDS["subject_pronoun"] | {"it", "that", "you", "to", "will", "please"}:
+        return False
+    if not token.punctuation and next_word in {"you", "your", "i", "what", "how", "where", "anything", "do", "be"}:
+        return token.tag != "MD" and token.word != "hope"
+    is_first = index == 0 or previous_word in WORDS["opener"]
+    return _is_name_position(sentence, index) or (is_first and token.tag != "MD" and is_base_verb(next_word))

@@ -1,0 +1,97 @@
+"""Recognises what is said about a task after it is raised: acceptance, refusal, handover and cancellation."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from enum import Enum, auto
+
+from analysis.action_items.constructions import PEOPLE
+from analysis.action_items.utterances import Utterance
+from analysis.action_items.verb_phrases import find_phrase_end
+from analysis.action_items.vocabulary import compile_pattern
+
+MAX_REPLY_LENGTH = 2
+
+HESITATION = "(oh | well | so | ooh | sorry | actually | honestly | ha | NAME)*"
+COMMITMENT = compile_pattern(f"{HESITATION} <agreement>* <commitment> (?! not | be)")
+AGREEMENT = compile_pattern(f"{HESITATION} <agreement> (?! not | you | we | i (?! _))")
+REFUSAL = compile_pattern(f"{HESITATION} <refusal> (?! that is fine | it is fine)")
+EXCUSE = compile_pattern("<excuse>")
+CANCELLATION = compile_pattern("<cancellation>")
+NEGATED_IMPERATIVE = compile_pattern("(^ | <opener> | NAME) do not (?! forget | know | think | let | be | tell me)")
+COMPLETION = compile_pattern("<completion> (?! start | started | begun)")
+
+IT = "(it | that | this | them | those | (that | this) one)"
+OWNER = f"(?P<owner> {PEOPLE} | <team> | me | you (two | both | and NAME+)?)"
+HANDOVERS = {
+    "Leave it with me.": compile_pattern(
+        f"(leave | give | hand | pass | assign | reassign) {IT} over? (with | to) {OWNER}"
+    ),
+    "That's you, Ana.": compile_pattern(
+        f"{IT} (is | 's | are | will be | would be | can be) (on | with | for | down to | one for)? (?P<owner> me | mine | yours | you (two | both | and NAME+)?) (?= $ | <tail> | please | NAME | DATE | i)"
+    ),
+    "That one goes to Ana.": compile_pattern(
+        f"{IT} ((is | 's) (on | down to | one for) | goes to | can go to) {OWNER}"
+    ),
+    "Put me down for that.": compile_pattern(f"(put | sign | count) {OWNER} (down | up | in)"),
+    "I can.": compile_pattern(
+        f"^ <opener>* (?P<owner> i | {PEOPLE}) (can | will | could | volunteer | am happy to | do not mind) (<tail> | DATE)* $"
+    ),
+    "Ana's on it.": compile_pattern(
+        f"(?P<owner> i | {PEOPLE} | <team>) ((am | is | 's | are) on | (have | has | 's) got) {IT} (?= $ | <tail> | DATE)"
+    ),
+    "Me.": compile_pattern("^ <opener>* (?P<owner> me | mine) (<tail> | i (guess | suppose))* $"),
+}
+
+
+class Reply(Enum):
+    COMMITMENT = auto()  # "Will do."
+    AGREEMENT = auto()  # "Okay."
+    REFUSAL = auto()  # "I'm off until Monday."
+    OTHER = auto()
+
+
+@dataclass(frozen=True)
+class Cancellation:
+    """`object_indexes` covers "the flyers" in "forget the flyers"."""
+
+    start: int
+    object_indexes: range
+
+
+def classify_reply(reply: Sequence[Utterance]) -> Reply:
+    """Classify a turn by its opening. An excuse outweighs a leading "yeah", but not a "will do"."""
+    symbols = [symbol for utterance in reply[:MAX_REPLY_LENGTH] for symbol in utterance.symbols]
+    if COMMITMENT.match(symbols):
+        return Reply.COMMITMENT
+    if REFUSAL.match(symbols) or (reply and EXCUSE.search(reply[0].symbols)):
+        return Reply.REFUSAL
+    if AGREEMENT.match(symbols):
+        return Reply.AGREEMENT
+    return Reply.REFUSAL if EXCUSE.search(symbols) else Reply.OTHER
+
+
+def find_handover(utterance: Utterance) -> range | None:
+    """Return the token indexes of whoever takes the task being discussed. HANDOVERS is keyed by example."""
+    for pattern in HANDOVERS.values():
+        if match := pattern.search(utterance.symbols):
+            return range(match.groups["owner"].start, match.groups["owner"].stop)
+    return None
+
+
+def find_cancellation(utterance: Utterance) -> Cancellation | None:
+    """Example: "Scratch that", "Don't bother with the flyers", "Actually, don't order the toner"."""
+    match = CANCELLATION.search(utterance.symbols) or NEGATED_IMPERATIVE.search(utterance.symbols)
+    if (
+        not match
+        or (utterance.get_symbol(match.start - 1) in {"not", "will", "can", "you", "to"}
+        and utterance.symbols[match.start] != "do")
+    ):
+        return None
+    end = find_phrase_end(utterance, match.end - 1, len(utterance.tokens))
+    has_object = not utterance.tokens[match.end - 1].punctuation
+    return Cancellation(match.start, range(match.end, end if has_object else match.end))
+
+
+def is_completion_report(utterance: Utterance) -> bool:
+    """Example: "I already did that"."""
+    return COMPLETION.search(utterance.symbols) is not None

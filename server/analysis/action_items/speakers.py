@@ -1,0 +1,101 @@
+"""Stage 2: finds speakers' names from self-introductions and from who replies to a name."""
+
+import re
+from collections import Counter
+from collections.abc import Collection, Iterator, Sequence
+
+from analysis.action_items.names import format_name, is_homophone
+from analysis.action_items.utterances import Utterance, get_previous_speaker, get_reply
+from analysis.action_items.vocabulary import compile_pattern
+from analysis.action_items.vocatives import find_vocatives
+
+INTRODUCTION_WEIGHT = 10
+REPLY_WEIGHT = 3
+WEAK_WEIGHT = 2
+# People rarely say their own name, except to introduce themselves.
+OWN_MENTION_WEIGHT = -4
+ANONYMOUS_LABEL_PATTERN = re.compile(r"speaker\W*\w{1,3}|\w{1,2}", re.IGNORECASE)
+
+INTRODUCTION = compile_pattern("(i am | my name (is | 's) | call me | you are (speaking | through) (to | with)) $")
+GREETING_INTRODUCTION = compile_pattern(
+    "(^ <opener>* this is | (hi | hello | hey | morning | afternoon | evening | calling) _{0,4} (this | it) is) $"
+)
+AFTER_OWN_NAME = compile_pattern("here | speaking | calling")
+ACKNOWLEDGEMENT = compile_pattern(
+    """(thanks | thank you | cheers | sorry | well done | (good | nice | great | fair) (one | point | work | job
+    | question | idea | catch) | you are right | i agree | i know) (for _{1,4} | so much | very much)? $"""
+)
+ABSENCE_REPLY = compile_pattern(
+    "<opener>* ((he | she) (is | has | had | just | left) | NAME+ ('s | is) (not | off | out))"
+)
+ASSIGNED_NAME = compile_pattern("^ <opener>* action? (?P<name> NAME+) (to | will)")
+OWN_ACCEPTANCE = compile_pattern("<opener>* (will do | can do | i will $ | on it | i am on it | got it | no problem)")
+
+Vote = tuple[str | None, range, int]  # speaker label, token indexes of the name, weight
+
+
+def find_speaker_names(utterances: Sequence[Utterance], known_names: Collection[str] = ()) -> dict[str, str]:
+    """Return a name for each label that has one. No two labels get the same name."""
+    labels = {utterance.speaker for utterance in utterances if utterance.speaker}
+    scores: Counter[tuple[str, str]] = Counter()
+    for utterance in utterances:
+        for label, indexes, weight in _collect_votes(utterances, utterance, labels):
+            if label and ANONYMOUS_LABEL_PATTERN.fullmatch(label):
+                scores[label, format_name(utterance.get_tokens(indexes), known_names)] += weight
+    names: dict[str, str] = {}
+    for (label, name), score in scores.most_common():
+        if score > 0 and label not in names and not any(is_homophone(name, other) for other in names.values()):
+            names[label] = name
+    return names
+
+
+def is_acknowledgement(utterance: Utterance, vocative: range) -> bool:
+    """Match "Thanks, Ana", which addresses the previous speaker rather than the next one."""
+    is_followed_by_request = "you" in utterance.symbols[vocative.stop : vocative.stop + 2]
+    return not is_followed_by_request and ACKNOWLEDGEMENT.search(utterance.symbols[: vocative.start]) is not None
+
+
+def _collect_votes(utterances: Sequence[Utterance], utterance: Utterance, labels: set[str]) -> Iterator[Vote]:
+    vocatives = find_vocatives(utterance)
+    for name in utterance.find_names():
+        if _is_introduction(utterance, name):
+            yield utterance.speaker, name, INTRODUCTION_WEIGHT
+            continue
+        yield utterance.speaker, name, OWN_MENTION_WEIGHT
+        if name in vocatives:
+            yield _vote_for_addressee(utterances, utterance, name, labels)
+    yield from _vote_for_assignee(utterances, utterance)
+
+
+def _is_introduction(utterance: Utterance, name: range) -> bool:
+    """Match "I'm Bill", "Hi, this is Marisol" and "Sal here"."""
+    preceding = utterance.symbols[: name.start]
+    if utterance.get_symbol(name.stop) in {"'s", "who", "he", "she", "our"}:
+        return False
+    if INTRODUCTION.search(preceding) or GREETING_INTRODUCTION.search(preceding):
+        return True
+    is_subject = utterance.is_clause_start(name.start) or preceding[-2:] == ("it", "is")
+    return is_subject and AFTER_OWN_NAME.match(utterance.symbols, name.stop) is not None
+
+
+def _vote_for_addressee(utterances: Sequence[Utterance], utterance: Utterance, name: range, labels: set[str]) -> Vote:
+    """ "Thanks, Ana" names the previous speaker, and "Ana, how is it going?" the next one."""
+    reply = get_reply(utterances, utterance)
+    if is_acknowledgement(utterance, name) or (len(labels) == 2 and not reply):
+        return get_previous_speaker(utterances, utterance), name, REPLY_WEIGHT
+    if not reply or ABSENCE_REPLY.match(reply[0].symbols):
+        return None, name, 0
+    rest_of_turn = utterances[utterance.index + 1 : reply[0].index]
+    if name != find_vocatives(utterance)[-1] or any(find_vocatives(other) for other in rest_of_turn):
+        return None, name, 0
+    is_prompt = any(other.is_question for other in (utterance, *rest_of_turn))
+    is_trailing = name.stop == len(utterance.tokens) and name.start > 2
+    return reply[0].speaker, name, REPLY_WEIGHT if is_prompt or not is_trailing else WEAK_WEIGHT
+
+
+def _vote_for_assignee(utterances: Sequence[Utterance], utterance: Utterance) -> Iterator[Vote]:
+    """Match "Ana to send the report." "Will do."."""
+    match = ASSIGNED_NAME.match(utterance.symbols)
+    reply = get_reply(utterances, utterance) if match else []
+    if match and reply and OWN_ACCEPTANCE.match(reply[0].symbols):
+        yield reply[0].speaker, range(match.groups["name"].start, match.groups["name"].stop), WEAK_WEIGHT

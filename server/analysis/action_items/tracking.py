@@ -1,0 +1,204 @@
+"""Stage 4: follows each task across turns, through acceptance, refusal, reassignment, correction and cancellation."""
+
+from collections.abc import Sequence
+
+from analysis.action_items.constructions import SpeechAct
+from analysis.action_items.continuations import continues_task, is_confirmed, is_in_focus, is_when_question
+from analysis.action_items.due_dates import has_deadline_preposition, is_deadline_statement
+from analysis.action_items.matching import find_same_task, get_term_stems
+from analysis.action_items.meeting import Meeting
+from analysis.action_items.mentions import Mention, Status, Task, find_mentions
+from analysis.action_items.owners import get_speaker_owner, join_owners, resolve_subject
+from analysis.action_items.responses import (
+    Reply,
+    classify_reply,
+    find_cancellation,
+    find_handover,
+    is_completion_report,
+)
+from analysis.action_items.revisions import find_referenced_task, find_revisions
+from analysis.action_items.utterances import DeadlineMention, Utterance, get_preceding, get_reply
+
+# Only this many of the latest tasks can be repeated or revised, which keeps the time linear.
+MAX_OPEN_TASK_COUNT = 60
+
+
+def track_tasks(meeting: Meeting) -> list[Task]:
+    """Return the tasks that stand at the end of the meeting, in order of first mention."""
+    tracker = TaskTracker(meeting)
+    for utterance in meeting.utterances:
+        tracker.read_utterance(utterance)
+    return [task for task in tracker.tasks if task.status is Status.CONFIRMED and task.main_mention.wording.is_complete]
+
+
+class TaskTracker:
+    """`focus` holds the tasks that "it" or a bare "Will do" refers to: those of the last sentence that had any."""
+
+    def __init__(self, meeting: Meeting) -> None:
+        self.meeting = meeting
+        self.tasks: list[Task] = []
+        self.focus: list[Task] = []
+
+    def read_utterance(self, utterance: Utterance) -> None:
+        self.focus = [task for task in self.focus if is_in_focus(self.meeting, task, utterance)]
+        mentions = find_mentions(self.meeting, utterance)
+        first_start = mentions[0].candidate.start if mentions else len(utterance.tokens)
+        self._apply_reply(utterance)
+        self._apply_cancellation(utterance, range(first_start + 1))
+        self._apply_handover(utterance)
+        revised_deadlines = self._apply_revisions(utterance, mentions)
+        free_deadlines = [
+            deadline
+            for deadline in utterance.deadlines
+            if deadline not in revised_deadlines and not any(_covers(mention, deadline) for mention in mentions)
+        ]
+        if mentions:
+            self.focus = list(dict.fromkeys(task for mention in mentions for task in self._add_mention(mention)))
+            self._apply_cancellation(utterance, range(mentions[-1].candidate.end, len(utterance.tokens)))
+        for deadline in free_deadlines:
+            self._apply_deadline(utterance, deadline)
+
+    @property
+    def _open_tasks(self) -> list[Task]:
+        return self.tasks[-MAX_OPEN_TASK_COUNT:]
+
+    def _add_mention(self, mention: Mention) -> list[Task]:
+        """Add the mention to the tasks that it continues or repeats, or start a task."""
+        tasks = self._find_mentioned_tasks(mention)
+        if not tasks:
+            tasks = [Task(mentions=[])]
+            self.tasks += tasks
+        for task in tasks:
+            if is_confirmed(self.meeting, task, mention):
+                task.status = Status.CONFIRMED
+            self._update_owner(task, mention)
+            task.set_deadline(mention.deadline)
+            task.mentions.append(mention)
+            task.utterances.append(mention.utterance)
+        return tasks
+
+    def _find_mentioned_tasks(self, mention: Mention) -> list[Task]:
+        continued = [task for task in self.focus if continues_task(task, mention)]
+        if continued and mention.wording.is_anaphoric:
+            return [task for task in continued if task.main_mention.terms.verb == mention.terms.verb] or continued
+        open_tasks = self._open_tasks
+        index = find_same_task(mention.wording.text, [task.text for task in open_tasks])
+        return continued[-1:] if index is None else [open_tasks[index]]
+
+    def _update_owner(self, task: Task, mention: Mention) -> None:
+        """One of several owners who says "I'll do mine tonight" does not take the task from the others."""
+        is_shared = task.owner is not None and (task.owner.name == "Everyone" or " and " in task.owner.name)
+        if mention.candidate.verb == "help" and task.owner:
+            task.set_owner(join_owners([task.owner, mention.owner]))
+        elif not (is_shared and mention.is_first_person):
+            task.set_owner(mention.owner)
+
+    def _apply_reply(self, utterance: Utterance) -> None:
+        """Apply "Will do" or "I can't" to the requests, offers and proposals that it answers."""
+        for task in self.focus:
+            mention = task.mentions[-1]
+            reply = get_reply(self.meeting.utterances, mention.utterance)
+            if not reply or reply[0] is not utterance or task.status is Status.CANCELLED:
+                continue
+            answer = classify_reply(reply)
+            if mention.candidate.act is SpeechAct.REQUEST:
+                self._answer_request(task, utterance, answer)
+            elif mention.candidate.act in {SpeechAct.OFFER, SpeechAct.NEED}:
+                self._answer_proposal(task, utterance, answer)
+
+    def _answer_request(self, task: Task, utterance: Utterance, answer: Reply) -> None:
+        request = task.mentions[-1]
+        if answer is Reply.REFUSAL:
+            # "Can you do it sooner?" "No." leaves an earlier commitment standing.
+            if not any(mention.is_first_person for mention in task.mentions):
+                task.status, task.owner = Status.DECLINED, None
+        elif not request.owner:
+            task.set_owner(get_speaker_owner(self.meeting, utterance.speaker))
+        if answer is Reply.COMMITMENT:
+            task.status = Status.CONFIRMED
+        if answer is not Reply.OTHER:
+            task.utterances.append(utterance)
+
+    def _answer_proposal(self, task: Task, utterance: Utterance, answer: Reply) -> None:
+        proposal = task.mentions[-1]
+        if answer is Reply.OTHER:
+            return
+        task.utterances.append(utterance)
+        if answer is not Reply.REFUSAL:
+            task.status = Status.CONFIRMED
+        elif len(task.mentions) == 1 and proposal.candidate.construction.is_tentative:
+            task.status = Status.DECLINED
+        if answer is Reply.COMMITMENT and not task.owner and proposal.utterance.is_question:
+            task.set_owner(get_speaker_owner(self.meeting, utterance.speaker))
+
+    def _apply_handover(self, utterance: Utterance) -> None:
+        indexes = find_handover(utterance) if self.focus else None
+        owner = resolve_subject(self.meeting, utterance, indexes) if indexes else None
+        for task in self.focus if owner else []:
+            task.set_owner(owner)
+            task.status = Status.CONFIRMED
+            task.utterances.append(utterance)
+
+    def _apply_cancellation(self, utterance: Utterance, indexes: range) -> None:
+        """Apply a cancellation that starts within `indexes` to the task that it names, else to the focus."""
+        cancellation = find_cancellation(utterance)
+        tasks = []
+        if cancellation and cancellation.start in indexes:
+            tokens = utterance.get_tokens(cancellation.object_indexes)
+            tasks = self._find_named_tasks(tokens) if get_term_stems(tokens) else self.focus[-1:]
+        elif indexes.start == 0 and is_completion_report(utterance):
+            tasks = [
+                task
+                for task in self.focus[-1:]
+                if task.utterances[-1] is task.mentions[-1].utterance
+                and utterance.index - task.utterances[-1].index <= 2
+                and utterance.speaker != task.utterances[-1].speaker
+            ]
+        for task in tasks:
+            task.status = Status.CANCELLED
+            task.utterances.append(utterance)
+        self.focus = tasks or self.focus
+
+    def _find_named_tasks(self, tokens: Sequence) -> list[Task]:
+        open_tasks = self._open_tasks
+        index = find_referenced_task(tokens, [task.text for task in open_tasks])
+        return [] if index is None else [open_tasks[index]]
+
+    def _apply_revisions(self, utterance: Utterance, mentions: Sequence[Mention]) -> list[DeadlineMention | None]:
+        """Apply "the report slips to Tuesday", and return the deadlines that this used."""
+        tasks = [task for task in self._open_tasks if task.status is Status.CONFIRMED]
+        mentioned_tokens = {
+            token for mention in mentions for token in utterance.get_tokens(mention.candidate.complement)
+        }
+        deadlines = []
+        for revision in find_revisions(self.meeting, utterance, [task.text for task in tasks]):
+            if mentioned_tokens.isdisjoint(revision.tokens):
+                task = tasks[revision.task_index]
+                task.set_owner(revision.owner)
+                task.set_deadline(revision.deadline)
+                task.utterances.append(utterance)
+                deadlines.append(revision.deadline)
+                self.focus = [task]
+        return deadlines
+
+    def _apply_deadline(self, utterance: Utterance, deadline: DeadlineMention) -> None:
+        """Apply a date that stands outside any task's phrase: "By Thursday. No, make it Wednesday"."""
+        is_statement = is_deadline_statement(utterance, deadline)
+        is_answer = any(map(is_when_question, get_preceding(self.meeting.utterances, utterance, 2)))
+        for task in self.focus:
+            is_next = utterance.index - task.utterances[-1].index <= 1
+            fills_gap = not task.deadline and (is_answer or (is_next and has_deadline_preposition(deadline)))
+            if not is_statement and not fills_gap:
+                continue
+            task.set_deadline(deadline)
+            if task.status is Status.DECLINED and is_statement and task.mentions[-1].candidate.act is SpeechAct.REQUEST:
+                # "Not by Friday. Monday works." accepts the request with another date.
+                task.set_owner(task.mentions[-1].owner or get_speaker_owner(self.meeting, task.utterances[-1].speaker))
+                task.status = Status.CONFIRMED
+            elif task.status is Status.TENTATIVE and task.owner:
+                task.status = Status.CONFIRMED
+            task.utterances.append(utterance)
+
+
+def _covers(mention: Mention, deadline: DeadlineMention) -> bool:
+    return deadline is mention.deadline or mention.candidate.start <= deadline.indexes.start < mention.candidate.end

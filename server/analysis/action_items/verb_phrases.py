@@ -1,0 +1,128 @@
+"""Finds where a task's words end, and where a second task starts, without relying on punctuation."""
+
+from analysis.action_items.noun_phrases import NOUN_TAGS, read_noun_phrase
+from analysis.action_items.utterances import Utterance
+from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
+from analysis.text import is_base_verb, is_noun
+
+MAX_PHRASE_LENGTH = 40
+MAX_LIST_ITEM_LENGTH = 6
+OBJECT_START_TAGS = frozenset({"DT", "PRP", "PRP$", "CD", NAME})
+
+CLAUSE_BREAK = compile_pattern(
+    "<clause_break> | <finite_auxiliary> not? (you | i | we | <someone>) | NAME+ (can | could) you"
+)
+CONJUNCTION = compile_pattern("(and | then | plus) <padding>*")
+CONDITION = compile_pattern("if | when | where | which | who | (before | after | as) (<subject_pronoun> | you | it)")
+PRONOUN_CLAUSE = compile_pattern(
+    "<subject_pronoun> | (it | that | there | this | you | what | who | nobody | <someone>) (<finite_auxiliary> | needs)"
+)
+
+
+def find_phrase_end(utterance: Utterance, verb_index: int, limit: int) -> int:
+    """Return the exclusive end, at most `limit`, of the verb phrase that starts at `verb_index`."""
+    limit = min(limit, verb_index + MAX_PHRASE_LENGTH)
+    allows_clause = False
+    for index in range(verb_index + 1, limit):
+        if utterance.symbols[index] == DATE:
+            continue
+        if _opens_embedded_clause(utterance, verb_index, index):
+            allows_clause = True
+        elif _is_phrase_end(utterance, verb_index, index) or (not allows_clause and starts_clause(utterance, index)):
+            return index
+    return limit
+
+
+def find_coordinated_verb(utterance: Utterance, index: int) -> int | None:
+    """Return the index of "write" in "... and write the notes", given the index of "and" or of a word after a comma."""
+    conjunction = CONJUNCTION.match(utterance.symbols, index)
+    if not conjunction and not (0 < index < len(utterance.tokens) and "," in utterance.tokens[index - 1].punctuation):
+        return None
+    verb_index = conjunction.end if conjunction else index
+    return verb_index if is_imperative_verb(utterance, verb_index) else None
+
+
+def is_imperative_verb(utterance: Utterance, index: int) -> bool:
+    """Tell "book the room" and "order gloves" from the nouns in "book sales are up"."""
+    symbol, next_symbol = utterance.get_symbol(index), utterance.get_symbol(index + 1)
+    if not is_base_verb(symbol) or symbol in WORDS["opener"] or symbol in WORDS["particle"]:
+        return False
+    if utterance.tokens[index].punctuation or next_symbol in WORDS["finite_auxiliary"] | WORDS["subject_pronoun"]:
+        return False
+    if utterance.get_tag(index + 1) in OBJECT_START_TAGS - {"CD"} or next_symbol in {"that", "up", "out"}:
+        return True
+    if symbol in WORDS["frequent_task_verb"]:
+        return next_symbol not in {"", "of", "and"} and not (
+            is_noun(symbol) and next_symbol in {DATE, "for", "to", "from"}
+        )
+    return utterance.get_tag(index) == "VB" and not is_noun(symbol)
+
+
+def starts_clause(utterance: Utterance, index: int) -> bool:
+    """Match a subject and its verb: "it's late", "the client is waiting"."""
+    if PRONOUN_CLAUSE.match(utterance.symbols, index):
+        is_relative = utterance.symbols[index] == "that" and utterance.get_tag(index - 1) == "NNS"
+        return not is_relative or utterance.get_symbol(index + 1) == "is"
+    if utterance.get_tag(index) not in {"DT", "PRP$", NAME} or utterance.get_tag(index - 1) in {"IN", "TO", "VB"}:
+        return False
+    subject = read_noun_phrase(utterance, index)
+    return subject is not None and utterance.get_symbol(subject.indexes.stop) in WORDS["finite_auxiliary"] - {"'s"}
+
+
+def _opens_embedded_clause(utterance: Utterance, verb_index: int, index: int) -> bool:
+    """Match "check *whether* it fits", "make *sure* it fits" and "tell them *we* are late"."""
+    if utterance.tokens[index - 1].punctuation:
+        return False
+    symbol = utterance.symbols[index]
+    preceding = utterance.symbols[max(verb_index, index - 5) : index]
+    if symbol in {"what", "whether", "how", "why", "saying"}:
+        return preceding[-1] != DATE or not WORDS["inquiry_verb"].isdisjoint(preceding)
+    if symbol in WORDS["complementizer"]:
+        is_condition = symbol in {"if", "when"} and utterance.get_symbol(index + 1) in {"you", "i", "that"}
+        return not WORDS["inquiry_verb"].isdisjoint(preceding) and not (is_condition and len(preceding) > 2)
+    return not {"tell", "remind", "warn", "know", "ensure"}.isdisjoint(preceding[-3:]) and starts_clause(
+        utterance, index
+    )
+
+
+def _is_phrase_end(utterance: Utterance, verb_index: int, index: int) -> bool:
+    symbols = utterance.symbols
+    if CLAUSE_BREAK.match(symbols, index) or CONDITION.match(symbols, index):
+        return True
+    if symbols[index] in {"and", "or", "then", "plus"}:
+        has_object = index > verb_index + 1
+        is_new_task = has_object and find_coordinated_verb(utterance, index) is not None
+        is_set_off = symbols[index - 1] == DATE or bool(utterance.tokens[index - 1].punctuation)
+        return (
+            is_new_task
+            or starts_clause(utterance, index + 1)
+            or (is_set_off and not _is_in_list(utterance, verb_index, index))
+        )
+    if (
+        utterance.tokens[index - 1].punctuation.strip("'’\"”)%")
+        and utterance.tokens[index - 1].word not in WORDS["title"]
+    ):
+        return not _continues_after_comma(utterance, verb_index, index)
+    if symbols[index - 1] == DATE:
+        return symbols[index] not in WORDS["preposition"] and symbols[verb_index + 1] != DATE
+    return False
+
+
+def _is_in_list(utterance: Utterance, verb_index: int, index: int) -> bool:
+    """Match the "and" of "the make, the model, and the year"."""
+    return any("," in token.punctuation for token in utterance.tokens[verb_index : index - 1])
+
+
+def _continues_after_comma(utterance: Utterance, verb_index: int, index: int) -> bool:
+    """Match a misplaced comma ("send, the report", "the report, to Ana") and a list ("cups, plates and forks")."""
+    if utterance.tokens[index - 1].punctuation != "," or find_coordinated_verb(utterance, index) is not None:
+        return False
+    if index == verb_index + 1 or utterance.get_tag(index - 1) in {"IN", "TO", "PRP$", "CC"}:
+        return True
+    if utterance.symbols[index - 1] in {"the", "a", "an"} or utterance.symbols[index] in {"to", "about", "of", "for"}:
+        return True
+    if utterance.get_tag(index - 1) == "JJ" and utterance.get_tag(index) in NOUN_TAGS - {NAME} | {"JJ"}:
+        return True
+    following = range(index, min(index + MAX_LIST_ITEM_LENGTH, len(utterance.tokens)))
+    other_index = next((i for i in following if utterance.get_tag(i) not in NOUN_TAGS | {"DT", "JJ"}), index)
+    return other_index > index and utterance.symbols[other_index] == "and" and utterance.symbols[index] != NAME
