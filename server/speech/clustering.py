@@ -6,38 +6,61 @@ import numpy as np
 from numpy.typing import NDArray
 from scipy.cluster.hierarchy import fcluster, linkage
 
-from speech.chunks import FloatArray
+from speech.chunks import FloatArray, count_frames
 from speech.features import WINDOW_FRAMES
 from speech.speaker_encoder import normalize_rows
 
+# Ward linkage is quadratic, so it sees a sample of the windows.
 MAX_SAMPLE_SIZE = 1500
-MAX_SPEAKER_COUNT = 10
-SAME_SPEAKER_SIMILARITY = 0.88
-CHANGE_PENALTY = 0.15
-PAUSE_CHANGE_PENALTY = 0.05
+MAX_SPEAKER_COUNT = 16
+SAME_SPEAKER_SIMILARITY = 0.9
+# The centroid of n windows has a cosine of about 1 / sqrt(1 + WINDOW_NOISE / n) with the speaker's true centroid.
+WINDOW_NOISE = 0.75
+# Shorter windows resemble each other more than their speaker, so they shape no centroid.
+MIN_RELIABLE_WEIGHT = 0.6
+# The penalty for a change of speaker falls with the pause before it.
+PAUSE_FRAMES = (0, count_frames(0.15), count_frames(0.6))
+CHANGE_PENALTIES = (0.08, 0.02, 0.002)
+PASS_COUNT = 3
 
 
 def assign_speakers(embeddings: FloatArray, windows: NDArray[np.int64]) -> NDArray[np.int64]:
     """Return a speaker index for each window."""
-    weights = (windows[:, 1] - windows[:, 0]) / WINDOW_FRAMES
-    sample = embeddings[weights > 0.6]
-    if len(sample) < 3:
+    weights = ((windows[:, 1] - windows[:, 0]) / WINDOW_FRAMES).astype(np.float32)
+    is_reliable = weights >= MIN_RELIABLE_WEIGHT
+    if is_reliable.sum() < 2:
         return np.zeros(len(windows), dtype=np.int64)
-    centroids = _find_centroids(sample[:: math.ceil(len(sample) / MAX_SAMPLE_SIZE)])
-    penalties = np.where(windows[1:, 0] > windows[:-1, 1], PAUSE_CHANGE_PENALTY, CHANGE_PENALTY)
-    return _find_best_path(embeddings @ centroids.T * weights[:, np.newaxis], penalties)
+    weighted_embeddings = embeddings * weights[:, np.newaxis]
+    penalties = np.interp(windows[1:, 0] - windows[:-1, 1], PAUSE_FRAMES, CHANGE_PENALTIES)
+    clusters = _create_initial_clusters(embeddings[is_reliable])
+    for _ in range(PASS_COUNT):
+        labels = _find_best_path(weighted_embeddings @ _merge_clusters(clusters).T, penalties)
+        clusters = _group_by_label(embeddings[is_reliable], labels[is_reliable])
+    return labels
 
 
-def _find_centroids(embeddings: FloatArray) -> FloatArray:
-    labels = fcluster(linkage(embeddings, "ward"), min(MAX_SPEAKER_COUNT, len(embeddings) // 3), "maxclust")
-    sums = [embeddings[labels == label].sum(axis=0) for label in np.unique(labels)]
+def _create_initial_clusters(embeddings: FloatArray) -> list[FloatArray]:
+    sample = embeddings[:: math.ceil(len(embeddings) / MAX_SAMPLE_SIZE)]
+    return _group_by_label(sample, fcluster(linkage(sample, "ward"), MAX_SPEAKER_COUNT, "maxclust"))
+
+
+def _group_by_label(embeddings: FloatArray, labels: NDArray[np.int64]) -> list[FloatArray]:
+    return [embeddings[labels == label] for label in np.unique(labels)]
+
+
+def _merge_clusters(clusters: list[FloatArray]) -> FloatArray:
+    """Merge the clusters that have the same speaker, most similar first, and return the remaining centroids."""
+    sums = [cluster.sum(axis=0) for cluster in clusters]
+    sizes = [len(cluster) for cluster in clusters]
     while True:
         centroids = normalize_rows(np.array(sums))
-        similarities = np.triu(centroids @ centroids.T, k=1)
+        corrections = np.sqrt(1 + WINDOW_NOISE / np.array(sizes))
+        similarities = np.triu(centroids @ centroids.T * np.outer(corrections, corrections), k=1)
         if similarities.max() < SAME_SPEAKER_SIMILARITY:
             return centroids
         first, second = np.unravel_index(similarities.argmax(), similarities.shape)
         sums[first] += sums.pop(second)
+        sizes[first] += sizes.pop(second)
 
 
 def _find_best_path(scores: NDArray[np.floating], change_penalties: NDArray[np.floating]) -> NDArray[np.int64]:

@@ -21,7 +21,7 @@ FFT_SAMPLES = 400
 HOP_SAMPLES = 160
 BATCH_SIZE = 32
 # The encoder reads mel power, not its logarithm, so it is sensitive to the level.
-TARGET_RMS = 0.05
+TARGET_RMS = 0.08
 
 GRAPH = """
 <ir_version: 8, opset_import: ["" : 17]>

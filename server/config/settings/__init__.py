@@ -2,6 +2,7 @@
 
 from config.settings.api import *
 from config.settings.base import *
+from config.settings.models import *
 from config.settings.processing import *
 from config.settings.queues import *
 from config.settings.security import *

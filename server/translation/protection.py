@@ -1,0 +1,67 @@
+"""Keeps names, speaker labels and numbers unchanged. Unprotected, "Speaker 1" becomes "Presidente 1"."""
+
+import re
+from collections import Counter
+from collections.abc import Callable, Collection
+from itertools import count
+
+Translate = Callable[[str], str]
+
+SPEAKER_LABEL = r"Speaker \d+"
+# Whole numbers up to 31 are left to the model, since dates and times change form: "3月5日" is "March 5". So are
+# multiples of ten thousand: "500万" is "5 million".
+NUMBER = r"(?>[0-9]+(?:[.,][0-9]+)+|[0-9]{3,}|3[2-9]|[4-9][0-9])(?![万萬億亿만억])"
+# The scripts from Latin to Sinhala, which put spaces between words. In the others a name touches its neighbours.
+WORD_CHARACTER = r"(?=\w)[0-9A-Za-z\u00c0-\u0dff\u1e00-\u1eff]"
+
+
+def translate_protecting_terms(text: str, translate: Translate, protected_terms: Collection[str]) -> str:
+    """Try the most fluent method first: the text as it is, then with placeholders, then in fragments."""
+    pattern = _compile_pattern(protected_terms)
+    if not _has_letters(pattern.sub("", text)):
+        return text
+    terms = Counter(pattern.findall(text))
+    translation = _restore_separators(translate(text), source_text=text)
+    if Counter(pattern.findall(translation)) >= terms:
+        return translation
+    return _translate_with_placeholders(text, translate, pattern) or _translate_fragments(text, translate, pattern)
+
+
+def _compile_pattern(protected_terms: Collection[str]) -> re.Pattern[str]:
+    names = [re.escape(term) for term in sorted(protected_terms, key=len, reverse=True) if term.strip()]
+    alternatives = "|".join([SPEAKER_LABEL, *names])
+    return re.compile(rf"((?<!{WORD_CHARACTER})(?:{alternatives})(?!{WORD_CHARACTER})|(?<![0-9]){NUMBER})")
+
+
+def _restore_separators(translation: str, *, source_text: str) -> str:
+    """The model localises some numbers of a sentence and not others, which makes "1,250" ambiguous."""
+    for number in re.findall(NUMBER, source_text):
+        any_separators = r"[.,\s]".join(re.split(r"[.,]", number))
+        if number not in translation:
+            translation = re.sub(rf"(?<![0-9]){any_separators}(?![0-9])", number, translation)
+    return translation
+
+
+def _translate_with_placeholders(text: str, translate: Translate, pattern: re.Pattern[str]) -> str | None:
+    """The model copies "X1" and builds the grammar around it. Return None if it drops or changes one."""
+    unused_placeholders = (f"X{index}" for index in count(1) if f"X{index}" not in text)
+    placeholders = {term: next(unused_placeholders) for term in dict.fromkeys(pattern.findall(text))}
+    terms = {placeholder: term for term, placeholder in placeholders.items()}
+    placeholder_pattern = re.compile(rf"(?:{'|'.join(terms)})(?![.,]?[0-9])")
+    masked_text = pattern.sub(lambda match: placeholders[match[0]], text)
+    translation = translate(masked_text)
+    if sorted(placeholder_pattern.findall(translation)) != sorted(placeholder_pattern.findall(masked_text)):
+        return None
+    return placeholder_pattern.sub(lambda match: terms[match[0]], translation)
+
+
+def _translate_fragments(text: str, translate: Translate, pattern: re.Pattern[str]) -> str:
+    parts = pattern.split(text)
+    parts[::2] = [
+        part.replace(part.strip(), translate(part.strip())) if _has_letters(part) else part for part in parts[::2]
+    ]
+    return "".join(parts)
+
+
+def _has_letters(text: str) -> bool:
+    return any(character.isalpha() for character in text)
