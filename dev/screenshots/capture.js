@@ -30,6 +30,19 @@ const {values: options} = parseArgs({
   },
 });
 
+// Playwright's own clock also replaces the timers, and then throws when swipeable rows unmount.
+function shiftClock(startTime) {
+  const RealDate = Date;
+  const offsetMs = RealDate.parse(startTime) - RealDate.now();
+  window.Date = class extends RealDate {
+    static now = () => RealDate.now() + offsetMs;
+
+    constructor(...args) {
+      super(...(args.length > 0 ? args : [Date.now()]));
+    }
+  };
+}
+
 async function serveBuild() {
   await buildSite({
     entry: `${ENTRY}.js`,
@@ -66,7 +79,7 @@ async function openPage(browser, {url, bundle}, isCompanion = false) {
     timezoneId: 'UTC',
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  await page.clock.setSystemTime(SAMPLE_TIME);
+  await page.addInitScript(shiftClock, SAMPLE_TIME);
   // The last match is the one in the topmost sheet.
   await page.exposeFunction(
     'pressControl',

@@ -43,7 +43,7 @@ export function CardSegment({isFirst, isLast, style, ...viewProps}) {
     <View
       style={[
         styles.segment,
-        isFirst && styles.first,
+        isFirst ? styles.first : styles.following,
         isLast && styles.last,
         style,
       ]}
@@ -65,6 +65,8 @@ const useStyles = createThemedStyles(colors => ({
     borderTopStartRadius: radii.card,
     borderTopEndRadius: radii.card,
   },
+  // Stands in for the top border: FlashList ignores a one-point change in a recycled row's height.
+  following: {paddingTop: 1},
   last: {
     borderBottomStartRadius: radii.card,
     borderBottomEndRadius: radii.card,

@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {useStore} from '../../components/app_context';
 import Banner from '../../components/banner';
 import {formatTimestamp, joinDetails} from '../../i18n/formatters';
+import {spacing} from '../../theme';
 
 /** Conditions that the user has to see on every tab. */
 export default observer(function StatusBanners() {
@@ -39,5 +40,5 @@ export default observer(function StatusBanners() {
 });
 
 const styles = StyleSheet.create({
-  banner: {borderRadius: 0},
+  banner: {paddingHorizontal: spacing.sm, borderRadius: 0},
 });
