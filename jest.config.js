@@ -10,10 +10,9 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   roots: ['__tests__', 'src'],
-  testMatch: ['**/*.test.js'],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
@@ -23,6 +22,18 @@ module.exports = {
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+  ],
+};
+
+module.exports = {
+  projects: [
+    {...sharedConfig, displayName: 'ios', testMatch: ['**/*.test.js']},
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      testMatch: ['**/__tests__/index.test.js'],
+      haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
+    },
   ],
   // With a cold cache, the first render in a file transforms most of React Native.
   testTimeout: 60000,
