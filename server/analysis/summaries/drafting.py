@@ -4,7 +4,7 @@ import math
 from collections.abc import Mapping, Sequence
 
 from analysis.summaries.decisions.selection import rank_decisions
-from analysis.summaries.executive_summary import write_summary
+from analysis.summaries.executive_summary import select_lead_points, write_summary
 from analysis.summaries.follow_ups import rank_follow_ups
 from analysis.summaries.key_phrases import rank_key_phrases
 from analysis.summaries.key_points import rank_key_points
@@ -27,8 +27,10 @@ def summarize_meeting(
 ) -> BriefDraft:
     """No line of the result repeats another list's line or one of `action_items`."""
     transcript = build_transcript(segments, speaker_names)
+    ranked_decisions = rank_decisions(transcript)
+    action_items = [item for item in action_items if not _restates_decision(item, ranked_decisions)]
     tasks = [convert_action_item(item) for item in action_items]
-    decisions = select_distinct(rank_decisions(transcript), shown_lines=tasks, max_count=MAX_DECISION_COUNT)
+    decisions = select_distinct(ranked_decisions, shown_lines=tasks, max_count=MAX_DECISION_COUNT)
     outcomes = [*tasks, *decisions]
     follow_ups = select_distinct(rank_follow_ups(transcript), shown_lines=outcomes, max_count=MAX_FOLLOW_UP_COUNT)
     key_points = select_distinct(
@@ -45,17 +47,26 @@ def summarize_meeting(
         ],
         person_names={*speaker_names.values(), *(item.owner for item in action_items if item.owner)},
     )
-    # The best key point moves to the summary, unless it is the only one and the summary has outcomes to report.
-    lead_points = key_points[:1] if len(key_points) > 1 or not outcomes else []
+    lead_points = select_lead_points(key_points, key_phrases)
     return BriefDraft(
         title=write_title(transcript, key_phrases, decisions),
         summary=write_summary(
             transcript, key_phrases=key_phrases, lead_points=lead_points, decisions=decisions, action_items=action_items
         ),
-        key_points=write_lines(key_points[len(lead_points) :]),
+        key_points=write_lines(line for line in key_points if line not in lead_points),
         decisions=write_lines(decisions),
         follow_ups=write_lines(follow_ups),
         action_items=tuple(action_items),
+    )
+
+
+def _restates_decision(item: ActionItem, ranked_decisions: Sequence[Line]) -> bool:
+    """Match "we should hire two agents" when the meeting went on to decide it, and nobody took it on."""
+    if item.owner or item.deadline_expression:
+        return False
+    task = convert_action_item(item)
+    return any(
+        line.is_explicit and task.phrase.stems <= line.phrase.stems for line in ranked_decisions[:MAX_DECISION_COUNT]
     )
 
 

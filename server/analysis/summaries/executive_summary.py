@@ -11,6 +11,7 @@ from analysis.summaries.transcript import Transcript
 from analysis.text import capitalize_first, inflect_verb
 from analysis.types import ActionItem, BriefLine
 
+MAX_TOPIC_COUNT = 3
 MAX_NAMED_OUTCOME_COUNT = 2
 MAX_TASK_WORD_COUNT = 12
 
@@ -33,8 +34,14 @@ def write_summary(
     return (topics, *write_lines(lead_points), *outcomes)
 
 
+def select_lead_points(key_points: Sequence[Line], key_phrases: Sequence[KeyPhrase]) -> list[Line]:
+    """Return the best key point about a topic that the summary names, if any. It moves from its list to the summary."""
+    topics = [key_phrase.phrase for key_phrase in key_phrases[:MAX_TOPIC_COUNT]]
+    return [line for line in key_points if any(topic.stems <= line.phrase.stems for topic in topics)][:1]
+
+
 def _describe_topics(key_phrases: Sequence[KeyPhrase], transcript: Transcript) -> BriefLine:
-    topics = key_phrases[: 4 if transcript.is_long else 3]
+    topics = key_phrases[:MAX_TOPIC_COUNT]
     if not topics:
         return BriefLine("The recording has no clear topic.", transcript.clauses[0].segment_indexes)
     names = [f"the {topic.phrase.text}" if topic.has_determiner else topic.phrase.text for topic in topics]
@@ -67,24 +74,35 @@ def _describe_tasks(action_items: Sequence[ActionItem], transcript: Transcript) 
     named = _select_main_tasks(action_items, transcript)
     texts = [item.text[:1].lower() + item.text[1:].rstrip(".") for item in named]
     if not named:
-        text = "One task was recorded" if len(action_items) == 1 else f"There are {len(action_items)} tasks to do"
+        text = "One task was recorded" if len(action_items) == 1 else "Several tasks were recorded"
+    elif all(map(_has_named_owner, named)):
+        text = _write_assignments(named, texts)
     elif len(named) < len(action_items):
-        text = f"The next steps include {_join_list([_write_gerund(text) for text in texts])}"
-    elif len({item.owner for item in named if _has_named_owner(item)}) == len(named):
-        text = ", and ".join(f"{item.owner} will {text}" for item, text in zip(named, texts, strict=True))
+        text = f"Next steps include {_join_list([_write_gerund(text) for text in texts])}"
     else:
         text = f"The next {'step is' if len(named) == 1 else 'steps are'} to {_join_list(texts)}"
     return [_build_sentence(text, [index for item in named or action_items[:1] for index in item.segment_indexes[:1]])]
 
 
+def _write_assignments(items: Sequence[ActionItem], texts: Sequence[str]) -> str:
+    """Return "Anna will send the report, and Marcus will book the venue"."""
+    owners = ["everyone" if item.owner == "Everyone" else item.owner for item in items]
+    if len(set(owners)) == 1:
+        return f"{owners[0]} will {_join_list(texts)}"
+    return ", and ".join(f"{owner} will {text}" for owner, text in zip(owners, texts, strict=True))
+
+
 def _select_main_tasks(action_items: Sequence[ActionItem], transcript: Transcript) -> list[ActionItem]:
-    """Return the short tasks that are closest to the meeting's topics, in spoken order."""
+    """Return the short tasks that are firmest and closest to the meeting's topics, in spoken order."""
     weights = {}
     for index, item in enumerate(action_items):
         phrase = parse_imperative(item.text)
-        is_simple = len(phrase) <= MAX_TASK_WORD_COUNT and "KV" not in phrase.shape and "not" not in phrase.words
+        is_simple = (
+            len(phrase) <= MAX_TASK_WORD_COUNT and {"and", "not"}.isdisjoint(phrase.words) and "," not in item.text
+        )
         if is_simple and is_whole_imperative(phrase) and not has_dangling_reference(phrase):
-            weights[index] = transcript.sum_weights(phrase.subject_stems)
+            firmness = 1 + (item.due_date is not None) + _has_named_owner(item)
+            weights[index] = firmness * transcript.sum_weights(phrase.subject_stems)
     best_indexes = sorted(weights, key=lambda index: -weights[index])[:MAX_NAMED_OUTCOME_COUNT]
     return [action_items[index] for index in sorted(best_indexes)]
 

@@ -12,7 +12,7 @@ from analysis.summaries.statements.phrases import Phrase
 from analysis.summaries.statements.trimming import remove_final_punctuation
 from analysis.summaries.transcript import Transcript
 from analysis.summaries.vocabulary import TIME_WORDS, WORD_CLASSES, compile_pattern
-from analysis.text import STOP_WORDS, get_rarity, is_common_word, stem_word
+from analysis.text import STOP_WORDS, stem_word
 
 MAX_PHRASE_LENGTH = 3
 MAX_KEY_PHRASE_COUNT = 5
@@ -35,6 +35,7 @@ class Mention:
 class KeyPhrase:
     phrase: Phrase
     score: float
+    mention_count: int
     has_determiner: bool
 
     @property
@@ -68,11 +69,14 @@ def _find_mentions(clause: Clause, name_words: Collection[str]) -> Iterator[Ment
     body = clause.body.lower_first_word() if clause.body else clause.body
     for start, end in _find_compounds(body, name_words):
         phrase = remove_final_punctuation(body[start:end])
-        has_determiner = re.search(r"[DpQH][JCEG]*$", body.shape[max(start - 3, 0) : start]) is not None
+        has_determiner = re.search(r"[DpQH][JCEGN]*$", body.shape[max(start - 3, 0) : start]) is not None
         is_announced = ANNOUNCEMENT.search(body.words[max(start - 5, 0) : start]) is not None
         # A lone name is more often a person or a misheard word than a topic.
         is_lone_name = len(phrase) == 1 and phrase.tokens[0].text.istitle() and not is_announced
-        if phrase.subject_stems and not is_lone_name:
+        is_numbered = not has_determiner and len(phrase) == 1 and body.shape[end : end + 1] == "C"
+        if is_numbered and body.words[end].isdigit():
+            yield Mention(phrase + remove_final_punctuation(body[end : end + 1]), has_determiner, is_announced)
+        elif phrase.subject_stems and not is_lone_name and not is_numbered:
             yield Mention(phrase, has_determiner, is_announced)
 
 
@@ -95,7 +99,7 @@ def _is_topic_word(word: str) -> bool:
     is_excluded = (
         word in STOP_WORDS or word in TIME_WORDS or any(word in WORD_CLASSES[name] for name in excluded_classes)
     )
-    return len(word) > 1 and word[0].isalpha() and not is_excluded
+    return len(word) > 2 and word[0].isalpha() and "_" not in word and not is_excluded
 
 
 def _build_key_phrase(
@@ -107,14 +111,13 @@ def _build_key_phrase(
     announcement_weight = ANNOUNCEMENT_WEIGHT * any(mention.is_announced for mention in mentions)
     prominence = math.log2(1 + len(mentions)) + line_weight + announcement_weight
     score = prominence * math.sqrt(transcript.sum_weights(phrase.stems)) * (1.3 if len(phrase) > 1 else 1)
-    is_small_talk = not line_weight and not phrase.stems.isdisjoint(transcript.small_talk_stems)
-    is_misheard = len(mentions) == 1 and any(_is_unknown_word(token.text) for token in phrase.tokens)
+    is_passing_word = len(mentions) == len(phrase) == 1 and not announcement_weight
+    is_small_talk = not line_weight and (is_passing_word or not phrase.stems.isdisjoint(transcript.small_talk_stems))
+    is_misheard = transcript.has_misheard_word(phrase)
 
-    return KeyPhrase(phrase, 0 if is_small_talk or is_misheard else score, _takes_article(phrase, mentions))
-
-
-def _is_unknown_word(text: str) -> bool:
-    return text.isalpha() and text.islower() and get_rarity(text) == 1 and not is_common_word(text)
+    return KeyPhrase(
+        phrase, 0 if is_small_talk or is_misheard else score, len(mentions), _takes_article(phrase, mentions)
+    )
 
 
 def _takes_article(phrase: Phrase, mentions: Sequence[Mention]) -> bool:

@@ -1,25 +1,32 @@
 """Ranks the statements of fact that someone who missed the meeting would want to know."""
 
 import math
+import re
 from collections.abc import Iterator, Sequence
+from itertools import pairwise
 
 from analysis.summaries.lines import Line
 from analysis.summaries.statements.clauses import Clause
-from analysis.summaries.statements.grammar import is_whole_statement
+from analysis.summaries.statements.grammar import find_clause_start, is_whole_statement
 from analysis.summaries.statements.phrases import Phrase
 from analysis.summaries.statements.references import has_dangling_reference, replace_first_person
 from analysis.summaries.statements.trimming import list_prefixes
 from analysis.summaries.transcript import Transcript
 from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase, get_class_stems
+from analysis.text import get_lemma
 
 MIN_WORD_COUNT = 4
 MIN_LONG_MEETING_STEM_COUNT = 4
 SHORTLIST_LENGTH = 60
-MIN_SCORE = 1.0
+MIN_SCORE = 0.9
 FIGURE_BONUS = 0.5
 REPORT_WORD_BONUS = 0.6
 OUTCOME_BONUS = 0.5
+RECURRENCE_BONUS = 0.2
 SMALL_TALK_PENALTY = 0.3
+ROUGHNESS_PENALTY = 0.87
+LONG_LINE_WORD_COUNT = 18
+MAX_PLAN_LENGTH = 6
 OPINION_PENALTY = 0.7
 # Applied once per stem that an earlier key point has, so that the list covers several topics.
 COVERED_STEM_PENALTY = 0.8
@@ -28,6 +35,9 @@ COVERED_STEM_PENALTY = 0.8
 PLAN = compile_pattern(
     "(i | we) <adverb>* (will | shall | should | can (?! not) | (am | are) going to | have? <decided>) | let"
 )
+# "I finished the migration" and "My pull request is waiting" are worth a line with a name. "I am sure" is not.
+PROGRESS_REPORT_PATTERN = re.compile(r"N?PA?R*E[IT]?[DCN]|D")
+MAIN_VERB_PATTERN = re.compile(r"[MAR]*(?:[VGE]?T|E(?=G))?[VZEG]")
 
 
 def rank_key_points(transcript: Transcript, outcomes: Sequence[Line]) -> Iterator[Line]:
@@ -47,15 +57,16 @@ def rank_key_points(transcript: Transcript, outcomes: Sequence[Line]) -> Iterato
 
 
 def _build_line(clause: Clause, transcript: Transcript) -> Line | None:
-    if clause.is_question or len(clause.body) < MIN_WORD_COUNT or PLAN.match(clause.body.words):
+    if clause.is_question or len(clause.body) < MIN_WORD_COUNT or PLAN.search(clause.body.words[:MAX_PLAN_LENGTH]):
         return None
-    if "for" in clause.opening and {"example", "instance"}.intersection(clause.opening):
+    if {"example", "instance", "or"}.intersection(clause.opening):
         return None
     min_stem_count = MIN_LONG_MEETING_STEM_COUNT if transcript.is_long else 2
+    name = transcript.get_speaker_name(clause) if PROGRESS_REPORT_PATTERN.match(clause.body.shape) else None
     for prefix in list_prefixes(clause.body):
-        phrase = replace_first_person(prefix, transcript.get_speaker_name(clause))
-        if len(prefix.stems) >= min_stem_count and _is_presentable(phrase):
-            return Line(phrase, clause.segment_indexes, clause)
+        phrase = replace_first_person(prefix, name)
+        if len(prefix.stems) >= min_stem_count and prefix.subject_stems and _is_presentable(phrase):
+            return None if transcript.has_misheard_word(phrase) else Line(phrase, clause.segment_indexes, clause)
     return None
 
 
@@ -64,23 +75,53 @@ def _is_presentable(phrase: Phrase) -> bool:
         len(phrase) >= MIN_WORD_COUNT
         and WORD_CLASSES["hedge"].isdisjoint(phrase.words)
         and WORD_CLASSES["vague_word"].isdisjoint(phrase.words)
-        and bool(phrase.subject_stems)
         and not has_dangling_reference(phrase)
         and is_whole_statement(phrase)
-        and not contains_phrase(phrase.words, "procedure_noun")
-        and not contains_phrase(phrase.words, "procedure_phrase")
+        and not _is_about_conversation(phrase)
     )
+
+
+def _is_about_conversation(phrase: Phrase) -> bool:
+    """Match "We talked about the case", "The next slide is mine" and "The second option is cheaper"."""
+    start = find_clause_start(phrase)
+    if (
+        start is None
+        or contains_phrase(phrase.words, "procedure_noun")
+        or contains_phrase(phrase.words, "procedure_phrase")
+    ):
+        return True
+    subject = phrase[start.start() : start.end("subject")]
+    if subject.words[0] in {"the", "one", "another"} and not subject.subject_stems:
+        return True
+    verb = MAIN_VERB_PATTERN.match(phrase.shape, start.start("verb"))
+    return verb is not None and get_lemma(phrase.words[verb.end() - 1], "VERB") in WORD_CLASSES["conversation_verb"]
 
 
 def _score_line(line: Line, outcome_stems: frozenset[str], transcript: Transcript) -> float:
     phrase = line.phrase
+    relevance = _score_relevance(phrase, outcome_stems, transcript)
+    specificity = transcript.sum_weights(phrase.stems) / math.sqrt(len(phrase.stems))
+    penalty = (
+        SMALL_TALK_PENALTY ** len(phrase.stems & transcript.small_talk_stems - outcome_stems)
+        * OPINION_PENALTY ** (line.clause is not None and contains_phrase(line.clause.opening, "opinion"))
+        * ROUGHNESS_PENALTY ** _count_rough_spots(phrase)
+    )
+    return (1 + relevance) * specificity * penalty if relevance else 0.0
+
+
+def _score_relevance(phrase: Phrase, outcome_stems: frozenset[str], transcript: Transcript) -> float:
+    """Return 0 for an aside: a statement with no figure, no news and no word that the meeting returns to."""
     has_figure = "C" in phrase.shape and "one" not in phrase.words
     has_date = not (WORD_CLASSES["month"] | WORD_CLASSES["weekday"]).isdisjoint(phrase.words)
-    bonus = (
+    return (
         FIGURE_BONUS * (has_figure or has_date)
         + REPORT_WORD_BONUS * min(len(phrase.stems & get_class_stems("report_word")), 2)
         + OUTCOME_BONUS * (not outcome_stems.isdisjoint(phrase.subject_stems))
+        + RECURRENCE_BONUS * any(transcript.stem_counts[stem] > 1 for stem in phrase.subject_stems)
     )
-    score = (1 + bonus) * transcript.sum_weights(phrase.stems) / math.sqrt(len(phrase.stems))
-    score *= SMALL_TALK_PENALTY ** len(phrase.stems & transcript.small_talk_stems - outcome_stems)
-    return score * OPINION_PENALTY if line.clause and contains_phrase(line.clause.opening, "opinion") else score
+
+
+def _count_rough_spots(phrase: Phrase) -> int:
+    """Count what makes a line read like speech: extra clauses, commas, and gaps where a hesitation was cut out."""
+    gap_count = sum(not 0 <= token.start - previous.end <= 1 for previous, token in pairwise(phrase.tokens))
+    return gap_count + len(re.findall(r"[SWKXY]", phrase.shape)) + len(phrase) // LONG_LINE_WORD_COUNT

@@ -13,13 +13,14 @@ MIN_REPEATED_SHARE_IN_SEGMENT = 0.6
 
 @dataclass(frozen=True)
 class Line:
-    """`clause` is where the line was said. A task has none."""
+    """`clause` is where the line was said. A task has none. `is_explicit` marks a decision announced as one."""
 
     phrase: Phrase
     segment_indexes: tuple[int, ...]
     clause: Clause | None = None
     is_imperative: bool = False
     is_question: bool = False
+    is_explicit: bool = False
 
 
 def convert_action_item(item: ActionItem) -> Line:
@@ -56,6 +57,8 @@ def _is_repeat(line: Line, other: Line) -> bool:
     shared_count = len(stems & other_stems)
     if line.segment_indexes[0] in other.segment_indexes[: 1 if other.clause else None]:
         return shared_count >= max(MIN_REPEATED_SHARE_IN_SEGMENT * min(len(stems), len(other_stems)), 1)
+    if other.clause and line.phrase.subject_stems and line.phrase.subject_stems <= other.phrase.subject_stems:
+        return "C" not in line.phrase.shape or stems <= other_stems
     # "The venue holds ninety" adds to the task "Book the venue", so the share is that of the new line.
     is_covered = shared_count >= MIN_REPEATED_SHARE * len(stems)
     return is_covered or (other.clause is not None and len(other_stems) > 1 and other_stems <= stems)

@@ -12,20 +12,19 @@ from analysis.text import capitalize_first
 DEFAULT_TITLE = "Meeting notes"
 MAX_TITLE_LENGTH = 44
 OPENING_CLAUSE_COUNT = 40
+MIN_SUBJECT_MENTION_COUNT = 10
 MIN_SECOND_TOPIC_SHARE = 0.5
 
 _INTRODUCTION = "welcome _{0,2} (to | at) | this is | here for | (start | begin | open) with? | time for"
-MEETING_NAME = compile_pattern(
-    f"({_INTRODUCTION}) (the | our | this | today 's)? <generic_adjective>* (?P<name> _{{1,3}}? <meeting_noun>+)"
-)
+_ARTICLE = "(the | our | this | today 's)? (<generic_adjective> | <ordinal>)*"
+MEETING_NAME = compile_pattern(f"({_INTRODUCTION}) {_ARTICLE} (?P<name> _{{1,3}}? <meeting_noun>+)")
 
 
 def write_title(transcript: Transcript, key_phrases: Sequence[KeyPhrase], decisions: Sequence[Line]) -> str:
     """Prefer the name that the chair gave the meeting, and else join its main topics."""
     topics = [_add_month(key_phrase.phrase, decisions) for key_phrase in key_phrases]
     if name := _find_meeting_name(transcript):
-        options = [f"{name.text}: {topic.text}" for topic in topics if topic.stems.isdisjoint(name.stems)][:1]
-        options.append(name.text)
+        options = [*_qualify_name(name, key_phrases), name.text]
     elif len(topics) > 1 and key_phrases[1].score >= MIN_SECOND_TOPIC_SHARE * key_phrases[0].score:
         options = [f"{topics[0].text} and {topics[1].text}", topics[0].text]
     else:
@@ -38,9 +37,18 @@ def _find_meeting_name(transcript: Transcript) -> Phrase | None:
     for clause in transcript.clauses[:OPENING_CLAUSE_COUNT]:
         if match := MEETING_NAME.search(clause.body.words):
             name = clause.body[match.groups["name"]]
-            if set(name.shape[:-1]) <= set("JNEG") and "," not in name.text:
+            if set(name.shape[:-1]) <= set("JNEG") and "," not in name.text and name[:-1].subject_stems:
                 return name
     return None
+
+
+def _qualify_name(name: Phrase, key_phrases: Sequence[KeyPhrase]) -> list[str]:
+    """Offer "Remote control: kick-off meeting" when one subject runs through the meeting or the name is generic."""
+    subject = max(key_phrases, key=lambda item: item.mention_count * len(item.phrase), default=None)
+    if subject is None or not subject.phrase.stems.isdisjoint(name.stems):
+        return []
+    is_needed = len(name) <= 2 or subject.mention_count >= MIN_SUBJECT_MENTION_COUNT
+    return [f"{subject.phrase.text}: {name.text}"] if is_needed else []
 
 
 def _add_month(topic: Phrase, decisions: Sequence[Line]) -> Phrase:

@@ -7,8 +7,9 @@ from dataclasses import dataclass
 from functools import cached_property
 
 from analysis.summaries.statements.clauses import Clause, build_clauses
+from analysis.summaries.statements.phrases import Phrase
 from analysis.summaries.vocabulary import compile_pattern, get_class_stems
-from analysis.text import STOP_WORDS, build_sentences, get_rarity, stem_word
+from analysis.text import STOP_WORDS, build_sentences, get_rarity, is_common_word, stem_word
 from analysis.types import Segment
 
 LONG_MEETING_WORD_COUNT = 1200
@@ -43,6 +44,13 @@ class Transcript:
         min_topic_count = max(MIN_TOPIC_COUNT, self.word_count // WORDS_PER_TOPIC_MENTION)
         return frozenset(
             stem for stem in get_class_stems("small_talk_word") if self.stem_counts[stem] < min_topic_count
+        )
+
+    def has_misheard_word(self, phrase: Phrase) -> bool:
+        """Find a word that is in no dictionary, is no name and was said only once."""
+        return any(
+            self.stem_counts[stem_word(word)] == 1 and get_rarity(word) == 1 and not is_common_word(word)
+            for word in (token.word for token in phrase.tokens if token.text.isalpha() and token.text.islower())
         )
 
     def sum_weights(self, stems: Iterable[str]) -> float:

@@ -93,7 +93,9 @@ _HAS_DECIDED = f"(({_GROUP} {_PERFECT} | it (is | was | has been) <adverb>*) <de
 _DECISION_IS = "((the | our | my) _? <decision_noun> (is | was (?! to)) | (final)? decision)"
 _WE_WILL = "we <adverb>* (will | shall | are (?= <adverb>* not? <adverb>* going to))"
 _WE_SHOULD = "we <adverb>* (should | must | (have | need | ought | want | plan | would like) to | would better)"
-_PROPOSAL = "(i would? (propose | move | suggest | recommend | vote | say) that? we | (why do not | how about) we)"
+_PROPOSAL = (
+    "(i would? (propose | move | suggest | recommend | vote | say) that? we | (why do not | how about) we | motion to)"
+)
 _REQUIRED = "(will | shall | should | must | (is | are) <adverb>* not? going to | (has | have | needs | need) to)"
 
 CONSTRUCTIONS = (

@@ -50,7 +50,8 @@ def _score_verb(wording: Wording) -> int:
     if verb in WORD_CLASSES["policy_verb"]:
         # The simple present also describes habits: "We keep the logs for a week."
         return 1 if wording.construction == "present" else 2
-    return int(verb in WORD_CLASSES["weak_policy_verb"] or wording.phrase.words[:2] == ("do", "not"))
+    is_refusal = wording.phrase.words[:2] == ("do", "not") and wording.construction != "present"
+    return (verb in WORD_CLASSES["weak_policy_verb"]) + is_refusal
 
 
 def _is_ratified(clause: Clause, transcript: Transcript) -> bool:

@@ -15,7 +15,7 @@ from analysis.summaries.vocabulary import compile_pattern, contains_phrase
 REVISION_CLAUSE_COUNT = 8
 
 CORRECTION = compile_pattern(
-    "make (it | that) | (let us | we will | better) (say | do | go with) | (move | push | keep | leave | change) (it | that)"
+    "(make | move | push | keep | leave | change) (it | that) | (let us | we will | better) (say | do | go with)"
 )
 TASK = compile_pattern("i will | (can | could | will | would) you")
 

@@ -12,6 +12,7 @@ from analysis.summaries.decisions.revisions import apply_revisions
 from analysis.summaries.lines import Line
 from analysis.summaries.statements.clauses import Clause
 from analysis.summaries.transcript import Transcript
+from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern
 
 SHORTLIST_LENGTH = 30
 MAX_PASSAGE_COUNT = 5
@@ -21,6 +22,7 @@ MAX_SUBJECT_SHARE = 0.05
 MIN_MODEL_SCORE = 0.15
 STATEMENT_WEIGHT = 0.6
 CUE_WEIGHT = 2.0
+SPECIFICATION = compile_pattern("(the | our) _{1,3} (is | are | has | have) (?! that | been) | we have (a | an | no)")
 
 
 def rank_decisions(transcript: Transcript) -> list[Line]:
@@ -39,13 +41,25 @@ def _accept_with_model(candidates: Sequence[Candidate], transcript: Transcript) 
     """In a long meeting most intentions are passing ideas, so only an explicit decision needs no model score."""
     probabilities = predict_probabilities(transcript)
     likely_clauses = sorted(transcript.clauses, key=lambda clause: -probabilities[clause.index])[:LIKELY_CLAUSE_COUNT]
-    for candidate in candidates:
+    for candidate in filter(_can_be_implicit_decision, candidates):
         sources = _find_related_passages(candidate, likely_clauses, transcript)
         own_score = probabilities[candidate.clause.index] * _get_wording_weight(candidate)
         subject_score = 1 - math.prod(1 - probabilities[clause.index] for clause in (candidate.clause, *sources))
         score = math.sqrt(own_score * subject_score)
         if score >= MIN_MODEL_SCORE or candidate.cue_score >= Commitment.EXPLICIT:
             yield replace(candidate, score=score, sources=sources)
+
+
+def _can_be_implicit_decision(candidate: Candidate) -> bool:
+    """Without a cue, accept no opinion, and no plain statement but a specification: "The buttons are rubber"."""
+    phrase = candidate.wording.phrase
+    if candidate.wording.commitment == Commitment.EXPLICIT:
+        return True
+    if not phrase.subject_stems or not WORD_CLASSES["evaluative_word"].isdisjoint(phrase.words):
+        return False
+    if candidate.wording.construction == "statement":
+        return phrase.shape[0] in "DNP" and SPECIFICATION.match(phrase.words) is not None
+    return True
 
 
 def _get_wording_weight(candidate: Candidate) -> float:
@@ -79,4 +93,10 @@ def _sort_by_score(candidates: Sequence[Candidate]) -> list[Candidate]:
 def _build_line(decision: Candidate) -> Line:
     passage_starts = [clause.segment_indexes[0] for clause in (decision.clause, *decision.sources)]
     segment_indexes = tuple(dict.fromkeys([*passage_starts, *decision.clause.segment_indexes]))
-    return Line(decision.wording.phrase, segment_indexes, decision.clause, is_imperative=decision.wording.is_imperative)
+    return Line(
+        decision.wording.phrase,
+        segment_indexes,
+        decision.clause,
+        is_imperative=decision.wording.is_imperative,
+        is_explicit=decision.wording.commitment == Commitment.EXPLICIT,
+    )

@@ -35,6 +35,8 @@ def resolve_object_pronoun(phrase: Phrase, clause: Clause, transcript: Transcrip
 
 
 def _find_definite_phrases(body: Phrase, *, is_plural: bool) -> list[Phrase]:
+    if body.words[:2] == ("what", "about") and re.fullmatch(r"D?[JN]*N", body.shape[2:]):
+        return [remove_final_punctuation(body[2:])]
     phrases = (body[match.start() : match.end()] for match in DEFINITE_PHRASE_PATTERN.finditer(body.shape))
     return [
         remove_final_punctuation(phrase).lower_first_word()

@@ -8,8 +8,8 @@ from functools import cached_property
 from analysis.summaries.statements.phrases import Phrase, build_phrase
 from analysis.summaries.statements.shapes import CLAUSE_START_PATTERN
 from analysis.summaries.statements.trimming import measure_opening, remove_inner_fillers, trim_ending
-from analysis.summaries.vocabulary import WORD_CLASSES
-from analysis.text import Sentence
+from analysis.summaries.vocabulary import TIME_WORDS, WORD_CLASSES
+from analysis.text import Sentence, is_common_word
 
 CLAUSE_LINKS = frozenset({"and", "but", "so", "because", "cause", "although", "whereas"})
 QUESTION_SHAPE_PATTERN = re.compile(r"(W[QJRN]*)?[AM]R?[PYX]|W[QJRN]*[AM]")
@@ -65,12 +65,22 @@ def _split_sentence(sentence: Phrase) -> Iterator[Phrase]:
     for index in range(1, len(sentence)):
         previous, token = sentence.tokens[index - 1 : index + 1]
         is_pause = bool(previous.punctuation) or previous.segment_index != token.segment_index
-        if is_pause or token.word in CLAUSE_LINKS:
-            before = sentence[max(start, index - LOOKBEHIND_LENGTH) : index]
-            if _is_clause_boundary(before, sentence[index : index + LOOKAHEAD_LENGTH]):
-                yield sentence[start:index]
-                start = index
+        is_boundary = (is_pause or token.word in CLAUSE_LINKS) and _is_clause_boundary(
+            sentence[max(start, index - LOOKBEHIND_LENGTH) : index], sentence[index : index + LOOKAHEAD_LENGTH]
+        )
+        if is_boundary or _starts_minutes_item(sentence, index):
+            yield sentence[start:index]
+            start = index
     yield sentence[start:]
+
+
+def _starts_minutes_item(sentence: Phrase, index: int) -> bool:
+    """Match the name in "move the launch to March, Anna to send the report", where a full stop was lost."""
+    previous, token = sentence.tokens[index - 1 : index + 1]
+    if not sentence.shape.startswith("NTV", index) or token.word in TIME_WORDS:
+        return False
+    is_name = token.text.istitle() or not is_common_word(token.word)
+    return is_name and (bool(previous.punctuation) or previous.word in TIME_WORDS)
 
 
 def _is_clause_boundary(before: Phrase, after: Phrase) -> bool:

@@ -5,8 +5,8 @@ from itertools import pairwise
 
 from analysis.summaries.statements.phrases import Phrase
 from analysis.summaries.statements.shapes import CLAUSE_START_PATTERN, NOUN_PHRASE
-from analysis.summaries.vocabulary import WORD_CLASSES
-from analysis.text import STOP_WORDS, get_rarity, is_common_word
+from analysis.summaries.vocabulary import TIME_WORDS, WORD_CLASSES
+from analysis.text import STOP_WORDS, get_lemma, get_rarity, is_common_word
 
 MAX_WORD_COUNT = 26
 MAX_FRAGMENT_LENGTH = 4
@@ -15,6 +15,7 @@ MIN_REPEAT_DISTANCE = 4
 
 FRONTED_PHRASE_PATTERN = re.compile(rf"I{NOUN_PHRASE}(?=[PDX])|I(?=C)|[JQ]?N(?=P)|KR(?=[PD])|R(?=[PDX])")
 FINITE_GROUP_PATTERN = re.compile(r"[PYXH]Q?R*[MAVZE]|(?<=[NC])R*[MAZ]")
+VERBLESS_CLAUSE_PATTERN = re.compile(r"[SW][^MAVZET]*$")
 CONNECTOR_PATTERN = re.compile(r"[SWHK]")
 BROKEN_SEQUENCE_PATTERN = re.compile(
     r"""
@@ -24,7 +25,7 @@ BROKEN_SEQUENCE_PATTERN = re.compile(
     | MR*[^RVA]                       # "will the"
     | AR*[MPZ] | [VZ][MZ]             # "is can", "make goes"
     | DJ+[DPYMAIT]                    # "a small the"
-    | [KS][KSM] | WK | U              # "and but"
+    | [KS][KSM] | [WA]K | U           # "and but"
     | N{5}
     """,
     re.VERBOSE,
@@ -34,7 +35,12 @@ BROKEN_SEQUENCE_PATTERN = re.compile(
 def is_whole_statement(phrase: Phrase) -> bool:
     """Accept a subject, a finite verb and a complete ending: "The appeal brought in eighteen thousand"."""
     start = find_clause_start(phrase)
-    return start is not None and start.end() < len(phrase) and is_fluent(phrase, clause_count=1)
+    if start is None or start.end() == len(phrase):
+        return False
+    subject = phrase[start.start() : start.end("subject")]
+    is_subordinate = not WORD_CLASSES["clause_preposition"].isdisjoint(subject.words)
+    has_wrong_agreement = start["verb"] == "V" and subject.tokens[-1].tag == "NN" and len(subject.stems) == 1
+    return not is_subordinate and not has_wrong_agreement and is_fluent(phrase, clause_count=1)
 
 
 def is_whole_imperative(phrase: Phrase) -> bool:
@@ -59,6 +65,7 @@ def is_fluent(phrase: Phrase, *, clause_count: int) -> bool:
         and not BROKEN_SEQUENCE_PATTERN.search(phrase.shape)
         and _count_unconnected_clauses(phrase) <= clause_count
         and not _has_stray_preposition(phrase)
+        and not _has_stray_article(phrase)
         and not _has_stray_comma(phrase)
         and not _has_restart(phrase)
         and not _has_word_fragment(phrase)
@@ -69,11 +76,14 @@ def is_fluent(phrase: Phrase, *, clause_count: int) -> bool:
 def _has_complete_ending(phrase: Phrase) -> bool:
     if phrase.words[-1] in WORD_CLASSES["incomplete_ending"] or re.search(r"[DI]R*J+$|DR$", phrase.shape):
         return phrase.words[-1].endswith(("th", "first", "second", "third", "usual", "good", "free"))
+    if VERBLESS_CLAUSE_PATTERN.search(phrase.shape):
+        # The last word of "once the test ends" looks like a plural noun.
+        return get_lemma(phrase.words[-1], "VERB") != phrase.words[-1]
     return phrase.shape[-1] in "NCJREGVZYO" or phrase.words[-1] in WORD_CLASSES["particle"]
 
 
 def _count_unconnected_clauses(phrase: Phrase) -> int:
-    links = WORD_CLASSES["reporting_verb"] | WORD_CLASSES["contact_clause_head"] | {"until", "till", "before", "after"}
+    links = WORD_CLASSES["reporting_verb"] | WORD_CLASSES["contact_clause_head"] | WORD_CLASSES["clause_preposition"]
     connector_count = len(CONNECTOR_PATTERN.findall(phrase.shape[1:])) + sum(word in links for word in phrase.words)
     return len(FINITE_GROUP_PATTERN.findall(phrase.shape)) - connector_count
 
@@ -83,10 +93,26 @@ def _has_stray_preposition(phrase: Phrase) -> bool:
     for match in re.finditer(r"(?=[IT][ITP])", phrase.shape):
         first, second = phrase.words[match.start() : match.start() + 2]
         is_compound = f"{first} {second}" in WORD_CLASSES["compound_preposition"] or first in WORD_CLASSES["particle"]
-        is_clause_link = first in {"until", "till", "before", "after", "since", "than", "as"}
+        is_clause_link = first in WORD_CLASSES["clause_preposition"]
         if not (is_compound or is_clause_link or second in WORD_CLASSES["approximator"]):
             return True
     return False
+
+
+def _has_stray_article(phrase: Phrase) -> bool:
+    """Find "a extra", and the restart in "change the case the cover", but not "twice a week"."""
+    if any(
+        word == "a" and following[0] in "aei" and not following.startswith("eu")
+        for word, following in pairwise(phrase.words)
+    ):
+        return True
+    if any(get_lemma(word, "VERB") in WORD_CLASSES["ditransitive_verb"] for word in phrase.words):
+        return False
+    return any(
+        not phrase.tokens[match.start()].punctuation
+        and TIME_WORDS.isdisjoint(phrase.words[match.start() : match.end() + 2])
+        for match in re.finditer(r"ND", phrase.shape)
+    )
 
 
 def _has_stray_comma(phrase: Phrase) -> bool:
@@ -113,11 +139,15 @@ def _has_restart(phrase: Phrase) -> bool:
 def _has_word_fragment(phrase: Phrase) -> bool:
     """Find a broken-off word, such as "rever" or "th"."""
     for index, token in enumerate(phrase.tokens):
-        if not token.word.isalpha() or token.word in STOP_WORDS or (index > 0 and not token.text.islower()):
+        if (
+            not token.word.isalpha()
+            or token.word in STOP_WORDS
+            or (not token.text.islower() and (index > 0 or len(token.word) > 2))
+        ):
             continue
         following = phrase.words[index + 1 : index + MIN_REPEAT_DISTANCE]
         if len(token.word) <= 2 or any(word.startswith(token.word) for word in following):
-            return not token.text.isupper() or len(token.word) == 1
+            return True
         is_short = len(token.word) <= MAX_FRAGMENT_LENGTH and token.text.islower()
         if is_short and not is_common_word(token.word) and get_rarity(token.word) > MIN_FRAGMENT_RARITY:
             return True

@@ -43,6 +43,9 @@ def compute_shape(tokens: Sequence[Token]) -> str:
     for index, token in enumerate(tokens):
         following = letters[index + 1] if index + 1 < len(tokens) and not token.punctuation else "$"
         letters[index] = _correct_letter(token.word, previous + letters[index] + following)
+        if previous + letters[index] == "NV" and tokens[index - 1].tag == "NN" and is_noun(token.word):
+            # A base verb does not agree with a singular noun, so "spring launch" is a compound.
+            letters[index] = "N"
         if token.punctuation:
             previous = "^"
         elif letters[index] != "R":
@@ -65,6 +68,7 @@ BASE_VERB_CONTEXT = re.compile(r"[PM][NJI].|ME.|T[NJE][DYOQH]|\^N[DO]")
 THIRD_PERSON_VERB_CONTEXT = re.compile(r"[NYH]N[DYOC]|PN.")
 NOUN_CONTEXT = re.compile(r"[DJpI][VZ].|[NC][VZ][AMZ]|NV[$]|[DJ][JG][AMZI$]|[VG]V.")
 GERUND_CONTEXT = re.compile(r"A[NJ][NDYOQC]|AN.|.N[DYO]")
+UNKNOWN_NOUN_CONTEXT = re.compile(r"DJ[$I]|.J[AMZE]")
 MODIFIER_CONTEXT = re.compile(r"[DJp][EG][NJ]")
 
 
@@ -80,6 +84,6 @@ def _correct_letter(word: str, context: str) -> str:
         return "N"
     if GERUND_CONTEXT.match(context) and word.endswith("ing") and get_lemma(word, "VERB") != word:
         return "G"
-    if context == "DJ$" and not is_common_word(word):
+    if UNKNOWN_NOUN_CONTEXT.match(context) and not is_common_word(word):
         return "N"
     return "J" if MODIFIER_CONTEXT.match(context) else context[1]

@@ -9,7 +9,7 @@ OPENING_RESPONSE = compile_pattern("<opening_response>")
 FRAME = compile_pattern("(the | my | one | another) _{0,2} <frame_noun> (is | was) that?")
 CLOSING_FILLER = compile_pattern("(<closing_filler> | <ratification>) $")
 CLOSING_RESPONSE = compile_pattern("(<closing_response> | (<auxiliary> | <modal>) not? (it | we | you | they)) $")
-INNER_FILLER = compile_pattern("<inner_filler> | you know | (sort | kind) of | like | got")
+INNER_FILLER = compile_pattern("<inner_filler> | you know | (sort | kind) of | like | got | do (?= have | need | want)")
 MAX_CLOSING_LENGTH = 4
 MAX_PREFIX_LENGTH = 26
 
@@ -92,6 +92,8 @@ def _is_filler(word: str, before: Phrase, after: Phrase) -> bool:
         return not is_comparison and (before.shape[-1] in "DITKAV" or after.shape[0] == "C")
     if word == "okay":
         return before.shape[-1] != "A" and after.words[0] != "with"
+    if word == "do":
+        return before.shape[-1] == "P"
     if word == "got":
         return before.words[-1] in {"have", "has"}
     if word in {"sort", "kind"}:
