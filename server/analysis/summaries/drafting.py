@@ -8,7 +8,7 @@ from analysis.summaries.executive_summary import select_lead_points, write_summa
 from analysis.summaries.follow_ups import rank_follow_ups
 from analysis.summaries.key_phrases import rank_key_phrases
 from analysis.summaries.key_points import rank_key_points
-from analysis.summaries.lines import convert_action_item, select_distinct, write_lines
+from analysis.summaries.lines import Line, convert_action_item, select_distinct, write_lines
 from analysis.summaries.titles import write_title
 from analysis.summaries.transcript import build_transcript
 from analysis.types import ActionItem, BriefDraft, Segment
