@@ -13,6 +13,7 @@ writeStaticFiles({
 });
 Metro.runServer(Metro.mergeConfig(metroConfig, {server: {port: previewPort}}), {
   host: '127.0.0.1',
+  watch: true,
   unstable_extraMiddleware: [
     sirv('server/speech/samples', {dev: true}),
     sirv(outputDirectory, {dev: true, single: true}),
