@@ -6,12 +6,13 @@ from dataclasses import dataclass, replace
 from analysis.action_items.constructions import CONSTRUCTIONS, IMPERATIVE, Construction, SpeechAct, VerbForm
 from analysis.action_items.noun_phrases import find_noun_phrases
 from analysis.action_items.utterances import Utterance
+from analysis.action_items.verb_forms import find_verb_index, get_infinitive, has_verb_form
 from analysis.action_items.verb_phrases import find_coordinated_verb, find_phrase_end, is_imperative_verb
 from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
-from analysis.text import TokenMatch, get_lemma, is_base_verb, is_common_word
+from analysis.action_items.vocatives import is_object
+from analysis.text import TokenMatch
 
-PADDING = compile_pattern("(<padding> | DATE)*")
-INSERTED_NAME = compile_pattern("NAME+ <padding>*")
+UNMARKED_IMPERATIVE = compile_pattern("<frequent_task_verb> (the | a | an | NAME) _{0,10} DATE")
 DEPENDENT_STEP = compile_pattern(
     """_ <particle>? <preposition>? (it | them | that | those | him | her | one) (<particle> | <preposition> | DATE | $)
     | let _{1,2} know | (get | come | report | circle) back | see | find out | make sure | (tell | ask) (them | him | her)"""
@@ -27,17 +28,13 @@ class Candidate:
     start: int
     subject: range
     verb_index: int
+    verb: str
     complement: tuple[int, ...] = ()
     end: int = 0
 
     @property
     def act(self) -> SpeechAct:
         return self.construction.act
-
-    @property
-    def verb(self) -> str:
-        word = self.utterance.tokens[self.verb_index].word
-        return word if is_base_verb(word) else get_lemma(word, "VERB")
 
     @property
     def symbols(self) -> tuple[str, ...]:
@@ -79,45 +76,22 @@ def _find_heads(utterance: Utterance) -> list[Candidate]:
 def _build_head(utterance: Utterance, construction: Construction, match: TokenMatch) -> Candidate | None:
     if construction.is_clause_initial and not _is_clause_initial(utterance, match.start):
         return None
-    verb_index = _skip_padding(utterance, match.end, allows_name=construction.act is SpeechAct.REQUEST)
-    if not _has_verb_form(utterance, verb_index, construction.verb_form):
+    verb_index = find_verb_index(utterance, construction, match.end)
+    if verb_index is None:
         return None
     subject = match.groups.get("subject", slice(0, 0))
-    head = Candidate(utterance, construction, match.start, range(subject.start, subject.stop), verb_index)
+    verb = construction.implied_verb or get_infinitive(utterance.tokens[verb_index].word)
+    head = Candidate(utterance, construction, match.start, range(subject.start, subject.stop), verb_index, verb)
+    if construction.verb_form is VerbForm.RESULT:
+        return replace(head, complement=tuple(range(match.end, verb_index)))
     return _attach_passive_subject(head) if construction.verb_form is VerbForm.PASSIVE else head
 
 
 def _is_clause_initial(utterance: Utterance, index: int) -> bool:
-    """Without punctuation, "the launch to March Ana to send" shows a new clause only by a noun before the name."""
-    previous_tag = utterance.get_tag(index - 1)
-    follows_noun = previous_tag.startswith("NN") and utterance.symbols[index - 1] not in WORDS["contact_verb"]
-    return (
-        utterance.is_clause_start(index) or previous_tag == NAME or (follows_noun and utterance.symbols[index] == NAME)
-    )
-
-
-def _skip_padding(utterance: Utterance, index: int, *, allows_name: bool = False) -> int:
-    name = INSERTED_NAME.match(utterance.symbols, index) if allows_name else None
-    padding = name or PADDING.match(utterance.symbols, index)
-    return padding.end if padding else index
-
-
-def _has_verb_form(utterance: Utterance, index: int, verb_form: VerbForm) -> bool:
-    symbol = utterance.get_symbol(index)
-    is_inflected = get_lemma(symbol, "VERB") != symbol
-    if verb_form is VerbForm.INFINITIVE:
-        is_jargon = symbol.islower() and not is_common_word(symbol) and utterance.get_tag(index + 1) in {"DT", "PRP"}
-        return is_base_verb(symbol) or is_jargon
-    if verb_form is VerbForm.GERUND or utterance.get_symbol(index - 1) in {"need", "needs", "wants"}:
-        return is_inflected and symbol.endswith("ing")
-    return (is_inflected and not symbol.endswith(("ing", "s"))) or symbol in {
-        "put",
-        "set",
-        "cut",
-        "reset",
-        "read",
-        "run",
-    }
+    """Without punctuation, a name starts a clause unless it is an object: "to March Ana to send", "ask Ana to send"."""
+    if utterance.symbols[index] == NAME:
+        return not is_object(utterance, index)
+    return utterance.is_clause_start(index) or utterance.get_symbol(index - 1) == NAME
 
 
 def _attach_passive_subject(head: Candidate) -> Candidate | None:
@@ -156,12 +130,14 @@ def _find_next_verb(head: Candidate, index: int) -> int | None:
     utterance = head.utterance
     if head.construction.verb_form is not VerbForm.GERUND:
         return find_coordinated_verb(utterance, index)
-    is_coordinated = utterance.get_symbol(index) == "and" and _has_verb_form(utterance, index + 1, VerbForm.GERUND)
+    is_coordinated = utterance.get_symbol(index) == "and" and has_verb_form(utterance, index + 1, VerbForm.GERUND)
     return index + 1 if is_coordinated else None
 
 
 def _complete_phrase(head: Candidate, verb_index: int, end: int) -> Candidate:
-    return replace(head, verb_index=verb_index, complement=(*head.complement, *range(verb_index + 1, end)), end=end)
+    verb = head.verb if verb_index == head.verb_index else get_infinitive(head.utterance.tokens[verb_index].word)
+    complement = (*head.complement, *range(verb_index + 1, end))
+    return replace(head, verb_index=verb_index, verb=verb, complement=complement, end=end)
 
 
 def _is_same_task(first: Sequence[str], second: Sequence[str]) -> bool:
@@ -189,8 +165,13 @@ def _find_imperatives(utterance: Utterance, candidates: Sequence[Candidate]) -> 
 
 def _can_start_imperative(utterance: Utterance, index: int) -> bool:
     """ "And" inside a sentence is left out: in "they come in and check the stock" the verb has a subject."""
-    if index == 0 or utterance.symbols[index] == "so":
+    if (
+        index == 0
+        or utterance.symbols[index] == "so"
+        or (UNMARKED_IMPERATIVE.match(utterance.symbols, index)
+        and utterance.get_tag(index - 1) in {"NN", "JJ", "VBN", "UH", DATE})
+    ):
         return True
     if utterance.symbols[index] == NAME:
-        return utterance.is_clause_start(index)
+        return not is_object(utterance, index)
     return bool(utterance.tokens[index - 1].punctuation) and utterance.symbols[index] not in {"and", "then", "but"}

@@ -14,11 +14,16 @@ class SpeechAct(Enum):
     ASSIGNMENT = auto()  # The subject, a third party, is to do it.
     NEED = auto()  # It is to be done, and nobody has taken it yet.
     PLAN = auto()  # "We" will do it, which is more often a decision than a task.
+    OMISSION = auto()  # It may not have been done yet. It is a task once someone says "I'll do it".
 
 
 class VerbForm(Enum):
     INFINITIVE = auto()
     GERUND = auto()
+    PRESENT = auto()  # "Ana sends"
+    PARTICIPLE = auto()  # "nobody has sent"
+    RESULT = auto()  # The task's object stands before the verb: "I need the gate fixed".
+    ABSENT = auto()  # Only the object follows, and `implied_verb` is the verb: "I owe her a quote".
     PASSIVE = auto()  # The task's object stands before the pattern: "the gate needs fixing".
 
 
@@ -32,6 +37,7 @@ class Construction:
     verb_form: VerbForm = VerbForm.INFINITIVE
     is_tentative: bool = False
     is_clause_initial: bool = False
+    implied_verb: str | None = None
 
 
 PEOPLE = "(me and NAME+ | NAME+ (and NAME+)* (and (i | myself | (his | her) <group_noun>))?)"
@@ -42,6 +48,7 @@ FUTURE = "(will | shall | (am | is | are | 's) <padding>* (going | planning) to 
 OBLIGATION = (
     "(need to | needs to | have to | has to | (have | has | 's | is)? <padding>* got to | must | (had | would) better)"
 )
+WANT = "(will | (am | are) going to | do)? <padding>* (need | want | would like)"
 ADDRESSEE = "(?P<subject> <everyone> | you (two | both | and NAME+)? | (the two | both) of you | NAME+ and you)"
 
 # When two constructions lead to the same verb, the earlier one in this table wins.
@@ -54,6 +61,13 @@ CONSTRUCTIONS = {
         "Ana to send the report by Friday.",
         is_clause_initial=True,
     ),
+    "action_label": Construction(
+        SpeechAct.ASSIGNMENT,
+        compile_pattern(
+            f"(action | task | to-do | one | job) (item | point)? (for | on | to)? (?P<subject> {TEAM} | {PEOPLE} | <everyone> | all | me) is? to?"
+        ),
+        "Action for Imran and Joyce, trace the leak.",
+    ),
     "question_request": Construction(
         SpeechAct.REQUEST,
         compile_pattern(f"(can | could | would | will) {ADDRESSEE}"),
@@ -63,7 +77,7 @@ CONSTRUCTIONS = {
         SpeechAct.REQUEST,
         compile_pattern(
             f"""(if | any chance | do you think | do you reckon | hoping | any way | maybe | perhaps) {ADDRESSEE}
-            (could | can | would)"""
+            (could | can | would) | (how about | why do not | (i will | i would) ask that) you"""
         ),
         "Any chance you could review the contract?",
     ),
@@ -77,14 +91,16 @@ CONSTRUCTIONS = {
     ),
     "mind_request": Construction(
         SpeechAct.REQUEST,
-        compile_pattern(f"(would | do | are) {ADDRESSEE} (mind | okay with? | be? (up for | open to) | fancy)"),
+        compile_pattern(
+            f"(would | do | are) {ADDRESSEE} (mind | okay with? | be? (up for | open to) | fancy) | (^ | NAME) you? (mind | fancy)"
+        ),
         "Would you mind reviewing the contract?",
         VerbForm.GERUND,
     ),
     "stated_request": Construction(
         SpeechAct.REQUEST,
         compile_pattern(
-            f"""((i | we) (will | am going to | do)? <padding>* (need | want | would like | would love | ask | am asking)
+            f"""((i | we) (will | am going to | do)? <padding>* (need | want | would like | would love | ask | am asking | leave it to | leave)
             | (can | could | may) (i | we) <padding>* (ask | get | leave) | ^ need) {ADDRESSEE} to"""
         ),
         "I need you to review the contract.",
@@ -100,7 +116,7 @@ CONSTRUCTIONS = {
     "stated_future": Construction(
         SpeechAct.REQUEST,
         compile_pattern(
-            f"(?P<subject> you (two | both | and NAME+)? | the two of you) ({FUTURE} | should | can | are to | get to)?"
+            f"(?P<subject> you (two | both | and NAME+)? | the two of you) ({FUTURE} | should | can | are to | get to | (want | okay | good | happy | able) to)?"
         ),
         "Murugan, you send the samples by Wednesday.",
         is_tentative=True,
@@ -124,11 +140,17 @@ CONSTRUCTIONS = {
     "open_request": Construction(
         SpeechAct.NEED,
         compile_pattern(
-            """who (can | could | will | wants to | would like to | is (going | able | free | willing | happy) to | has time to)
+            """who (can | could | wants to | would like to | is (able | free | willing | happy) to | has time to)
             | (can | could | would | will) <someone> | (does | is)? <someone> (want | able | free | willing | happy) to
             | (any | a) (volunteer | volunteers | takers) to | (need | needs | want) <someone> to | if <someone> (could | can)"""
         ),
         "Who can call the venue?",
+    ),
+    "open_future": Construction(
+        SpeechAct.NEED,
+        compile_pattern("who (will | is going to | should)"),
+        "Who's going to call the venue tomorrow?",
+        is_tentative=True,
     ),
     "open_question": Construction(
         SpeechAct.NEED,
@@ -141,7 +163,9 @@ CONSTRUCTIONS = {
     ),
     "third_party_future": Construction(
         SpeechAct.ASSIGNMENT,
-        compile_pattern(f"{THIRD_PARTY} <padding>* ({FUTURE} | {OBLIGATION} | (is | are) to)"),
+        compile_pattern(
+            f"{THIRD_PARTY} <padding>* ({FUTURE} | {OBLIGATION} | (is | are) to | (is | are | 's) coming <particle>? DATE* to)"
+        ),
         "Legal is going to check the terms.",
     ),
     "third_party_promise": Construction(
@@ -184,6 +208,14 @@ CONSTRUCTIONS = {
         "Ana's writing the announcement by Friday.",
         VerbForm.GERUND,
         is_tentative=True,
+    ),
+    "third_party_present": Construction(
+        SpeechAct.ASSIGNMENT,
+        compile_pattern(f"(?P<subject> {PEOPLE} | <team> | <everyone>)"),
+        "Ana sends the report on Friday.",
+        VerbForm.PRESENT,
+        is_tentative=True,
+        is_clause_initial=True,
     ),
     "commitment": Construction(
         SpeechAct.COMMITMENT,
@@ -233,16 +265,13 @@ CONSTRUCTIONS = {
     ),
     "shared_need": Construction(
         SpeechAct.NEED,
-        compile_pattern(
-            f"""(we | <someone>) (do | will | (are | is | 's) going to)? <padding>* {OBLIGATION}
-            | <someone> <padding>* (should | ought to)"""
-        ),
+        compile_pattern(f"""(we | <someone>) (do | will | (are | is | 's) going to)? <padding>* {OBLIGATION}"""),
         "We need to raise the threshold.",
     ),
     "proposal": Construction(
         SpeechAct.NEED,
         compile_pattern(
-            "we <padding>* (should | ought to) | (can | could) we | (next step | action | action item) is to"
+            "(we | <someone>) <padding>* (should | ought to) | (can | could) we | (next step | action | action item) is to"
         ),
         "We should update the price list this week.",
         is_tentative=True,
@@ -266,6 +295,74 @@ CONSTRUCTIONS = {
         compile_pattern("(should | (is | are)? to) be"),
         "The minutes are to be circulated by Friday.",
         VerbForm.PASSIVE,
+        is_tentative=True,
+    ),
+    "requested_result": Construction(
+        SpeechAct.REQUEST,
+        compile_pattern(f"i {WANT} | (can | could) i (have | get)"),
+        "Gurpreet, I need the locations marked by Thursday.",
+        VerbForm.RESULT,
+    ),
+    "needed_result": Construction(
+        SpeechAct.NEED,
+        compile_pattern(f"we {WANT}"),
+        "We need the gutters cleared.",
+        VerbForm.RESULT,
+    ),
+    "requested_object": Construction(
+        SpeechAct.REQUEST,
+        compile_pattern(
+            f"i {WANT} | (can | could) i (have | get) | we {WANT} (?= _{{1,8}} from (you | NAME | <everyone>))"
+        ),
+        "Ana, I'll need the figures by Friday.",
+        VerbForm.ABSENT,
+        is_tentative=True,
+        implied_verb="send",
+    ),
+    "owed_object": Construction(
+        SpeechAct.COMMITMENT,
+        compile_pattern("(?P<subject> i) <padding>* owe | you will (have | get) (?= _{1,8} DATE)"),
+        "I owe the school a quote by Friday.",
+        VerbForm.ABSENT,
+        is_tentative=True,
+        implied_verb="send",
+    ),
+    "responsibility": Construction(
+        SpeechAct.ASSIGNMENT,
+        compile_pattern(
+            f"(?P<subject> i | you | {TEAM} | {PEOPLE}) (am | is | are | 's | will be) (in charge of | responsible for | down for)"
+        ),
+        "Ana is in charge of the raffle prizes.",
+        VerbForm.ABSENT,
+        implied_verb="handle",
+    ),
+    "needed_object": Construction(
+        SpeechAct.OMISSION,
+        compile_pattern(
+            f"we {WANT} | we are <padding>* (nearly | almost | running)? (out of | low on | short of | short on)"
+        ),
+        "We're low on toner. I'll do it.",
+        VerbForm.ABSENT,
+        is_tentative=True,
+        implied_verb="get",
+    ),
+    "unfinished_work": Construction(
+        SpeechAct.OMISSION,
+        compile_pattern(
+            """(has | have) (you | we | <someone> | NAME+) | (i | we) <padding>* have not (yet | even)?
+            | (nobody | no one) (has | 's)"""
+        ),
+        "Nobody has booked the room. I'll do it.",
+        VerbForm.PARTICIPLE,
+        is_tentative=True,
+    ),
+    "forgotten_work": Construction(
+        SpeechAct.OMISSION,
+        compile_pattern(
+            """did (you | we | <someone> | NAME+) ever? (manage to | get a chance to)?
+            | (forgot | meant | meaning | (was | were) (supposed | going) | not had (time | a chance) | yet) to"""
+        ),
+        "I forgot to book the room. I'll do it.",
         is_tentative=True,
     ),
 }

@@ -1,11 +1,19 @@
 """Decides whether an utterance is still about a task, and whether a mention makes the task definite."""
 
 from analysis.action_items.constructions import IMPERATIVE, SpeechAct, VerbForm
+from analysis.action_items.due_dates import (
+    has_correction_marker,
+    has_deadline_preposition,
+    is_bare_date,
+    is_deadline_statement,
+    is_opportunity,
+)
 from analysis.action_items.matching import get_term_stems, has_conflict
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.mentions import Mention, Status, Task
 from analysis.action_items.noun_phrases import find_noun_phrases
-from analysis.action_items.utterances import Utterance
+from analysis.action_items.utterances import DeadlineMention, Utterance, get_preceding
+from analysis.action_items.verb_forms import is_work_verb
 from analysis.action_items.vocabulary import NAME, WORDS, compile_pattern
 
 MAX_FOCUS_DISTANCE = 8
@@ -26,6 +34,28 @@ def is_in_focus(meeting: Meeting, task: Task, utterance: Utterance) -> bool:
     return len(between) < MAX_FOCUS_DISTANCE and len(digressions) <= MAX_DIGRESSION_COUNT and not has_new_topic
 
 
+def is_deadline_of_task(meeting: Meeting, task: Task, utterance: Utterance, deadline: DeadlineMention) -> bool:
+    """Tell whether a date outside any task's phrase belongs to the task in focus."""
+    between = meeting.utterances[task.utterances[-1].index + 1 : utterance.index]
+    if any(map(is_when_question, get_preceding(meeting.utterances, utterance, 2))) and not task.deadline:
+        return True
+    if is_deadline_statement(utterance, deadline):
+        return (
+            not any(_is_digression(task, other) for other in between)
+            or has_correction_marker(utterance)
+            or not task.deadline
+        )
+    if is_bare_date(utterance, deadline):
+        return (
+            not between or has_deadline_preposition(deadline) or any(map(has_correction_marker, (*between, utterance)))
+        )
+    return (
+        not task.deadline
+        and not between
+        and (has_deadline_preposition(deadline) or is_opportunity(utterance, deadline))
+    )
+
+
 def is_when_question(utterance: Utterance) -> bool:
     """Example: "By when?", "When do you think, roughly?"."""
     return WHEN_QUESTION.search(utterance.symbols) is not None
@@ -40,30 +70,44 @@ def continues_task(task: Task, mention: Mention) -> bool:
     if GENERIC_PHRASE.match(mention.candidate.symbols) or mention.terms.verb == terms.verb:
         return True
     is_same_owner = bool(task.owner and mention.owner and task.owner.name == mention.owner.name)
-    is_delivery = is_same_owner and mention.utterance.index - task.utterances[-1].index <= 2
+    is_delivery = (
+        is_same_owner and task.status is Status.CONFIRMED and mention.utterance.index - task.utterances[-1].index <= 2
+    )
     return is_delivery or _is_answer(task, mention)
 
 
 def is_confirmed(meeting: Meeting, task: Task, mention: Mention) -> bool:
     """Tell whether `mention`, which is about to join `task`, leaves no doubt that the work is to be done."""
     candidate = mention.candidate
-    if not candidate.construction.is_tentative or mention.deadline:
-        return True
+    if candidate.act is SpeechAct.OMISSION:
+        return False
     if task.mentions:
-        return mention.owner is not None and task.status is not Status.CANCELLED
-    if candidate.act is SpeechAct.REQUEST:
-        is_addressed = mention.owner is not None and (candidate.construction is IMPERATIVE or not meeting.is_memo)
-        return is_addressed and not mention.wording.is_anaphoric
-    is_activity = candidate.act is SpeechAct.ASSIGNMENT and candidate.construction.verb_form is VerbForm.GERUND
-    return is_activity and NAME in candidate.subject_symbols and candidate.verb in WORDS["ownership_verb"]
+        is_definite = not candidate.construction.is_tentative or mention.deadline is not None
+        return is_definite or (mention.owner is not None and task.status is not Status.CANCELLED)
+    if mention.deadline:
+        return True
+    return is_work_verb(candidate.verb) and (not candidate.construction.is_tentative or _is_addressed(meeting, mention))
+
+
+def _is_addressed(meeting: Meeting, mention: Mention) -> bool:
+    """Match "Ana, send the report", a memo's "Send the report", and "Ana's handling the venue"."""
+    candidate = mention.candidate
+    if candidate.act is SpeechAct.REQUEST and candidate.construction.verb_form is VerbForm.INFINITIVE:
+        has_addressee = mention.owner is not None and (candidate.construction is IMPERATIVE or not meeting.is_memo)
+        return has_addressee and not mention.wording.is_anaphoric
+    is_activity = candidate.construction.verb_form is VerbForm.GERUND and candidate.verb in WORDS["ownership_verb"]
+    return is_activity and NAME in candidate.subject_symbols
 
 
 def _is_answer(task: Task, mention: Mention) -> bool:
     """Match "I'll tape them off" after "Can you quarantine the pallets?" or "The pallets need moving"."""
     previous = task.mentions[-1]
-    if previous.candidate.act is SpeechAct.NEED or task.status is Status.DECLINED:
+    if previous.is_unassigned or task.status is Status.DECLINED:
         return True
-    is_other_speaker = mention.utterance.speaker != previous.utterance.speaker
+    is_other_speaker = (
+        mention.utterance.speaker != previous.utterance.speaker
+        and mention.utterance.index - task.utterances[-1].index <= 2
+    )
     is_addressee = not task.owner or task.owner.speaker in {None, mention.utterance.speaker}
     return previous.candidate.act is SpeechAct.REQUEST and mention.is_first_person and is_other_speaker and is_addressee
 

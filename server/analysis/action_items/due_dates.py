@@ -33,7 +33,13 @@ REPORT_LEAD = compile_pattern(
 )
 APPROVAL_TAIL = compile_pattern(
     """('s | is | would be | will be | should be)? (fine | okay | ok | good | better | doable | great | perfect | easier
-    | all right | alright | safer | more realistic) | works | work | suits | it is | then $ | instead | at the latest | will do"""
+    | all right | alright | safer | more? realistic | possible | too (soon | late) | soon enough | enough time | plenty) | works | work | suits | it is | then $ | instead | at the latest | will do"""
+)
+OPPORTUNITY_LEAD = compile_pattern(
+    "i (am | will be) (going | passing | seeing | meeting | heading | driving | (over | up | down | in)? there) _{0,5} $"
+)
+CORRECTION_MARKER = compile_pattern(
+    "actually | sorry | wait | hang on | make (it | that) | i (mean | meant) | second thought | second thoughts | instead | ^ no"
 )
 NEGATION_LEAD = compile_pattern("(not (do | make | manage | by)? | no way) $")
 
@@ -55,10 +61,18 @@ def is_deadline_statement(utterance: Utterance, deadline: DeadlineMention) -> bo
     if NEGATION_LEAD.search(preceding) and deadline.tokens[0].word not in {"till", "until", "before"}:
         return False
     return (
-        _is_bare_date(utterance, deadline)
-        or any(lead.search(preceding) for lead in (PROPOSAL_LEAD, DELIVERY_LEAD, REPORT_LEAD))
+        any(lead.search(preceding) for lead in (PROPOSAL_LEAD, DELIVERY_LEAD, REPORT_LEAD))
         or APPROVAL_TAIL.match(utterance.symbols, deadline.indexes.stop) is not None
     )
+
+
+def is_opportunity(utterance: Utterance, deadline: DeadlineMention) -> bool:
+    """Example: "I'll fix it, I'm going past there on Thursday"."""
+    return OPPORTUNITY_LEAD.search(utterance.symbols[: deadline.indexes.start]) is not None
+
+
+def has_correction_marker(utterance: Utterance) -> bool:
+    return CORRECTION_MARKER.search(utterance.symbols) is not None
 
 
 def has_deadline_preposition(deadline: DeadlineMention) -> bool:
@@ -89,7 +103,7 @@ def _find_fronted_deadline(candidate: Candidate, siblings: Sequence[Candidate]) 
     return None
 
 
-def _is_bare_date(utterance: Utterance, deadline: DeadlineMention) -> bool:
+def is_bare_date(utterance: Utterance, deadline: DeadlineMention) -> bool:
     """Example: "By Thursday.", "Yeah, probably early next week.", "I'm away, so Monday."."""
     start, stop = deadline.indexes.start, deadline.indexes.stop
     clause_starts = (index for index in range(start, max(-1, start - 6), -1) if utterance.is_clause_start(index))

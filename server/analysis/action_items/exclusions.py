@@ -2,10 +2,13 @@
 
 from analysis.action_items.candidates import Candidate
 from analysis.action_items.constructions import IMPERATIVE, SpeechAct, VerbForm
-from analysis.action_items.vocabulary import DATE, NAME, compile_pattern
+from analysis.action_items.due_dates import has_deadline_preposition
+from analysis.action_items.verb_forms import is_work_verb
+from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
 
 NON_TASK_VERB = compile_pattern("(?! <task_phrase>) <non_task_verb>")
 NON_TASK_PHRASE = compile_pattern("(?! take care of | sit down with | (summarise | summarize) the) <non_task_phrase>")
+GENERIC_PHRASE = compile_pattern("<generic_verb>")
 MEETING_TIME = compile_pattern("<meeting_time>")
 HABIT = compile_pattern("<habit_marker>")
 SPECULATION = compile_pattern("<speculation_marker>")
@@ -32,6 +35,7 @@ def is_excluded(candidate: Candidate) -> bool:
             is_absence,
             is_habit,
             is_hypothetical,
+            is_weak,
             is_quoted,
             is_past,
             is_embedded,
@@ -76,6 +80,8 @@ def is_hypothetical(candidate: Candidate) -> bool:
 def is_quoted(candidate: Candidate) -> bool:
     """Example: "He keeps writing, I'll come home by Christmas", but not "Like I said, I'll send it"."""
     utterance = candidate.utterance
+    if candidate.construction is IMPERATIVE and utterance.get_symbol(candidate.start - 1) in WORDS["reporting_verb"]:
+        return True
     match = QUOTATION.search(utterance.symbols[: candidate.start + 1])
     return match is not None and utterance.get_symbol(match.start - 1) not in {"like", "as"}
 
@@ -90,6 +96,21 @@ def is_embedded(candidate: Candidate) -> bool:
         return True
     is_deadline_question = preceding[-1] == "when" and candidate.act is SpeechAct.REQUEST
     return SUBORDINATOR.search(preceding) is not None and not is_deadline_question
+
+
+def is_weak(candidate: Candidate) -> bool:
+    """Example: "Mind the step", "I'm hunting next week": neither the construction nor the verb suggests work."""
+    has_due_date = any(
+        has_deadline_preposition(deadline) and deadline.indexes.start in candidate.complement
+        for deadline in candidate.utterance.deadlines
+    )
+    is_addressed = (
+        NAME in candidate.utterance.symbols[max(0, candidate.start - 1) : candidate.verb_index]
+        and candidate.act is SpeechAct.REQUEST
+    )
+    return candidate.construction.is_tentative and not (
+        is_work_verb(candidate.verb) or has_due_date or is_addressed or GENERIC_PHRASE.match(candidate.symbols)
+    )
 
 
 def is_past(candidate: Candidate) -> bool:

@@ -33,8 +33,12 @@ class Mention:
     def specificity(self) -> tuple[bool, ...]:
         """Ranks "I'll write the notice" above "Staff need to be told", "I'll do the notice" and "I'll write it"."""
         wording = self.wording
-        is_need = self.candidate.act is SpeechAct.NEED
-        return wording.is_complete, not wording.is_anaphoric, not self.terms.has_generic_verb, not is_need
+        has_own_verb = not self.terms.has_generic_verb and not self.candidate.construction.implied_verb
+        return wording.is_complete, not wording.is_anaphoric, has_own_verb, not self.is_unassigned
+
+    @property
+    def is_unassigned(self) -> bool:
+        return self.candidate.act in {SpeechAct.NEED, SpeechAct.OMISSION}
 
     @property
     def is_first_person(self) -> bool:

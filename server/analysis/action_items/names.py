@@ -18,7 +18,8 @@ NON_NAME_PREDECESSOR_TAGS = frozenset({"DT", "PRP$", "CD"})
 
 AFTER_NAME = compile_pattern(
     """(can | could | would | will | do | did | are | have) you | you | your | please | what | how | where | anything
-    | (is | 's | are) going to | will | can | needs to | has (agreed | offered) | and i | here $"""
+    | (is | 's | are) going to | will | can | needs to | has (agreed | offered) | and i | here $
+    | to <work_verb> (the | a | an)"""
 )
 BEFORE_NAME = compile_pattern(
     "(thanks | thank you | cheers | hi | hello | hey | morning | i am | this is | name is | over to | you | <title>) $"

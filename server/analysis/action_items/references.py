@@ -3,7 +3,7 @@
 from collections.abc import Iterator, Sequence
 from enum import Enum, auto
 
-from analysis.action_items.noun_phrases import NounPhrase, find_noun_phrases
+from analysis.action_items.noun_phrases import NounPhrase, find_noun_phrases, read_noun_phrase
 from analysis.action_items.utterances import Utterance, get_preceding
 from analysis.action_items.vocabulary import NAME, WORDS
 from analysis.action_items.vocatives import find_vocatives
@@ -18,7 +18,8 @@ class Referent(Enum):
     THING = auto()  # "it"
     THINGS = auto()  # "those"
     TOPIC = auto()  # "that", or an omitted object
-    PERSON = auto()  # "her", "call them"
+    PERSON = auto()  # "her"
+    PEOPLE = auto()  # "call them", which can also be an organisation
 
 
 def find_antecedent(
@@ -37,6 +38,12 @@ def find_antecedent(
     ]
     score, phrase = max(scored_phrases, key=lambda pair: pair[0], default=(0.0, None))
     return phrase if score >= MIN_SALIENCE else None
+
+
+def find_afterthought(utterance: Utterance, token_index: int) -> NounPhrase | None:
+    """Return "the towels" of "I'll count them today, the towels", given the index of "the"."""
+    phrase = read_noun_phrase(utterance, token_index) if utterance.get_symbol(token_index) == "the" else None
+    return phrase if phrase and phrase.indexes.stop == len(utterance.tokens) else None
 
 
 def _list_earlier_phrases(
@@ -79,6 +86,8 @@ def _score_salience(phrase: NounPhrase) -> float:
 def _score_mismatch(phrase: NounPhrase, referent: Referent) -> float:
     if referent is Referent.PERSON:
         return 0 if phrase.is_person else 3 * MISMATCH_PENALTY
+    if referent is Referent.PEOPLE:
+        return 0 if phrase.is_person and phrase.head != NAME else MISMATCH_PENALTY / 2
     if phrase.head == NAME:
         return 2 * MISMATCH_PENALTY
     has_other_number = referent is not Referent.TOPIC and phrase.is_plural != (referent is Referent.THINGS)

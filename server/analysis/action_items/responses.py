@@ -13,7 +13,7 @@ MAX_REPLY_LENGTH = 2
 
 HESITATION = "(oh | well | so | ooh | sorry | actually | honestly | ha | NAME)*"
 COMMITMENT = compile_pattern(f"{HESITATION} <agreement>* <commitment> (?! not | be)")
-AGREEMENT = compile_pattern(f"{HESITATION} <agreement> (?! not | you | we | i (?! _))")
+AGREEMENT = compile_pattern(f"{HESITATION} (<agreement> (?! not | you | we) | _{{0,4}} (thanks | thank you))")
 REFUSAL = compile_pattern(f"{HESITATION} <refusal> (?! that is fine | it is fine)")
 EXCUSE = compile_pattern("<excuse>")
 CANCELLATION = compile_pattern("<cancellation>")
@@ -81,10 +81,9 @@ def find_handover(utterance: Utterance) -> range | None:
 def find_cancellation(utterance: Utterance) -> Cancellation | None:
     """Example: "Scratch that", "Don't bother with the flyers", "Actually, don't order the toner"."""
     match = CANCELLATION.search(utterance.symbols) or NEGATED_IMPERATIVE.search(utterance.symbols)
-    if (
-        not match
-        or (utterance.get_symbol(match.start - 1) in {"not", "will", "can", "you", "to"}
-        and utterance.symbols[match.start] != "do")
+    if not match or (
+        utterance.get_symbol(match.start - 1) in {"not", "will", "can", "you", "to"}
+        and utterance.symbols[match.start] != "do"
     ):
         return None
     end = find_phrase_end(utterance, match.end - 1, len(utterance.tokens))

@@ -7,7 +7,7 @@ from analysis.action_items.candidates import Candidate
 from analysis.action_items.constructions import SpeechAct
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.noun_phrases import NOUN_TAGS, NounPhrase
-from analysis.action_items.references import Referent, find_antecedent
+from analysis.action_items.references import Referent, find_afterthought, find_antecedent
 from analysis.action_items.utterances import Utterance, get_previous_speaker
 from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
 from analysis.text import Token, capitalize_first, get_lemma, join_tokens, tokenize
@@ -109,12 +109,18 @@ def _fill_gap(meeting: Meeting, candidate: Candidate, tokens: list[Token], gap: 
         candidate.verb in WORDS["contact_verb"] - {"write", "go", "pop", "email"} or tokens[gap.start - 1].word == "to"
     )
     if referent is Referent.THINGS and (is_contact or has_second_object):
-        referent = Referent.PERSON
-    antecedent = find_antecedent(meeting.utterances, candidate.utterance, candidate.start, referent)
+        referent = Referent.PEOPLE
+    antecedent = find_afterthought(candidate.utterance, candidate.end) or find_antecedent(
+        meeting.utterances, candidate.utterance, candidate.start, referent
+    )
     if not antecedent:
         return tokens if has_second_object else None
-    preposition = tokenize("at") if tokens[gap.start - 1].word == "look" else []
-    return [*tokens[: gap.start], *preposition, *_write_definite(antecedent), *tokens[gap.stop :]]
+    before, after = tokens[: gap.start], tokens[gap.stop :]
+    if before[-1].word == "look":
+        before += tokenize("at")
+    elif len(before) == 1 and after and after[0].word in {"up", "off", "out"} and "of" not in _get_words(after):
+        before, after = [*before, after[0]._replace(punctuation="")], after[1:]
+    return [*before, *_write_definite(antecedent), *after]
 
 
 def _resolve_modifier(meeting: Meeting, candidate: Candidate, tokens: list[Token]) -> list[Token] | None:

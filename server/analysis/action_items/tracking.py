@@ -3,8 +3,7 @@
 from collections.abc import Sequence
 
 from analysis.action_items.constructions import SpeechAct
-from analysis.action_items.continuations import continues_task, is_confirmed, is_in_focus, is_when_question
-from analysis.action_items.due_dates import has_deadline_preposition, is_deadline_statement
+from analysis.action_items.continuations import continues_task, is_confirmed, is_deadline_of_task, is_in_focus
 from analysis.action_items.matching import find_same_task, get_term_stems
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.mentions import Mention, Status, Task, find_mentions
@@ -17,7 +16,8 @@ from analysis.action_items.responses import (
     is_completion_report,
 )
 from analysis.action_items.revisions import find_referenced_task, find_revisions
-from analysis.action_items.utterances import DeadlineMention, Utterance, get_preceding, get_reply
+from analysis.action_items.utterances import DeadlineMention, Utterance, get_reply
+from analysis.action_items.verb_forms import is_work_verb
 
 # Only this many of the latest tasks can be repeated or revised, which keeps the time linear.
 MAX_OPEN_TASK_COUNT = 60
@@ -124,9 +124,9 @@ class TaskTracker:
         if answer is Reply.OTHER:
             return
         task.utterances.append(utterance)
-        if answer is not Reply.REFUSAL:
+        if answer is not Reply.REFUSAL and is_work_verb(proposal.candidate.verb):
             task.status = Status.CONFIRMED
-        elif len(task.mentions) == 1 and proposal.candidate.construction.is_tentative:
+        elif answer is Reply.REFUSAL and len(task.mentions) == 1 and proposal.candidate.construction.is_tentative:
             task.status = Status.DECLINED
         if answer is Reply.COMMITMENT and not task.owner and proposal.utterance.is_question:
             task.set_owner(get_speaker_owner(self.meeting, utterance.speaker))
@@ -183,20 +183,17 @@ class TaskTracker:
 
     def _apply_deadline(self, utterance: Utterance, deadline: DeadlineMention) -> None:
         """Apply a date that stands outside any task's phrase: "By Thursday. No, make it Wednesday"."""
-        is_statement = is_deadline_statement(utterance, deadline)
-        is_answer = any(map(is_when_question, get_preceding(self.meeting.utterances, utterance, 2)))
         for task in self.focus:
-            is_next = utterance.index - task.utterances[-1].index <= 1
-            fills_gap = not task.deadline and (is_answer or (is_next and has_deadline_preposition(deadline)))
-            if not is_statement and not fills_gap:
+            if not is_deadline_of_task(self.meeting, task, utterance, deadline):
                 continue
-            task.set_deadline(deadline)
-            if task.status is Status.DECLINED and is_statement and task.mentions[-1].candidate.act is SpeechAct.REQUEST:
+            mention = task.mentions[-1]
+            if task.status is Status.DECLINED and mention.candidate.act is SpeechAct.REQUEST:
                 # "Not by Friday. Monday works." accepts the request with another date.
-                task.set_owner(task.mentions[-1].owner or get_speaker_owner(self.meeting, task.utterances[-1].speaker))
+                task.set_owner(mention.owner or get_speaker_owner(self.meeting, task.utterances[-1].speaker))
                 task.status = Status.CONFIRMED
             elif task.status is Status.TENTATIVE and task.owner:
                 task.status = Status.CONFIRMED
+            task.set_deadline(deadline)
             task.utterances.append(utterance)
 
 

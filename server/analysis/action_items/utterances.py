@@ -6,6 +6,7 @@ from datetime import date
 from itertools import groupby
 
 from analysis.action_items.names import NameDetector
+from analysis.action_items.respelling import respell_sentence
 from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
 from analysis.deadlines import find_deadlines, find_event_dates
 from analysis.text import Sentence, Token, build_sentences
@@ -30,7 +31,7 @@ class DeadlineMention:
 
 @dataclass(frozen=True)
 class Utterance:
-    """A sentence at position `index` of the meeting. `symbols` holds each token's word, or NAME, or DATE."""
+    """A sentence at position `index` of the meeting. `symbols` holds each token's word, NAME, DATE, or IT for the team."""
 
     index: int
     speaker: str | None
@@ -73,14 +74,15 @@ class Utterance:
 def build_utterances(
     segments: Sequence[Segment], *, reference_date: date, known_names: Collection[str] = ()
 ) -> list[Utterance]:
-    sentences = build_sentences(segments)
+    sentences = [respell_sentence(sentence) for sentence in build_sentences(segments)]
     speakers = {segment.speaker for segment in segments if segment.speaker}
     name_detector = NameDetector(sentences, {*known_names, *speakers})
     event_dates = find_event_dates([sentence.text for sentence in sentences], reference_date=reference_date)
     utterances = []
     for index, sentence in enumerate(sentences):
         deadlines = tuple(_find_deadline_mentions(sentence, reference_date, event_dates))
-        marks = dict.fromkeys(name_detector.find_name_indexes(sentence), NAME)
+        marks = {token_index: "IT" for token_index, token in enumerate(sentence.tokens) if token.text in {"IT", "I.T"}}
+        marks |= dict.fromkeys(name_detector.find_name_indexes(sentence), NAME)
         marks |= {token_index: DATE for deadline in deadlines for token_index in deadline.indexes}
         symbols = tuple(marks.get(token_index, word) for token_index, word in enumerate(sentence.words))
         utterances.append(Utterance(index, sentence.speaker, sentence.tokens, symbols, deadlines))

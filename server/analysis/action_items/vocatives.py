@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from analysis.action_items.utterances import Utterance
 from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
-from analysis.text import is_base_verb
+from analysis.text import get_lemma, is_base_verb
 
 AFTER_VOCATIVE = compile_pattern(
     """<finite_auxiliary> not? (you | we | i | there) | (is | was | does | did | has) (it | that | the | this | your)
@@ -14,9 +14,10 @@ AFTER_VOCATIVE = compile_pattern(
 BEFORE_VOCATIVE = compile_pattern(
     """(thanks | thank you | cheers | hi | hello | hey | morning | afternoon | evening | welcome | bye | sorry | please
     | go ahead | go on | (^ | <opener> | hand | hand it) over to | over to you | (what | how) about you? | and you | start with you? | yes | yeah
-    | well done | (good | nice | great) (one | point | work | job | question | idea)) $"""
+    | am i (speaking | talking) (to | with) | is (this | that) | well done | (good | nice | great) (one | point | work | job | question | idea)) $"""
 )
-NAME_LINKS = WORDS["preposition"] | {"and", "or", "is", "am", "was", "'s", "than", "like", "the", "not"}
+OBJECT_VERBS = WORDS["contact_verb"] | WORDS["transfer_verb"] | {"want", "need", "expect", "have", "see"}
+NAME_LINKS = WORDS["preposition"] | {NAME, "or", "is", "am", "was", "'s", "than", "like", "the", "not"}
 
 
 def find_vocatives(utterance: Utterance) -> list[range]:
@@ -43,7 +44,7 @@ def _is_leading_vocative(utterance: Utterance, name: range) -> bool:
     """Match "Ana, the report", "Ana can you" and "Ana send the report"."""
     is_clause_start = utterance.is_clause_start(name.start)
     if AFTER_VOCATIVE.match(utterance.symbols, name.stop):
-        return is_clause_start or not _is_object(utterance, name)
+        return is_clause_start or not is_object(utterance, name.start)
     if not is_clause_start:
         return False
     next_symbol = utterance.get_symbol(name.stop)
@@ -59,15 +60,18 @@ def _is_trailing_vocative(utterance: Utterance, name: range) -> bool:
         return False
     if BEFORE_VOCATIVE.search(utterance.symbols[: name.start]):
         return True
-    return next_symbol in {"", "please", DATE} and not _is_object(utterance, name)
+    return next_symbol in {"", "please", DATE} and not is_object(utterance, name.start)
 
 
-def _is_object(utterance: Utterance, name: range) -> bool:
-    """Match "with Ana" and "call Ana"."""
-    if name.start == 0 or utterance.tokens[name.start - 1].punctuation:
+def is_object(utterance: Utterance, index: int) -> bool:
+    """Tell whether the name at `index` belongs to the word before it: "with Ana", "call Ana"."""
+    if index == 0 or utterance.tokens[index - 1].punctuation:
         return False
-    previous_symbol = utterance.symbols[name.start - 1]
+    previous_symbol = utterance.symbols[index - 1]
     if previous_symbol == "and":
-        return not utterance.is_clause_start(name.start - 1)
-    is_verb = utterance.get_tag(name.start - 1).startswith("VB") or previous_symbol in WORDS["contact_verb"]
+        return utterance.get_symbol(index - 2) in {NAME, "you", "me"} and not utterance.tokens[index - 2].punctuation
+    is_verb = (
+        utterance.get_tag(index - 1) in {"VB", "VBP", "VBZ", "VBG"}
+        or get_lemma(previous_symbol, "VERB") in OBJECT_VERBS
+    )
     return is_verb or previous_symbol in NAME_LINKS

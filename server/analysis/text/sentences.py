@@ -11,9 +11,9 @@ from analysis.text.tokens import Token, join_tokens, spell_tokens, tokenize
 from analysis.types import Segment
 
 MAX_BACKCHANNEL_LENGTH = 2
-# Punctuated speech has a mark inside a segment about every 8 words.
-MAX_WORDS_PER_MARK = 30
-INNER_MARK_PATTERN = re.compile(r"[,?]|[.!] ")
+# Punctuated speech has a comma or a question mark about every 10 words.
+MAX_WORDS_PER_MARK = 60
+INNER_MARK_PATTERN = re.compile(r"[,?]")
 
 
 @dataclass(frozen=True)

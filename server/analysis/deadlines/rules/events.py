@@ -65,7 +65,8 @@ def parse_event_modifier(holiday: Holiday | None = None, month: int = 0) -> str:
     f"{DETERMINER} noun:EVENT_NOUN",
     "first:next second:WORD? noun:EVENT_NOUN",
     "(we|we're|they|they're|it) (are|will)? noun:(EVENT_VERB|EVENT_NOUN)",
-    "the first:WORD noun:EVENT_VERB",
+    "the first:WORD (is|are|'s)? noun:EVENT_VERB",
+    "the WORD? first:WORD second:WORD noun:EVENT_VERB",
 )
 def parse_event_name(noun: str, first: str = "", second: str = "") -> str | None:
     """Example: "the board meeting" and "the board meets" are both "board meeting"."""

@@ -1,0 +1,69 @@
+"""Finds the verb that follows a construction, in the form that the construction requires."""
+
+from analysis.action_items.constructions import Construction, SpeechAct, VerbForm
+from analysis.action_items.noun_phrases import find_noun_phrases, read_noun_phrase
+from analysis.action_items.utterances import Utterance
+from analysis.action_items.vocabulary import WORDS, compile_pattern
+from analysis.text import get_lemma, is_base_verb, is_common_word
+
+PADDING = compile_pattern("(<padding> | DATE)*")
+PADDING_WITH_NAME = compile_pattern("NAME* (<padding> | DATE)*")
+RESULT_VERBS = {"done": "finish", "ready": "prepare"}
+
+
+def find_verb_index(utterance: Utterance, construction: Construction, index: int) -> int | None:
+    """Return the index of the task's verb, given the index after the construction's pattern."""
+    if construction.verb_form is VerbForm.ABSENT:
+        is_pronoun = utterance.get_symbol(index) in WORDS["object_pronoun"] | {"you"}
+        return index - 1 if is_pronoun or read_noun_phrase(utterance, index) else None
+    if construction.verb_form is VerbForm.RESULT:
+        return _find_result_index(utterance, index)
+    padding = (PADDING_WITH_NAME if construction.act is SpeechAct.REQUEST else PADDING).match(utterance.symbols, index)
+    verb_index = padding.end if padding else index
+    return verb_index if has_verb_form(utterance, verb_index, construction.verb_form) else None
+
+
+def has_verb_form(utterance: Utterance, index: int, verb_form: VerbForm) -> bool:
+    symbol = utterance.get_symbol(index)
+    is_inflected = get_lemma(symbol, "VERB") != symbol
+    if verb_form is VerbForm.INFINITIVE:
+        is_jargon = symbol.isalpha() and not is_common_word(symbol) and utterance.get_tag(index + 1) in {"DT", "PRP"}
+        return is_base_verb(symbol) or (is_jargon and symbol.islower() and not symbol.endswith(("ing", "ed")))
+    if verb_form is VerbForm.GERUND or utterance.get_symbol(index - 1) in {"need", "needs", "wants"}:
+        return is_inflected and symbol.endswith(("ing",) if verb_form is VerbForm.GERUND else ("ing", "ed"))
+    if verb_form is VerbForm.PRESENT:
+        return (
+            is_inflected and symbol.endswith("s") and get_lemma(symbol, "VERB") in WORDS["work_verb"] - {"have", "go"}
+        )
+    return (is_inflected and not symbol.endswith(("ing", "s"))) or symbol in {
+        "put",
+        "set",
+        "cut",
+        "reset",
+        "read",
+        "run",
+    }
+
+
+def get_infinitive(word: str) -> str:
+    """Return "send" for "sent", and "prepare" for the "ready" of "I need it ready"."""
+    if word in RESULT_VERBS:
+        return RESULT_VERBS[word]
+    return word if is_base_verb(word) and word != "found" else get_lemma(word, "VERB")
+
+
+def is_work_verb(verb: str) -> bool:
+    return not WORDS["work_verb"].isdisjoint({verb, verb.removeprefix("re").removeprefix("-")})
+
+
+def _find_result_index(utterance: Utterance, start: int) -> int | None:
+    """Return the index of "fixed" in "the gate fixed" or "it fixed"."""
+    ends = [phrase.indexes.stop for phrase in find_noun_phrases(utterance) if phrase.indexes.start == start]
+    if utterance.get_symbol(start) in WORDS["object_pronoun"]:
+        ends.append(start + 1)
+    is_result = (
+        end
+        for end in ends
+        if utterance.get_symbol(end) == "ready" or has_verb_form(utterance, end, VerbForm.PARTICIPLE)
+    )
+    return next(is_result, None)
