@@ -19,13 +19,13 @@ def count_word_errors(reference: str, hypothesis: str) -> tuple[int, int]:
     return Levenshtein.distance(reference_words, _split_words(hypothesis)), len(reference_words)
 
 
-def measure_speaker_overlap(turns: Sequence[Turn], segments: Sequence[Segment]) -> tuple[float, float]:
-    """Return the seconds of overlap with the right speaker, and in all. Labels match one to one, largest first."""
-    overlaps: dict[tuple[str, str], float] = defaultdict(float)
+def measure_speaker_overlap(turns: Sequence[Turn], segments: Sequence[Segment]) -> tuple[int, int]:
+    """Return the overlap in ms with the right speaker, and in all. Labels match one to one, largest first."""
+    overlaps: dict[tuple[str, str], int] = defaultdict(int)
     for start, end, speaker in turns:
         for segment in segments:
-            overlap = min(end, segment["end_ms"] / 1000) - max(start, segment["start_ms"] / 1000)
-            overlaps[speaker, segment["speaker"]] += max(0, overlap)
+            overlap = min(end * 1000, segment["end_ms"]) - max(start * 1000, segment["start_ms"])
+            overlaps[speaker, segment["speaker"]] += max(0, round(overlap))
     labels: dict[str, str] = {}
     for speaker, label in sorted(overlaps, key=lambda pair: -overlaps[pair]):
         if speaker not in labels and label not in labels.values():

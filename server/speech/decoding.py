@@ -1,15 +1,16 @@
 """Streaming decoding of an uploaded audio file."""
 
+import re
 from collections.abc import Iterator
+from contextlib import contextmanager
 from itertools import chain, groupby
 from pathlib import Path
-from typing import BinaryIO
 
 import av
 from av.container import InputContainer
 
 from speech.chunks import SAMPLE_RATE, AudioChunk, split_into_chunks
-from speech.errors import SpeechError
+from speech.errors import SpeechError, SpeechErrorCode
 
 MAX_FILE_BYTES = 500 * 1024 * 1024
 # The recorder stops a moment after it reaches its three-hour cap.
@@ -20,8 +21,8 @@ MAX_CORRUPT_PACKET_SHARE = 0.1
 DEMUXERS = ("mov", "mp3", "wav", "matroska", "flac", "aac")
 # The file is passed as an object, so FFmpeg needs no protocol at all.
 OPEN_OPTIONS = {"format_whitelist": ",".join(DEMUXERS), "protocol_whitelist": "none"}
-# FFmpeg estimates the duration of these from the bit rate of the first packets, which can be far off.
-ESTIMATED_DURATION_DEMUXERS = ("mp3", "aac")
+# FFmpeg reports a damaged recording and a file of another type alike. The last alternative is MP3's and ADTS's sync.
+SUPPORTED_SIGNATURE = re.compile(rb"....ftyp|RIFF....WAVE|\x1aE\xdf\xa3|fLaC|ID3|\xff[\xe0-\xfb]", re.DOTALL)
 
 
 def decode_chunks(path: Path) -> Iterator[AudioChunk]:
@@ -31,23 +32,35 @@ def decode_chunks(path: Path) -> Iterator[AudioChunk]:
         raise SpeechError("no_speech", "The file is empty")
     if byte_count > MAX_FILE_BYTES:
         raise SpeechError("file_too_large", f"byte_count={byte_count} exceeds {MAX_FILE_BYTES}")
-    with path.open("rb") as file, _open_container(file) as container:
-        if not container.streams.audio:
-            raise SpeechError("unsupported_type", f"format={container.format.name} has no audio stream")
-        if container.duration and container.format.name not in ESTIMATED_DURATION_DEMUXERS:
-            _check_duration(container.duration / av.time_base)
+    with _open_audio(path) as container:
+        _check_duration(_read_duration(container))
+    with _open_audio(path) as container:
         for chunk in split_into_chunks(_resample_frames(_decode_frames(container))):
+            # A header can understate the duration.
             _check_duration(chunk.end_ms / 1000)
             yield chunk
 
 
-def _open_container(file: BinaryIO) -> InputContainer:
-    try:
-        return av.open(file, mode="r", container_options=OPEN_OPTIONS)
-    except av.error.ArgumentError as error:
-        raise SpeechError("unsupported_type", f"The format is not one of {DEMUXERS}") from error
-    except av.FFmpegError as error:
-        raise SpeechError("corrupt_file", f"The container cannot be opened: {error.strerror}") from error
+@contextmanager
+def _open_audio(path: Path) -> Iterator[InputContainer]:
+    with path.open("rb") as file:
+        has_supported_signature = SUPPORTED_SIGNATURE.match(file.peek())
+        try:
+            with av.open(file, mode="r", container_options=OPEN_OPTIONS) as container:
+                if not container.streams.audio:
+                    raise SpeechError("unsupported_type", f"format={container.format.name} has no audio stream")
+                yield container
+        except av.FFmpegError as error:
+            code: SpeechErrorCode = "corrupt_file" if has_supported_signature else "unsupported_type"
+            raise SpeechError(code, f"FFmpeg cannot read the file: {error.strerror}") from error
+
+
+def _read_duration(container: InputContainer) -> float:
+    """MediaRecorder writes no duration, and that of MP3 and ADTS is an estimate, so in doubt scan the packets."""
+    if container.duration and container.duration <= MAX_DURATION_SECONDS * av.time_base:
+        return container.duration / av.time_base
+    stream = container.streams.audio[0]
+    return float(sum(packet.duration or 0 for packet in container.demux(stream)) * (stream.time_base or 0))
 
 
 def _check_duration(seconds: float) -> None:
@@ -58,15 +71,12 @@ def _check_duration(seconds: float) -> None:
 def _decode_frames(container: InputContainer) -> Iterator[av.AudioFrame]:
     """Skip isolated corrupt packets: a recording that was cut off by a kill ends in one."""
     packet_count = corrupt_count = 0
-    try:
-        for packet in container.demux(container.streams.audio[0]):
-            packet_count += 1
-            try:
-                yield from packet.decode()
-            except av.FFmpegError:
-                corrupt_count += 1
-    except av.FFmpegError as error:
-        raise SpeechError("corrupt_file", f"Reading failed at packet {packet_count}: {error.strerror}") from error
+    for packet in container.demux(container.streams.audio[0]):
+        packet_count += 1
+        try:
+            yield from packet.decode()
+        except av.FFmpegError:
+            corrupt_count += 1
     if corrupt_count > MAX_CORRUPT_PACKET_SHARE * packet_count:
         raise SpeechError("corrupt_file", f"{corrupt_count} of {packet_count} packets cannot be decoded")
 
@@ -75,8 +85,5 @@ def _resample_frames(frames: Iterator[av.AudioFrame]) -> Iterator[bytes]:
     # A resampler accepts one input format, and a stream changes its format when the microphone changes.
     for _, uniform_frames in groupby(frames, lambda frame: (frame.sample_rate, frame.layout.name, frame.format.name)):
         resampler = av.AudioResampler(format="s16", layout="mono", rate=SAMPLE_RATE, frame_size=SAMPLE_RATE)
-        try:
-            for frame in chain(uniform_frames, [None]):
-                yield from (block.to_ndarray().tobytes() for block in resampler.resample(frame))
-        except av.FFmpegError as error:
-            raise SpeechError("corrupt_file", f"Resampling failed: {error.strerror}") from error
+        for frame in chain(uniform_frames, [None]):
+            yield from (block.to_ndarray().tobytes() for block in resampler.resample(frame))

@@ -16,15 +16,17 @@ WORD_CHARACTER = r"(?=\w)[0-9A-Za-z\u00c0-\u0dff\u1e00-\u1eff]"
 
 
 def translate_protecting_terms(text: str, translate: Translate, protected_terms: Collection[str]) -> str:
-    """Try the most fluent method first: the text as it is, then with placeholders, then in fragments."""
+    """Try the most fluent method first: the text as it is, with names masked, with numbers too, then in fragments."""
     pattern = _compile_pattern(protected_terms)
     if not _has_letters(pattern.sub("", text)):
         return text
-    terms = Counter(pattern.findall(text))
-    translation = _restore_separators(translate(text), source_text=text)
-    if Counter(pattern.findall(translation)) >= terms:
-        return translation
-    return _translate_with_placeholders(text, translate, pattern) or _translate_fragments(text, translate, pattern)
+    terms = tuple(pattern.findall(text))
+    names = tuple(filter(_has_letters, terms))
+    for masked_terms in dict.fromkeys([(), names, terms]):
+        translation = _translate_with_placeholders(text, translate, pattern, masked_terms)
+        if Counter(pattern.findall(translation)) >= Counter(terms):
+            return translation
+    return _translate_fragments(text, translate, pattern)
 
 
 def _compile_pattern(protected_terms: Collection[str]) -> re.Pattern[str]:
@@ -42,17 +44,16 @@ def _restore_separators(translation: str, *, source_text: str) -> str:
     return translation
 
 
-def _translate_with_placeholders(text: str, translate: Translate, pattern: re.Pattern[str]) -> str | None:
-    """The model copies "X1" and builds the grammar around it. Return None if it drops or changes one."""
+def _translate_with_placeholders(
+    text: str, translate: Translate, pattern: re.Pattern[str], masked_terms: Collection[str]
+) -> str:
+    """The model copies a placeholder such as "X1", and builds the grammar around it as around a name."""
     unused_placeholders = (f"X{index}" for index in count(1) if f"X{index}" not in text)
-    placeholders = {term: next(unused_placeholders) for term in dict.fromkeys(pattern.findall(text))}
+    placeholders = {term: next(unused_placeholders) for term in dict.fromkeys(masked_terms)}
     terms = {placeholder: term for term, placeholder in placeholders.items()}
-    placeholder_pattern = re.compile(rf"(?:{'|'.join(terms)})(?![.,]?[0-9])")
-    masked_text = pattern.sub(lambda match: placeholders[match[0]], text)
-    translation = translate(masked_text)
-    if sorted(placeholder_pattern.findall(translation)) != sorted(placeholder_pattern.findall(masked_text)):
-        return None
-    return placeholder_pattern.sub(lambda match: terms[match[0]], translation)
+    masked_text = pattern.sub(lambda match: placeholders.get(match[0], match[0]), text)
+    translation = _restore_separators(translate(masked_text), source_text=masked_text)
+    return re.sub(r"X[0-9]+", lambda match: terms.get(match[0], match[0]), translation)
 
 
 def _translate_fragments(text: str, translate: Translate, pattern: re.Pattern[str]) -> str:
