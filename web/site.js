@@ -2,7 +2,6 @@ const {createHash} = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
 const Metro = require('metro');
-const metroConfig = require('./metro.config');
 
 const OCR_CORES = ['lstm', 'simd-lstm', 'relaxedsimd-lstm'].map(
   variant => `tesseract-core-${variant}.wasm.js`,
@@ -53,6 +52,13 @@ function writeStaticFiles({outputDirectory, apiUrl, bundleUrl}) {
   fs.writeFileSync(pagePath, page);
 }
 
+function loadMetroConfig(options) {
+  return Metro.loadConfig({
+    ...options,
+    config: require.resolve('./metro.config'),
+  });
+}
+
 function copyImageAssets(assets, outputDirectory) {
   for (const {files, httpServerLocation} of assets) {
     for (const filePath of files) {
@@ -66,7 +72,7 @@ function copyImageAssets(assets, outputDirectory) {
 
 /** Replaces `outputDirectory` with a static site that runs `entry`. */
 async function buildSite({entry, outputDirectory, apiUrl}) {
-  const {code, map, assets} = await Metro.runBuild(metroConfig, {
+  const {code, map, assets} = await Metro.runBuild(await loadMetroConfig(), {
     entry,
     platform: 'web',
     assets: true,
@@ -82,4 +88,4 @@ async function buildSite({entry, outputDirectory, apiUrl}) {
   fs.writeFileSync(`${outputDirectory}.map`, map);
 }
 
-module.exports = {buildSite, writeStaticFiles};
+module.exports = {buildSite, loadMetroConfig, writeStaticFiles};
