@@ -1,5 +1,4 @@
 import {useRef} from 'react';
-import {View} from 'react-native';
 
 const LONG_PRESS_DELAY_MS = 500;
 const MAX_MOVEMENT = 10;
@@ -14,17 +13,23 @@ export default function ContextMenuArea({onOpen, children}) {
     pendingPress.current = null;
   }
 
-  function startLongPress({button, clientX, clientY, nativeEvent, target}) {
-    cancelLongPress();
-    if (button !== PRIMARY_BUTTON) {
-      return;
-    }
+  function startLongPress({clientX, clientY, nativeEvent, target}) {
     const timeoutId = setTimeout(() => {
       // Otherwise the release would also count as a tap on the child.
       target.dispatchEvent(new PointerEvent('pointercancel', nativeEvent));
       onOpen(new DOMRect(clientX, clientY));
     }, LONG_PRESS_DELAY_MS);
     pendingPress.current = {timeoutId, x: clientX, y: clientY};
+  }
+
+  function handlePointerDown(event) {
+    cancelLongPress();
+    if (event.button === PRIMARY_BUTTON) {
+      startLongPress(event);
+    } else {
+      // gesture-handler's Pressable would treat a right click as a tap.
+      event.stopPropagation();
+    }
   }
 
   function handlePointerMove({clientX, clientY}) {
@@ -43,14 +48,14 @@ export default function ContextMenuArea({onOpen, children}) {
   }
 
   return (
-    <View
+    <div
       onContextMenu={handleContextMenu}
-      onPointerDown={startLongPress}
+      onPointerDownCapture={handlePointerDown}
       onPointerMove={handlePointerMove}
       onPointerUp={cancelLongPress}
       onPointerLeave={cancelLongPress}
       onPointerCancel={cancelLongPress}>
       {children}
-    </View>
+    </div>
   );
 }

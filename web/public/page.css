@@ -33,6 +33,10 @@ body {
   scrollbar-width: thin;
 }
 
+:focus-visible {
+  outline: 2px solid light-dark(#2e3f8f, #a9b8ff);
+}
+
 /* Fields draw their own focused state. */
 input:focus,
 textarea:focus {
