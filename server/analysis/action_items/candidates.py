@@ -84,6 +84,8 @@ def _build_head(utterance: Utterance, construction: Construction, match: TokenMa
     head = Candidate(utterance, construction, match.start, range(subject.start, subject.stop), verb_index, verb)
     if construction.verb_form is VerbForm.RESULT:
         return replace(head, complement=tuple(range(match.end, verb_index)))
+    if construction.verb_form is VerbForm.DELAYED_INFINITIVE:
+        return replace(head, complement=tuple(range(match.end, verb_index - 1)))
     return _attach_passive_subject(head) if construction.verb_form is VerbForm.PASSIVE else head
 
 
@@ -168,8 +170,10 @@ def _can_start_imperative(utterance: Utterance, index: int) -> bool:
     if (
         index == 0
         or utterance.symbols[index] == "so"
-        or (UNMARKED_IMPERATIVE.match(utterance.symbols, index)
-        and utterance.get_tag(index - 1) in {"NN", "JJ", "VBN", "UH", DATE})
+        or (
+            UNMARKED_IMPERATIVE.match(utterance.symbols, index)
+            and utterance.get_tag(index - 1) in {"NN", "JJ", "VBN", "UH", DATE}
+        )
     ):
         return True
     if utterance.symbols[index] == NAME:

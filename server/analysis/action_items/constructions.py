@@ -23,6 +23,7 @@ class VerbForm(Enum):
     PRESENT = auto()  # "Ana sends"
     PARTICIPLE = auto()  # "nobody has sent"
     RESULT = auto()  # The task's object stands before the verb: "I need the gate fixed".
+    DELAYED_INFINITIVE = auto()  # The task's object stands before "to" and the verb: "I have the gate to fix".
     ABSENT = auto()  # Only the object follows, and `implied_verb` is the verb: "I owe her a quote".
     PASSIVE = auto()  # The task's object stands before the pattern: "the gate needs fixing".
 
@@ -41,7 +42,8 @@ class Construction:
 
 
 PEOPLE = "(me and NAME+ | NAME+ (and NAME+)* (and (i | myself | (his | her) <group_noun>))?)"
-TEAM = """((the | our | my | their | your | NAME 's) ((?! <finite_auxiliary> | <preposition> | and) _){0,2}
+MODIFIER = "((?! <finite_auxiliary> | <preposition> | <subject_pronoun> | and | you | it | that | DATE) _)"
+TEAM = f"""((the | our | my | their | your | NAME 's) {MODIFIER}{{0,2}}
     (<group_noun> | <role_noun>) | (night | day | morning | evening) <group_noun> | <team> <group_noun>?)"""
 THIRD_PARTY = f"(?P<subject> {TEAM} | {PEOPLE} | <everyone> | he | she) ((from | in | at) (the? _){{1,2}}?)??"
 FUTURE = "(will | shall | (am | is | are | 's) <padding>* (going | planning) to | (plan | plans | intend | intends) to)"
@@ -76,7 +78,7 @@ CONSTRUCTIONS = {
     "indirect_request": Construction(
         SpeechAct.REQUEST,
         compile_pattern(
-            f"""(if | any chance | do you think | do you reckon | hoping | any way | maybe | perhaps) {ADDRESSEE}
+            f"""(if | any chance | (do you)? (think | reckon) | hoping | any way | maybe | perhaps) {ADDRESSEE}
             (could | can | would) | (how about | why do not | (i will | i would) ask that) you"""
         ),
         "Any chance you could review the contract?",
@@ -116,7 +118,7 @@ CONSTRUCTIONS = {
     "stated_future": Construction(
         SpeechAct.REQUEST,
         compile_pattern(
-            f"(?P<subject> you (two | both | and NAME+)? | the two of you) ({FUTURE} | should | can | are to | get to | (want | okay | good | happy | able) to)?"
+            f"(?P<subject> you (two | both | and NAME+)? | the two of you) ({FUTURE} | should | can | are to | get to | (want | okay | good | happy | able) to)? (?! have | get | go | look | sound)"
         ),
         "Murugan, you send the samples by Wednesday.",
         is_tentative=True,
@@ -179,10 +181,18 @@ CONSTRUCTIONS = {
     "delegation": Construction(
         SpeechAct.ASSIGNMENT,
         compile_pattern(
-            f"""((i | we) (have? (asked | told) | need | want | would like) | (let us | can we | we will) (have | get | ask))
+            f"""((i | we) (have? (asked | told) | need | want | would like) | (let us | can we | we will) (have | get | ask) | i will have)
             (?P<subject> {TEAM} | {PEOPLE}) to?"""
         ),
         "I've asked Desmond to write the letters.",
+    ),
+    "described_party": Construction(
+        SpeechAct.ASSIGNMENT,
+        compile_pattern(
+            f"(?P<subject> (the | our) {MODIFIER}{{1,3}}) ({FUTURE} | (is | are | 's) coming <particle>? DATE* to)"
+        ),
+        "The glaziers will fit the window on Tuesday.",
+        is_tentative=True,
     ),
     "third_party_option": Construction(
         SpeechAct.ASSIGNMENT,
@@ -241,6 +251,19 @@ CONSTRUCTIONS = {
         "I'll be sending the invitations.",
         VerbForm.GERUND,
     ),
+    "willingness": Construction(
+        SpeechAct.COMMITMENT,
+        compile_pattern("(?P<subject> i) ((do | would) not mind | am (up for | fine | okay) with?)"),
+        "I don't mind collecting the forms.",
+        VerbForm.GERUND,
+    ),
+    "own_backlog": Construction(
+        SpeechAct.COMMITMENT,
+        compile_pattern("(?P<subject> i) still? have still? got?"),
+        "I've still got the care plans to review by Friday.",
+        VerbForm.DELAYED_INFINITIVE,
+        is_tentative=True,
+    ),
     "own_activity": Construction(
         SpeechAct.COMMITMENT,
         compile_pattern("(?P<subject> i) am (planning on)?"),
@@ -290,6 +313,13 @@ CONSTRUCTIONS = {
         "The register has to be audited.",
         VerbForm.PASSIVE,
     ),
+    "outgoing_object": Construction(
+        SpeechAct.NEED,
+        compile_pattern(f"<padding>* {OBLIGATION} (?= go (out | in | off | back | to))"),
+        "The newsletter has to go out by Friday.",
+        VerbForm.PASSIVE,
+        implied_verb="send",
+    ),
     "passive_plan": Construction(
         SpeechAct.PLAN,
         compile_pattern("(should | (is | are)? to) be"),
@@ -312,7 +342,7 @@ CONSTRUCTIONS = {
     "requested_object": Construction(
         SpeechAct.REQUEST,
         compile_pattern(
-            f"i {WANT} | (can | could) i (have | get) | we {WANT} (?= _{{1,8}} from (you | NAME | <everyone>))"
+            f"i {WANT} (from you is)? | (can | could) i (have | get) | we {WANT} (?= _{{1,8}} from (you | NAME | <everyone>))"
         ),
         "Ana, I'll need the figures by Friday.",
         VerbForm.ABSENT,

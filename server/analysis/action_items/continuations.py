@@ -23,7 +23,9 @@ WHEN_QUESTION = compile_pattern(
     """by when | when (by | for | $) | how (soon | quickly | long) | when (do | can | could | will | would) (you | he | she | they | we)
     | (what | which) (day | date) | (the | a | your) (deadline | timeline | timeframe | eta) | when (is | does) (it | that)"""
 )
-GENERIC_PHRASE = compile_pattern("<generic_verb>")
+PRO_VERB_PHRASE = compile_pattern(
+    "<generic_verb> <preposition>? (all of?)? <object_pronoun>? (done | sorted | finished | ready | a _ | <particle> | <tail> | <preposition> _+)*"
+)
 
 
 def is_in_focus(meeting: Meeting, task: Task, utterance: Utterance) -> bool:
@@ -32,6 +34,16 @@ def is_in_focus(meeting: Meeting, task: Task, utterance: Utterance) -> bool:
     digressions = [other for other in between if _is_digression(task, other)]
     has_new_topic = any(other.is_question and not is_when_question(other) for other in digressions)
     return len(between) < MAX_FOCUS_DISTANCE and len(digressions) <= MAX_DIGRESSION_COUNT and not has_new_topic
+
+
+def is_aside(task: Task) -> bool:
+    """Match a remark such as "I'm looking at their letter", which takes no other task out of the focus."""
+    mention = task.mentions[-1]
+    return (
+        task.status is Status.TENTATIVE
+        and mention.is_first_person
+        and mention.candidate.construction.verb_form is VerbForm.GERUND
+    )
 
 
 def is_deadline_of_task(meeting: Meeting, task: Task, utterance: Utterance, deadline: DeadlineMention) -> bool:
@@ -67,13 +79,27 @@ def continues_task(task: Task, mention: Mention) -> bool:
     if not mention.wording.is_anaphoric:
         shares_object = not terms.stems.isdisjoint(mention.terms.stems) and not has_conflict(terms, mention.terms)
         return shares_object and _is_answer(task, mention)
-    if GENERIC_PHRASE.match(mention.candidate.symbols) or mention.terms.verb == terms.verb:
+    if mention.terms.verb == terms.verb and not terms.has_generic_verb:
+        return True
+    if task.owner and task.status is Status.CONFIRMED and _has_newer_antecedent(task, mention):
+        return False
+    if PRO_VERB_PHRASE.fullmatch(mention.candidate.symbols):
         return True
     is_same_owner = bool(task.owner and mention.owner and task.owner.name == mention.owner.name)
     is_delivery = (
         is_same_owner and task.status is Status.CONFIRMED and mention.utterance.index - task.utterances[-1].index <= 2
     )
-    return is_delivery or _is_answer(task, mention)
+    return is_delivery or (
+        _is_answer(task, mention) and (is_work_verb(mention.terms.verb) or mention.deadline is not None)
+    )
+
+
+def _has_newer_antecedent(task: Task, mention: Mention) -> bool:
+    """Match "I'll submit the report." "And the van needs a service." "Tom's taking it in"."""
+    antecedent = mention.wording.antecedent
+    if not antecedent or antecedent.utterance.index <= task.utterances[-1].index:
+        return False
+    return antecedent.utterance.is_clause_start(antecedent.indexes.start) and _is_digression(task, antecedent.utterance)
 
 
 def is_confirmed(meeting: Meeting, task: Task, mention: Mention) -> bool:
@@ -85,8 +111,18 @@ def is_confirmed(meeting: Meeting, task: Task, mention: Mention) -> bool:
         is_definite = not candidate.construction.is_tentative or mention.deadline is not None
         return is_definite or (mention.owner is not None and task.status is not Status.CANCELLED)
     if mention.deadline:
-        return True
-    return is_work_verb(candidate.verb) and (not candidate.construction.is_tentative or _is_addressed(meeting, mention))
+        return candidate.act is not SpeechAct.PLAN or len(candidate.symbols) > 1
+    is_definite = not candidate.construction.is_tentative and not _awaits_acceptance(meeting, mention)
+    return is_work_verb(candidate.verb) and (is_definite or _is_addressed(meeting, mention))
+
+
+def _awaits_acceptance(meeting: Meeting, mention: Mention) -> bool:
+    """A request to nobody in particular, such as "Could you move over?", needs a yes, unless it asks for a delivery."""
+    candidate = mention.candidate
+    is_delivery = (
+        candidate.verb in WORDS["transfer_verb"] | WORDS["contact_verb"] and not mention.terms.has_generic_verb
+    )
+    return candidate.act is SpeechAct.REQUEST and not (mention.owner or meeting.is_memo or is_delivery)
 
 
 def _is_addressed(meeting: Meeting, mention: Mention) -> bool:

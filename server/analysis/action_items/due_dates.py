@@ -3,8 +3,11 @@
 from collections.abc import Sequence
 
 from analysis.action_items.candidates import Candidate
-from analysis.action_items.utterances import DeadlineMention, Utterance
+from analysis.action_items.matching import get_term_stems
+from analysis.action_items.utterances import DeadlineMention, Utterance, get_preceding
 from analysis.action_items.vocabulary import compile_pattern
+
+MAX_EARLIER_DISTANCE = 3
 
 PRONOUN = "(it | that | them | those | they | this | one | both)"
 DELIVERED = "(done | ready | finished | sorted | sent | there | <particle> | (to | with | for) (you | me | us | NAME+))"
@@ -19,7 +22,7 @@ BARE_DATE_TAIL = compile_pattern(
 )
 PROPOSAL_LEAD = compile_pattern(
     f"""(make (it | that) | say | call it | (aim | aiming | shoot | go) for | (how | what) about | i (mean | meant)
-    | (can | could) (i | we | you)? <padding>* (do | manage) | give me | (can | could) i have | let us do
+    | (can | could) (i | we | you)? <padding>* (do | manage) | give (me | us) | i can | (can | could) i have | let us do
     | (push | move | bring | change | leave) {PRONOUN} _? | (deadline | cutoff | cut-off) (is | 's) | due)
     {APPROXIMATELY}* $"""
 )
@@ -27,6 +30,11 @@ DELIVERY_LEAD = compile_pattern(
     f"""((need | needs | want | wants | like | have | get | do) {PRONOUN} | {PRONOUN} can wait
     | ({PRONOUN} | ^) (will | would | should | might | can | must | (has | have | need | needs | is got | is going) to)
     not? <padding>* (be | go) | (can | could) {PRONOUN} (be | wait)) {DELIVERED}* {APPROXIMATELY}* $"""
+)
+DUE_LEAD = compile_pattern(
+    f"""((is | 's | are)? due (in | back)? | (deadline | cutoff | cut-off) _{{0,4}} (is | 's)
+    | (must | (has | have | need | needs | is got | 's got) to) (be | go) {DELIVERED}
+    | (need | needs | want | wants | expect | expects | asked for) ((?P<object> {PRONOUN}) | _{{1,5}}?) {DELIVERED}?) $"""
 )
 REPORT_LEAD = compile_pattern(
     f"(he | she | they | NAME) _? (said | says | promised | reckons | thinks) {APPROXIMATELY}* $"
@@ -55,6 +63,22 @@ def find_own_deadline(candidate: Candidate, siblings: Sequence[Candidate]) -> De
     )
 
 
+def find_earlier_deadline(
+    utterances: Sequence[Utterance], candidate: Candidate, stems: frozenset[str]
+) -> DeadlineMention | None:
+    """Example: "The grant report is due on the 30th." "I'll write it.". `stems` are those of the task's text."""
+    for utterance in (candidate.utterance, *get_preceding(utterances, candidate.utterance, MAX_EARLIER_DISTANCE)):
+        for deadline in utterance.deadlines:
+            start = deadline.indexes.start
+            lead = DUE_LEAD.search(utterance.symbols[:start])
+            if not lead or (utterance is candidate.utterance and start > candidate.start):
+                continue
+            has_pronoun = utterance.get_symbol(lead.start - 1) in {"it", "that", "they"} or "object" in lead.groups
+            if has_pronoun or not stems.isdisjoint(get_term_stems(utterance.tokens[:start])):
+                return deadline
+    return None
+
+
 def is_deadline_statement(utterance: Utterance, deadline: DeadlineMention) -> bool:
     """Tell whether a date outside a task's phrase sets the deadline of the task being discussed."""
     preceding = utterance.symbols[: deadline.indexes.start]
@@ -63,6 +87,14 @@ def is_deadline_statement(utterance: Utterance, deadline: DeadlineMention) -> bo
     return (
         any(lead.search(preceding) for lead in (PROPOSAL_LEAD, DELIVERY_LEAD, REPORT_LEAD))
         or APPROVAL_TAIL.match(utterance.symbols, deadline.indexes.stop) is not None
+    )
+
+
+def is_destination(utterance: Utterance, token_index: int) -> bool:
+    """Tell whether a token is in the date of "move the delivery to Friday", which is a part of the task."""
+    return any(
+        token_index in deadline.indexes and utterance.get_symbol(deadline.indexes.start - 1) == "to"
+        for deadline in utterance.deadlines
     )
 
 
@@ -85,6 +117,7 @@ def _find_inner_deadline(candidate: Candidate) -> DeadlineMention | None:
         deadline
         for deadline in candidate.utterance.deadlines
         if candidate.start <= deadline.indexes.start < candidate.end
+        and not is_destination(candidate.utterance, deadline.indexes.start)
     ]
     return max(
         deadlines, key=lambda deadline: (bool(deadline.due_date), has_deadline_preposition(deadline)), default=None

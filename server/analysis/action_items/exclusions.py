@@ -1,20 +1,31 @@
 """Rejects candidates that have the grammar of a task but are no work for after the meeting."""
 
+import re
+
 from analysis.action_items.candidates import Candidate
 from analysis.action_items.constructions import IMPERATIVE, SpeechAct, VerbForm
 from analysis.action_items.due_dates import has_deadline_preposition
+from analysis.action_items.noun_phrases import is_person_noun
 from analysis.action_items.verb_forms import is_work_verb
 from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
 
 NON_TASK_VERB = compile_pattern("(?! <task_phrase>) <non_task_verb>")
-NON_TASK_PHRASE = compile_pattern("(?! take care of | sit down with | (summarise | summarize) the) <non_task_phrase>")
+NON_TASK_PHRASE = compile_pattern(
+    "(?! take care of | sit down with | (summarise | summarize) the) <non_task_phrase> | tell $ | give (me | us) $ | _ (something | anything) else"
+)
 GENERIC_PHRASE = compile_pattern("<generic_verb>")
+AGENT_NOUN_PATTERN = re.compile("(er|or|ist|ian|ant|man|men)s?$")
+RESCHEDULING = compile_pattern(
+    "(push | move | bring | change | bump) (it | that | this | the (deadline | date)) _? to DATE"
+)
 MEETING_TIME = compile_pattern("<meeting_time>")
 HABIT = compile_pattern("<habit_marker>")
 SPECULATION = compile_pattern("<speculation_marker>")
 HEDGE = compile_pattern("<hedge> that? $")
 CONDITION = compile_pattern("(if | unless) (?! <politeness_condition>) (?P<subject> _)")
-QUOTATION = compile_pattern("(he | she | they | NAME | i | you) _? <reporting_verb> that? (i | we)")
+QUOTATION = compile_pattern(
+    "(he | she | they | NAME | i | you) _? <reporting_verb> that? (i | we) | (keeps | keep | always) (saying | says | say | promising) _"
+)
 SUBORDINATOR = compile_pattern(
     "(when | whenever | how | what | why | where | before | until | whether | do | does | did | than | unless | nobody) $"
 )
@@ -36,6 +47,8 @@ def is_excluded(candidate: Candidate) -> bool:
             is_habit,
             is_hypothetical,
             is_weak,
+            is_prediction,
+            is_rescheduling,
             is_quoted,
             is_past,
             is_embedded,
@@ -61,14 +74,14 @@ def is_absence(candidate: Candidate) -> bool:
 
 def is_habit(candidate: Candidate) -> bool:
     """Example: "I'll usually check the fridge", "I have to restart it every morning"."""
-    return HABIT.search(_get_clause_words(candidate)) is not None
+    return HABIT.search(_get_clause_words(candidate, margin=int(candidate.start == 1))) is not None
 
 
 def is_hypothetical(candidate: Candidate) -> bool:
     """Example: "If it breaks again, I'll replace it", "Maybe I'll repaint it one day"."""
     symbols = candidate.utterance.symbols
     preceding = symbols[: candidate.start]
-    if SPECULATION.search(_get_clause_words(candidate, margin=4)):
+    if SPECULATION.search(_get_clause_words(candidate, margin=3)):
         return True
     if DATE in symbols[candidate.start : candidate.end] or candidate.act is SpeechAct.REQUEST:
         return "if" in preceding and candidate.construction.is_tentative
@@ -113,6 +126,23 @@ def is_weak(candidate: Candidate) -> bool:
     )
 
 
+def is_prediction(candidate: Candidate) -> bool:
+    """Example: "The frost will damage the vines on Friday", "The council will probably ask for more"."""
+    subject = candidate.subject_symbols
+    if candidate.act is not SpeechAct.ASSIGNMENT and subject != ("they",):
+        return False
+    if subject[0] in {"the", "our"} and not AGENT_NOUN_PATTERN.search(subject[-1]) and not is_person_noun(subject[-1]):
+        return True
+    return not {"probably", "likely", "only"}.isdisjoint(
+        candidate.utterance.symbols[candidate.start : candidate.verb_index]
+    )
+
+
+def is_rescheduling(candidate: Candidate) -> bool:
+    """Example: "Let's push that to Monday", which changes a deadline."""
+    return RESCHEDULING.match(candidate.utterance.symbols, candidate.verb_index) is not None
+
+
 def is_past(candidate: Candidate) -> bool:
     """Example: "Somebody should have told her"."""
     return candidate.verb == "have" and candidate.utterance.get_tag(candidate.verb_index + 1) in {"VBN", "VBD"}
@@ -132,6 +162,7 @@ def is_statement(candidate: Candidate) -> bool:
     return any(utterance.get_tag(index) in {"VBZ", "VBD", "VBP", "MD"} for index in candidate.complement[:3])
 
 
-def _get_clause_words(candidate: Candidate, margin: int = 1) -> list[str]:
-    tokens = candidate.utterance.tokens[max(0, candidate.start - margin) : candidate.end + margin - 1]
+def _get_clause_words(candidate: Candidate, margin: int = 0) -> list[str]:
+    """Return words rather than symbols, since "every Monday" and "one day" can be marked as dates."""
+    tokens = candidate.utterance.tokens[max(0, candidate.start - margin) : candidate.end + margin]
     return [token.word for token in tokens]

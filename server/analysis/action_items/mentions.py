@@ -1,5 +1,6 @@
 """Combines a candidate with its text, owner and deadline, and collects the mentions of one task."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from enum import Enum, auto
 
@@ -85,13 +86,9 @@ class Task:
 
 def find_mentions(meeting: Meeting, utterance: Utterance) -> list[Mention]:
     candidates = find_candidates(utterance)
-    return [
-        Mention(
-            candidate,
-            write_task_text(meeting, candidate),
-            resolve_owner(meeting, candidate),
-            find_own_deadline(candidate, candidates),
-        )
-        for candidate in candidates
-        if not is_excluded(candidate)
-    ]
+    return [_build_mention(meeting, candidate, candidates) for candidate in candidates if not is_excluded(candidate)]
+
+
+def _build_mention(meeting: Meeting, candidate: Candidate, siblings: Sequence[Candidate]) -> Mention:
+    wording = write_task_text(meeting, candidate)
+    return Mention(candidate, wording, resolve_owner(meeting, candidate), find_own_deadline(candidate, siblings))

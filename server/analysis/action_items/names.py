@@ -3,7 +3,7 @@
 import re
 import unicodedata
 from collections import Counter
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Iterator, Sequence
 
 import jellyfish
 from wordfreq import zipf_frequency
@@ -16,13 +16,14 @@ NAME_SHAPE_PATTERN = re.compile(r"(?:[od]')?[^\W\d_]{2,}(?:-[^\W\d_]+)?")
 WORD_SUFFIX_PATTERN = re.compile(r"\w{3}(?:ed|ing|tion|ment|ness|ly|[^aeiou]s)$")
 NON_NAME_PREDECESSOR_TAGS = frozenset({"DT", "PRP$", "CD"})
 
+AFTER_FIRST_NAME = frozenset({"to", "'s", "is", "has", "said", "says", "i", "we", "and", "the", "think", "if"})
 AFTER_NAME = compile_pattern(
     """(can | could | would | will | do | did | are | have) you | you | your | please | what | how | where | anything
     | (is | 's | are) going to | will | can | needs to | has (agreed | offered) | and i | here $
     | to <work_verb> (the | a | an)"""
 )
 BEFORE_NAME = compile_pattern(
-    "(thanks | thank you | cheers | hi | hello | hey | morning | i am | this is | name is | over to | you | <title>) $"
+    "(thanks | thank you | cheers | hi | hello | hey | morning | i am | this is | it is | name is | (speaking | talking) (to | with) | over to | you | <title>) $"
 )
 
 
@@ -70,18 +71,19 @@ class NameDetector:
             return False
         return self._word_counts[word] > 1 or zipf_frequency(remove_accents(word), "en") > 0
 
-    def _find_adjacent_names(self, tokens: Sequence[Token], index: int) -> list[int]:
-        """Extend a name to its title ("Dr. Menon"), its other half ("Wei Ling") or its partner ("Grace and Minh")."""
-        indexes = []
-        if index > 0 and tokens[index - 1].word in WORDS["title"] and "," not in tokens[index - 1].punctuation:
-            indexes.append(index - 1)
-        for step in (-1, 1):
-            is_pair = 0 <= index + step < len(tokens) and tokens[index + step].word == "and"
-            other_index = index + (2 * step if is_pair else step)
-            if 0 <= other_index < len(tokens) and self._allows_name(other := tokens[other_index]):
-                if self._is_plausible_name(other) or (is_pair and other.word in WORDS["ambiguous_name"]):
-                    indexes.append(other_index)
-        return indexes
+    def _find_adjacent_names(self, tokens: Sequence[Token], index: int) -> Iterator[int]:
+        """Extend a name to its title ("Dr. Menon"), its first half ("Xiao Ling") or its partner ("Grace and Minh")."""
+        if index > 0 and "," not in (previous := tokens[index - 1]).punctuation:
+            is_first_half = previous.text.istitle() and not previous.punctuation and self._is_plausible_name(previous)
+            if is_first_half or previous.word in WORDS["title"]:
+                yield index - 1
+        for other_index in (index - 2, index + 2):
+            if 0 <= other_index < len(tokens) and tokens[(index + other_index) // 2].word == "and":
+                other = tokens[other_index]
+                if self._allows_name(other) and (
+                    other.word in WORDS["ambiguous_name"] or self._is_plausible_name(other)
+                ):
+                    yield other_index
 
 
 def format_name(tokens: Sequence[Token], known_names: Collection[str] = ()) -> str:
@@ -136,7 +138,7 @@ def _is_name_position(sentence: Sentence, index: int) -> bool:
         return True
     is_first = index == 0 or words[index - 1] in WORDS["opener"]
     is_set_off = index == len(words) - 1 or bool(tokens[index].punctuation)
-    return is_first and (is_set_off or words[index + 1] in {"to", "'s", "is", "has", "said", "says", "i", "and"})
+    return is_first and (is_set_off or words[index + 1] in AFTER_FIRST_NAME or words[index + 1] in WORDS["work_verb"])
 
 
 def _is_ambiguous_name_position(sentence: Sentence, index: int) -> bool:
@@ -147,6 +149,6 @@ def _is_ambiguous_name_position(sentence: Sentence, index: int) -> bool:
     if token.is_clitic or previous_word in WORDS["subject_pronoun"] | {"it", "that", "you", "to", "will", "please"}:
         return False
     if not token.punctuation and next_word in {"you", "your", "i", "what", "how", "where", "anything", "do", "be"}:
-        return token.tag != "MD" and token.word != "hope"
+        return token.tag != "MD" and token.word != "hope" and previous_word not in {"the", "a"}
     is_first = index == 0 or previous_word in WORDS["opener"]
     return _is_name_position(sentence, index) or (is_first and token.tag != "MD" and is_base_verb(next_word))

@@ -10,6 +10,7 @@ DETERMINER_TAGS = frozenset({"DT", "PRP$"})
 NOUN_TAGS = frozenset({"NN", "NNS", "NNP", "NNPS", NAME})
 MODIFIER_TAGS = frozenset({"JJ", "JJR", "JJS", "CD"})
 VERB_MODIFIER_TAGS = frozenset({"VBN", "VBG", "VBD", "VB"})
+PERSON_NOUNS = WORDS["role_noun"] | WORDS["group_noun"]
 ATTACHED_PREPOSITIONS = frozenset({"of", "for", "on", "in", "from", "at"})
 
 
@@ -31,11 +32,15 @@ class NounPhrase:
 
     @property
     def is_person(self) -> bool:
-        return self.head == NAME or self.head in WORDS["role_noun"] or self.head in WORDS["group_noun"]
+        return is_person_noun(self.head)
 
     @property
     def is_abstract(self) -> bool:
         return get_lemma(self.head, "NOUN") in WORDS["abstract_noun"]
+
+
+def is_person_noun(symbol: str) -> bool:
+    return symbol == NAME or not PERSON_NOUNS.isdisjoint({symbol, get_lemma(symbol, "NOUN")})
 
 
 def find_noun_phrases(utterance: Utterance) -> list[NounPhrase]:
@@ -80,7 +85,14 @@ def _is_noun(utterance: Utterance, index: int, start: int) -> bool:
     """Also accept a word that is tagged as a verb where only a noun fits: "the fire drill is", "the pricing"."""
     tag = utterance.get_tag(index)
     if tag in NOUN_TAGS:
-        return True
+        is_progressive = utterance.symbols[index].endswith("ing") and utterance.get_symbol(index - 1) in {
+            "am",
+            "is",
+            "are",
+            "not",
+            "been",
+        }
+        return not is_progressive
     if tag not in {"VB", "VBG", "VBZ"} or index == start or utterance.symbols[index] in WORDS["finite_auxiliary"]:
         return False
     next_symbol = utterance.get_symbol(index + 1)
@@ -92,7 +104,8 @@ def _is_noun(utterance: Utterance, index: int, start: int) -> bool:
 def _is_modifier(utterance: Utterance, index: int, start: int, *, has_noun: bool) -> bool:
     tag = utterance.get_tag(index)
     if utterance.get_symbol(index) == "'s":
-        return has_noun and utterance.get_tag(index + 1) in NOUN_TAGS | {"JJ"}
+        is_predicate = utterance.get_symbol(index + 1) in WORDS["object_pronoun"]
+        return has_noun and not is_predicate and utterance.get_tag(index + 1) in NOUN_TAGS | {"JJ"}
     if tag in VERB_MODIFIER_TAGS:
         is_inside_phrase = index > start or utterance.get_symbol(index - 1) == "of"
         return is_inside_phrase and not has_noun and utterance.symbols[index] not in WORDS["finite_auxiliary"]

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from analysis.action_items.candidates import Candidate
-from analysis.action_items.constructions import SpeechAct
+from analysis.action_items.constructions import SpeechAct, VerbForm
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.names import format_name
 from analysis.action_items.references import Referent, find_antecedent
@@ -36,6 +36,8 @@ def resolve_owner(meeting: Meeting, candidate: Candidate) -> Owner | None:
     if candidate.act is SpeechAct.REQUEST and not candidate.subject:
         addressee = find_addressee(meeting, utterance, candidate.verb_index)
         return addressee or (get_speaker_owner(meeting, utterance.speaker) if meeting.is_memo else None)
+    if candidate.construction.verb_form is VerbForm.RESULT:
+        return find_addressee(meeting, utterance, candidate.verb_index)
     if not {"all", "each"}.isdisjoint(utterance.symbols[candidate.start + 1 : candidate.verb_index]):
         return Owner(EVERYONE)
     return resolve_subject(meeting, utterance, candidate.subject)

@@ -69,6 +69,12 @@ def _score_salience(phrase: NounPhrase) -> float:
     previous_symbol = utterance.get_symbol(start - 1)
     is_definite = utterance.symbols[start] in {"the", "those", "that", "these"} or utterance.get_tag(start) == "PRP$"
     is_oblique = previous_symbol in WORDS["preposition"] - {"about", "of"}
+    # In "the regulator expects a report", the work concerns the object.
+    is_agent = (
+        utterance.get_tag(phrase.indexes.stop) in {"VBZ", "VBD", "VBP"}
+        and utterance.get_tag(phrase.indexes.stop + 1) in {"DT", "PRP$"}
+        and utterance.symbols[phrase.indexes.stop] not in WORDS["finite_auxiliary"]
+    )
     is_predicate = previous_symbol in {"is", "was", "are", "'s"} and utterance.get_symbol(start - 2) in {
         "it",
         "that",
@@ -79,6 +85,7 @@ def _score_salience(phrase: NounPhrase) -> float:
         + 0.7 * is_definite
         + 0.4 * (len(phrase.indexes) - is_definite > 1)
         - 1.0 * is_oblique
+        - 1.5 * is_agent
         - 0.7 * is_predicate
     )
 

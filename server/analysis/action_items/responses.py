@@ -12,9 +12,14 @@ from analysis.action_items.vocabulary import compile_pattern
 MAX_REPLY_LENGTH = 2
 
 HESITATION = "(oh | well | so | ooh | sorry | actually | honestly | ha | NAME)*"
-COMMITMENT = compile_pattern(f"{HESITATION} <agreement>* <commitment> (?! not | be)")
+COMMITMENT = compile_pattern(
+    f"{HESITATION} <agreement>* (<commitment> (?! not | be) | i (will | can | shall) ($ | do | <agreement> | <tail> | i | DATE))"
+)
 AGREEMENT = compile_pattern(f"{HESITATION} (<agreement> (?! not | you | we) | _{{0,4}} (thanks | thank you))")
-REFUSAL = compile_pattern(f"{HESITATION} <refusal> (?! that is fine | it is fine)")
+# "No" refuses only before a new clause: "no bother" and "no wahala" accept.
+REFUSAL = compile_pattern(
+    f"{HESITATION} (<refusal> | no ($ | <after_no> | <subject_pronoun> | NAME) (?! is fine | can do | will do))"
+)
 EXCUSE = compile_pattern("<excuse>")
 CANCELLATION = compile_pattern("<cancellation>")
 NEGATED_IMPERATIVE = compile_pattern("(^ | <opener> | NAME) do not (?! forget | know | think | let | be | tell me)")
@@ -60,14 +65,20 @@ class Cancellation:
 
 def classify_reply(reply: Sequence[Utterance]) -> Reply:
     """Classify a turn by its opening. An excuse outweighs a leading "yeah", but not a "will do"."""
-    symbols = [symbol for utterance in reply[:MAX_REPLY_LENGTH] for symbol in utterance.symbols]
-    if COMMITMENT.match(symbols):
+    opening = [utterance.symbols for utterance in reply[:MAX_REPLY_LENGTH]]
+    if COMMITMENT.match(opening[0]):
         return Reply.COMMITMENT
-    if REFUSAL.match(symbols) or (reply and EXCUSE.search(reply[0].symbols)):
+    if (
+        REFUSAL.match(opening[0])
+        or EXCUSE.search(opening[0])
+        or (opening[0][0] == "no" and reply[0].tokens[0].punctuation)
+    ):
         return Reply.REFUSAL
-    if AGREEMENT.match(symbols):
+    if COMMITMENT.match(opening[-1]):
+        return Reply.COMMITMENT
+    if AGREEMENT.match(opening[0]):
         return Reply.AGREEMENT
-    return Reply.REFUSAL if EXCUSE.search(symbols) else Reply.OTHER
+    return Reply.REFUSAL if REFUSAL.match(opening[-1]) or EXCUSE.search(opening[-1]) else Reply.OTHER
 
 
 def find_handover(utterance: Utterance) -> range | None:

@@ -38,12 +38,16 @@ def find_speaker_names(utterances: Sequence[Utterance], known_names: Collection[
     """Return a name for each label that has one. No two labels get the same name."""
     labels = {utterance.speaker for utterance in utterances if utterance.speaker}
     scores: Counter[tuple[str, str]] = Counter()
+    totals: Counter[str] = Counter()
     for utterance in utterances:
         for label, indexes, weight in _collect_votes(utterances, utterance, labels):
             if label and ANONYMOUS_LABEL_PATTERN.fullmatch(label):
-                scores[label, format_name(utterance.get_tokens(indexes), known_names)] += weight
+                name = format_name(utterance.get_tokens(indexes), known_names)
+                scores[label, name] += weight
+                totals[name] += weight
     names: dict[str, str] = {}
-    for (label, name), score in scores.most_common():
+    # Of two names with equal scores, the one that is talked about less is the likelier to be in the room.
+    for (label, name), score in sorted(scores.items(), key=lambda entry: (-entry[1], -totals[entry[0][1]])):
         if score > 0 and label not in names and not any(is_homophone(name, other) for other in names.values()):
             names[label] = name
     return names
@@ -73,6 +77,8 @@ def _is_introduction(utterance: Utterance, name: range) -> bool:
     if utterance.get_symbol(name.stop) in {"'s", "who", "he", "she", "our"}:
         return False
     if INTRODUCTION.search(preceding) or GREETING_INTRODUCTION.search(preceding):
+        return True
+    if preceding[-2:] == ("it", "is") and utterance.get_symbol(name.stop) in {"from", "at", "over"}:
         return True
     is_subject = utterance.is_clause_start(name.start) or preceding[-2:] == ("it", "is")
     return is_subject and AFTER_OWN_NAME.match(utterance.symbols, name.stop) is not None

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from analysis.action_items.candidates import Candidate
 from analysis.action_items.constructions import SpeechAct
+from analysis.action_items.due_dates import is_destination
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.noun_phrases import NOUN_TAGS, NounPhrase
 from analysis.action_items.references import Referent, find_afterthought, find_antecedent
@@ -39,6 +40,11 @@ RELATIONAL_OBJECT = compile_pattern(
 CAUSATIVE = compile_pattern(
     "have (?! a look | a word | a chat | a go | a think) _+? (?P<state> _) <particle>? ((to | for) _+)? $"
 )
+VERBS_BEFORE_ANTECEDENT = {
+    **dict.fromkeys(["do", "take", "get", "have", "get on", "get on to", "get onto"], "take care of"),
+    **dict.fromkeys(["look", "have a look", "take a look"], "look at"),
+    **{verb: f"{verb} about" for verb in ("find out", "ask around", "think")},
+}
 REFERENTS = {
     **dict.fromkeys(["it", "one"], Referent.THING),
     **dict.fromkeys(["them", "they", "those", "these", "both"], Referent.THINGS),
@@ -53,20 +59,26 @@ class TaskText:
     text: str
     is_anaphoric: bool
     is_complete: bool
+    antecedent: NounPhrase | None
 
 
 def write_task_text(meeting: Meeting, candidate: Candidate) -> TaskText:
     """Turn "I'll, um, send those over to you by Friday then" into "Send the readings over to Dana"."""
-    indexes = [index for index in candidate.complement if candidate.utterance.symbols[index] != DATE]
-    tokens = _remove_tail([*tokenize(candidate.verb), *_copy_tokens(candidate.utterance, indexes)])
+    utterance = candidate.utterance
+    indexes = [
+        index for index in candidate.complement if utterance.symbols[index] != DATE or is_destination(utterance, index)
+    ]
+    tokens = _remove_tail([*tokenize(candidate.verb), *_copy_tokens(utterance, indexes)])
     gap = _find_object_gap(tokens)
-    resolved = _fill_gap(meeting, candidate, tokens, gap) if gap else _resolve_modifier(meeting, candidate, tokens)
-    tokens = _add_topic(meeting, candidate, resolved or tokens)
+    antecedent = _find_gap_antecedent(meeting, candidate, tokens, gap) if gap else None
+    is_complete = not gap or bool(antecedent) or _has_second_object(tokens, gap)
+    is_anaphoric = bool(gap and not _has_second_object(tokens, gap))
+    if gap and antecedent:
+        tokens = _fill_gap(tokens, gap, antecedent)
+    tokens = _add_topic(meeting, candidate, _resolve_modifier(meeting, candidate, tokens))
     tokens = _shorten(_rewrite_causative(_replace_participants(meeting, candidate, tokens)))
     text = capitalize_first(join_tokens(tokens).rstrip(",.;:?!-–—… "))
-    return TaskText(
-        text, is_anaphoric=gap is not None, is_complete=gap is None or resolved is not None or "about" in text
-    )
+    return TaskText(text, is_anaphoric, is_complete, antecedent)
 
 
 def _copy_tokens(utterance: Utterance, indexes: Sequence[int]) -> list[Token]:
@@ -102,36 +114,49 @@ def _find_object_gap(tokens: Sequence[Token]) -> slice | None:
     return slice(len(words), len(words)) if OMITTED_OBJECT.match(words) else None
 
 
-def _fill_gap(meeting: Meeting, candidate: Candidate, tokens: list[Token], gap: slice) -> list[Token] | None:
+def _has_second_object(tokens: Sequence[Token], gap: slice) -> bool:
+    """Match "send them the report", where the pronoun is only the recipient."""
+    return gap.stop < len(tokens) and tokens[gap.stop].word in {"a", "an", "the", "our", "some"}
+
+
+def _find_gap_antecedent(
+    meeting: Meeting, candidate: Candidate, tokens: Sequence[Token], gap: slice
+) -> NounPhrase | None:
     referent = REFERENTS.get(" ".join(_get_words(tokens[gap])), Referent.TOPIC)
-    has_second_object = any(token.tag == "DT" for token in tokens[gap.stop : gap.stop + 1])
-    is_contact = (
-        candidate.verb in WORDS["contact_verb"] - {"write", "go", "pop", "email"} or tokens[gap.start - 1].word == "to"
-    )
-    if referent is Referent.THINGS and (is_contact or has_second_object):
+    is_contact = candidate.verb in WORDS["contact_verb"] - {"write", "go", "pop", "email"} and gap.start <= 2
+    if referent is Referent.THINGS and (
+        is_contact or tokens[gap.start - 1].word == "to" or _has_second_object(tokens, gap)
+    ):
         referent = Referent.PEOPLE
-    antecedent = find_afterthought(candidate.utterance, candidate.end) or find_antecedent(
-        meeting.utterances, candidate.utterance, candidate.start, referent
-    )
-    if not antecedent:
-        return tokens if has_second_object else None
+    afterthought = find_afterthought(candidate.utterance, candidate.end)
+    return afterthought or find_antecedent(meeting.utterances, candidate.utterance, candidate.start, referent)
+
+
+def _fill_gap(tokens: list[Token], gap: slice, antecedent: NounPhrase) -> list[Token]:
+    """Put the antecedent in the gap, and adjust the verb to it: "drop it off" becomes "drop off the swatch"."""
     before, after = tokens[: gap.start], tokens[gap.stop :]
-    if before[-1].word == "look":
-        before += tokenize("at")
-    elif len(before) == 1 and after and after[0].word in {"up", "off", "out"} and "of" not in _get_words(after):
+    verb_phrase = " ".join(_get_words(before))
+    if not after and verb_phrase in VERBS_BEFORE_ANTECEDENT:
+        before = tokenize(VERBS_BEFORE_ANTECEDENT[verb_phrase])
+    elif len(before) == 1 and _get_words(after[:1]) in (["up"], ["off"], ["out"]) and "of" not in _get_words(after):
         before, after = [*before, after[0]._replace(punctuation="")], after[1:]
     return [*before, *_write_definite(antecedent), *after]
 
 
-def _resolve_modifier(meeting: Meeting, candidate: Candidate, tokens: list[Token]) -> list[Token] | None:
+def _resolve_modifier(meeting: Meeting, candidate: Candidate, tokens: list[Token]) -> list[Token]:
     """Resolve "do a count on *those*", "order a new *one*" and "order *more*"."""
     words = _get_words(tokens)
     if "and" not in words and (match := LATER_PRONOUN.search(words)):
-        return _fill_gap(meeting, candidate, tokens, match.groups["pronoun"])
+        antecedent = _find_gap_antecedent(meeting, candidate, tokens, match.groups["pronoun"])
+        return (
+            _fill_gap(tokens, match.groups["pronoun"], antecedent)
+            if antecedent and antecedent.head not in words
+            else tokens
+        )
     match = SUBSTITUTE.search(words)
     topic = find_antecedent(meeting.utterances, candidate.utterance, candidate.start, Referent.TOPIC) if match else None
     if not match or not topic:
-        return None
+        return tokens
     gap = match.groups.get("one", slice(match.end, match.end))
     return [*tokens[: gap.start], *_write_definite(topic)[1:], *tokens[gap.stop :]]
 

@@ -3,7 +3,8 @@
 from collections.abc import Sequence
 
 from analysis.action_items.constructions import SpeechAct
-from analysis.action_items.continuations import continues_task, is_confirmed, is_deadline_of_task, is_in_focus
+from analysis.action_items.continuations import continues_task, is_aside, is_confirmed, is_deadline_of_task, is_in_focus
+from analysis.action_items.due_dates import find_earlier_deadline
 from analysis.action_items.matching import find_same_task, get_term_stems
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.mentions import Mention, Status, Task, find_mentions
@@ -53,7 +54,9 @@ class TaskTracker:
             if deadline not in revised_deadlines and not any(_covers(mention, deadline) for mention in mentions)
         ]
         if mentions:
-            self.focus = list(dict.fromkeys(task for mention in mentions for task in self._add_mention(mention)))
+            tasks = list(dict.fromkeys(task for mention in mentions for task in self._add_mention(mention)))
+            if not self.focus or not all(map(is_aside, tasks)):
+                self.focus = tasks
             self._apply_cancellation(utterance, range(mentions[-1].candidate.end, len(utterance.tokens)))
         for deadline in free_deadlines:
             self._apply_deadline(utterance, deadline)
@@ -66,7 +69,9 @@ class TaskTracker:
         """Add the mention to the tasks that it continues or repeats, or start a task."""
         tasks = self._find_mentioned_tasks(mention)
         if not tasks:
-            tasks = [Task(mentions=[])]
+            deadline = find_earlier_deadline(self.meeting.utterances, mention.candidate, mention.terms.stems)
+            is_taken = any(task.deadline is deadline for task in self.focus)
+            tasks = [Task(mentions=[], deadline=None if is_taken else deadline)]
             self.tasks += tasks
         for task in tasks:
             if is_confirmed(self.meeting, task, mention):
@@ -114,7 +119,8 @@ class TaskTracker:
                 task.status, task.owner = Status.DECLINED, None
         elif not request.owner:
             task.set_owner(get_speaker_owner(self.meeting, utterance.speaker))
-        if answer is Reply.COMMITMENT:
+        is_clear_request = not request.candidate.construction.is_tentative and is_work_verb(request.candidate.verb)
+        if answer is Reply.COMMITMENT or (answer is Reply.AGREEMENT and is_clear_request):
             task.status = Status.CONFIRMED
         if answer is not Reply.OTHER:
             task.utterances.append(utterance)

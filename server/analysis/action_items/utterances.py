@@ -63,7 +63,7 @@ class Utterance:
         for index, token in enumerate(self.tokens):
             if self.symbols[index] == NAME:
                 start = index if start is None else start
-                if self.get_symbol(index + 1) != NAME or "," in token.punctuation:
+                if self.get_symbol(index + 1) != NAME or (token.punctuation and token.word not in WORDS["title"]):
                     yield range(start, index + 1)
                     start = None
 

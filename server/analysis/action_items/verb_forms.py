@@ -16,8 +16,10 @@ def find_verb_index(utterance: Utterance, construction: Construction, index: int
     if construction.verb_form is VerbForm.ABSENT:
         is_pronoun = utterance.get_symbol(index) in WORDS["object_pronoun"] | {"you"}
         return index - 1 if is_pronoun or read_noun_phrase(utterance, index) else None
-    if construction.verb_form is VerbForm.RESULT:
-        return _find_result_index(utterance, index)
+    if construction.implied_verb:
+        return index
+    if construction.verb_form in {VerbForm.RESULT, VerbForm.DELAYED_INFINITIVE}:
+        return _find_verb_after_object(utterance, index, construction.verb_form)
     padding = (PADDING_WITH_NAME if construction.act is SpeechAct.REQUEST else PADDING).match(utterance.symbols, index)
     verb_index = padding.end if padding else index
     return verb_index if has_verb_form(utterance, verb_index, construction.verb_form) else None
@@ -56,14 +58,15 @@ def is_work_verb(verb: str) -> bool:
     return not WORDS["work_verb"].isdisjoint({verb, verb.removeprefix("re").removeprefix("-")})
 
 
-def _find_result_index(utterance: Utterance, start: int) -> int | None:
-    """Return the index of "fixed" in "the gate fixed" or "it fixed"."""
+def _find_verb_after_object(utterance: Utterance, start: int, verb_form: VerbForm) -> int | None:
+    """Return the index of the verb in "the gate fixed", "it ready" or "the gate to fix"."""
     ends = [phrase.indexes.stop for phrase in find_noun_phrases(utterance) if phrase.indexes.start == start]
     if utterance.get_symbol(start) in WORDS["object_pronoun"]:
         ends.append(start + 1)
-    is_result = (
-        end
-        for end in ends
-        if utterance.get_symbol(end) == "ready" or has_verb_form(utterance, end, VerbForm.PARTICIPLE)
-    )
-    return next(is_result, None)
+    for end in ends:
+        symbol = utterance.get_symbol(end)
+        if verb_form is VerbForm.RESULT and (symbol == "ready" or has_verb_form(utterance, end, VerbForm.PARTICIPLE)):
+            return end
+        if verb_form is VerbForm.DELAYED_INFINITIVE and symbol == "to" and is_base_verb(utterance.get_symbol(end + 1)):
+            return end + 1
+    return None

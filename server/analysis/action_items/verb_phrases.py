@@ -117,7 +117,11 @@ def _continues_after_comma(utterance: Utterance, verb_index: int, index: int) ->
     """Match a misplaced comma ("send, the report", "the report, to Ana") and a list ("cups, plates and forks")."""
     if utterance.tokens[index - 1].punctuation != "," or find_coordinated_verb(utterance, index) is not None:
         return False
-    if index == verb_index + 1 or utterance.get_tag(index - 1) in {"IN", "TO", "PRP$", "CC"}:
+    if utterance.symbols[index - 1] in WORDS["object_pronoun"] | WORDS["particle"]:
+        return False
+    if index == verb_index + 1:
+        return utterance.get_tag(index) in {"DT", "PRP$"} and not starts_clause(utterance, index)
+    if utterance.get_tag(index - 1) in {"IN", "TO", "PRP$", "CC"}:
         return True
     if utterance.symbols[index - 1] in {"the", "a", "an"} or utterance.symbols[index] in {"to", "about", "of", "for"}:
         return True

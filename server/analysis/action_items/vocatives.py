@@ -9,8 +9,10 @@ from analysis.text import get_lemma, is_base_verb
 AFTER_VOCATIVE = compile_pattern(
     """<finite_auxiliary> not? (you | we | i | there) | (is | was | does | did | has) (it | that | the | this | your)
     | you | your | i | we | please | what | how | where | when | why | who | any | anything | let us | do not | if
-    | over to you | thanks | thank you | that is | it is | welcome | sorry | just | one more | quick | same | kindly"""
+    | over to you | thanks | thank you | that is | it is | welcome | sorry | just | one more | quick | same | kindly
+    | think you | do one thing | have the | first $ | next $ | (is | 's) (up | next) $"""
 )
+QUESTION_TO_LISTENER = compile_pattern("what about | how (is | are | about) | where are (we | you)")
 BEFORE_VOCATIVE = compile_pattern(
     """(thanks | thank you | cheers | hi | hello | hey | morning | afternoon | evening | welcome | bye | sorry | please
     | go ahead | go on | (^ | <opener> | hand | hand it) over to | over to you | (what | how) about you? | and you | start with you? | yes | yeah
@@ -42,14 +44,25 @@ def _join_name_pairs(utterance: Utterance, names: Sequence[range]) -> list[range
 
 def _is_leading_vocative(utterance: Utterance, name: range) -> bool:
     """Match "Ana, the report", "Ana can you" and "Ana send the report"."""
-    is_clause_start = utterance.is_clause_start(name.start)
     if AFTER_VOCATIVE.match(utterance.symbols, name.stop):
-        return is_clause_start or not is_object(utterance, name.start)
-    if not is_clause_start:
+        return (
+            not is_object(utterance, name.start) or QUESTION_TO_LISTENER.match(utterance.symbols, name.stop) is not None
+        )
+    if is_object(utterance, name.start):
         return False
     next_symbol = utterance.get_symbol(name.stop)
     if utterance.tokens[name.stop - 1].punctuation:
-        return next_symbol not in {"who", "our", "he", "she", "from", "will", "is", "to", NAME}
+        return utterance.is_clause_start(name.start) and next_symbol not in {
+            "who",
+            "our",
+            "he",
+            "she",
+            "from",
+            "will",
+            "is",
+            "to",
+            NAME,
+        }
     return is_base_verb(next_symbol) and next_symbol not in WORDS["finite_auxiliary"]
 
 

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from analysis.deadlines.patterns import compile_suffix_pattern, join_symbols
 from analysis.deadlines.tokens import Token, get_symbol, is_content_word
-from analysis.deadlines.word_lists import DETERMINERS, WORD_LISTS
+from analysis.deadlines.word_lists import DETERMINERS, WORD_LISTS, build_alternation
 
 NON_DEADLINE_WORDS = frozenset(WORD_LISTS["non_deadline_words"])
 COMPLETION_WORDS = frozenset(WORD_LISTS["completion_words"])
@@ -13,6 +13,7 @@ SCHEDULING_VERBS = frozenset(WORD_LISTS["scheduling_verbs"])
 ATTRIBUTIVE_DETERMINERS = DETERMINERS - {"this", "that", "these", "those", "her"}
 EVENT_OBJECT_PATTERN = compile_suffix_pattern("(for|about|from|of) EVENT on")
 NEGATION_PATTERN = compile_suffix_pattern("(not|instead of|rather than) (on|by|before|in)|(can't|cannot) (do|make)")
+POSTPONEMENT_PATTERN = compile_suffix_pattern(f"{build_alternation('postponing_verbs')} WORD* to")
 CONTEXT_LENGTH = 8
 
 
@@ -21,7 +22,7 @@ def is_deadline(tokens: Sequence[Token], index: int, first_symbol: str) -> bool:
     preceding_tokens = tokens[max(0, index - CONTEXT_LENGTH) : index]
     if is_possessive(tokens, index) or is_negated(preceding_tokens):
         return False
-    if first_symbol in ("in", "within", "before", "VAGUE"):
+    if first_symbol in ("in", "within", "before", "VAGUE") or is_postponement(preceding_tokens):
         return True
     return not (
         get_symbol(tokens, index - 1) in NON_DEADLINE_WORDS
@@ -40,6 +41,11 @@ def is_possessive(tokens: Sequence[Token], index: int) -> bool:
 def is_negated(preceding_tokens: Sequence[Token]) -> bool:
     """Example: "not on Friday", "I can't do Friday"."""
     return bool(NEGATION_PATTERN.search(join_symbols(preceding_tokens)))
+
+
+def is_postponement(preceding_tokens: Sequence[Token]) -> bool:
+    """Example: "the report slips to Tuesday", "push it back to Tuesday", but not "move the launch to March"."""
+    return bool(POSTPONEMENT_PATTERN.search(join_symbols(preceding_tokens)))
 
 
 def is_attribute(tokens: Sequence[Token], index: int, *, has_article: bool) -> bool:

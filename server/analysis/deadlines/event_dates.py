@@ -21,6 +21,12 @@ MAX_PRONOUN_DISTANCE = 2
 Statement = tuple[str, date]  # event name or PRONOUN, date
 
 
+@STATEMENT_RULES.register("STATEMENT", f"first:WORD noun:EVENT_NOUN {LINK} day:DAY")
+def parse_event_without_article(first: str, noun: str, day: date) -> Statement | None:
+    """Example: "board meeting is on May 20th"."""
+    return None if first in FUNCTION_WORDS else (f"{first} {noun}", day)
+
+
 @STATEMENT_RULES.register(
     "STATEMENT",
     f"name:(EVENT_NAME|EVENT_NOUN) {LINK} day:DAY",
@@ -30,7 +36,9 @@ Statement = tuple[str, date]  # event name or PRONOUN, date
     "day:DAY 's name:EVENT_NOUN",
 )
 @STATEMENT_RULES.register(
-    "STATEMENT", "name:EVENT_NAME on? day:DAY", after="^|and|so|but|because|okay|well|remember|have|got|with|before"
+    "STATEMENT",
+    "name:EVENT_NAME on? day:DAY",
+    after="^|and|so|but|then|now|also|because|since|okay|right|yeah|well|remember|have|got|with|before",
 )
 @STATEMENT_RULES.register("STATEMENT", "name:EVENT_NAME on day:DAY", after="for")
 def parse_named_event(name: str, day: date) -> Statement:
@@ -38,7 +46,11 @@ def parse_named_event(name: str, day: date) -> Statement:
     return name, day
 
 
-@STATEMENT_RULES.register("STATEMENT", f"the first:WORD? noun:WORD (is|'s|are) ({LINK}|on)? day:DAY", not_before="'s")
+@STATEMENT_RULES.register(
+    "STATEMENT",
+    f"{DETERMINER} first:WORD? noun:WORD (is|'s|are|starts|begins|happens) ({LINK}|on)? day:DAY",
+    not_before="'s",
+)
 def parse_unlisted_event(noun: str, day: date, first: str = "") -> Statement | None:
     """Example: "the concrete pour is on Friday"."""
     return (f"{first} {noun}".strip(), day) if FUNCTION_WORDS.isdisjoint((first, noun)) else None

@@ -80,7 +80,7 @@ def is_content_word(tokens: Sequence[Token], index: int) -> bool:
     An imperative starts a new clause instead ("by the second *book* the venue"), and so does a name.
     """
     symbol = get_symbol(tokens, index)
-    if symbol in ("EVENT_NOUN", "UNDATED_PERIOD"):
+    if symbol in ("EVENT_NOUN", "EVENT_VERB", "UNDATED_PERIOD"):
         return get_symbol(tokens, index + 1) not in OBJECT_STARTS
     if not symbol.islower() or symbol in FUNCTION_WORDS:
         return False

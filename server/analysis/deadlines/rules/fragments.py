@@ -5,7 +5,9 @@ from analysis.deadlines.word_lists import build_alternation
 DETERMINER = build_alternation("determiners")
 DEADLINE_PREPOSITION = "(by|before|until|due)"
 DATE_PREPOSITION = f"({DEADLINE_PREPOSITION}|on|around|after|from|through|between|commencing|starting|ending|w c)"
-DATE_INTRODUCTION = f"(^|{DATE_PREPOSITION}|for|to|of|is|'s|be|and|or|no|not|sorry|actually|mean|say|said|make WORD)"
+DATE_INTRODUCTION = (
+    f"(^|{DATE_PREPOSITION}|for|to|of|is|'s|are|be|still|now|and|or|no|not|sorry|actually|mean|say|said|make WORD)"
+)
 PERIOD_PART = "(start|beginning|early|earlier|middle|late|later|end|close|rest|remainder)"
 CALENDAR_UNIT = "(week|weekend|month|quarter|year)"
 DURATION_UNIT = "(minute|hour|day|workday|week|fortnight|month|quarter|year)"

@@ -118,6 +118,12 @@ def resolve_high_ordinal(day_number: int, reference_date: date) -> date | None:
     return get_next_occurrence(day_number, None, reference_date) if 10 <= day_number <= 31 else None
 
 
+@RULES.register("DAY", "the day_number:NUMBER", after="by|before", before="$")
+def resolve_cardinal_day(day_number: int, reference_date: date) -> date | None:
+    """Example: "by the twenty eight", where a recogniser has dropped the "th"."""
+    return resolve_high_ordinal(day_number, reference_date)
+
+
 @RULES.register(
     "DAY",
     "the day_number:ORDINAL",
