@@ -1,0 +1,96 @@
+import {AppError} from '../../src/utils/errors';
+import {createFakeServices} from '../../test/fake_services';
+import {
+  flushPromises,
+  restartStore,
+  signIn,
+  startStore,
+  startStoreWithBrief,
+} from '../../test/store_setup';
+
+test("signing in uploads the guest's brief, audio and manual task", async () => {
+  const store = await startStoreWithBrief();
+  store.services.files.contents.set('session-1.aac', Buffer.from('audio'));
+  const taskId = store.tasks.addTask({text: 'Call the venue'});
+
+  await signIn(store);
+
+  expect(store.api.putBrief.mock.lastCall[1].snapshot.brief.id).toBe('brief-1');
+  expect(store.api.uploadFile.mock.lastCall[0].metadata).toEqual({
+    sessionId: 'session-1',
+  });
+  expect(store.api.putTask).toHaveBeenCalledWith(
+    taskId,
+    expect.objectContaining({text: 'Call the venue'}),
+  );
+  expect(store.sync.pendingCount).toBe(0);
+});
+
+test('an unreachable server leaves the user signed in', async () => {
+  const store = await startStoreWithBrief({isSignedIn: true});
+  store.api.getChanges.mockRejectedValue(new AppError('server_unreachable'));
+
+  const {account} = await restartStore(store);
+
+  expect(account).toMatchObject({isSignedIn: true, needsSignIn: false});
+});
+
+test('a refused token keeps unsent changes until the user signs in again', async () => {
+  const store = await startStoreWithBrief({isSignedIn: true});
+  store.api.getChanges.mockRejectedValueOnce(
+    new AppError('unauthorized', {status: 401}),
+  );
+  store.tasks.toggleTask('task-1');
+  await flushPromises();
+  expect(store.account.needsSignIn).toBe(true);
+
+  await signIn(store);
+
+  expect(store.api.putTask).toHaveBeenCalledWith(
+    'task-1',
+    expect.objectContaining({done: true}),
+  );
+});
+
+test.each(['signOut', 'deleteAccount'])(
+  '%s leaves nothing of the account on the device',
+  async actionName => {
+    const store = await startStoreWithBrief({isSignedIn: true});
+    const {files, keychain, storage} = store.services;
+    files.contents.set('session-1.aac', Buffer.from('audio'));
+
+    await store.account[actionName]();
+
+    expect([...storage.values.values()].join()).not.toMatch(
+      /report|launch|priya/i,
+    );
+    expect([...keychain.secrets.keys()]).toEqual(['deviceId']);
+    expect(files.contents.size).toBe(0);
+  },
+);
+
+test('a failed account deletion keeps the data', async () => {
+  const store = await startStoreWithBrief({isSignedIn: true});
+  store.api.deleteAccount.mockRejectedValue(new AppError('server_unreachable'));
+
+  await expect(store.account.deleteAccount()).rejects.toThrow();
+
+  expect(store.briefs.sortedBriefs).toHaveLength(1);
+});
+
+test('tokens are never written to storage', async () => {
+  const store = await startStoreWithBrief({isSignedIn: true});
+  await store.flushWrites();
+
+  expect([...store.services.storage.values.values()].join()).not.toMatch(
+    /access|refresh/,
+  );
+});
+
+test('tokens left in the Keychain by an earlier install are removed', async () => {
+  const {services} = await startStoreWithBrief({isSignedIn: true});
+
+  await startStore(createFakeServices({keychain: services.keychain}));
+
+  expect(services.keychain.secrets.has('tokens')).toBe(false);
+});
