@@ -8,7 +8,7 @@ from analysis.summaries.executive_summary import select_lead_points, write_summa
 from analysis.summaries.follow_ups import rank_follow_ups
 from analysis.summaries.key_phrases import rank_key_phrases
 from analysis.summaries.key_points import rank_key_points
-from analysis.summaries.lines import Line, convert_action_item, select_distinct, write_lines
+from analysis.summaries.lines import Line, convert_action_item, remove_outdated, select_distinct, write_lines
 from analysis.summaries.titles import write_title
 from analysis.summaries.transcript import build_transcript
 from analysis.types import ActionItem, BriefDraft, Segment
@@ -32,9 +32,12 @@ def summarize_meeting(
     tasks = [convert_action_item(item) for item in action_items]
     decisions = select_distinct(ranked_decisions, shown_lines=tasks, max_count=MAX_DECISION_COUNT)
     outcomes = [*tasks, *decisions]
-    follow_ups = select_distinct(rank_follow_ups(transcript), shown_lines=outcomes, max_count=MAX_FOLLOW_UP_COUNT)
+    follow_ups = select_distinct(
+        remove_outdated(rank_follow_ups(transcript), decisions), shown_lines=outcomes, max_count=MAX_FOLLOW_UP_COUNT
+    )
+    ranked_points = list(rank_key_points(transcript, outcomes))
     key_points = select_distinct(
-        rank_key_points(transcript, outcomes),
+        remove_outdated(ranked_points, [*decisions, *ranked_points]),
         shown_lines=[*outcomes, *follow_ups],
         max_count=_compute_key_point_limit(transcript.word_count),
     )

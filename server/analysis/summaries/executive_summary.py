@@ -41,7 +41,9 @@ def select_lead_points(key_points: Sequence[Line], key_phrases: Sequence[KeyPhra
 
 
 def _describe_topics(key_phrases: Sequence[KeyPhrase], transcript: Transcript) -> BriefLine:
-    topics = key_phrases[:MAX_TOPIC_COUNT]
+    topics = sorted(
+        key_phrases[:MAX_TOPIC_COUNT], key=lambda topic: (topic.segment_index, topic.phrase.tokens[0].start)
+    )
     if not topics:
         return BriefLine("The recording has no clear topic.", transcript.clauses[0].segment_indexes)
     names = [f"the {topic.phrase.text}" if topic.has_determiner else topic.phrase.text for topic in topics]
@@ -50,10 +52,12 @@ def _describe_topics(key_phrases: Sequence[KeyPhrase], transcript: Transcript) -
 
 
 def _describe_decisions(decisions: Sequence[Line], transcript: Transcript) -> list[BriefLine]:
-    if not decisions:
-        return []
-    same_form = [line for line in decisions if line.is_imperative == decisions[0].is_imperative]
-    named = sort_by_time(same_form[:MAX_NAMED_OUTCOME_COUNT])
+    """Name the top decisions of one grammatical form. A line such as "We want large buttons" is quoted as it is."""
+    imperatives = [line for line in decisions if line.is_imperative]
+    statements = [line for line in decisions if line.phrase.words[0] != "we"]
+    named = sort_by_time((imperatives or statements)[:MAX_NAMED_OUTCOME_COUNT])
+    if not named:
+        return list(write_lines(decisions[:1]))
     opening = "The decision was" if transcript.is_memo else "It was agreed"
     text = f"{opening} {_join_list([_write_complement(line) for line in named])}"
     return [_build_sentence(text, [line.segment_indexes[0] for line in named])]
@@ -75,7 +79,7 @@ def _describe_tasks(action_items: Sequence[ActionItem], transcript: Transcript) 
     texts = [item.text[:1].lower() + item.text[1:].rstrip(".") for item in named]
     if not named:
         text = "One task was recorded" if len(action_items) == 1 else "Several tasks were recorded"
-    elif all(map(_has_named_owner, named)):
+    elif all(map(_has_named_owner, named)) and not transcript.is_long:
         text = _write_assignments(named, texts)
     elif len(named) < len(action_items):
         text = f"Next steps include {_join_list([_write_gerund(text) for text in texts])}"
@@ -101,7 +105,7 @@ def _select_main_tasks(action_items: Sequence[ActionItem], transcript: Transcrip
             len(phrase) <= MAX_TASK_WORD_COUNT and {"and", "not"}.isdisjoint(phrase.words) and "," not in item.text
         )
         if is_simple and is_whole_imperative(phrase) and not has_dangling_reference(phrase):
-            firmness = 1 + (item.due_date is not None) + _has_named_owner(item)
+            firmness = 1 + (item.due_date is not None) + (item.owner is not None) + _has_named_owner(item)
             weights[index] = firmness * transcript.sum_weights(phrase.subject_stems)
     best_indexes = sorted(weights, key=lambda index: -weights[index])[:MAX_NAMED_OUTCOME_COUNT]
     return [action_items[index] for index in sorted(best_indexes)]

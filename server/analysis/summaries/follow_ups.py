@@ -60,7 +60,8 @@ def _build_line(clause: Clause, transcript: Transcript) -> Line | None:
     if not 1 < len(clause.body) <= MAX_CLAUSE_LENGTH:
         return None
     if clause.is_question:
-        is_open = _is_unanswered(clause, transcript) and _is_whole_question(clause.body)
+        is_specific = len(clause.body.subject_stems) >= (2 if transcript.is_long else 1)
+        is_open = is_specific and _is_unanswered(clause, transcript) and _is_whole_question(clause.body)
         return Line(clause.body, clause.segment_indexes, clause, is_question=True) if is_open else None
     for verb, pattern in REWRITES:
         if match := compile_pattern(pattern).match(clause.body.words):
@@ -83,7 +84,11 @@ def _is_unanswered(question: Clause, transcript: Transcript) -> bool:
 def _is_whole_question(phrase: Phrase) -> bool:
     """Check the words after the inverted verb, which would look like a restart in a statement."""
     opening = re.match(r"(W[QJRN]*)?[AM]R?P?", phrase.shape)
-    return opening is not None and _is_presentable(phrase[opening.end() :])
+    return (
+        opening is not None
+        and not contains_phrase(phrase.words, "procedure_noun")
+        and _is_presentable(phrase[opening.end() :])
+    )
 
 
 def _is_presentable(phrase: Phrase) -> bool:

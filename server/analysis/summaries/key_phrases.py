@@ -18,6 +18,8 @@ MAX_PHRASE_LENGTH = 3
 MAX_KEY_PHRASE_COUNT = 5
 MIN_RELATIVE_SCORE = 0.2
 ANNOUNCEMENT_WEIGHT = 1.5
+COMPOUND_WEIGHT = 1.3
+MIN_ARTICLE_SHARE = 0.4
 COMPOUND_PATTERN = re.compile(r"J?N+")
 ANNOUNCEMENT = compile_pattern("<topic_cue> <determiner>? <generic_adjective>? $")
 
@@ -110,7 +112,7 @@ def _build_key_phrase(
     line_weight = max((weight for weight, line in weighted_lines if phrase.stems <= line.phrase.stems), default=0)
     announcement_weight = ANNOUNCEMENT_WEIGHT * any(mention.is_announced for mention in mentions)
     prominence = math.log2(1 + len(mentions)) + line_weight + announcement_weight
-    score = prominence * math.sqrt(transcript.sum_weights(phrase.stems)) * (1.3 if len(phrase) > 1 else 1)
+    score = prominence * math.sqrt(transcript.sum_weights(phrase.stems)) * (COMPOUND_WEIGHT if len(phrase) > 1 else 1)
     is_passing_word = len(mentions) == len(phrase) == 1 and not announcement_weight
     is_small_talk = not line_weight and (is_passing_word or not phrase.stems.isdisjoint(transcript.small_talk_stems))
     is_misheard = transcript.has_misheard_word(phrase)
@@ -123,4 +125,4 @@ def _build_key_phrase(
 def _takes_article(phrase: Phrase, mentions: Sequence[Mention]) -> bool:
     """Tell "the launch" from "speech recognition" by how the speakers used it."""
     same_form = [mention.has_determiner for mention in mentions if mention.phrase.words == phrase.words]
-    return sum(same_form) * 2 >= len(same_form)
+    return sum(same_form) >= MIN_ARTICLE_SHARE * len(same_form)

@@ -17,16 +17,18 @@ from analysis.text import get_lemma
 
 MIN_WORD_COUNT = 4
 MIN_LONG_MEETING_STEM_COUNT = 4
-SHORTLIST_LENGTH = 60
-MIN_SCORE = 0.9
+SHORTLIST_LENGTH = 40
+MIN_SCORE = 0.8
+MIN_LONG_MEETING_SCORE = 2.0
 FIGURE_BONUS = 0.5
 REPORT_WORD_BONUS = 0.6
 OUTCOME_BONUS = 0.5
 RECURRENCE_BONUS = 0.2
 SMALL_TALK_PENALTY = 0.3
-ROUGHNESS_PENALTY = 0.87
+ROUGHNESS_PENALTY = 0.8
 LONG_LINE_WORD_COUNT = 18
 MAX_PLAN_LENGTH = 6
+RETRACTION_CLAUSE_COUNT = 2
 OPINION_PENALTY = 0.7
 # Applied once per stem that an earlier key point has, so that the list covers several topics.
 COVERED_STEM_PENALTY = 0.8
@@ -45,7 +47,8 @@ def rank_key_points(transcript: Transcript, outcomes: Sequence[Line]) -> Iterato
     outcome_stems = frozenset(stem for line in outcomes for stem in line.phrase.subject_stems)
     lines = [line for clause in transcript.clauses if (line := _build_line(clause, transcript))]
     scored = [(_score_line(line, outcome_stems, transcript), line) for line in lines]
-    remaining = sorted((pair for pair in scored if pair[0] >= MIN_SCORE), key=lambda pair: -pair[0])[:SHORTLIST_LENGTH]
+    min_score = MIN_LONG_MEETING_SCORE if transcript.is_long else MIN_SCORE
+    remaining = sorted((pair for pair in scored if pair[0] >= min_score), key=lambda pair: -pair[0])[:SHORTLIST_LENGTH]
     covered_stems: set[str] = set()
     while remaining:
         best = max(
@@ -57,9 +60,7 @@ def rank_key_points(transcript: Transcript, outcomes: Sequence[Line]) -> Iterato
 
 
 def _build_line(clause: Clause, transcript: Transcript) -> Line | None:
-    if clause.is_question or len(clause.body) < MIN_WORD_COUNT or PLAN.search(clause.body.words[:MAX_PLAN_LENGTH]):
-        return None
-    if {"example", "instance", "or"}.intersection(clause.opening):
+    if len(clause.body) < MIN_WORD_COUNT or not _is_asserted(clause, transcript):
         return None
     min_stem_count = MIN_LONG_MEETING_STEM_COUNT if transcript.is_long else 2
     name = transcript.get_speaker_name(clause) if PROGRESS_REPORT_PATTERN.match(clause.body.shape) else None
@@ -68,6 +69,17 @@ def _build_line(clause: Clause, transcript: Transcript) -> Line | None:
         if len(prefix.stems) >= min_stem_count and prefix.subject_stems and _is_presentable(phrase):
             return None if transcript.has_misheard_word(phrase) else Line(phrase, clause.segment_indexes, clause)
     return None
+
+
+def _is_asserted(clause: Clause, transcript: Transcript) -> bool:
+    """Reject a question, a plan, an example, and a statement that is taken back at once."""
+    following = transcript.get_following_clauses(clause, RETRACTION_CLAUSE_COUNT)
+    return not (
+        clause.is_question
+        or PLAN.search(clause.body.words[:MAX_PLAN_LENGTH])
+        or {"example", "instance", "or"}.intersection(clause.opening)
+        or any(contains_phrase(other.spoken.words, "reversal") for other in following)
+    )
 
 
 def _is_presentable(phrase: Phrase) -> bool:
@@ -122,6 +134,6 @@ def _score_relevance(phrase: Phrase, outcome_stems: frozenset[str], transcript: 
 
 
 def _count_rough_spots(phrase: Phrase) -> int:
-    """Count what makes a line read like speech: extra clauses, commas, and gaps where a hesitation was cut out."""
+    """Count what makes a line read like speech: pronouns, extra clauses, and gaps where a hesitation was cut out."""
     gap_count = sum(not 0 <= token.start - previous.end <= 1 for previous, token in pairwise(phrase.tokens))
-    return gap_count + len(re.findall(r"[SWKXY]", phrase.shape)) + len(phrase) // LONG_LINE_WORD_COUNT
+    return gap_count + len(re.findall(r"[SWHKXYP]", phrase.shape)) + len(phrase) // LONG_LINE_WORD_COUNT

@@ -1,10 +1,11 @@
 """A line of a brief before it is written out, and the selection of lines that do not repeat one another."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 
 from analysis.summaries.statements.clauses import Clause
 from analysis.summaries.statements.phrases import Phrase, parse_imperative, write_sentence
+from analysis.summaries.supersession import is_superseded, parse_claim
 from analysis.types import ActionItem, BriefLine
 
 MIN_REPEATED_SHARE = 0.7
@@ -38,6 +39,15 @@ def select_distinct(ranked_lines: Iterable[Line], *, shown_lines: Sequence[Line]
     return selected
 
 
+def remove_outdated(lines: Iterable[Line], later_lines: Sequence[Line]) -> Iterator[Line]:
+    """Yield the `lines` that no line of `later_lines` which was said after them reverses or settles."""
+    claims = [(_get_position(other), parse_claim(other.phrase)) for other in later_lines]
+    for line in lines:
+        claim = parse_claim(line.phrase)
+        if not any(position > _get_position(line) and is_superseded(claim, other) for position, other in claims):
+            yield line
+
+
 def write_lines(lines: Iterable[Line]) -> tuple[BriefLine, ...]:
     """Return `lines` as sentences, in spoken order."""
     return tuple(
@@ -47,7 +57,11 @@ def write_lines(lines: Iterable[Line]) -> tuple[BriefLine, ...]:
 
 
 def sort_by_time(lines: Iterable[Line]) -> list[Line]:
-    return sorted(lines, key=lambda line: (line.segment_indexes[0], line.clause.index if line.clause else 0))
+    return sorted(lines, key=_get_position)
+
+
+def _get_position(line: Line) -> tuple[int, int]:
+    return line.segment_indexes[0], line.clause.index if line.clause else 0
 
 
 def _is_repeat(line: Line, other: Line) -> bool:

@@ -51,11 +51,16 @@ def is_reversed(earlier: Claim, later: Claim) -> bool:
         option = later.phrase[match.groups["option"]].stems
         if option and option <= earlier.phrase.stems and not earlier.is_negative:
             return True
+    if _is_other_variant(earlier.phrase, later.phrase):
+        return True
     if not earlier.subject or earlier.subject != later.subject:
         return False
     if not (earlier.details <= later.details or later.details <= earlier.details):
         return _names_option(earlier) and _names_option(later)
-    return earlier.is_negative != later.is_negative or _has_other_value(earlier, later)
+    is_contradiction = earlier.is_negative != later.is_negative and (
+        later.details <= earlier.details or earlier.is_negative
+    )
+    return is_contradiction or _has_other_value(earlier, later)
 
 
 def parse_claim(phrase: Phrase) -> Claim:
@@ -103,9 +108,16 @@ def _is_settled(earlier: Claim, later: Claim) -> bool:
     return is_follow_up and bool(earlier.subject) and earlier.subject == later.subject and later.phrase.shape[0] in "VA"
 
 
+def _is_other_variant(earlier: Phrase, later: Phrase) -> bool:
+    """Match "Go with the blue logo" with "Go with the green logo"."""
+    are_choices = earlier.words[:3] == later.words[:3] == ("go", "with", "the")
+    return are_choices and earlier.words[-1] == later.words[-1] and earlier.words != later.words
+
+
 def _has_other_value(earlier: Claim, later: Claim) -> bool:
     pairs = ((earlier.dates, later.dates), (earlier.amounts, later.amounts))
-    return any(old and new and old != new for old, new in pairs)
+    is_same_matter = earlier.details ^ later.details <= get_class_stems("generic_noun")
+    return is_same_matter and any(old and new and old != new for old, new in pairs)
 
 
 def _names_option(claim: Claim) -> bool:

@@ -47,7 +47,7 @@ def _qualify_name(name: Phrase, key_phrases: Sequence[KeyPhrase]) -> list[str]:
     subject = max(key_phrases, key=lambda item: item.mention_count * len(item.phrase), default=None)
     if subject is None or not subject.phrase.stems.isdisjoint(name.stems):
         return []
-    is_needed = len(name) <= 2 or subject.mention_count >= MIN_SUBJECT_MENTION_COUNT
+    is_needed = len(name) <= 2 or (len(subject.phrase) > 1 and subject.mention_count >= MIN_SUBJECT_MENTION_COUNT)
     return [f"{subject.phrase.text}: {name.text}"] if is_needed else []
 
 

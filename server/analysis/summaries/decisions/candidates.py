@@ -72,9 +72,16 @@ def _is_presentable(wording: Wording) -> bool:
         and not has_dangling_reference(phrase)
         and WORD_CLASSES["hedge"].isdisjoint(phrase.words)
         and WORD_CLASSES["vague_word"].isdisjoint(phrase.words)
-        and bool(phrase.subject_stems or any(list_value_kinds(phrase)))
+        and _has_subject_matter(phrase)
         and not _is_procedure(wording)
     )
+
+
+def _has_subject_matter(phrase: Phrase) -> bool:
+    """Accept "go with dahlias", "go with March" and "go with two sides", but not "go with three"."""
+    value_kinds = set(list_value_kinds(phrase))
+    has_date = bool(value_kinds & {"month", "weekday"})
+    return bool(phrase.subject_stems) or has_date or re.search(r"CN(?!C)", phrase.shape) is not None
 
 
 def _is_procedure(wording: Wording) -> bool:

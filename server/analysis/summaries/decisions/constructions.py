@@ -81,7 +81,7 @@ def _rewrite_option(phrase: Phrase) -> Wording | None:
     """Turn "dark blue" into "go with dark blue"."""
     if phrase.shape[0] == "G":
         return _rewrite_verb_phrase(phrase)
-    if not re.fullmatch(rf"(?:{NOUN_PHRASE}|D?J+)(?:[IKT][^MAVZ]*)?", phrase.shape):
+    if not re.fullmatch(rf"(?:{NOUN_PHRASE}|D?J+|N+G)(?:[IKT][^MAVZ]*)?", phrase.shape):
         return None
     return Wording(parse_imperative("go with") + phrase.lower_first_word(), is_imperative=True)
 
@@ -96,6 +96,7 @@ _WE_SHOULD = "we <adverb>* (should | must | (have | need | ought | want | plan |
 _PROPOSAL = (
     "(i would? (propose | move | suggest | recommend | vote | say) that? we | (why do not | how about) we | motion to)"
 )
+_HAS_RULED = "((decided | agreed | voted) not? to | (approved | rejected) (the | our | a | an))"
 _REQUIRED = "(will | shall | should | must | (is | are) <adverb>* not? going to | (has | have | needs | need) to)"
 
 CONSTRUCTIONS = (
@@ -122,7 +123,7 @@ CONSTRUCTIONS = (
         "verdict",
         Commitment.EXPLICIT,
         Wording,
-        "(?P<rest> _{1,5} ((decided | agreed | voted) not? to | (approved | rejected) (the | our | a | an)) _+)",
+        f"(?P<rest> ((?! <negation>) _){{1,5}} {_HAS_RULED} _+)",
     ),
     # "The offsite is cancelled."
     Construction(

@@ -17,10 +17,10 @@ from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern
 SHORTLIST_LENGTH = 30
 MAX_PASSAGE_COUNT = 5
 MIN_PASSAGE_GAP = 3
-LIKELY_CLAUSE_COUNT = 120
+LIKELY_CLAUSE_COUNT = 200
 MAX_SUBJECT_SHARE = 0.05
-MIN_MODEL_SCORE = 0.15
-STATEMENT_WEIGHT = 0.6
+MIN_MODEL_SCORE = 0.12
+STATEMENT_WEIGHT = 0.4
 CUE_WEIGHT = 2.0
 SPECIFICATION = compile_pattern("(the | our) _{1,3} (is | are | has | have) (?! that | been) | we have (a | an | no)")
 
@@ -65,7 +65,7 @@ def _can_be_implicit_decision(candidate: Candidate) -> bool:
 def _get_wording_weight(candidate: Candidate) -> float:
     if candidate.cue_score >= MIN_CUE_SCORE:
         return CUE_WEIGHT
-    return STATEMENT_WEIGHT if candidate.wording.construction == "statement" else 1.0
+    return STATEMENT_WEIGHT if candidate.wording.construction in {"statement", "present"} else 1.0
 
 
 def _find_related_passages(

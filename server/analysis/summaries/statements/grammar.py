@@ -13,10 +13,12 @@ MAX_FRAGMENT_LENGTH = 4
 MIN_FRAGMENT_RARITY = 0.6
 MIN_REPEAT_DISTANCE = 4
 
+BE_FORMS = frozenset({"am", "is", "are", "was", "were", "be"})
+CLAUSE_LINKS = WORD_CLASSES["reporting_verb"] | WORD_CLASSES["contact_clause_head"] | WORD_CLASSES["clause_preposition"]
+
 FRONTED_PHRASE_PATTERN = re.compile(rf"I{NOUN_PHRASE}(?=[PDX])|I(?=C)|[JQ]?N(?=P)|KR(?=[PD])|R(?=[PDX])")
 FINITE_GROUP_PATTERN = re.compile(r"[PYXH]Q?R*[MAVZE]|(?<=[NC])R*[MAZ]")
 VERBLESS_CLAUSE_PATTERN = re.compile(r"[SW][^MAVZET]*$")
-CONNECTOR_PATTERN = re.compile(r"[SWHK]")
 BROKEN_SEQUENCE_PATTERN = re.compile(
     r"""
       [Dp][^NJCGERQ] | DR+[^RJEGCQ]   # "the we", "a very of"
@@ -26,6 +28,7 @@ BROKEN_SEQUENCE_PATTERN = re.compile(
     | AR*[MPZ] | [VZ][MZ]             # "is can", "make goes"
     | DJ+[DPYMAIT]                    # "a small the"
     | [KS][KSM] | [WA]K | U           # "and but"
+    | K[VZE]$ | QR[EV]                # "and gave", "no not decided"
     | N{5}
     """,
     re.VERBOSE,
@@ -40,7 +43,11 @@ def is_whole_statement(phrase: Phrase) -> bool:
     subject = phrase[start.start() : start.end("subject")]
     is_subordinate = not WORD_CLASSES["clause_preposition"].isdisjoint(subject.words)
     has_wrong_agreement = start["verb"] == "V" and subject.tokens[-1].tag == "NN" and len(subject.stems) == 1
-    return not is_subordinate and not has_wrong_agreement and is_fluent(phrase, clause_count=1)
+    # "The costs estimated by finance" is a noun phrase.
+    is_participle = (
+        start["verb"] == "E" and phrase.words[start.end()] == "by" and "C" not in phrase.shape[start.end() :]
+    )
+    return not (is_subordinate or has_wrong_agreement or is_participle) and is_fluent(phrase, clause_count=1)
 
 
 def is_whole_imperative(phrase: Phrase) -> bool:
@@ -63,7 +70,8 @@ def is_fluent(phrase: Phrase, *, clause_count: int) -> bool:
         0 < len(phrase) <= MAX_WORD_COUNT
         and _has_complete_ending(phrase)
         and not BROKEN_SEQUENCE_PATTERN.search(phrase.shape)
-        and _count_unconnected_clauses(phrase) <= clause_count
+        and not _is_run_on(phrase, clause_count)
+        and not _has_broken_verb_group(phrase)
         and not _has_stray_preposition(phrase)
         and not _has_stray_article(phrase)
         and not _has_stray_comma(phrase)
@@ -82,10 +90,24 @@ def _has_complete_ending(phrase: Phrase) -> bool:
     return phrase.shape[-1] in "NCJREGVZYO" or phrase.words[-1] in WORD_CLASSES["particle"]
 
 
-def _count_unconnected_clauses(phrase: Phrase) -> int:
-    links = WORD_CLASSES["reporting_verb"] | WORD_CLASSES["contact_clause_head"] | WORD_CLASSES["clause_preposition"]
-    connector_count = len(CONNECTOR_PATTERN.findall(phrase.shape[1:])) + sum(word in links for word in phrase.words)
-    return len(FINITE_GROUP_PATTERN.findall(phrase.shape)) - connector_count
+def _is_run_on(phrase: Phrase, clause_count: int) -> bool:
+    """Find two clauses with no connecting word between them, as in "the colour is stuck the shade is wrong"."""
+    letters = ("K" if word in CLAUSE_LINKS else letter for word, letter in zip(phrase.words, phrase.shape, strict=True))
+    first_count, *other_counts = (
+        len(FINITE_GROUP_PATTERN.findall(part)) for part in re.split("[SWHK]", "".join(letters))
+    )
+    return first_count > clause_count or any(count > 1 for count in other_counts)
+
+
+def _has_broken_verb_group(phrase: Phrase) -> bool:
+    """Find "are want", "want need" and "want to small"."""
+    for index, word in enumerate(phrase.words):
+        following = phrase.shape[index + 1 : index + 3]
+        if word in BE_FORMS and following.startswith("V"):
+            return True
+        if word in {"want", "need"} and re.match(r"[VS]|T[JDC]|I[PY]", following):
+            return True
+    return False
 
 
 def _has_stray_preposition(phrase: Phrase) -> bool:
@@ -116,19 +138,21 @@ def _has_stray_article(phrase: Phrase) -> bool:
 
 
 def _has_stray_comma(phrase: Phrase) -> bool:
-    """Find the break in "we need the, a case" and any inner dash, colon or quotation."""
+    """Find the break in "we need the, a case", a list without its "and", and any inner dash, colon or quotation."""
     return any(
-        (letter in "DPMATKSpH" and bool(token.punctuation)) or bool(token.punctuation.strip(",.'’"))
-        for token, letter in zip(phrase.tokens[:-1], phrase.shape, strict=False)
+        phrase.shape[index] in "DPMATKSpH"
+        or bool(token.punctuation.strip(",.'’"))
+        or phrase.words[index + 1] in {"so", "say", "then", "like"}
+        or ("," in token.punctuation and re.fullmatch(r"[NJV][^KMAZ]*", phrase.shape[index + 1 :]) is not None)
+        for index, token in enumerate(phrase.tokens[:-1])
+        if token.punctuation
     )
 
 
 def _has_restart(phrase: Phrase) -> bool:
     """Find the second attempt in "the case of the case" and "is was"."""
     pairs = list(pairwise(phrase.words))
-    if len(set(pairs)) < len(pairs) or any(
-        {first, second} <= {"is", "are", "was", "were", "has"} for first, second in pairs
-    ):
+    if len(set(pairs)) < len(pairs) or any({first, second} <= BE_FORMS for first, second in pairs):
         return True
     return any(
         word not in STOP_WORDS and letter != "C" and word in phrase.words[index + 1 : index + MIN_REPEAT_DISTANCE]

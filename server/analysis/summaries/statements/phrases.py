@@ -60,7 +60,7 @@ class Phrase:
 
 def build_phrase(tokens: Sequence[Token]) -> Phrase:
     """Write the contractions of `tokens` in full and compute their shape."""
-    expanded = tuple(_expand_contraction(tokens, index) for index in range(len(tokens)))
+    expanded = tuple(_normalize_token(tokens, index) for index in range(len(tokens)))
     return Phrase(expanded, compute_shape(expanded))
 
 
@@ -86,20 +86,22 @@ def _write_token(token: Token, letter: str) -> str:
     return text + "," if "," in token.punctuation else text
 
 
-def _expand_contraction(tokens: Sequence[Token], index: int) -> Token:
+def _normalize_token(tokens: Sequence[Token], index: int) -> Token:
     token, following = tokens[index], tokens[index + 1 : index + 3]
     if token.is_clitic:
         word = _expand_apostrophe_s(token, following) if token.word in {"'s", "is"} else token.word
         return token._replace(text=word, word=word, is_clitic=False)
     if following and following[0].is_clitic and token.text.lower() != token.word:
         return token._replace(text=token.word)
-    return token
+    # A recogniser starts each segment with a capital, also in the middle of a sentence.
+    is_segment_start = index > 0 and token.start == 0 and token.text.istitle() and token.word != "i"
+    return token._replace(text=token.word) if is_segment_start and not token.tag.startswith("NN") else token
 
 
 def _expand_apostrophe_s(token: Token, following: Sequence[Token]) -> str:
     """Tell "Ana's report" from "Ana's writing the report" and "Ana's got the report"."""
     tags = [other.tag for other in following]
-    has_object = tags[:1] in (["VBN"], ["VBD"]) and tags[1:] in (["DT"], ["PRP"], ["PRP$"])
+    has_object = tags[:1] in (["VBN"], ["VBD"]) and tags[1:] in (["DT"], ["PRP"], ["PRP$"], ["CD"])
     if has_object or any(other.word in PERFECT_PARTICIPLES for other in following[:1]):
         return "has"
     if tags[1:] == ["DT"]:

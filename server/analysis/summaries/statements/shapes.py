@@ -12,7 +12,7 @@ import re
 from collections.abc import Sequence
 
 from analysis.summaries.vocabulary import WORD_CLASSES
-from analysis.text import Token, get_lemma, is_base_verb, is_common_word, is_noun
+from analysis.text import STOP_WORDS, Token, get_lemma, is_base_verb, is_common_word, is_noun
 
 _LETTER_BY_CLASS = {
     "determiner": "D",
@@ -66,10 +66,10 @@ def _get_letter(token: Token) -> str:
 # Each context is three letters: the previous word, the word itself and the next word.
 BASE_VERB_CONTEXT = re.compile(r"[PM][NJI].|ME.|T[NJE][DYOQH]|\^N[DO]")
 THIRD_PERSON_VERB_CONTEXT = re.compile(r"[NYH]N[DYOC]|PN.")
-NOUN_CONTEXT = re.compile(r"[DJpI][VZ].|[NC][VZ][AMZ]|NV[$]|[DJ][JG][AMZI$]|[VG]V.")
+NOUN_CONTEXT = re.compile(r"[DJpI][VZ].|[NC][VZ][AMZ]|NV[$]|[K^]V[EAZM]|[DJ][JG][AMZI$]|[VG]V.")
 GERUND_CONTEXT = re.compile(r"A[NJ][NDYOQC]|AN.|.N[DYO]")
 UNKNOWN_NOUN_CONTEXT = re.compile(r"DJ[$I]|.J[AMZE]")
-MODIFIER_CONTEXT = re.compile(r"[DJp][EG][NJ]")
+MODIFIER_CONTEXT = re.compile(r"[DJp][EG][NJ]|DRN")
 
 
 def _correct_letter(word: str, context: str) -> str:
@@ -80,7 +80,7 @@ def _correct_letter(word: str, context: str) -> str:
         return "V"
     if THIRD_PERSON_VERB_CONTEXT.match(context) and word.endswith("s") and get_lemma(word, "VERB") != word:
         return "Z"
-    if NOUN_CONTEXT.match(context) and is_noun(word) and word not in LETTER_BY_WORD:
+    if NOUN_CONTEXT.match(context) and is_noun(word) and (word not in STOP_WORDS or context[0] == "D"):
         return "N"
     if GERUND_CONTEXT.match(context) and word.endswith("ing") and get_lemma(word, "VERB") != word:
         return "G"

@@ -1,0 +1,18 @@
+from analysis.summaries import summarize_meeting
+from analysis.types import Segment
+
+
+def build_segments(*turns):
+    """Each turn is a speaker's number, a colon and the text: "1: Let's start."."""
+    return [
+        Segment(text=text.strip(), speaker=f"Speaker {number}")
+        for number, text in (turn.split(":", 1) for turn in turns)
+    ]
+
+
+def summarize_turns(*turns, action_items=(), speaker_names=None):
+    return summarize_meeting(build_segments(*turns), action_items=action_items, speaker_names=speaker_names or {})
+
+
+def get_texts(lines):
+    return [line.text for line in lines]

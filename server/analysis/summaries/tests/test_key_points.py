@@ -1,0 +1,53 @@
+import pytest
+
+from analysis.summaries.key_points import rank_key_points
+from analysis.summaries.lines import write_lines
+from analysis.summaries.tests.helpers import build_segments, get_texts
+from analysis.summaries.transcript import build_transcript
+
+
+def find_key_points(text, speaker_names=None):
+    transcript = build_transcript(build_segments(f"1: {text}"), speaker_names or {})
+    return get_texts(write_lines(rank_key_points(transcript, outcomes=[])))
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Well, um, the the appeal raised like nine thousand, by the way.", "The appeal raised nine thousand."),
+        ("The bad news is the supplier's missed two deliveries.", "The supplier has missed two deliveries."),
+        ("We've got forty overdue invoices, haven't we?", "We have forty overdue invoices."),
+        ("Churn fell to three percent, and that surprised me.", "Churn fell to three percent."),
+    ],
+)
+def test_spoken_fact_becomes_a_written_statement(text, expected):
+    assert find_key_points(text) == [expected]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "It failed the inspection twice.",
+        "That supplier missed two deliveries.",
+        "Your invoice is three weeks overdue.",
+        "The invoice total depends on the",
+        "The budget is is going we need a sup supplier.",
+        "Revenue might double in March.",
+        "If the supplier fails, revenue drops ten percent.",
+        "Did revenue fall ten percent?",
+        "The kids were sick all weekend.",
+        "We talked about the supplier budget.",
+    ],
+)
+def test_remark_that_cannot_stand_alone_is_left_out(text):
+    assert find_key_points(text) == []
+
+
+def test_first_person_becomes_the_speaker_name():
+    key_points = find_key_points("I've signed the supplier contract.", {"Speaker 1": "Ana"})
+
+    assert key_points == ["Ana has signed the supplier contract."]
+
+
+def test_first_person_of_an_unnamed_speaker_is_left_out():
+    assert find_key_points("I've signed the supplier contract.") == []
