@@ -34,7 +34,7 @@ function definePythonProcess(name, args, env) {
   return {name, command: `${PYTHON} -u ${args}`, cwd: SERVER_DIRECTORY, env};
 }
 
-/** Returns the API and both workers, as commands for `concurrently`. */
+/** Returns the API and a worker for each queue, as commands for `concurrently`. */
 function listServerProcesses({host, port, env}) {
   const defineWorker = (queue, options = '') =>
     definePythonProcess(
@@ -49,6 +49,7 @@ function listServerProcesses({host, port, env}) {
       env,
     ),
     defineWorker('speech'),
+    defineWorker('documents', '--concurrency 2'),
     defineWorker('interactive', '--beat --concurrency 2'),
   ];
 }
