@@ -4,6 +4,8 @@ import pytest
 
 from accounts.tests.factories import create_guest, create_guest_client, create_member, create_member_client
 
+pytest.register_assert_rewrite("config.tests.isolation_cases")
+
 
 @pytest.fixture(autouse=True)
 def media_root(settings, tmp_path_factory):

@@ -21,6 +21,7 @@ class User(LastWriteWinsModel, AbstractBaseUser):
     created_at = models.DateTimeField(default=timezone.now)
     # Written only by accounts.services.revisions. Save a user with `update_fields`.
     revision = models.PositiveBigIntegerField(default=0)
+    revised_at = models.DateTimeField(default=timezone.now)
 
     ui_language = models.CharField(max_length=16, null=True)
     brief_language = models.CharField(max_length=16, null=True)

@@ -1,6 +1,6 @@
 """The JSON stored in `BriefContent.sections`. Ids are UUID strings."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from typing import TypedDict
 
 SECTION_NAMES = ("summary", "key_points", "decisions", "follow_ups", "key_numbers", "concerns")
@@ -28,3 +28,8 @@ Sections = dict[str, list[Line]]
 def iterate_lines(sections: Sections) -> Iterator[Line]:
     for section_name in SECTION_NAMES:
         yield from sections[section_name]
+
+
+def collect_generated_texts(versions: Iterable[Sections]) -> set[tuple[str, str]]:
+    """Returns (line id, text) pairs. An edit that equals one of them restores the line."""
+    return {(line["id"], line["text"]) for sections in versions for line in iterate_lines(sections)}

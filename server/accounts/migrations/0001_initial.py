@@ -40,6 +40,7 @@ class Migration(migrations.Migration):
                 ("device_id_hash", models.CharField(max_length=64, null=True, unique=True)),
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
                 ("revision", models.PositiveBigIntegerField(default=0)),
+                ("revised_at", models.DateTimeField(default=django.utils.timezone.now)),
                 ("ui_language", models.CharField(max_length=16, null=True)),
                 ("brief_language", models.CharField(max_length=16, null=True)),
                 ("display_name", models.TextField(null=True)),

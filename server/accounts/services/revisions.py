@@ -6,6 +6,8 @@ ascending order, and a client that has read revision N can never miss a later co
 
 from uuid import UUID
 
+from django.utils import timezone
+
 from accounts.events import send_event_on_commit
 from accounts.models import User
 from common.errors import ApiError, ErrorCode
@@ -23,6 +25,7 @@ def advance_revision(*, user_id: UUID) -> int:
     """Returns the revision for the records that the surrounding transaction changes."""
     user = lock_user(user_id=user_id)
     user.revision += 1
-    user.save(update_fields=["revision"])
+    user.revised_at = timezone.now()
+    user.save(update_fields=["revision", "revised_at"])
     send_event_on_commit(user_id=user_id, event={"type": "sync"})
     return user.revision

@@ -9,7 +9,7 @@ from django.db import transaction
 
 from accounts.models import User
 from accounts.services.revisions import lock_user
-from briefs.lines import iterate_lines
+from briefs.lines import collect_generated_texts
 from briefs.models import Brief, Speaker
 from briefs.selectors import build_not_found_error, get_brief, list_briefs
 from briefs.services.records import save_records
@@ -57,9 +57,8 @@ def apply_field_changes(brief: Brief, changes: Mapping[str, Any], updated_at: da
 
 
 def apply_line_edits(brief: Brief, line_edits: Mapping[str, str | None], updated_at: datetime) -> bool:
-    lines = [line for content in brief.contents.all() for line in iterate_lines(content.sections)]
-    generated_texts = {(line["id"], line["text"]) for line in lines}
-    own_edits = {line["id"]: line_edits[line["id"]] for line in lines if line["id"] in line_edits}
+    generated_texts = collect_generated_texts(content.sections for content in brief.contents.all())
+    own_edits = {line_id: line_edits[line_id] for line_id, _ in generated_texts if line_id in line_edits}
     accepted_edits = brief.accept_writes(own_edits, written_at=updated_at)
     for line_id, text in accepted_edits.items():
         if (line_id, text) in generated_texts:

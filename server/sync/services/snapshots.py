@@ -9,7 +9,7 @@ from django.utils import timezone
 
 from accounts.models import User
 from accounts.services.revisions import advance_revision
-from briefs.lines import iterate_lines
+from briefs.lines import collect_generated_texts
 from briefs.models import QA, Brief, BriefContent, Session, Speaker, Task, TaskMention, TranscriptSegment
 from briefs.selectors import find_record
 from common.errors import ApiError, ErrorCode
@@ -39,7 +39,7 @@ def omit_keys(fields: Mapping[str, Any], *keys: str) -> dict[str, Any]:
 
 def insert_brief(user: User, fields: dict[str, Any]) -> Brief:
     contents = list_contents(fields)
-    generated_texts = {(line["id"], line["text"]) for item in contents for line in iterate_lines(item["sections"])}
+    generated_texts = collect_generated_texts(content["sections"] for content in contents)
     brief, _ = Brief.objects.update_or_create(
         id=fields["id"],
         user=user,

@@ -80,8 +80,15 @@ def test_query_count_is_constant(member, member_client, django_assert_num_querie
         create_task(session)
         add_answer(session.brief, session)
 
-    with django_assert_num_queries(15):
+    with django_assert_num_queries(14):
         get_changes(member_client)
+
+
+def test_sync_without_changes_reads_only_the_account(member, member_client, django_assert_num_queries):
+    brief = create_brief(member)
+
+    with django_assert_num_queries(3):
+        get_changes(member_client, brief.revision)
 
 
 @pytest.mark.django_db(transaction=True)
