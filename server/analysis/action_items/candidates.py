@@ -43,6 +43,16 @@ class Candidate:
         return (self.verb, *(symbol for symbol in complement if symbol != DATE))
 
     @property
+    def has_direct_object(self) -> bool:
+        """True for "grease the crane" and "hose it down", and false for "sail on Friday"."""
+        indexes = [
+            index for index in self.complement if self.utterance.symbols[index] not in WORDS["particle"] - {"on", "in"}
+        ]
+        return (
+            bool(indexes) and self.utterance.get_tag(indexes[0]) in {"DT", "PRP", "PRP$", "CD", "NNS", "JJ", NAME}
+        ) or "that" in self.symbols[1:2]
+
+    @property
     def subject_symbols(self) -> tuple[str, ...]:
         return self.utterance.symbols[self.subject.start : self.subject.stop]
 

@@ -42,16 +42,19 @@ class Construction:
 
 
 PEOPLE = "(me and NAME+ | NAME+ (and NAME+)* (and (i | myself | (his | her) <group_noun>))?)"
-MODIFIER = "((?! <finite_auxiliary> | <preposition> | <subject_pronoun> | and | you | it | that | DATE) _)"
+MODIFIER = "((?! <finite_auxiliary> | <preposition> | NAME will | <subject_pronoun> | and | you | it | that | DATE) _)"
 TEAM = f"""((the | our | my | their | your | NAME 's) {MODIFIER}{{0,2}}
     (<group_noun> | <role_noun>) | (night | day | morning | evening) <group_noun> | <team> <group_noun>?)"""
-THIRD_PARTY = f"(?P<subject> {TEAM} | {PEOPLE} | <everyone> | he | she) ((from | in | at) (the? _){{1,2}}?)??"
-FUTURE = "(will | shall | (am | is | are | 's) <padding>* (going | planning) to | (plan | plans | intend | intends) to)"
+DESCRIBED_PARTY = f"(the | our) {MODIFIER}{{1,3}}"
+THIRD_PARTY = f"(?P<subject> {TEAM} | {PEOPLE} | <everyone> | he | she) ((from | in | at) the? {MODIFIER}{{1,2}}?)??"
+FUTURE = "(will | shall | (am | is | are | 's) <padding>* (going | planning) to | (plan | intend | intends) to)"
 OBLIGATION = (
     "(need to | needs to | have to | has to | (have | has | 's | is)? <padding>* got to | must | (had | would) better)"
 )
 WANT = "(will | (am | are) going to | do)? <padding>* (need | want | would like)"
-ADDRESSEE = "(?P<subject> <everyone> | you (two | both | and NAME+)? | (the two | both) of you | NAME+ and you)"
+ADDRESSEE = (
+    "(?P<subject> <everyone> (?! right) | you (two | both | and NAME+)? | (the two | both) of you | NAME+ and you)"
+)
 
 # When two constructions lead to the same verb, the earlier one in this table wins.
 CONSTRUCTIONS = {
@@ -72,13 +75,13 @@ CONSTRUCTIONS = {
     ),
     "question_request": Construction(
         SpeechAct.REQUEST,
-        compile_pattern(f"(can | could | would | will) {ADDRESSEE}"),
+        compile_pattern(f"(can | could | would | will | might) {ADDRESSEE}"),
         "Could you review the contract?",
     ),
     "indirect_request": Construction(
         SpeechAct.REQUEST,
         compile_pattern(
-            f"""(if | any chance | (do you)? (think | reckon) | hoping | any way | maybe | perhaps) {ADDRESSEE}
+            f"""(if | any chance | something | (do you)? (think | reckon) | hoping | any way | maybe | perhaps) {ADDRESSEE}
             (could | can | would) | (how about | why do not | (i will | i would) ask that) you"""
         ),
         "Any chance you could review the contract?",
@@ -166,7 +169,7 @@ CONSTRUCTIONS = {
     "third_party_future": Construction(
         SpeechAct.ASSIGNMENT,
         compile_pattern(
-            f"{THIRD_PARTY} <padding>* ({FUTURE} | {OBLIGATION} | (is | are) to | (is | are | 's) coming <particle>? DATE* to)"
+            f"{THIRD_PARTY} <padding>* ({FUTURE} | {OBLIGATION} | plans to | (is | are | 's) (coming <particle>? | in)? DATE* to)"
         ),
         "Legal is going to check the terms.",
     ),
@@ -189,7 +192,7 @@ CONSTRUCTIONS = {
     "described_party": Construction(
         SpeechAct.ASSIGNMENT,
         compile_pattern(
-            f"(?P<subject> (the | our) {MODIFIER}{{1,3}}) ({FUTURE} | (is | are | 's) coming <particle>? DATE* to)"
+            f"(?P<subject> {DESCRIBED_PARTY}) ({FUTURE} | (is | are | 's) (coming <particle>? | in)? DATE* to)"
         ),
         "The glaziers will fit the window on Tuesday.",
         is_tentative=True,
@@ -214,7 +217,7 @@ CONSTRUCTIONS = {
     ),
     "third_party_activity": Construction(
         SpeechAct.ASSIGNMENT,
-        compile_pattern(f"{THIRD_PARTY} (is | are | 's)"),
+        compile_pattern(f"(?P<subject> {TEAM} | {PEOPLE} | {DESCRIBED_PARTY} | <everyone> | he | she) (is | are | 's)"),
         "Ana's writing the announcement by Friday.",
         VerbForm.GERUND,
         is_tentative=True,
@@ -366,6 +369,28 @@ CONSTRUCTIONS = {
         VerbForm.ABSENT,
         implied_verb="handle",
     ),
+    "claimed_object": Construction(
+        SpeechAct.COMMITMENT,
+        compile_pattern("leave (?= _{1,6} (with | to) (?P<subject> me))"),
+        "Leave the raffle prizes with me.",
+        VerbForm.ABSENT,
+        implied_verb="handle",
+    ),
+    "sign_up": Construction(
+        SpeechAct.ASSIGNMENT,
+        compile_pattern(f"put (?P<subject> me | you | {PEOPLE}) down for"),
+        "Put me down for the raffle prizes.",
+        VerbForm.ABSENT,
+        implied_verb="handle",
+    ),
+    "owned_object": Construction(
+        SpeechAct.ASSIGNMENT,
+        compile_pattern("(is | 's | are) (on | down to)? (?= (?P<subject> me | you | mine | yours))"),
+        "The raffle prizes are on me, by Friday.",
+        VerbForm.PASSIVE,
+        is_tentative=True,
+        implied_verb="handle",
+    ),
     "needed_object": Construction(
         SpeechAct.OMISSION,
         compile_pattern(
@@ -384,6 +409,13 @@ CONSTRUCTIONS = {
         ),
         "Nobody has booked the room. I'll do it.",
         VerbForm.PARTICIPLE,
+        is_tentative=True,
+    ),
+    "neglected_object": Construction(
+        SpeechAct.OMISSION,
+        compile_pattern("still? (has | have | 's | is) (not | never) (yet | even)? been"),
+        "The generator hasn't been tested. I'll do it.",
+        VerbForm.PASSIVE,
         is_tentative=True,
     ),
     "forgotten_work": Construction(

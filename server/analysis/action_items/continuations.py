@@ -81,17 +81,14 @@ def continues_task(task: Task, mention: Mention) -> bool:
         return shares_object and _is_answer(task, mention)
     if mention.terms.verb == terms.verb and not terms.has_generic_verb:
         return True
-    if task.owner and task.status is Status.CONFIRMED and _has_newer_antecedent(task, mention):
+    if task.status is not Status.DECLINED and _has_newer_antecedent(task, mention):
         return False
     if PRO_VERB_PHRASE.fullmatch(mention.candidate.symbols):
         return True
     is_same_owner = bool(task.owner and mention.owner and task.owner.name == mention.owner.name)
-    is_delivery = (
-        is_same_owner and task.status is Status.CONFIRMED and mention.utterance.index - task.utterances[-1].index <= 2
-    )
-    return is_delivery or (
-        _is_answer(task, mention) and (is_work_verb(mention.terms.verb) or mention.deadline is not None)
-    )
+    is_next_step = is_same_owner and mention.utterance.index - task.utterances[-1].index <= 2
+    is_work = is_work_verb(mention.terms.verb) or mention.deadline is not None
+    return (is_next_step or _is_answer(task, mention)) and (is_work or task.status is Status.CONFIRMED)
 
 
 def _has_newer_antecedent(task: Task, mention: Mention) -> bool:
@@ -110,6 +107,8 @@ def is_confirmed(meeting: Meeting, task: Task, mention: Mention) -> bool:
     if task.mentions:
         is_definite = not candidate.construction.is_tentative or mention.deadline is not None
         return is_definite or (mention.owner is not None and task.status is not Status.CANCELLED)
+    if candidate.subject_symbols in {("he",), ("she",), ("they",)}:
+        return mention.owner is not None and (mention.deadline is not None or _is_delivery(mention))
     if mention.deadline:
         return candidate.act is not SpeechAct.PLAN or len(candidate.symbols) > 1
     is_definite = not candidate.construction.is_tentative and not _awaits_acceptance(meeting, mention)
@@ -118,11 +117,18 @@ def is_confirmed(meeting: Meeting, task: Task, mention: Mention) -> bool:
 
 def _awaits_acceptance(meeting: Meeting, mention: Mention) -> bool:
     """A request to nobody in particular, such as "Could you move over?", needs a yes, unless it asks for a delivery."""
-    candidate = mention.candidate
-    is_delivery = (
-        candidate.verb in WORDS["transfer_verb"] | WORDS["contact_verb"] and not mention.terms.has_generic_verb
+    return mention.candidate.act is SpeechAct.REQUEST and not (
+        mention.owner or meeting.is_memo or _is_delivery(mention)
     )
-    return candidate.act is SpeechAct.REQUEST and not (mention.owner or meeting.is_memo or is_delivery)
+
+
+def _is_delivery(mention: Mention) -> bool:
+    candidate = mention.candidate
+    return not candidate.construction.is_tentative and candidate.verb in WORDS["document_verb"] | {
+        "book",
+        "order",
+        "bring",
+    }
 
 
 def _is_addressed(meeting: Meeting, mention: Mention) -> bool:

@@ -41,7 +41,7 @@ REPORT_LEAD = compile_pattern(
 )
 APPROVAL_TAIL = compile_pattern(
     """('s | is | would be | will be | should be)? (fine | okay | ok | good | better | doable | great | perfect | easier
-    | all right | alright | safer | more? realistic | possible | too (soon | late) | soon enough | enough time | plenty) | works | work | suits | it is | then $ | instead | at the latest | will do"""
+    | all right | alright | ideal | time enough | safer | more? realistic | possible | too (soon | late) | soon enough | enough time | plenty) | works | work | suits | it is | then $ | instead | at the latest | will do"""
 )
 OPPORTUNITY_LEAD = compile_pattern(
     "i (am | will be) (going | passing | seeing | meeting | heading | driving | (over | up | down | in)? there) _{0,5} $"

@@ -4,12 +4,11 @@ import re
 
 from analysis.action_items.candidates import Candidate
 from analysis.action_items.constructions import IMPERATIVE, SpeechAct, VerbForm
-from analysis.action_items.due_dates import has_deadline_preposition
 from analysis.action_items.noun_phrases import is_person_noun
 from analysis.action_items.verb_forms import is_work_verb
 from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
 
-NON_TASK_VERB = compile_pattern("(?! <task_phrase>) <non_task_verb>")
+NON_TASK_VERB = compile_pattern("(?! <task_phrase> | go back to the <role_noun>) <non_task_verb>")
 NON_TASK_PHRASE = compile_pattern(
     "(?! take care of | sit down with | (summarise | summarize) the) <non_task_phrase> | tell $ | give (me | us) $ | _ (something | anything) else"
 )
@@ -27,7 +26,7 @@ QUOTATION = compile_pattern(
     "(he | she | they | NAME | i | you) _? <reporting_verb> that? (i | we) | (keeps | keep | always) (saying | says | say | promising) _"
 )
 SUBORDINATOR = compile_pattern(
-    "(when | whenever | how | what | why | where | before | until | whether | do | does | did | than | unless | nobody) $"
+    "(when | whenever | how | what | why | where | before | until | whether | than | unless | nobody) $"
 )
 ABSENCE = compile_pattern(
     """take (the | a | some)? _? off $ | take (a | some | annual)? (leave | holiday | vacation)
@@ -38,23 +37,7 @@ ABSENCE = compile_pattern(
 
 
 def is_excluded(candidate: Candidate) -> bool:
-    return any(
-        rule(candidate)
-        for rule in (
-            is_state_or_idiom,
-            is_inside_meeting,
-            is_absence,
-            is_habit,
-            is_hypothetical,
-            is_weak,
-            is_prediction,
-            is_rescheduling,
-            is_quoted,
-            is_past,
-            is_embedded,
-            is_statement,
-        )
-    )
+    return any(is_rejected(candidate) for is_rejected in EXCLUSIONS)
 
 
 def is_state_or_idiom(candidate: Candidate) -> bool:
@@ -108,22 +91,19 @@ def is_embedded(candidate: Candidate) -> bool:
     if candidate.act is SpeechAct.ASSIGNMENT and preceding[-1] in {"to", "with", "for", "from", "of", "the", "a", "if"}:
         return True
     is_deadline_question = preceding[-1] == "when" and candidate.act is SpeechAct.REQUEST
-    return SUBORDINATOR.search(preceding) is not None and not is_deadline_question
+    is_inverted = preceding[-1] in {"do", "does", "did"} and utterance.get_tag(candidate.start - 2) != "PRP"
+    return (is_inverted or SUBORDINATOR.search(preceding) is not None) and not is_deadline_question
 
 
 def is_weak(candidate: Candidate) -> bool:
     """Example: "Mind the step", "I'm hunting next week": neither the construction nor the verb suggests work."""
-    has_due_date = any(
-        has_deadline_preposition(deadline) and deadline.indexes.start in candidate.complement
-        for deadline in candidate.utterance.deadlines
-    )
-    is_addressed = (
-        NAME in candidate.utterance.symbols[max(0, candidate.start - 1) : candidate.verb_index]
-        and candidate.act is SpeechAct.REQUEST
-    )
-    return candidate.construction.is_tentative and not (
-        is_work_verb(candidate.verb) or has_due_date or is_addressed or GENERIC_PHRASE.match(candidate.symbols)
-    )
+    if is_work_verb(candidate.verb) or GENERIC_PHRASE.match(candidate.symbols):
+        return False
+    if candidate.construction.verb_form is VerbForm.GERUND and candidate.act is SpeechAct.COMMITMENT:
+        return not candidate.has_direct_object
+    has_deadline = DATE in candidate.utterance.symbols[candidate.start : candidate.end]
+    is_named = NAME in candidate.utterance.symbols[max(0, candidate.start - 1) : candidate.verb_index]
+    return candidate.construction.is_tentative and not (candidate.has_direct_object and (has_deadline or is_named))
 
 
 def is_prediction(candidate: Candidate) -> bool:
@@ -166,3 +146,19 @@ def _get_clause_words(candidate: Candidate, margin: int = 0) -> list[str]:
     """Return words rather than symbols, since "every Monday" and "one day" can be marked as dates."""
     tokens = candidate.utterance.tokens[max(0, candidate.start - margin) : candidate.end + margin]
     return [token.word for token in tokens]
+
+
+EXCLUSIONS = (
+    is_state_or_idiom,
+    is_inside_meeting,
+    is_absence,
+    is_habit,
+    is_hypothetical,
+    is_quoted,
+    is_embedded,
+    is_weak,
+    is_prediction,
+    is_rescheduling,
+    is_past,
+    is_statement,
+)

@@ -137,8 +137,13 @@ def _is_name_position(sentence: Sentence, index: int) -> bool:
     if AFTER_NAME.match(words, index + 1) or BEFORE_NAME.search(words[max(0, index - 2) : index]):
         return True
     is_first = index == 0 or words[index - 1] in WORDS["opener"]
-    is_set_off = index == len(words) - 1 or bool(tokens[index].punctuation)
-    return is_first and (is_set_off or words[index + 1] in AFTER_FIRST_NAME or words[index + 1] in WORDS["work_verb"])
+    if index == len(words) - 1:
+        return is_first or tokens[index - 1].tag not in {"IN", "TO", "NN"}
+    return is_first and (
+        bool(tokens[index].punctuation)
+        or words[index + 1] in AFTER_FIRST_NAME
+        or words[index + 1] in WORDS["work_verb"]
+    )
 
 
 def _is_ambiguous_name_position(sentence: Sentence, index: int) -> bool:
@@ -151,4 +156,6 @@ def _is_ambiguous_name_position(sentence: Sentence, index: int) -> bool:
     if not token.punctuation and next_word in {"you", "your", "i", "what", "how", "where", "anything", "do", "be"}:
         return token.tag != "MD" and token.word != "hope" and previous_word not in {"the", "a"}
     is_first = index == 0 or previous_word in WORDS["opener"]
+    if not next_word and not is_first:
+        return BEFORE_NAME.search(words[max(0, index - 2) : index]) is not None
     return _is_name_position(sentence, index) or (is_first and token.tag != "MD" and is_base_verb(next_word))

@@ -27,8 +27,12 @@ class NounPhrase:
         return self.utterance.symbols[self.head_index]
 
     @property
+    def lemma(self) -> str:
+        return get_lemma(self.head, "NOUN")
+
+    @property
     def is_plural(self) -> bool:
-        return self.utterance.get_tag(self.head_index) == "NNS" or get_lemma(self.head, "NOUN") != self.head
+        return self.utterance.get_tag(self.head_index) == "NNS" or self.lemma != self.head
 
     @property
     def is_person(self) -> bool:
@@ -36,7 +40,7 @@ class NounPhrase:
 
     @property
     def is_abstract(self) -> bool:
-        return get_lemma(self.head, "NOUN") in WORDS["abstract_noun"]
+        return self.lemma in WORDS["abstract_noun"] and self.utterance.get_tag(self.head_index - 1) not in {"NN", NAME}
 
 
 def is_person_noun(symbol: str) -> bool:
@@ -51,7 +55,7 @@ def find_noun_phrases(utterance: Utterance) -> list[NounPhrase]:
         phrase = read_noun_phrase(utterance, index)
         if phrase and phrases and _is_attached(phrases[-1], phrase):
             previous = phrases.pop()
-            if get_lemma(previous.head, "NOUN") not in WORDS["quantity_noun"]:
+            if previous.lemma not in WORDS["quantity_noun"]:
                 indexes = range(previous.indexes.start, phrase.indexes.stop)
                 phrases.append(NounPhrase(utterance, indexes, previous.head_index))
         if phrase:
@@ -78,7 +82,8 @@ def read_noun_phrase(utterance: Utterance, start: int) -> NounPhrase | None:
 
 def _ends_phrase(utterance: Utterance, index: int) -> bool:
     token = utterance.tokens[index]
-    return bool(token.punctuation.strip("'’")) and token.word not in WORDS["title"]
+    is_before_name = utterance.get_symbol(index + 1) == NAME and utterance.get_tag(index) in {"NN", "NNS"}
+    return is_before_name or (bool(token.punctuation.strip("'’")) and token.word not in WORDS["title"])
 
 
 def _is_noun(utterance: Utterance, index: int, start: int) -> bool:

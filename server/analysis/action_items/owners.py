@@ -7,7 +7,7 @@ from analysis.action_items.candidates import Candidate
 from analysis.action_items.constructions import SpeechAct, VerbForm
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.names import format_name
-from analysis.action_items.references import Referent, find_antecedent
+from analysis.action_items.references import Reference, Referent, find_antecedent
 from analysis.action_items.speakers import is_acknowledgement
 from analysis.action_items.utterances import Utterance, get_preceding, get_reply
 from analysis.action_items.vocabulary import NAME, WORDS
@@ -38,7 +38,9 @@ def resolve_owner(meeting: Meeting, candidate: Candidate) -> Owner | None:
         return addressee or (get_speaker_owner(meeting, utterance.speaker) if meeting.is_memo else None)
     if candidate.construction.verb_form is VerbForm.RESULT:
         return find_addressee(meeting, utterance, candidate.verb_index)
-    if not {"all", "each"}.isdisjoint(utterance.symbols[candidate.start + 1 : candidate.verb_index]):
+    if candidate.act is not SpeechAct.REQUEST and not {"all", "each"}.isdisjoint(
+        utterance.symbols[candidate.start + 1 : candidate.verb_index]
+    ):
         return Owner(EVERYONE)
     return resolve_subject(meeting, utterance, candidate.subject)
 
@@ -125,8 +127,8 @@ def _resolve_people(meeting: Meeting, utterance: Utterance, indexes: range) -> O
 
 
 def _resolve_pronoun(meeting: Meeting, utterance: Utterance, token_index: int) -> Owner | None:
-    person = find_antecedent(meeting.utterances, utterance, token_index, Referent.PERSON)
-    if not person:
+    person = find_antecedent(meeting.utterances, Reference(utterance, token_index, Referent.PERSON))
+    if not person or (utterance.symbols[token_index] == "they" and person.head == NAME):
         return None
     return resolve_subject(meeting, person.utterance, range(person.indexes.start, person.head_index + 1))
 

@@ -1,17 +1,24 @@
 """Finds what "it", "them" or "her" stands for."""
 
 from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
 from enum import Enum, auto
 
 from analysis.action_items.noun_phrases import NounPhrase, find_noun_phrases, read_noun_phrase
 from analysis.action_items.utterances import Utterance, get_preceding
-from analysis.action_items.vocabulary import NAME, WORDS
+from analysis.action_items.vocabulary import NAME, WORDS, compile_pattern
 from analysis.action_items.vocatives import find_vocatives
 
 MAX_UTTERANCE_DISTANCE = 8
-DISTANCE_PENALTY = 0.7
+DISTANCE_PENALTY = 0.9
 MISMATCH_PENALTY = 2.5
-MIN_SALIENCE = -3.0
+MIN_SALIENCE = -2.5
+
+PRONOUN_SUBJECT = compile_pattern("<opener>* (i think)? <finite_auxiliary>? (it | that | they)")
+PREDICATE_LEAD = compile_pattern("(it | that | they | one) (is | was | are | 's) (just | only | like | all)? $")
+OBJECT_PREPOSITION_LEAD = compile_pattern(
+    "((what | how) about | (looking | asking | asked | ask | waiting | chasing | due) (for | on) | (out | short) of | low on) $"
+)
 
 
 class Referent(Enum):
@@ -22,19 +29,22 @@ class Referent(Enum):
     PEOPLE = auto()  # "call them", which can also be an organisation
 
 
-def find_antecedent(
-    utterances: Sequence[Utterance],
-    utterance: Utterance,
-    token_index: int,
-    referent: Referent,
-    *,
-    max_distance: int = MAX_UTTERANCE_DISTANCE,
-) -> NounPhrase | None:
-    """Return the most salient noun phrase before `utterance.tokens[token_index]` that can be the `referent`."""
+@dataclass(frozen=True)
+class Reference:
+    """A pronoun in the clause that starts at `utterance.tokens[token_index]`. It is the object of `verb`, if any."""
+
+    utterance: Utterance
+    token_index: int
+    referent: Referent
+    verb: str = ""
+    max_distance: int = MAX_UTTERANCE_DISTANCE
+
+
+def find_antecedent(utterances: Sequence[Utterance], reference: Reference) -> NounPhrase | None:
+    """Return the most salient earlier noun phrase that fits the reference."""
     scored_phrases = [
-        (_score_salience(phrase) - _score_mismatch(phrase, referent) - DISTANCE_PENALTY * distance, phrase)
-        for distance, phrases in enumerate(_list_earlier_phrases(utterances, utterance, token_index, max_distance))
-        for phrase in phrases
+        (_score_salience(phrase) + _score_fit(phrase, reference) - DISTANCE_PENALTY * distance, phrase)
+        for distance, phrase in _list_earlier_phrases(utterances, reference)
     ]
     score, phrase = max(scored_phrases, key=lambda pair: pair[0], default=(0.0, None))
     return phrase if score >= MIN_SALIENCE else None
@@ -46,56 +56,75 @@ def find_afterthought(utterance: Utterance, token_index: int) -> NounPhrase | No
     return phrase if phrase and phrase.indexes.stop == len(utterance.tokens) else None
 
 
-def _list_earlier_phrases(
-    utterances: Sequence[Utterance], utterance: Utterance, token_index: int, max_distance: int
-) -> Iterator[list[NounPhrase]]:
-    """Yield the concrete noun phrases of each recent utterance that has any, the nearest utterance first."""
-    for other in (utterance, *get_preceding(utterances, utterance, max_distance)):
-        addressed_indexes = {index for vocative in find_vocatives(other) for index in vocative}
+def _list_earlier_phrases(utterances: Sequence[Utterance], reference: Reference) -> Iterator[tuple[int, NounPhrase]]:
+    """Yield each concrete noun phrase with its distance. "It's the wrong shade" keeps the topic, so it adds none."""
+    distance = 0
+    for utterance in (reference.utterance, *get_preceding(utterances, reference.utterance, reference.max_distance)):
+        addressed_indexes = {index for vocative in find_vocatives(utterance) for index in vocative}
+        end = reference.token_index if utterance is reference.utterance else len(utterance.tokens)
         phrases = [
             phrase
-            for phrase in find_noun_phrases(other)
-            if not phrase.is_abstract
-            and phrase.head_index not in addressed_indexes
-            and (other is not utterance or phrase.indexes.stop <= token_index)
+            for phrase in find_noun_phrases(utterance)
+            if phrase.indexes.stop <= end and not phrase.is_abstract and phrase.head_index not in addressed_indexes
         ]
-        if phrases:
-            yield phrases
+        yield from ((distance, phrase) for phrase in phrases)
+        distance += bool(phrases) and not PRONOUN_SUBJECT.match(utterance.symbols)
 
 
 def _score_salience(phrase: NounPhrase) -> float:
-    """Prefer what a sentence is about: a definite, specific subject or object, rather than a place or a predicate."""
+    """Prefer what a sentence is about: a definite, specific subject or object, rather than a place or a description."""
     utterance, start = phrase.utterance, phrase.indexes.start
-    previous_symbol = utterance.get_symbol(start - 1)
     is_definite = utterance.symbols[start] in {"the", "those", "that", "these"} or utterance.get_tag(start) == "PRP$"
-    is_oblique = previous_symbol in WORDS["preposition"] - {"about", "of"}
-    # In "the regulator expects a report", the work concerns the object.
-    is_agent = (
-        utterance.get_tag(phrase.indexes.stop) in {"VBZ", "VBD", "VBP"}
-        and utterance.get_tag(phrase.indexes.stop + 1) in {"DT", "PRP$"}
-        and utterance.symbols[phrase.indexes.stop] not in WORDS["finite_auxiliary"]
-    )
-    is_predicate = previous_symbol in {"is", "was", "are", "'s"} and utterance.get_symbol(start - 2) in {
-        "it",
-        "that",
-        "they",
-    }
     return (
-        1.0 * utterance.is_clause_start(start)
+        1.0 * _is_topic(phrase)
         + 0.7 * is_definite
         + 0.4 * (len(phrase.indexes) - is_definite > 1)
-        - 1.0 * is_oblique
-        - 1.5 * is_agent
-        - 0.7 * is_predicate
+        - 1.0 * _is_oblique(phrase)
+        - 1.5 * _is_description(phrase)
     )
 
 
-def _score_mismatch(phrase: NounPhrase, referent: Referent) -> float:
-    if referent is Referent.PERSON:
-        return 0 if phrase.is_person else 3 * MISMATCH_PENALTY
-    if referent is Referent.PEOPLE:
-        return 0 if phrase.is_person and phrase.head != NAME else MISMATCH_PENALTY / 2
+def _is_topic(phrase: NounPhrase) -> bool:
+    """Match "The gate is stuck", "Is the gate stuck?", "It's the gate", but not "The council wants a report"."""
+    utterance, start, stop = phrase.utterance, phrase.indexes.start, phrase.indexes.stop
+    has_auxiliary = utterance.get_symbol(stop) in WORDS["finite_auxiliary"]
+    if (
+        utterance.get_tag(stop) in {"VBZ", "VBD", "VBP"}
+        and not has_auxiliary
+        and utterance.get_tag(stop + 1) in {"DT", "PRP$"}
+    ):
+        return False
+    return (
+        has_auxiliary or utterance.is_clause_start(start) or utterance.symbols[start - 1] in WORDS["finite_auxiliary"]
+    )
+
+
+def _is_oblique(phrase: NounPhrase) -> bool:
+    """Match "in the shed", but not "they asked for a letter"."""
+    preceding = phrase.utterance.symbols[: phrase.indexes.start]
+    return (
+        bool(preceding)
+        and preceding[-1] in WORDS["preposition"] - {"of"}
+        and not OBJECT_PREPOSITION_LEAD.search(preceding)
+    )
+
+
+def _is_description(phrase: NounPhrase) -> bool:
+    """Match "it's a mess" and "it's the wrong shade", but not "it's the sensor cable"."""
+    utterance, start = phrase.utterance, phrase.indexes.start
+    is_identification = utterance.symbols[start] == "the" and utterance.get_tag(start + 1) != "JJ"
+    return not is_identification and PREDICATE_LEAD.search(utterance.symbols[:start]) is not None
+
+
+def _score_fit(phrase: NounPhrase, reference: Reference) -> float:
+    """Penalise the wrong number or a person for "it", and favour a document after "write" or "send"."""
+    if reference.referent is Referent.PERSON:
+        return 0 if phrase.is_person else -3 * MISMATCH_PENALTY
+    if reference.referent is Referent.PEOPLE:
+        return 0 if phrase.is_person and phrase.head != NAME else -0.7 * MISMATCH_PENALTY
     if phrase.head == NAME:
-        return 2 * MISMATCH_PENALTY
-    has_other_number = referent is not Referent.TOPIC and phrase.is_plural != (referent is Referent.THINGS)
-    return MISMATCH_PENALTY * (has_other_number + phrase.is_person)
+        return -2 * MISMATCH_PENALTY
+    is_plural = reference.referent is Referent.THINGS
+    has_other_number = reference.referent is not Referent.TOPIC and phrase.is_plural != is_plural
+    is_typical_object = reference.verb in WORDS["document_verb"] and phrase.lemma in WORDS["document_noun"]
+    return 1.2 * is_typical_object - MISMATCH_PENALTY * (has_other_number + phrase.is_person)

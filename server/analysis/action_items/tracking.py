@@ -117,7 +117,7 @@ class TaskTracker:
             # "Can you do it sooner?" "No." leaves an earlier commitment standing.
             if not any(mention.is_first_person for mention in task.mentions):
                 task.status, task.owner = Status.DECLINED, None
-        elif not request.owner:
+        elif not request.owner and (not task.owner or answer is Reply.COMMITMENT):
             task.set_owner(get_speaker_owner(self.meeting, utterance.speaker))
         is_clear_request = not request.candidate.construction.is_tentative and is_work_verb(request.candidate.verb)
         if answer is Reply.COMMITMENT or (answer is Reply.AGREEMENT and is_clear_request):

@@ -22,7 +22,10 @@ def find_verb_index(utterance: Utterance, construction: Construction, index: int
         return _find_verb_after_object(utterance, index, construction.verb_form)
     padding = (PADDING_WITH_NAME if construction.act is SpeechAct.REQUEST else PADDING).match(utterance.symbols, index)
     verb_index = padding.end if padding else index
-    return verb_index if has_verb_form(utterance, verb_index, construction.verb_form) else None
+    if has_verb_form(utterance, verb_index, construction.verb_form):
+        return verb_index
+    # "Try" is padding in "try and call", and the verb in "try the union" or "try calling".
+    return verb_index - 1 if verb_index > index and utterance.symbols[verb_index - 1] == "try" else None
 
 
 def has_verb_form(utterance: Utterance, index: int, verb_form: VerbForm) -> bool:

@@ -19,7 +19,7 @@ BEFORE_VOCATIVE = compile_pattern(
     | am i (speaking | talking) (to | with) | is (this | that) | well done | (good | nice | great) (one | point | work | job | question | idea)) $"""
 )
 OBJECT_VERBS = WORDS["contact_verb"] | WORDS["transfer_verb"] | {"want", "need", "expect", "have", "see"}
-NAME_LINKS = WORDS["preposition"] | {NAME, "or", "is", "am", "was", "'s", "than", "like", "the", "not"}
+NAME_LINKS = WORDS["preposition"] | {NAME, "or", "is", "am", "was", "'s", "than", "like", "the", "a", "an", "not"}
 
 
 def find_vocatives(utterance: Utterance) -> list[range]:
