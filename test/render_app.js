@@ -1,4 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import App from '../src/screens/App';
 import {linking} from '../src/screens/stacks/linking';
 import {createRootStore} from '../src/stores/Root';
@@ -31,10 +32,14 @@ export async function fillField(label, text) {
  */
 export async function renderApp({
   path = '/',
+  windowWidth = 390,
   isCompanion,
   prepare,
   ...state
 } = {}) {
+  Dimensions.set({
+    window: {width: windowWidth, height: 844, scale: 3, fontScale: 1},
+  });
   const {services, api} = createFakeEnvironment(state);
   prepare?.({services, api});
   const store = createRootStore(services, api);

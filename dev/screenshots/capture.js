@@ -75,6 +75,7 @@ async function openPage(browser, {url, bundle}, isCompanion = false) {
       ? DESKTOP_VIEWPORT
       : {width, height: Math.round(width * PHONE_ASPECT_RATIO)},
     deviceScaleFactor: 2,
+    colorScheme: options.scheme[0],
     locale: options.language,
     timezoneId: 'UTC',
   });

@@ -68,3 +68,19 @@ export const SAMPLE_LIST = {
     ...buildListedTasks('listed-review', [true, true, true]),
   ],
 };
+
+const HOUR_MS = 3600000;
+const STAND_UPS = Array.from({length: 2000}, (_, index) =>
+  buildListedBrief(`stand-up-${index}`, `Stand-up ${2000 - index}`, 'meeting', {
+    recordedAt: new Date(Date.now() - index * 8 * HOUR_MS).toISOString(),
+    durationSec: 900,
+  }),
+);
+
+/** 2,000 briefs and 10,000 tasks. */
+export const LARGE_LIST = {
+  briefs: STAND_UPS,
+  tasks: STAND_UPS.flatMap(({id}) =>
+    buildListedTasks(id, [true, true, true, false, false]),
+  ),
+};

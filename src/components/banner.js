@@ -1,6 +1,8 @@
+import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {radii, sizes, spacing, tones, useIsLargeText, useTheme} from '../theme';
 import Icon from './icon';
+import IconButton from './icon_button';
 import Text from './text';
 import Touchable from './touchable';
 
@@ -11,8 +13,10 @@ export default function Banner({
   isLoading,
   actionLabel,
   onAction,
+  onDismiss,
   style,
 }) {
+  const {t} = useTranslation();
   const {colors} = useTheme();
   const isStacked = useIsLargeText();
   const {background, foreground} = tones[tone];
@@ -39,13 +43,24 @@ export default function Banner({
           {message}
         </Text>
       </View>
-      {actionLabel && (
-        <Touchable onPress={() => onAction()} style={styles.action}>
-          <Text variant="calloutStrong" color={foreground}>
-            {actionLabel}
-          </Text>
-        </Touchable>
-      )}
+      <View style={styles.controls}>
+        {actionLabel && (
+          <Touchable onPress={() => onAction()} style={styles.action}>
+            <Text variant="calloutStrong" color={foreground}>
+              {actionLabel}
+            </Text>
+          </Touchable>
+        )}
+        {onDismiss && (
+          <IconButton
+            icon="close"
+            iconSize={17}
+            color={foreground}
+            label={t('common.dismiss')}
+            onPress={onDismiss}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -60,7 +75,9 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   flexible: {flex: 1},
+  controls: {flexDirection: 'row', justifyContent: 'flex-end'},
   action: {
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     alignItems: 'flex-end',
     justifyContent: 'center',

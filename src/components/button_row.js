@@ -15,5 +15,5 @@ export default function ButtonRow({children}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
-  cell: {flexGrow: 1, minWidth: '46%', maxWidth: '100%'},
+  cell: {flexGrow: 1, minWidth: '47.5%', maxWidth: '100%'},
 });

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {getLanguageName} from '../i18n/languages';
+import {useTheme} from '../theme';
 import {useStore} from './app_context';
 import {openSheet} from './sheets/sheet';
-import {useTheme} from '../theme';
 
 /** Returns the name of the spoken language `code`, which may be "auto", and a function that picks another. */
 export function useSpokenLanguage(code, onChange) {

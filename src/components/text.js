@@ -3,7 +3,13 @@ import {Text as NativeText, StyleSheet} from 'react-native';
 import {getTypeStyle, useTheme} from '../theme';
 
 // Titles grow less than body text, as they do in the system's own type scales.
-const MAX_FONT_SCALES = {display: 1.3, title: 1.4, heading: 1.7, timer: 1};
+const MAX_FONT_SCALES = {
+  display: 1.3,
+  title: 1.4,
+  subtitle: 1.5,
+  heading: 1.7,
+  timer: 1,
+};
 
 function extractText(children) {
   return Children.toArray(children)

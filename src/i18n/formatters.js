@@ -7,6 +7,7 @@ const DATE_STYLES = {
   long: {day: 'numeric', month: 'long'},
   weekdayShort: {weekday: 'short', day: 'numeric', month: 'short'},
   weekdayLong: {weekday: 'long', day: 'numeric', month: 'long'},
+  full: {weekday: 'long', day: 'numeric', month: 'long', year: 'numeric'},
   month: {month: 'long'},
 };
 
@@ -35,15 +36,16 @@ function parseDate(value) {
 
 /**
  * Formats a Date, timestamp, ISO instant or "YYYY-MM-DD" in one of DATE_STYLES.
- * The year is added when it is not the current one.
+ * The year is added when it is not the current one. `timeZone` defaults to the device's.
  */
-export function formatDate(value, style = 'weekdayShort') {
+export function formatDate(value, style = 'weekdayShort', timeZone) {
   const date = parseDate(value);
   const year =
     date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
   return getFormatter(Intl.DateTimeFormat, {
-    ...DATE_STYLES[style],
     year,
+    timeZone,
+    ...DATE_STYLES[style],
   }).format(date);
 }
 

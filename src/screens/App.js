@@ -13,7 +13,10 @@ import {ToastProvider} from '../components/toast';
 import {useLayoutDirection} from '../i18n/direction';
 import {createRootStore} from '../stores/Root';
 import {createThemedStyles, ThemeProvider, useTheme} from '../theme';
-import {useInterfaceLanguage} from './launch/interface_language';
+import {
+  usePlatformDirection,
+  watchInterfaceLanguage,
+} from './launch/interface_language';
 import Launch from './launch/Launch';
 import Welcome from './sign_in/Welcome';
 import Navigation from './stacks/Navigation';
@@ -23,7 +26,7 @@ registerSheets();
 const Content = observer(({linking}) => {
   const store = useStore();
   const isCompanion = useIsCompanion();
-  useInterfaceLanguage();
+  usePlatformDirection();
 
   if (!store.isReady) {
     return <Launch />;
@@ -67,6 +70,11 @@ export default function App({
   const context = useMemo(
     () => ({store, services, isCompanion}),
     [store, services, isCompanion],
+  );
+
+  useEffect(
+    () => watchInterfaceLanguage(store, services.locale),
+    [store, services],
   );
 
   useEffect(() => {

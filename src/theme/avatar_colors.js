@@ -6,7 +6,7 @@ const AVATAR_COLORS = [
   '#A23B6B',
   '#7A6414',
 ];
-const HASH_MULTIPLIER = 31;
+const HASH_MULTIPLIER = 6669;
 const HASH_MODULUS = 65521;
 
 /** Derives the colour from `name` alone, so a person keeps it on every screen and device. */

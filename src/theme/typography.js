@@ -14,6 +14,7 @@ export const typography = {
     lineHeight: 33,
     letterSpacing: -0.3,
   },
+  subtitle: {fontFamily: SERIF_MEDIUM, fontSize: 24, lineHeight: 30},
   heading: {fontFamily: SERIF_MEDIUM, fontSize: 20, lineHeight: 26},
   quote: {fontFamily: SERIF_REGULAR, fontSize: 19, lineHeight: 26},
   body: {fontSize: 16, lineHeight: 23},

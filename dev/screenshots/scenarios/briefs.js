@@ -1,6 +1,6 @@
 import {neverResolve} from '../../../test/fake_environment';
 import {buildDraft, buildRun} from '../../../test/run_records';
-import {SAMPLE_LIST} from '../sample_list';
+import {LARGE_LIST, SAMPLE_LIST} from '../sample_list';
 import {showProgress} from './processing';
 import {emitLevels} from './recorder';
 
@@ -19,6 +19,7 @@ export default {
   },
   'briefs-empty': {},
   'briefs-list': {...SAMPLE_LIST, ...showProgress('transcribing', 0.62)},
+  'briefs-large-list': LARGE_LIST,
   'briefs-no-search-result': {
     ...SAMPLE_LIST,
     interact: ({fillField, t}) => fillField(t('briefs.search'), 'budget'),

@@ -45,7 +45,22 @@ function listFailures(errorCodes, runFields) {
 
 export default {
   'processing-uploading': {path, ...showProgress('uploading', 0.35)},
-  'processing-transcribing': {path, ...showProgress('transcribing', 0.62)},
+  'processing-transcribing': {
+    path,
+    ...showProgress('transcribing', 0.62),
+    // The estimate of the time left needs two reports.
+    async interact({store}) {
+      store.runs.reportProgress('run-1', {
+        status: 'transcribing',
+        fraction: 0.5,
+      });
+      await new Promise(resolve => setTimeout(resolve, 2000));
+      store.runs.reportProgress('run-1', {
+        status: 'transcribing',
+        fraction: 0.62,
+      });
+    },
+  },
   'processing-reading': {
     path,
     ...showProgress('transcribing', 0.4, DOCUMENT_RUN),

@@ -5,19 +5,17 @@ import {formatDuration, joinDetails} from '../../i18n/formatters';
 import {getLatestSession} from '../../stores/models/brief_record';
 import {useStore} from '../app_context';
 import {useBriefActions} from '../brief_actions';
+import {describeDocument} from '../evidence/labels';
 import SourceCell from './source_cell';
 
 function describeSource(t, brief) {
-  const {durationSec, pageCount, sourceType} = getLatestSession(brief);
+  const session = getLatestSession(brief);
   if (brief.kind === 'document') {
-    return joinDetails([
-      t(`sourceTypes.${sourceType}`),
-      pageCount > 1 && t('common.pageCount', {count: pageCount}),
-    ]);
+    return describeDocument(session);
   }
   return brief.sessions.length > 1
     ? t('common.sessionCount', {count: brief.sessions.length})
-    : formatDuration(durationSec);
+    : formatDuration(session.durationSec);
 }
 
 function buildTaskBadge(t, tasks) {

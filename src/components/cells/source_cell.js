@@ -5,10 +5,9 @@ import {
   useIsCompactLayout,
   useIsLargeText,
 } from '../../theme';
-import {useServices} from '../app_context';
+import ActionMenu, {ignoreLongPress} from '../action_menu';
 import Badge from '../badge';
 import IconTile from '../icon_tile';
-import {ICONS} from '../icon_registry';
 import SwipeableRow, {getAccessibilityActionProps} from '../swipeable_row';
 import Text from '../text';
 import Touchable from '../touchable';
@@ -20,9 +19,6 @@ const TILES = {
   audio: MEETING_TILE,
   photo: {icon: 'scan', tone: 'highlight'},
 };
-
-// Without a long-press handler, releasing the press that opened the menu would also open the row.
-function ignoreLongPress() {}
 
 /** A row of the Briefs list. `actions` are offered on swipe, on long press and to screen readers. */
 export default function SourceCell({
@@ -36,21 +32,11 @@ export default function SourceCell({
   onPress,
 }) {
   const styles = useStyles();
-  const {Menu} = useServices().components;
   const isCompact = useIsCompactLayout();
   const isLargeText = useIsLargeText();
-  const menuActions = actions.map(({name, label, icon, isDestructive}) => ({
-    id: name,
-    title: label,
-    systemImage: ICONS[icon].symbolName,
-    isDestructive,
-  }));
   return (
     <SwipeableRow itemId={itemId} actions={actions}>
-      <Menu
-        opensOnLongPress
-        actions={menuActions}
-        onSelect={id => actions.find(({name}) => name === id).onPress()}>
+      <ActionMenu opensOnLongPress actions={actions}>
         <Touchable
           aria-label={[title, details, badge?.description ?? badge?.label]
             .filter(Boolean)
@@ -77,7 +63,7 @@ export default function SourceCell({
             <Badge {...badge} style={styles.trailingBadge} />
           )}
         </Touchable>
-      </Menu>
+      </ActionMenu>
     </SwipeableRow>
   );
 }

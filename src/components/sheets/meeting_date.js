@@ -35,8 +35,25 @@ export default function MeetingDateSheet({pickedFile}) {
     );
   }
 
+  const footer = (
+    <>
+      {errorCode && (
+        <Banner
+          tone="danger"
+          icon="alert"
+          message={getErrorMessage(errorCode)}
+        />
+      )}
+      <Button
+        title={t('add.createBrief')}
+        isLoading={isPending}
+        onPress={() => runAction(importAudio)}
+      />
+    </>
+  );
   return (
     <Sheet
+      footer={footer}
       title={t('add.meetingDateTitle')}
       message={t('add.meetingDateMessage')}
       enableGesturesInScrollView={false}
@@ -60,18 +77,6 @@ export default function MeetingDateSheet({pickedFile}) {
           onPress={pickLanguage}
         />
       </RowGroup>
-      {errorCode && (
-        <Banner
-          tone="danger"
-          icon="alert"
-          message={getErrorMessage(errorCode)}
-        />
-      )}
-      <Button
-        title={t('add.createBrief')}
-        isLoading={isPending}
-        onPress={() => runAction(importAudio)}
-      />
     </Sheet>
   );
 }

@@ -43,28 +43,8 @@ export default observer(function PhotoPagesSheet({source, initialUris}) {
     closeSheet(await imports.importPhotos(uris, language));
   }
 
-  return (
-    <Sheet
-      title={t('add.photosTitle')}
-      message={t('add.photosMessage')}
-      onRequestClose={() => !isPending && handleCloseRequest()}>
-      <PhotoStrip
-        uris={uris}
-        disabled={isPending}
-        onAdd={() => runAction(addPages)}
-        onRemove={removedIndex =>
-          setUris(uris.filter((_, index) => index !== removedIndex))
-        }
-      />
-      <Card>
-        <Row
-          icon="languages"
-          title={t('add.textLanguage')}
-          value={getLanguageName(language)}
-          disabled={isPending}
-          onPress={pickLanguage}
-        />
-      </Card>
+  const footer = (
+    <>
       {errorCode && (
         <Banner
           tone="danger"
@@ -85,6 +65,31 @@ export default observer(function PhotoPagesSheet({source, initialUris}) {
         disabled={uris.length === 0}
         onPress={() => runAction(importPhotos)}
       />
+    </>
+  );
+  return (
+    <Sheet
+      footer={footer}
+      title={t('add.photosTitle')}
+      message={t('add.photosMessage')}
+      onRequestClose={() => !isPending && handleCloseRequest()}>
+      <PhotoStrip
+        uris={uris}
+        disabled={isPending}
+        onAdd={() => runAction(addPages)}
+        onRemove={removedIndex =>
+          setUris(uris.filter((_, index) => index !== removedIndex))
+        }
+      />
+      <Card>
+        <Row
+          icon="languages"
+          title={t('add.textLanguage')}
+          value={getLanguageName(language)}
+          disabled={isPending}
+          onPress={pickLanguage}
+        />
+      </Card>
     </Sheet>
   );
 });

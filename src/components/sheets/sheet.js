@@ -1,13 +1,18 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import ActionSheet, {
   getSheetStack,
   ScrollView,
   SheetManager,
   useSheetRef,
 } from 'react-native-actions-sheet';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, radii, sizes, spacing} from '../../theme';
 import Text from '../text';
+
+// Leaves enough of the backdrop uncovered to be pressed.
+const MIN_TOP_GAP = 64;
 
 /** Opens a registered sheet. Resolves with its result, or undefined when it is dismissed. */
 export async function openSheet(name, props = {}) {
@@ -30,40 +35,52 @@ export function useCloseSheet() {
   return result => sheetRef.current?.hide({result});
 }
 
-/** The frame of every sheet. `header` stays in view while `children` scroll. */
+/** The frame of every sheet. `header` and `footer` stay in view while `children` scroll. */
 export default function Sheet({
   title,
   message,
   header,
+  footer,
   isFullHeight,
   children,
   ...sheetProps
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
+  // A second press during the closing animation would repeat the sheet's action.
+  const [isClosing, setIsClosing] = useState(false);
+  const insets = useSafeAreaInsets();
+  const maxHeight =
+    useWindowDimensions().height - insets.top - insets.bottom - MIN_TOP_GAP;
   return (
     <ActionSheet
       gestureEnabled
       drawUnderStatusBar={false}
       defaultOverlayOpacity={0.45}
       backdropProps={{role: 'button', 'aria-label': t('common.close')}}
-      containerStyle={[styles.sheet, isFullHeight && styles.fullHeight]}
+      containerStyle={styles.sheet}
       indicatorStyle={styles.indicator}
+      onBeforeClose={() => setIsClosing(true)}
       {...sheetProps}>
-      {header && <View style={styles.header}>{header}</View>}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}>
-        {title && (
-          <View style={styles.introduction}>
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-            {message ? <Text color="textSecondary">{message}</Text> : null}
-          </View>
-        )}
-        {children}
-      </ScrollView>
+      <View
+        pointerEvents={isClosing ? 'none' : 'auto'}
+        style={[styles.body, isFullHeight ? {height: maxHeight} : {maxHeight}]}>
+        {header && <View style={styles.header}>{header}</View>}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          {title && (
+            <View style={styles.introduction}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {message ? <Text color="textSecondary">{message}</Text> : null}
+            </View>
+          )}
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
     </ActionSheet>
   );
 }
@@ -75,7 +92,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
   },
-  fullHeight: {height: '88%'},
+  body: {flexShrink: 1},
   indicator: {
     width: 36,
     height: 5,
@@ -92,6 +109,12 @@ const useStyles = createThemedStyles(colors => ({
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
+    paddingBottom: spacing.lg,
+  },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
   introduction: {gap: spacing.xs, marginBottom: spacing.xs},

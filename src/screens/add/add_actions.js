@@ -23,12 +23,13 @@ async function importDocument(imports) {
 /** The two flows that lead from a picker to Processing, or to an explanation of what was wrong. */
 export function useAddActions() {
   const navigation = useNavigation();
-  const {imports} = useStore();
+  const {imports, runs} = useStore();
 
   async function runImport(category, importSource) {
     try {
       const runId = await importSource(imports);
-      if (runId) {
+      // The server can refuse the run while its sheet is closing; the Paywall is then already open.
+      if (runId && runs.getRun(runId).status !== 'waiting') {
         navigation.navigate('Processing', {runId}, {pop: true});
       }
     } catch (error) {

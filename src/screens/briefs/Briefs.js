@@ -1,4 +1,6 @@
+import {useScrollToTop} from '@react-navigation/native';
 import {observer} from 'mobx-react';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from '../../components/app_context';
 import EmptyState from '../../components/empty_state';
@@ -6,8 +8,6 @@ import PageIllustration from '../../components/page_illustration';
 import {useIsWideLayout} from '../../theme';
 import BriefList from './brief_list';
 import EmptyBriefs from './empty_briefs';
-import {useScrollToTop} from '@react-navigation/native';
-import {useRef} from 'react';
 
 export default observer(function Briefs() {
   const {t} = useTranslation();

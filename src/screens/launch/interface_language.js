@@ -5,21 +5,20 @@ import {useToast} from '../../components/toast';
 import i18next, {activateLanguage} from '../../i18n';
 import {isRightToLeft} from '../../i18n/languages';
 
-/** Keeps the catalog and the platform's layout direction equal to the language setting. */
-export function useInterfaceLanguage() {
+/** Keeps the active catalog equal to the language setting. Returns a function that stops. */
+export function watchInterfaceLanguage(store, localeService) {
+  return reaction(
+    () => store.settings.activeUiLanguage,
+    code => activateLanguage(code, localeService),
+    {fireImmediately: true},
+  );
+}
+
+/** Keeps the platform's layout direction equal to that of the interface language. */
+export function usePlatformDirection() {
   const store = useStore();
   const {locale} = useServices();
   const showToast = useToast();
-
-  useEffect(
-    () =>
-      reaction(
-        () => store.settings.activeUiLanguage,
-        code => activateLanguage(code, locale),
-        {fireImmediately: true},
-      ),
-    [store, locale],
-  );
 
   useEffect(
     () =>
@@ -30,9 +29,10 @@ export function useInterfaceLanguage() {
           const needsRestart =
             code && locale.setRightToLeft(isRightToLeft(code));
           if (needsRestart) {
-            showToast({message: i18next.t('app.restartNeeded')});
+            showToast({message: i18next.t('app.restartNeeded', {lng: code})});
           }
         },
+        {fireImmediately: true},
       ),
     [store, locale, showToast],
   );

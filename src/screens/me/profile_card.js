@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStore} from '../../components/app_context';
 import Avatar from '../../components/avatar';
+import Banner from '../../components/banner';
 import Button from '../../components/button';
 import Card from '../../components/card';
 import SummaryCell from '../../components/cells/summary_cell';
@@ -44,6 +45,9 @@ function QuotaMeter({quota: {runsUsed, limit, resetsOn}}) {
           />
         ))}
       </View>
+      <Text variant="caption" color="textSecondary">
+        {t('me.runDefinition')}
+      </Text>
     </View>
   );
 }
@@ -75,7 +79,11 @@ export default observer(function ProfileCard() {
           details={t('me.guestDetail')}
         />
       )}
-      {quota.limit !== null && <QuotaMeter quota={quota} />}
+      {quota.limit === null ? (
+        <Banner icon="checkCircle" message={t('me.unlimitedRuns')} />
+      ) : (
+        <QuotaMeter quota={quota} />
+      )}
       {plan === 'free' && (
         <Button
           title={t('me.upgrade')}

@@ -1,10 +1,12 @@
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useStore} from '../../components/app_context';
 import AppIcon from '../../components/app_icon';
 import Button from '../../components/button';
 import EmptyState from '../../components/empty_state';
+import QuoteIllustration from '../../components/quote_illustration';
 import ScrollScreen from '../../components/scroll_screen';
 import Text from '../../components/text';
 import {APP_NAME} from '../../utils/app_name';
@@ -78,6 +80,18 @@ export default observer(function Paywall({navigation, route}) {
         note={note}
         benefits={ACCOUNT_BENEFITS}
       />
+      <View style={styles.illustration}>
+        <QuoteIllustration />
+      </View>
     </ScrollScreen>
   );
+});
+
+const styles = StyleSheet.create({
+  illustration: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 180,
+  },
 });

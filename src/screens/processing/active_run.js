@@ -7,11 +7,11 @@ import EmptyState from '../../components/empty_state';
 import PageIllustration from '../../components/page_illustration';
 import {getRunTitle} from '../../components/run_labels';
 import ScrollScreen from '../../components/scroll_screen';
+import SessionExpiredBanner from '../../components/session_expired_banner';
 import Text from '../../components/text';
+import {getErrorMessage} from '../../i18n/errors';
 import {formatDuration, joinDetails} from '../../i18n/formatters';
 import StageList from './stage_list';
-import SessionExpiredBanner from '../../components/session_expired_banner';
-import {getErrorMessage} from '../../i18n/errors';
 
 const DelayBanner = observer(({run}) => {
   const {t} = useTranslation();

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useServices, useStore} from '../../components/app_context';
 import Button from '../../components/button';
 import EmptyState from '../../components/empty_state';
+import QuoteIllustration from '../../components/quote_illustration';
 import ScrollScreen from '../../components/scroll_screen';
 
 const STATUS_ICONS = {
@@ -39,6 +40,9 @@ export default function BlockedRecorder({status, followUpBriefId}) {
       footer={<Button {...(permissionActions[status] ?? retryAction)} />}>
       <EmptyState
         icon={STATUS_ICONS[status]}
+        illustration={
+          status === 'needsPermission' ? <QuoteIllustration /> : null
+        }
         title={t(`recorder.${status}.title`)}
         message={t(`recorder.${status}.message`)}
         isFlush

@@ -13,7 +13,12 @@ export default function CodeField({code, onChange, error}) {
   const direction = useLayoutDirection();
 
   function changeText(text) {
-    const newCode = normalizeCode(text);
+    // Typing or pasting after a complete code starts a new one.
+    const isAppended =
+      code.length === CODE_LENGTH &&
+      text.length > CODE_LENGTH &&
+      text.startsWith(code);
+    const newCode = normalizeCode(isAppended ? text.slice(CODE_LENGTH) : text);
     if (newCode !== code) {
       onChange(newCode);
     }

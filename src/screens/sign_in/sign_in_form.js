@@ -54,9 +54,10 @@ function EmailStep({message, email, onChangeEmail, onCodeSent}) {
       <TextField
         autoFocus
         label={t('account.email')}
+        placeholder="name@example.com"
         value={email}
         onChangeText={changeEmail}
-        readOnly={!onChangeEmail}
+        editable={Boolean(onChangeEmail)}
         error={errorCode && getErrorMessage(errorCode)}
         maxLength={MAX_EMAIL_LENGTH}
         inputMode="email"

@@ -6,7 +6,13 @@ import CloseButton from '../../components/header/close';
 import MinimizeButton from '../../components/header/minimize';
 import RecorderActions from '../../components/header/recorder_actions';
 import RestorePurchaseButton from '../../components/header/restore_purchase';
-import {palettes, ThemeProvider, useIsWideLayout, useTheme} from '../../theme';
+import {
+  palettes,
+  spacing,
+  ThemeProvider,
+  useIsWideLayout,
+  useTheme,
+} from '../../theme';
 import Brief from '../brief/Brief';
 import Account from '../me/Account';
 import Paywall from '../paywall/Paywall';
@@ -49,6 +55,9 @@ export default function RootStack() {
     animationDuration: 250,
     headerTitle: '',
     headerLeft: renderBackButton,
+    // Only the browser's header reads these two; a native header has its own margins.
+    headerLeftContainerStyle: {paddingStart: spacing.sm},
+    headerRightContainerStyle: {paddingEnd: spacing.sm},
     headerShadowVisible: false,
     headerStyle: {backgroundColor: colors.background},
   };

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import AppIcon from '../../components/app_icon';
 import Icon from '../../components/icon';
 import Text from '../../components/text';
 import Touchable from '../../components/touchable';
 import {createThemedStyles, radii, sizes, spacing} from '../../theme';
-import AppIcon from '../../components/app_icon';
 
 const TABS = [
   {name: 'Briefs', icon: 'briefs', labelKey: 'tabs.briefs'},
