@@ -61,6 +61,8 @@ class QA(models.Model):
     brief = models.ForeignKey(Brief, models.CASCADE, related_name="answers")
     question = models.TextField()
     answer = models.TextField()
+    # The untranslated answer, from which every translation starts.
+    source_answer = models.TextField(default="")
     is_answerable = models.BooleanField()
     # [{"segment_id": str, "session_id": str}]
     citations = models.JSONField(default=list)

@@ -41,6 +41,8 @@ class Task(SyncedRecord):
     done_at = models.DateTimeField(null=True)
     reminder_time = models.CharField(max_length=5, null=True)
     plan = ArrayField(models.TextField(), null=True)
+    # The untranslated plan. None for a plan that a device sent.
+    source_plan = ArrayField(models.TextField(), null=True)
 
     def set_override(self, field_name: str, value: Any) -> None:
         setattr(self, f"edited_{field_name}", value)

@@ -62,6 +62,7 @@ class QASerializer(serializers.Serializer):
     id = serializers.UUIDField()
     question = TextField(allow_blank=True)
     answer = TextField(allow_blank=True)
+    sourceAnswer = TextField(source="source_answer", allow_blank=True, required=False)
     isAnswerable = serializers.BooleanField(source="is_answerable")
     citations = CitationSerializer(many=True)
     createdAt = serializers.DateTimeField(source="created_at")

@@ -62,6 +62,9 @@ class TaskSerializer(serializers.Serializer):
     doneAt = serializers.DateTimeField(source="done_at", allow_null=True)
     reminderTime = TimeOfDayField(source="reminder_time", allow_null=True)
     plan = serializers.ListField(child=TextField(allow_blank=True), allow_null=True)
+    sourcePlan = serializers.ListField(
+        source="source_plan", child=TextField(allow_blank=True), allow_null=True, required=False
+    )
     mentions = TaskMentionSerializer(many=True)
     createdAt = serializers.DateTimeField(source="created_at")
     updatedAt = serializers.DateTimeField(source="updated_at")

@@ -73,5 +73,10 @@ def add_answer(brief, *cited_sessions):
         {"segment_id": str(session.segments.first().id), "session_id": str(session.id)} for session in cited_sessions
     ]
     return QA.objects.create(
-        brief=brief, question="When?", answer="In March.", is_answerable=bool(citations), citations=citations
+        brief=brief,
+        question="When?",
+        answer="En marzo.",
+        source_answer="In March.",
+        is_answerable=bool(citations),
+        citations=citations,
     )

@@ -34,6 +34,8 @@ def update_task(
         changes.pop("plan", None)
 
     accepted_changes = task.accept_writes(changes, written_at=updated_at)
+    if accepted_changes.get("plan", task.plan) != task.plan:
+        task.source_plan = None
     for field_name, value in accepted_changes.items():
         if field_name in OVERRIDABLE_FIELDS:
             task.set_override(field_name, value)

@@ -24,6 +24,7 @@ def create_edited_brief(user, client):
 
     task = create_task(first_session, owner_speaker=speaker, deadline_expression="el viernes", start_ms=1200)
     add_mention(task, second_session, owner="Tom")
+    brief.tasks.update(plan=["Redactar el informe"], source_plan=["Draft the report"])
     put_task(client, task.id, done=True, dueDate=None, text="Send the final report", reminderTime="08:00")
     client.delete(f"/tasks/{create_task(second_session).id}")
     put_task(client, uuid.uuid4(), briefId=brief.id, text="Call the venue", plan=["Find the number"])
