@@ -21,6 +21,11 @@ def count_frames(seconds: float) -> int:
     return round(seconds * SAMPLE_RATE / FRAME_SAMPLES)
 
 
+def compute_levels(samples: FloatArray) -> FloatArray:
+    """Return the root mean square of each whole frame."""
+    return samples[: len(samples) // FRAME_SAMPLES * FRAME_SAMPLES].reshape(-1, FRAME_SAMPLES).std(axis=1)
+
+
 # The first chunks are short, so that a one-minute recording also spreads over several workers.
 SHORT_CHUNK_COUNT = 8
 SHORT_CHUNK_FRAMES = count_frames(16)

@@ -8,7 +8,7 @@ from typing import Self
 import numpy as np
 from numpy.typing import NDArray
 
-from speech.chunks import FRAME_SAMPLES, AudioChunk, FloatArray, count_frames
+from speech.chunks import AudioChunk, FloatArray, compute_levels, count_frames
 from speech.speaker_encoder import embed_windows
 from speech.voice_activity import compute_speech_probabilities, find_speech_regions
 
@@ -41,18 +41,17 @@ def extract_features(chunk: AudioChunk) -> ChunkFeatures:
     start, end = chunk.start_frame - offset, chunk.end_frame - offset
     samples = chunk.get_samples(offset, chunk.end_frame + WINDOW_FRAMES)
     probabilities = compute_speech_probabilities(samples)
-    frames = samples[: len(probabilities) * FRAME_SAMPLES].reshape(-1, FRAME_SAMPLES)
     windows = [
         window
-        for region in find_speech_regions(probabilities)
-        for window in _split_into_windows(*region)
-        if start <= sum(window) // 2 < end
+        for first, last in find_speech_regions(probabilities)
+        for window in _split_into_windows(first + offset, last + offset)
+        if chunk.start_frame <= sum(window) // 2 < chunk.end_frame
     ]
     return ChunkFeatures(
         speech_probabilities=probabilities[start:end],
-        levels=frames[start:end].std(axis=1),
-        windows=np.array(windows, dtype=np.int64).reshape(-1, 2) + offset,
-        embeddings=embed_windows([frames[slice(*window)].ravel() for window in windows]),
+        levels=compute_levels(samples)[start:end],
+        windows=np.array(windows, dtype=np.int64).reshape(-1, 2),
+        embeddings=embed_windows([chunk.get_samples(*window) for window in windows]),
     )
 
 

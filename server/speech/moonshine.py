@@ -9,6 +9,8 @@ from speech.chunks import SAMPLE_RATE, FloatArray
 
 # A span is already speech. The library's own detector would cut it at every pause, which raises word errors.
 OPTIONS = {"vad_threshold": 0, "vad_max_segment_duration": 60, "return_audio_data": "false"}
+# The encoder's convolutions fail on a shorter input.
+MIN_SAMPLE_COUNT = 2048
 
 
 class MoonshineRecognizer:
@@ -22,5 +24,6 @@ class MoonshineRecognizer:
             self._transcriber = Transcriber(get_assets_path() / "tiny-en", ModelArch.TINY, options=OPTIONS)
 
     def transcribe_samples(self, samples: FloatArray) -> str:
-        transcript = self._transcriber.transcribe_without_streaming(samples.tolist(), SAMPLE_RATE)
+        padding = [0.0] * (MIN_SAMPLE_COUNT - len(samples))
+        transcript = self._transcriber.transcribe_without_streaming(samples.tolist() + padding, SAMPLE_RATE)
         return " ".join(line.text for line in transcript.lines)

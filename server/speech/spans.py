@@ -11,12 +11,12 @@ from speech.chunks import FloatArray, count_frames
 from speech.clustering import assign_speakers
 from speech.errors import SpeechError
 from speech.features import ChunkFeatures
-from speech.voice_activity import find_runs, find_speech_regions
+from speech.voice_activity import MIN_SPEECH_FRAMES, find_runs, find_speech_regions
 
 # Context lowers word errors, but the recogniser's cost per second grows with the length of its input.
-MAX_SPAN_FRAMES = count_frames(15)
-MIN_SPLIT_FRAMES = count_frames(4)
-MAX_PAUSE_FRAMES = count_frames(1.5)
+MAX_SPAN_FRAMES = count_frames(25)
+MIN_SPLIT_FRAMES = count_frames(10)
+MAX_PAUSE_FRAMES = count_frames(3)
 PADDING_FRAMES = count_frames(0.2)
 SMOOTHING_KERNEL = np.hanning(9)
 SILENCE = -1
@@ -78,10 +78,11 @@ def _label_frames(
 
 
 def _find_turns(speakers: NDArray[np.int64]) -> list[tuple[int, int]]:
+    """A turn too short for a word is left to the padding of its neighbours."""
     frames = np.flatnonzero(speakers != SILENCE)
     is_turn_end = (np.diff(speakers[frames]) != 0) | (np.diff(frames) > MAX_PAUSE_FRAMES)
     turns = np.split(frames, np.flatnonzero(is_turn_end) + 1)
-    return [(int(turn[0]), int(turn[-1]) + 1) for turn in turns if len(turn)]
+    return [(int(turn[0]), int(turn[-1]) + 1) for turn in turns if len(turn) >= MIN_SPEECH_FRAMES]
 
 
 def _split_turn(

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from functools import cache
+from typing import Any
 
 import kaldi_native_fbank
 import numpy as np
@@ -84,7 +85,7 @@ def _get_mel_filters() -> FloatArray:
 
 @cache
 def _load_session() -> InferenceSession:
-    checkpoint = torch_load(locate_package_file("resemblyzer", "resemblyzer/pretrained.pt"))
+    checkpoint: dict[str, Any] = torch_load(locate_package_file("resemblyzer", "resemblyzer/pretrained.pt"))
     state = {name: tensor.numpy() for name, tensor in checkpoint["model_state"].items()}
     weights = {"linear_weights": state["linear.weight"], "linear_biases": state["linear.bias"]}
     for layer in range(LAYER_COUNT):

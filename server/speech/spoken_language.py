@@ -1,5 +1,7 @@
 """The language of a recording."""
 
+import heapq
+import math
 import re
 from collections.abc import Callable, Iterable, Iterator, Sequence
 from difflib import SequenceMatcher
@@ -7,7 +9,7 @@ from pathlib import Path
 
 import numpy as np
 
-from speech.chunks import AudioChunk, FloatArray, count_frames
+from speech.chunks import AudioChunk, FloatArray, compute_levels, count_frames
 from speech.errors import SpeechError
 from speech.recognizers import ENGLISH, check_language, has_multilingual_model, recognize_language, recognize_text
 from speech.spans import Span
@@ -15,12 +17,15 @@ from speech.spans import Span
 AUTO_LANGUAGE = "auto"
 
 MAX_EXCERPT_COUNT = 10
-EXCERPT_FRAMES = count_frames(6)
-CERTAIN_AGREEMENT = 0.8
-MIN_AGREEMENT = 0.45
-# Word counts are over both transcripts.
-MIN_WORDS_TO_ACCEPT = 20
-MIN_WORDS_TO_REFUSE = 40
+EXCERPT_FRAMES = count_frames(7)
+# English agrees on about 85% of its words, and other languages on about 45%.
+AGREEMENT_THRESHOLD = 0.6
+# A verdict needs this distance from the threshold, divided by the root of the word count of both transcripts.
+ACCEPTANCE_MARGIN = 1.5
+REFUSAL_MARGIN = 0.7
+MIN_REFUSAL_WORD_COUNT = 40
+# In heavy noise English disagrees too. The ratio is between the levels of loud and quiet frames.
+MIN_LEVEL_RATIO = 5
 
 
 def resolve_language(
@@ -33,29 +38,41 @@ def resolve_language(
     excerpts = _load_excerpts(spans, load_chunk)
     if has_multilingual_model(model_directory):
         return recognize_language(np.concatenate(list(excerpts)), model_directory=model_directory)
-    if not _is_english(excerpts, model_directory):
+    if not _may_be_english(excerpts, model_directory):
         raise SpeechError("language_unavailable", "The speech is not English, and no multilingual model is installed")
     return ENGLISH
 
 
 def _load_excerpts(spans: Sequence[Span], load_chunk: Callable[[int], AudioChunk]) -> Iterator[FloatArray]:
-    for span in sorted(spans, key=lambda span: span["start"] - span["end"])[:MAX_EXCERPT_COUNT]:
-        end = min(span["end"], span["start"] + EXCERPT_FRAMES)
-        yield load_chunk(span["chunk_index"]).get_samples(span["start"], end)
+    """Yield the excerpts with the most speech first."""
+    excerpts = []
+    for span in spans:
+        for start in range(span["start"], span["end"], EXCERPT_FRAMES):
+            end = min(start + EXCERPT_FRAMES, span["end"])
+            speech_frame_count = sum(max(0, min(end, last) - max(start, first)) for first, last in span["regions"])
+            excerpts.append((speech_frame_count, span["chunk_index"], start, end))
+    for _, chunk_index, start, end in heapq.nlargest(MAX_EXCERPT_COUNT, excerpts):
+        yield load_chunk(chunk_index).get_samples(start, end)
 
 
-def _is_english(excerpts: Iterable[FloatArray], model_directory: Path) -> bool:
+def _may_be_english(excerpts: Iterable[FloatArray], model_directory: Path) -> bool:
     """Moonshine writes fluent English for any language, but invented words change when the audio is slowed by 5%."""
     word_count = 0
-    agreed_count = 0.0
-    for samples in excerpts:
+    agreed_count = margin = 0.0
+    for samples in filter(_is_clear, excerpts):
         words = _recognize_words(samples, model_directory)
         slowed_words = _recognize_words(_slow_down(samples), model_directory)
         word_count += len(words + slowed_words)
         agreed_count += SequenceMatcher(a=words, b=slowed_words).ratio() * len(words + slowed_words)
-        if word_count >= MIN_WORDS_TO_ACCEPT and agreed_count >= CERTAIN_AGREEMENT * word_count:
+        margin = (agreed_count - AGREEMENT_THRESHOLD * word_count) / math.sqrt(max(word_count, 1))
+        if margin >= ACCEPTANCE_MARGIN:
             return True
-    return word_count < MIN_WORDS_TO_REFUSE or agreed_count >= MIN_AGREEMENT * word_count
+    return word_count < MIN_REFUSAL_WORD_COUNT or margin > -REFUSAL_MARGIN
+
+
+def _is_clear(samples: FloatArray) -> bool:
+    quiet_level, loud_level = np.percentile(compute_levels(samples), [10, 90])
+    return loud_level >= MIN_LEVEL_RATIO * quiet_level
 
 
 def _recognize_words(samples: FloatArray, model_directory: Path) -> list[str]:

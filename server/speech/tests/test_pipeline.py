@@ -2,7 +2,8 @@ import numpy as np
 import pytest
 
 from speech import SpeechError, transcribe_file
-from speech.chunks import SAMPLE_RATE
+from speech.chunks import FRAME_SAMPLES, SAMPLE_RATE
+from speech.recognizers import recognize_text
 from speech.samples import SAMPLE_MEETING_PATH
 
 
@@ -46,3 +47,7 @@ def test_empty_file_has_no_speech(tmp_path):
 
     with pytest.raises(SpeechError, match="no_speech"):
         transcribe_text(tmp_path / "upload")
+
+
+def test_recognizer_accepts_a_single_frame(tmp_path):
+    assert recognize_text(np.zeros(FRAME_SAMPLES), language="en", model_directory=tmp_path) == ""
