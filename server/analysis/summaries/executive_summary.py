@@ -102,7 +102,7 @@ def _select_main_tasks(action_items: Sequence[ActionItem], transcript: Transcrip
     for index, item in enumerate(action_items):
         phrase = parse_imperative(item.text)
         is_simple = (
-            len(phrase) <= MAX_TASK_WORD_COUNT and {"and", "not"}.isdisjoint(phrase.words) and "," not in item.text
+            len(phrase) <= MAX_TASK_WORD_COUNT and {"and", "not", "our"}.isdisjoint(phrase.words) and "," not in item.text
         )
         if is_simple and is_whole_imperative(phrase) and not has_dangling_reference(phrase):
             firmness = 1 + (item.due_date is not None) + (item.owner is not None) + _has_named_owner(item)

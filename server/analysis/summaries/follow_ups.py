@@ -13,8 +13,6 @@ from analysis.summaries.statements.trimming import list_prefixes
 from analysis.summaries.transcript import Transcript
 from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase
 
-MAX_CLAUSE_LENGTH = 40
-
 _PLAN = (
     "((we | i) <adverb>* (will | can | should | could | shall | are going to)? <adverb>* ((need | have) to)? | let us)"
 )
@@ -57,8 +55,6 @@ def rank_follow_ups(transcript: Transcript) -> list[Line]:
 
 
 def _build_line(clause: Clause, transcript: Transcript) -> Line | None:
-    if not 1 < len(clause.body) <= MAX_CLAUSE_LENGTH:
-        return None
     if clause.is_question:
         is_specific = len(clause.body.subject_stems) >= (2 if transcript.is_long else 1)
         is_open = is_specific and _is_unanswered(clause, transcript) and _is_whole_question(clause.body)

@@ -39,6 +39,7 @@ PLAN = compile_pattern(
 )
 # "I finished the migration" and "My pull request is waiting" are worth a line with a name. "I am sure" is not.
 PROGRESS_REPORT_PATTERN = re.compile(r"N?PA?R*E[IT]?[DCN]|D")
+SELF_EXPLANATORY_SUBJECT = compile_pattern("we all? | there | nobody | everyone | everybody | _* (people | team | work)")
 MAIN_VERB_PATTERN = re.compile(r"[MAR]*(?:[VGE]?T|E(?=G))?[VZEG]")
 
 
@@ -103,7 +104,7 @@ def _is_about_conversation(phrase: Phrase) -> bool:
     ):
         return True
     subject = phrase[start.start() : start.end("subject")]
-    if subject.words[0] in {"the", "one", "another"} and not subject.subject_stems:
+    if not subject.subject_stems and not SELF_EXPLANATORY_SUBJECT.fullmatch(subject.words):
         return True
     verb = MAIN_VERB_PATTERN.match(phrase.shape, start.start("verb"))
     return verb is not None and get_lemma(phrase.words[verb.end() - 1], "VERB") in WORD_CLASSES["conversation_verb"]
@@ -118,7 +119,9 @@ def _score_line(line: Line, outcome_stems: frozenset[str], transcript: Transcrip
         * OPINION_PENALTY ** (line.clause is not None and contains_phrase(line.clause.opening, "opinion"))
         * ROUGHNESS_PENALTY ** _count_rough_spots(phrase)
     )
-    return (1 + relevance) * specificity * penalty if relevance else 0.0
+    # A statement of two words, such as "Sultanas will be next", has to report something.
+    is_informative = relevance > 0 and (len(phrase.stems) > 2 or not phrase.stems.isdisjoint(get_class_stems("report_word")))
+    return (1 + relevance) * specificity * penalty if is_informative else 0.0
 
 
 def _score_relevance(phrase: Phrase, outcome_stems: frozenset[str], transcript: Transcript) -> float:

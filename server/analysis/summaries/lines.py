@@ -72,7 +72,7 @@ def _is_repeat(line: Line, other: Line) -> bool:
     if line.segment_indexes[0] in other.segment_indexes[: 1 if other.clause else None]:
         return shared_count >= max(MIN_REPEATED_SHARE_IN_SEGMENT * min(len(stems), len(other_stems)), 1)
     if other.clause and line.phrase.subject_stems and line.phrase.subject_stems <= other.phrase.subject_stems:
-        return "C" not in line.phrase.shape or stems <= other_stems
+        return parse_claim(line.phrase).amounts <= other_stems and parse_claim(line.phrase).subject <= other_stems
     # "The venue holds ninety" adds to the task "Book the venue", so the share is that of the new line.
     is_covered = shared_count >= MIN_REPEATED_SHARE * len(stems)
     return is_covered or (other.clause is not None and len(other_stems) > 1 and other_stems <= stems)

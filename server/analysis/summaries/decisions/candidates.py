@@ -17,7 +17,6 @@ from analysis.summaries.transcript import Transcript
 from analysis.summaries.vocabulary import WORD_CLASSES, contains_phrase
 
 ASKING_CONSTRUCTIONS = frozenset({"proposal", "question", "poll"})
-MAX_CLAUSE_LENGTH = 60
 
 
 @dataclass(frozen=True)
@@ -38,7 +37,7 @@ def find_candidates(transcript: Transcript) -> list[Candidate]:
 def _build_candidate(clause: Clause, transcript: Transcript) -> Candidate | None:
     if not clause.body.stems or is_contested(clause, transcript):
         return None
-    for wording in _list_wordings(clause.body[:MAX_CLAUSE_LENGTH]):
+    for wording in _list_wordings(clause.body):
         if clause.is_question and wording.construction not in ASKING_CONSTRUCTIONS:
             continue
         phrase = resolve_object_pronoun(wording.phrase, clause, transcript)

@@ -14,9 +14,9 @@ from analysis.text import Sentence, is_common_word
 CLAUSE_LINKS = frozenset({"and", "but", "so", "because", "cause", "although", "whereas"})
 QUESTION_SHAPE_PATTERN = re.compile(r"(W[QJRN]*)?[AM]R?[PYX]|W[QJRN]*[AM]")
 FINITE_VERB_PATTERN = re.compile(r"[MAVZE]")
-# Bounds the work per word, so that a sentence of any length is split in linear time.
+# These bound the work per word, so that a sentence of any length is split in linear time.
 LOOKAHEAD_LENGTH = 12
-LOOKBEHIND_LENGTH = 40
+MAX_CLAUSE_LENGTH = 60
 
 
 @dataclass(frozen=True, eq=False)
@@ -66,9 +66,9 @@ def _split_sentence(sentence: Phrase) -> Iterator[Phrase]:
         previous, token = sentence.tokens[index - 1 : index + 1]
         is_pause = bool(previous.punctuation) or previous.segment_index != token.segment_index
         is_boundary = (is_pause or token.word in CLAUSE_LINKS) and _is_clause_boundary(
-            sentence[max(start, index - LOOKBEHIND_LENGTH) : index], sentence[index : index + LOOKAHEAD_LENGTH]
+            sentence[start:index], sentence[index : index + LOOKAHEAD_LENGTH]
         )
-        if is_boundary or _starts_minutes_item(sentence, index):
+        if is_boundary or _starts_minutes_item(sentence, index) or index - start == MAX_CLAUSE_LENGTH:
             yield sentence[start:index]
             start = index
     yield sentence[start:]

@@ -73,12 +73,8 @@ def _is_clause_link(phrase: Phrase, index: int) -> bool:
 def _has_antecedent(before: Phrase, pronoun: str) -> bool:
     """Tell whether `before` holds a noun that agrees with `pronoun`, in an earlier clause unless it is possessive."""
     if pronoun not in {"its", "their", "his", "her"}:
-        links = [match.start() for match in re.finditer(r"[KSHWT]", before.shape)]
-        if not links:
-            return False
-        # In "the landlord agreed to freeze it", "it" cannot be the subject.
-        verb = re.search(r"[MAVZE]", before.shape)
-        before = before[verb.end() if verb and before.shape[links[-1]] == "T" else 0 : links[-1]]
+        links = [match.start() for match in re.finditer(r"[KSHW]", before.shape)]
+        before = before[: max(links, default=0)]
     nouns = [
         token
         for token, letter in zip(before.tokens, before.shape, strict=True)

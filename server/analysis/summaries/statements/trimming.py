@@ -10,6 +10,7 @@ FRAME = compile_pattern("(the | my | one | another) _{0,2} <frame_noun> (is | wa
 CLOSING_FILLER = compile_pattern("(<closing_filler> | <ratification>) $")
 CLOSING_RESPONSE = compile_pattern("(<closing_response> | (<auxiliary> | <modal>) not? (it | we | you | they)) $")
 INNER_FILLER = compile_pattern("<inner_filler> | you know | (sort | kind) of | like | got | do (?= have | need | want)")
+MAX_OPENING_LENGTH = 10
 MAX_CLOSING_LENGTH = 4
 MAX_PREFIX_LENGTH = 26
 
@@ -17,7 +18,7 @@ MAX_PREFIX_LENGTH = 26
 def measure_opening(phrase: Phrase) -> int:
     """Count the words before the statement in "Okay, Ana, the thing is we are late"."""
     index = 0
-    while length := _measure_opening_part(phrase[index:]):
+    while index < MAX_OPENING_LENGTH and (length := _measure_opening_part(phrase[index:])):
         index += length
     return index
 
