@@ -245,7 +245,77 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /briefs:
+    post:
+      operationId: createBrief
+      description: Processes a recording, a document or photos. A follow-up meeting
+        joins an existing brief.
+      tags:
+      - briefs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BriefRun'
+        required: true
+      security:
+      - accessToken: []
+      - deviceId: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /briefs/{id}:
+    get:
+      operationId: getBrief
+      description: A brief and the status of its latest job. After a merge only `targetBriefId`
+        leads to the result.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - briefs
+      security:
+      - accessToken: []
+      - deviceId: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BriefStatus'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
     put:
       operationId: updateBrief
       description: Imports `snapshot` unless the server has the brief, then applies
@@ -325,6 +395,243 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /briefs/{id}/ask:
+    post:
+      operationId: askQuestion
+      description: Answers from the brief's content alone. The answer's id is `jobId`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - briefs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuestionRun'
+        required: true
+      security:
+      - accessToken: []
+      - deviceId: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /briefs/{id}/plan:
+    post:
+      operationId: planBriefTask
+      description: Drafts the steps of one of a brief's tasks, in the brief's language.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - briefs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BriefPlanRun'
+        required: true
+      security:
+      - accessToken: []
+      - deviceId: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /briefs/{id}/redate:
+    post:
+      operationId: redateSession
+      description: Changes a session's date and resolves its deadlines again, free
+        of charge.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - briefs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RedateRun'
+        required: true
+      security:
+      - accessToken: []
+      - deviceId: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /briefs/{id}/regenerate:
+    post:
+      operationId: regenerateBrief
+      description: Rewrites a brief in plain language, or in another language.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - briefs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegenerationRun'
+        required: true
+      security:
+      - accessToken: []
+      - deviceId: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /briefs/{id}/split:
+    post:
+      operationId: splitSession
+      description: Moves a session into a brief of its own, free of charge.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - briefs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SplitRun'
+        required: true
+      security:
+      - accessToken: []
+      - deviceId: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /guest/receipt:
+    post:
+      operationId: confirmReceipt
+      description: Confirms that the device has stored these results. A guest's records
+        are purged after the last one.
+      tags:
+      - guest
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuestReceipt'
+        required: true
+      security:
+      - accessToken: []
+      - deviceId: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /health:
     get:
       operationId: getHealth
@@ -338,6 +645,67 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /jobs/{id}:
+    get:
+      operationId: getJob
+      description: A job, and once it is ready the records that it changed.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - accessToken: []
+      - deviceId: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobResult'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /languages:
+    get:
+      operationId: getLanguages
+      description: The languages that this server can transcribe and write briefs
+        in, downloads on first use included.
+      tags:
+      - languages
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AvailableLanguages'
           description: ''
         4XX:
           content:
@@ -541,6 +909,47 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /tasks/{id}/plan:
+    post:
+      operationId: planTask
+      description: Drafts the steps of a task, which need not have a brief.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskPlanRun'
+        required: true
+      security:
+      - accessToken: []
+      - deviceId: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /uploads:
     post:
       operationId: createUpload
@@ -712,6 +1121,20 @@ components:
       - proExpiresAt
       - quota
       - settings
+    AvailableLanguages:
+      type: object
+      properties:
+        spoken:
+          type: array
+          items:
+            $ref: '#/components/schemas/Language'
+        output:
+          type: array
+          items:
+            $ref: '#/components/schemas/Language'
+      required:
+      - output
+      - spoken
     Brief:
       type: object
       properties:
@@ -867,6 +1290,118 @@ components:
       - meeting
       - document
       type: string
+    BriefPlanRun:
+      type: object
+      properties:
+        jobId:
+          type: string
+          format: uuid
+        taskId:
+          type: string
+          format: uuid
+        today:
+          type: string
+          format: date
+      required:
+      - jobId
+      - taskId
+      - today
+    BriefRun:
+      type: object
+      description: Photos are sent as `pageTexts`, and every other source as the `mediaKey`
+        of its upload.
+      properties:
+        jobId:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        recordedAt:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/BriefKind'
+        sourceType:
+          $ref: '#/components/schemas/SourceType'
+        mediaKey:
+          type: string
+          format: uuid
+        pageTexts:
+          type: array
+          items:
+            type: string
+        fileName:
+          type: string
+          nullable: true
+          maxLength: 1000
+        sourceLanguage:
+          $ref: '#/components/schemas/SourceLanguage'
+        outputLanguage:
+          $ref: '#/components/schemas/Language'
+        followUpBriefId:
+          type: string
+          format: uuid
+          nullable: true
+        knownNames:
+          type: array
+          items:
+            type: string
+            maxLength: 1000
+          maxItems: 10000
+      required:
+      - id
+      - jobId
+      - kind
+      - outputLanguage
+      - recordedAt
+      - sessionId
+      - sourceLanguage
+      - sourceType
+      - timeZone
+    BriefStatus:
+      type: object
+      description: The status is that of the brief's latest job. A job that fails
+        leaves `brief` as it was.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        progress:
+          type: number
+          format: double
+        errorCode:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/ErrorCode'
+          - $ref: '#/components/schemas/Null'
+        targetBriefId:
+          type: string
+          format: uuid
+          nullable: true
+        brief:
+          allOf:
+          - $ref: '#/components/schemas/Brief'
+          nullable: true
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
+      required:
+      - brief
+      - errorCode
+      - id
+      - progress
+      - status
+      - targetBriefId
+      - tasks
     ChangePage:
       type: object
       properties:
@@ -988,6 +1523,17 @@ components:
       - docx
       - txt
       type: string
+    GuestReceipt:
+      type: object
+      properties:
+        jobIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10000
+      required:
+      - jobIds
     Health:
       type: object
       properties:
@@ -995,6 +1541,92 @@ components:
           type: string
       required:
       - status
+    Job:
+      type: object
+      description: '`progress` runs from 0 to 1 within the current `status`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/JobKind'
+        briefId:
+          type: string
+          format: uuid
+          nullable: true
+        taskId:
+          type: string
+          format: uuid
+          nullable: true
+        targetBriefId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        progress:
+          type: number
+          format: double
+        errorCode:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/ErrorCode'
+          - $ref: '#/components/schemas/Null'
+        durationSec:
+          type: integer
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - briefId
+      - durationSec
+      - errorCode
+      - id
+      - kind
+      - progress
+      - status
+      - targetBriefId
+      - taskId
+      - updatedAt
+    JobKind:
+      enum:
+      - create
+      - regenerate
+      - ask
+      - plan
+      - split
+      - redate
+      type: string
+    JobResult:
+      type: object
+      description: '`briefs` and `tasks` are empty until the job is ready.'
+      properties:
+        job:
+          $ref: '#/components/schemas/Job'
+        briefs:
+          type: array
+          items:
+            $ref: '#/components/schemas/Brief'
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
+        account:
+          $ref: '#/components/schemas/Account'
+      required:
+      - account
+      - briefs
+      - job
+      - tasks
+    JobStatus:
+      enum:
+      - queued
+      - transcribing
+      - briefing
+      - ready
+      - failed
+      type: string
     Language:
       enum:
       - ar
@@ -1129,6 +1761,8 @@ components:
           type: string
         answer:
           type: string
+        sourceAnswer:
+          type: string
         isAnswerable:
           type: boolean
         citations:
@@ -1144,6 +1778,18 @@ components:
       - createdAt
       - id
       - isAnswerable
+      - question
+    QuestionRun:
+      type: object
+      properties:
+        jobId:
+          type: string
+          format: uuid
+        question:
+          type: string
+          maxLength: 2000
+      required:
+      - jobId
       - question
     Quota:
       type: object
@@ -1173,6 +1819,25 @@ components:
       required:
       - receipt
       - store
+    RedateRun:
+      type: object
+      properties:
+        jobId:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        recordedAt:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+      required:
+      - jobId
+      - recordedAt
+      - sessionId
+      - timeZone
     RefreshToken:
       type: object
       properties:
@@ -1181,6 +1846,18 @@ components:
           maxLength: 2000
       required:
       - refreshToken
+    RegenerationRun:
+      type: object
+      properties:
+        jobId:
+          type: string
+          format: uuid
+        plainLanguage:
+          type: boolean
+        outputLanguage:
+          $ref: '#/components/schemas/Language'
+      required:
+      - jobId
     Segment:
       type: object
       properties:
@@ -1379,6 +2056,59 @@ components:
       - brief
       - tasks
       - transcripts
+    SourceLanguage:
+      enum:
+      - auto
+      - ar
+      - az
+      - bg
+      - bn
+      - bs
+      - ca
+      - cs
+      - da
+      - de
+      - el
+      - en
+      - es
+      - et
+      - fa
+      - fi
+      - fr
+      - gu
+      - he
+      - hi
+      - hr
+      - hu
+      - id
+      - is
+      - it
+      - ja
+      - kn
+      - ko
+      - lt
+      - lv
+      - ml
+      - ms
+      - nl
+      - pl
+      - pt
+      - ro
+      - ru
+      - sk
+      - sl
+      - sq
+      - sr
+      - sv
+      - ta
+      - te
+      - th
+      - tr
+      - uk
+      - vi
+      - zh-Hans
+      - zh-Hant
+      type: string
     SourceType:
       enum:
       - recording
@@ -1455,6 +2185,22 @@ components:
       - id
       - isCurrentUser
       - name
+    SplitRun:
+      type: object
+      properties:
+        jobId:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        newBriefId:
+          type: string
+          format: uuid
+      required:
+      - jobId
+      - newBriefId
+      - sessionId
     Task:
       type: object
       description: '`text`, `owner` and `dueDate` are the user''s edit, else the value
@@ -1500,6 +2246,11 @@ components:
           nullable: true
           pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         plan:
+          type: array
+          items:
+            type: string
+          nullable: true
+        sourcePlan:
           type: array
           items:
             type: string
@@ -1640,6 +2391,21 @@ components:
       - spans
       - startMs
       - text
+    TaskPlanRun:
+      type: object
+      properties:
+        jobId:
+          type: string
+          format: uuid
+        today:
+          type: string
+          format: date
+        outputLanguage:
+          $ref: '#/components/schemas/Language'
+      required:
+      - jobId
+      - outputLanguage
+      - today
     TaskSource:
       enum:
       - extracted

@@ -1,10 +1,11 @@
 from django.urls import include, path
 
 from common.views import HealthView
+from processing.views.results import BriefStatusView
 from sync.views.records import BriefChangeView
 
 
-class BriefResourceView(BriefChangeView):
+class BriefResourceView(BriefStatusView, BriefChangeView):
     """Joins the methods that `sync` and `processing`, which cannot import each other, serve on one path."""
 
 
@@ -16,6 +17,7 @@ urlpatterns = [
     path("", include("uploads.urls")),
     path("", include("briefs.urls")),
     path("", include("sync.urls")),
+    path("", include("processing.urls")),
 ]
 
 handler400 = "common.error_handlers.handle_bad_request"

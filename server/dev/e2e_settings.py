@@ -4,3 +4,4 @@ from dev.settings import *
 
 DOWNLOAD_MODELS = False
 HOURLY_RATE_LIMITS = dict.fromkeys(HOURLY_RATE_LIMITS, 100_000)
+TRANSLATOR_FACTORY = "dev.translator.TaggingTranslator"

@@ -30,6 +30,8 @@ SPECTACULAR_SETTINGS = {
         "ErrorCode": [code.value for code in ErrorCode],
         "Language": LANGUAGE_CODES,
         "BriefKind": "briefs.models.BriefKind.values",
+        "JobKind": "processing.models.JobKind.values",
+        "JobStatus": "processing.models.JobStatus.values",
         "SpanKind": "briefs.serializers.tasks.SPAN_KINDS",
         "TaskSource": "briefs.models.TaskSource.values",
     },

@@ -1,0 +1,8 @@
+"""Development without speech or translation models."""
+
+from dev.settings import *
+
+DOWNLOAD_MODELS = False
+STAGE_HANDLERS = "dev.stub_pipeline.HANDLERS"
+TRANSLATOR_FACTORY = "dev.translator.TaggingTranslator"
+WORKER_WARM_UP = None

@@ -1,0 +1,37 @@
+"""Resumes jobs after a worker has died or Redis has lost its messages."""
+
+import logging
+
+from django.db import transaction
+from django.db.models.functions import Now
+
+from common.errors import ErrorCode
+from processing.jobs.lifecycle import fail_job, lock_job
+from processing.jobs.scheduling import list_waiting_steps, notify_workers
+from processing.jobs.stages import Queue
+from processing.models import Step
+
+logger = logging.getLogger(__name__)
+
+MAX_ATTEMPT_COUNT = 4
+# Bounds the surplus messages that a long but healthy queue collects.
+MAX_RESENT_MESSAGE_COUNT = 100
+
+
+def recover_steps() -> None:
+    """Only a lease counts as an attempt, so a step can wait for any length of time without failing its job."""
+    requeue_expired_steps()
+    for queue in Queue:
+        notify_workers(queue.value, step_count=list_waiting_steps(queue)[:MAX_RESENT_MESSAGE_COUNT].count())
+
+
+def requeue_expired_steps() -> None:
+    expired_steps = Step.objects.filter(is_done=False, lease_expires_at__lte=Now())
+    for step in list(expired_steps):
+        with transaction.atomic():
+            job = lock_job(step.job_id)
+            if job is None or not expired_steps.filter(id=step.id).update(lease_expires_at=None):
+                continue
+            logger.warning("job_id=%s stage=%s stalled at attempt_count=%d", job.id, step.stage, step.attempt_count)
+            if step.attempt_count >= MAX_ATTEMPT_COUNT:
+                fail_job(job, ErrorCode.PROCESSING_FAILED)

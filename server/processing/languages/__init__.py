@@ -1,0 +1,1 @@
+"""The analysis reads and writes English. These modules translate before and after it, without the database."""
