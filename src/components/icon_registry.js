@@ -4,6 +4,7 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Camera from 'lucide-react-native/icons/camera';
+import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -11,6 +12,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -27,6 +29,7 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Images from 'lucide-react-native/icons/images';
 import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
+import Layers from 'lucide-react-native/icons/layers';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
@@ -44,6 +47,7 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share';
 import Shield from 'lucide-react-native/icons/shield';
+import Split from 'lucide-react-native/icons/split';
 import Square from 'lucide-react-native/icons/square';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -91,9 +95,11 @@ export const ICONS = {
   more: {SvgIcon: Ellipsis, symbolName: 'ellipsis'},
   offline: {SvgIcon: CloudOff, symbolName: 'icloud.slash'},
   pause: {SvgIcon: Pause, symbolName: 'pause'},
+  pauseCircle: {SvgIcon: CirclePause, symbolName: 'pause.circle'},
   person: {SvgIcon: User, symbolName: 'person'},
   personCircle: {SvgIcon: CircleUserRound, symbolName: 'person.crop.circle'},
   photos: {SvgIcon: Images, symbolName: 'photo.on.rectangle'},
+  plainLanguage: {SvgIcon: CaseSensitive, symbolName: 'textformat'},
   plan: {SvgIcon: ListOrdered, symbolName: 'list.number'},
   play: {SvgIcon: Play, symbolName: 'play.fill', isFilled: true},
   playCircle: {SvgIcon: CirclePlay, symbolName: 'play.circle'},
@@ -102,6 +108,7 @@ export const ICONS = {
   scan: {SvgIcon: ScanText, symbolName: 'doc.text.viewfinder'},
   search: {SvgIcon: Search, symbolName: 'magnifyingglass'},
   searchOff: {SvgIcon: SearchX, symbolName: 'magnifyingglass'},
+  sessions: {SvgIcon: Layers, symbolName: 'square.stack'},
   share: {SvgIcon: Share, symbolName: 'square.and.arrow.up'},
   shield: {SvgIcon: Shield, symbolName: 'shield'},
   signOut: {
@@ -109,6 +116,7 @@ export const ICONS = {
     symbolName: 'arrow.right.square',
     isDirectional: true,
   },
+  split: {SvgIcon: Split, symbolName: 'arrow.triangle.branch'},
   stop: {SvgIcon: Square, symbolName: 'stop.fill', isFilled: true},
   storage: {SvgIcon: HardDrive, symbolName: 'internaldrive'},
   trash: {SvgIcon: Trash2, symbolName: 'trash'},

@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {I18nManager, StyleSheet, View} from 'react-native';
 import {Pressable} from 'react-native-gesture-handler';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -7,6 +7,8 @@ import {spacing, useTheme} from '../theme';
 import Icon from './icon';
 import Text from './text';
 import Touchable, {PressableContext} from './touchable';
+
+const ACTION_WIDTH = 92;
 
 // The library positions its actions by I18nManager, which follows a language change only after a restart.
 const SWIPEABLE_DIRECTION = I18nManager.isRTL ? 'rtl' : 'ltr';
@@ -26,32 +28,45 @@ export default function SwipeableRow({itemId, actions, children}) {
   const direction = useLayoutDirection();
   const isRightToLeft = direction === 'rtl';
   const swipeableRef = useRef(null);
+  // The buttons are mounted only during a swipe, which keeps the rows of a long list light.
+  const [isSwiped, setIsSwiped] = useState(false);
 
   // FlashList recycles rows, so an open row would otherwise reappear under another item.
   useEffect(() => {
     swipeableRef.current?.reset();
+    setIsSwiped(false);
   }, [itemId]);
 
   const renderActions = () => (
-    <View aria-hidden style={styles.actions}>
-      {actions.map(({name, label, icon, isDestructive, onPress}) => (
-        <Touchable
-          key={name}
-          tabIndex={-1}
-          onPress={() => {
-            swipeableRef.current.close();
-            onPress();
-          }}
-          style={[
-            styles.action,
-            {backgroundColor: isDestructive ? colors.danger : colors.accent},
-          ]}>
-          <Icon name={icon} color="onAccent" />
-          <Text variant="label" color="onAccent" maxFontSizeMultiplier={1.3}>
-            {label}
-          </Text>
-        </Touchable>
-      ))}
+    <View
+      aria-hidden
+      style={[
+        styles.actions,
+        {direction, width: actions.length * ACTION_WIDTH},
+      ]}>
+      {isSwiped &&
+        actions.map(({name, label, icon, isDestructive, onPress}) => (
+          <Touchable
+            key={name}
+            tabIndex={-1}
+            onPress={() => {
+              swipeableRef.current.close();
+              onPress();
+            }}
+            style={[
+              styles.action,
+              {backgroundColor: isDestructive ? colors.danger : colors.accent},
+            ]}>
+            <Icon name={icon} color="onAccent" />
+            <Text
+              variant="label"
+              color="onAccent"
+              isCentered
+              maxFontSizeMultiplier={1.1}>
+              {label}
+            </Text>
+          </Touchable>
+        ))}
     </View>
   );
 
@@ -59,6 +74,9 @@ export default function SwipeableRow({itemId, actions, children}) {
     <PressableContext value={Pressable}>
       <ReanimatedSwipeable
         ref={swipeableRef}
+        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+        onSwipeableWillOpen={() => setIsSwiped(true)}
+        onSwipeableClose={() => setIsSwiped(false)}
         overshootLeft={false}
         overshootRight={false}
         renderLeftActions={isRightToLeft ? renderActions : undefined}
@@ -74,10 +92,10 @@ export default function SwipeableRow({itemId, actions, children}) {
 const styles = StyleSheet.create({
   actions: {flexDirection: 'row'},
   action: {
-    minWidth: 84,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.xs,
   },
 });

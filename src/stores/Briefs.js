@@ -145,6 +145,16 @@ export const Briefs = RecordStore.named('Briefs')
         editBrief(briefId, {showsOriginal});
       },
 
+      /** Only the first switch to plain language starts a run. */
+      togglePlainLanguage(briefId) {
+        const {plainContent, plainLanguage} = self.getBrief(briefId);
+        if (plainContent) {
+          self.setShowsOriginal(briefId, plainLanguage);
+        } else {
+          self.root.runs.enqueuePlainLanguage(briefId);
+        }
+      },
+
       nameSpeaker(briefId, speakerId, {name, isCurrentUser = false}) {
         editBrief(briefId, {
           speakers: [

@@ -3,6 +3,7 @@ import {AppError, isMissingRecordError} from '../utils/errors';
 import {createMutex} from '../utils/mutex';
 import {BaseStore} from './models/BaseStore';
 import {getMediaFileName} from './models/brief_record';
+import {findSegmentIndex} from './models/segments';
 
 const PLAYBACK_RATES = [1, 1.25, 1.5, 2];
 
@@ -25,6 +26,12 @@ export const Player = BaseStore.named('Player')
   .views(self => ({
     get isLoaded() {
       return self.status === 'playing' || self.status === 'paused';
+    },
+
+    /** The index of the segment being played. Unlike `positionMs`, it changes only once a segment. */
+    get segmentIndex() {
+      const {segments} = self.root.transcripts.getTranscript(self.sessionId);
+      return findSegmentIndex(segments, self.positionMs);
     },
   }))
   .actions(self => {
@@ -95,6 +102,20 @@ export const Player = BaseStore.named('Player')
         }
       }),
 
+      /** Pauses, resumes or cancels a download. With nothing loaded, plays `session` from `positionMs`. */
+      togglePlayback(session, positionMs) {
+        switch (self.status) {
+          case 'playing':
+            return self.pausePlayback();
+          case 'paused':
+            return self.resumePlayback();
+          case 'downloading':
+            return self.stopPlayback();
+          default:
+            return self.playFrom(session, positionMs);
+        }
+      },
+
       pausePlayback() {
         self.status = 'paused';
         self.clipEndMs = null;
@@ -137,6 +158,12 @@ export const Player = BaseStore.named('Player')
       async releaseSession(sessionId) {
         if (self.sessionId === sessionId) {
           await self.stopPlayback();
+        }
+      },
+
+      async releaseClip(sessionId, clipEndMs) {
+        if (self.clipEndMs === clipEndMs) {
+          await self.releaseSession(sessionId);
         }
       },
 

@@ -2,9 +2,10 @@ import {observable} from 'mobx';
 import {v4 as createUuid} from 'uuid';
 import {sortByKey} from '../utils/sorting';
 import {RecordStore} from './models/RecordStore';
-import {advanceProgress, createRun} from './models/run_record';
+import {advanceProgress, createRun, isRunActive} from './models/run_record';
 
 const NO_PROGRESS = {fraction: 0, secondsLeft: null};
+const UPDATE_RUN_KINDS = ['regenerate', 'split', 'redate'];
 
 /** The persistent queue of runs. Each `enqueue…` action returns the run's id; RunScheduler sends them. */
 export const Runs = RecordStore.named('Runs')
@@ -39,6 +40,26 @@ export const Runs = RecordStore.named('Runs')
       return self.unfinishedRuns.filter(run =>
         Object.entries(filter).every(([field, value]) => run[field] === value),
       );
+    },
+
+    /** Returns the unfinished runs that will change a brief's content, follow-up recordings included. */
+    getBriefUpdateRuns(briefId) {
+      return self.unfinishedRuns.filter(run =>
+        UPDATE_RUN_KINDS.includes(run.kind)
+          ? run.briefId === briefId
+          : run.request.followUpBriefId === briefId,
+      );
+    },
+
+    isUpdatingBrief(briefId) {
+      return self.getBriefUpdateRuns(briefId).some(isRunActive);
+    },
+
+    /** Returns the questions about `brief` with no answer yet. A sync can deliver one before its run ends. */
+    getUnansweredRuns(brief) {
+      return self
+        .findRuns({kind: 'ask', briefId: brief.id})
+        .filter(run => !brief.answers.some(({id}) => id === run.id));
     },
 
     /** Returns `{fraction, secondsLeft}` for the run's current stage. */

@@ -19,6 +19,7 @@ import {
 export const UNDO_TIMEOUT_MS = 5000;
 const REGROUP_DELAY_MS = 500;
 const MAX_KNOWN_NAME_COUNT = 100;
+const MAX_SUGGESTED_NAME_COUNT = 8;
 
 export const Tasks = RecordStore.named('Tasks')
   .volatile(() => ({
@@ -95,6 +96,51 @@ export const Tasks = RecordStore.named('Tasks')
 
     getBriefTasks(briefId) {
       return self.getBriefRecords(briefId).filter(task => !task.deleted);
+    },
+
+    /** The tasks that one session mentions, or all of the brief's when `sessionId` is null. */
+    getSessionTasks(briefId, sessionId) {
+      return self
+        .getBriefTasks(briefId)
+        .filter(
+          task =>
+            !sessionId ||
+            task.mentions.some(mention => mention.sessionId === sessionId),
+        );
+    },
+
+    /** Returns `{speaker, taskCount}` for the first unidentified speaker with open tasks, or null. */
+    findUnnamedOwner(briefId) {
+      const speakers = self
+        .getBriefTasks(briefId)
+        .filter(task => !task.done)
+        .map(self.getOwner)
+        .filter(owner => owner && !owner.name && !owner.speaker.isCurrentUser)
+        .map(owner => owner.speaker);
+      const [speaker] = speakers;
+      const taskCount = speakers.filter(other => other === speaker).length;
+      return speaker ? {speaker, taskCount} : null;
+    },
+
+    /** The names to offer for an owner or a speaker, those of this brief first. */
+    getSuggestedNames(briefId) {
+      const brief = self.root.briefs.getBrief(briefId);
+      const briefNames = brief
+        ? [
+            ...brief.sessions.flatMap(({speakers}) =>
+              speakers.map(({name}) => name),
+            ),
+            ...self
+              .getBriefTasks(briefId)
+              .flatMap(task =>
+                splitOwnerNames(self.getOwner(task)?.name ?? ''),
+              ),
+          ]
+        : [];
+      const ownerNames = self.ownerFilters.map(({name}) => name);
+      return [...new Set([...briefNames, ...self.knownNames, ...ownerNames])]
+        .filter(name => name && name !== EVERYONE_OWNER)
+        .slice(0, MAX_SUGGESTED_NAME_COUNT);
     },
 
     getOwner(task) {

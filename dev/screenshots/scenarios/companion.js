@@ -1,4 +1,6 @@
+import {SAMPLE_DEVICE} from '../../../test/samples';
 import {buildFreeAccount, SAMPLE_LIST} from '../sample_list';
+import {TASK_LIST} from './tasks';
 
 const isCompanion = true;
 
@@ -8,9 +10,10 @@ export default {
   'web-list': {isCompanion, ...SAMPLE_LIST},
   'web-list-beside-detail': {
     isCompanion,
-    ...SAMPLE_LIST,
-    path: '/briefs/listed-launch',
+    ...SAMPLE_DEVICE,
+    briefs: [...SAMPLE_DEVICE.briefs, ...SAMPLE_LIST.briefs.slice(2)],
+    path: '/briefs/launch',
   },
-  'web-tasks': {isCompanion, ...SAMPLE_LIST, path: '/tasks'},
+  'web-tasks': {isCompanion, ...TASK_LIST},
   'web-me': {isCompanion, ...SAMPLE_LIST, path: '/me'},
 };

@@ -1,10 +1,14 @@
 import account from './account';
 import add from './add';
+import ask from './ask';
+import brief from './brief';
 import briefs from './briefs';
 import companion from './companion';
 import paywall from './paywall';
 import processing from './processing';
 import recorder from './recorder';
+import tasks from './tasks';
+import transcript from './transcript';
 
 /**
  * The states to capture, by name. A scenario has the options of createFakeEnvironment, and:
@@ -18,6 +22,10 @@ export const SCENARIOS = {
   ...recorder,
   ...add,
   ...processing,
+  ...brief,
+  ...transcript,
+  ...ask,
+  ...tasks,
   ...account,
   ...paywall,
   ...companion,

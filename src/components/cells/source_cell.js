@@ -20,7 +20,7 @@ const TILES = {
   photo: {icon: 'scan', tone: 'highlight'},
 };
 
-/** A row of the Briefs list. `actions` are offered on swipe, on long press and to screen readers. */
+/** A row of the Briefs list. A long press offers all `actions`, and a swipe the destructive ones. */
 export default function SourceCell({
   itemId,
   sourceType,
@@ -35,7 +35,9 @@ export default function SourceCell({
   const isCompact = useIsCompactLayout();
   const isLargeText = useIsLargeText();
   return (
-    <SwipeableRow itemId={itemId} actions={actions}>
+    <SwipeableRow
+      itemId={itemId}
+      actions={actions.filter(action => action.isDestructive)}>
       <ActionMenu opensOnLongPress actions={actions}>
         <Touchable
           aria-label={[title, details, badge?.description ?? badge?.label]
@@ -70,6 +72,7 @@ export default function SourceCell({
 
 const useStyles = createThemedStyles(colors => ({
   cell: {
+    width: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -27,6 +27,6 @@ export default observer(function Briefs() {
       message={t('briefs.selectMessage')}
     />
   ) : (
-    <BriefList listRef={listRef} />
+    <BriefList scrollRef={listRef} />
   );
 });

@@ -57,7 +57,9 @@ export default function FloatingActions({onLayout}) {
         />
         {!isCompanion && (
           <Touchable
-            onPress={() => navigation.navigate('Recorder')}
+            onPress={() =>
+              navigation.navigate('Recorder', undefined, {pop: true})
+            }
             style={styles.record}>
             <Icon name="microphone" color="onAccent" />
             <Text

@@ -1,4 +1,4 @@
-import {useIsFocused} from '@react-navigation/native';
+import {StackActions, useIsFocused} from '@react-navigation/native';
 import {reaction} from 'mobx';
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
@@ -30,7 +30,12 @@ export default observer(function Recorder({navigation, route}) {
       reaction(
         () => recorder.lastResult,
         result =>
-          result && navigation.replace('Processing', {runId: result.runId}),
+          result &&
+          navigation.dispatch(state => ({
+            ...StackActions.replace('Processing', {runId: result.runId}),
+            // Without a target, a screen that covers the Recorder would be replaced instead.
+            target: state.key,
+          })),
       ),
     [navigation, recorder],
   );

@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
 import {useReducedMotion} from 'react-native-reanimated';
+import {useIsCompanion} from '../../components/app_context';
 import BackButton from '../../components/header/back';
 import CloseButton from '../../components/header/close';
 import MinimizeButton from '../../components/header/minimize';
@@ -45,9 +46,15 @@ const RECORDER_OPTIONS = {
   contentStyle: {backgroundColor: palettes.dark.background},
 };
 
+// The wide layout changes `briefId` on a mounted route, whose state belongs to the earlier brief.
+function KeyedBrief(props) {
+  return <Brief key={props.route.params.briefId} {...props} />;
+}
+
 export default function RootStack() {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const isCompanion = useIsCompanion();
   const isWide = useIsWideLayout();
   const usesFade = useReducedMotion() || isWide;
   const screenOptions = {
@@ -74,7 +81,7 @@ export default function RootStack() {
         options={{headerShown: false}}
       />
       <Stack.Group screenLayout={renderScreenLayout}>
-        <Stack.Screen name="Brief" component={Brief} />
+        <Stack.Screen name="Brief" component={KeyedBrief} />
         <Stack.Screen
           name="Account"
           component={Account}
@@ -84,11 +91,13 @@ export default function RootStack() {
       <Stack.Group
         screenLayout={renderScreenLayout}
         screenOptions={modalOptions}>
-        <Stack.Screen
-          name="Recorder"
-          component={Recorder}
-          options={RECORDER_OPTIONS}
-        />
+        {!isCompanion && (
+          <Stack.Screen
+            name="Recorder"
+            component={Recorder}
+            options={RECORDER_OPTIONS}
+          />
+        )}
         <Stack.Screen name="Processing" component={Processing} />
         <Stack.Screen
           name="SignIn"

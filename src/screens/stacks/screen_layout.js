@@ -1,15 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {sizes} from '../../theme';
 
-/** Limits a screen to a readable width, and remounts it when its route names another record. */
-export function renderScreenLayout({route, children}) {
-  return (
-    <View
-      key={route.params?.briefId ?? route.params?.runId}
-      style={styles.column}>
-      {children}
-    </View>
-  );
+/** Limits a screen to a readable width. */
+export function renderScreenLayout({children}) {
+  return <View style={styles.column}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

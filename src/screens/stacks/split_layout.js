@@ -20,16 +20,18 @@ export default observer(function SplitLayout({state, navigation, children}) {
   const tabName = DETAIL_ROUTE_NAMES.includes(route.name)
     ? 'Briefs'
     : (getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Briefs');
+
+  function selectTab(screen) {
+    if (state.index > 0) {
+      navigation.popToTop();
+    }
+    // In one update with the pop, the tab would replace the list in the browser's history.
+    requestAnimationFrame(() => navigation.navigate('Tabs', {screen}));
+  }
+
   return (
     <View style={styles.layout}>
-      {isWide && (
-        <NavigationRail
-          selectedName={tabName}
-          onSelect={screen =>
-            navigation.navigate('Tabs', {screen}, {pop: true})
-          }
-        />
-      )}
+      {isWide && <NavigationRail selectedName={tabName} onSelect={selectTab} />}
       {isWide && tabName === 'Briefs' && !briefs.isListEmpty && (
         <View style={styles.list}>
           <BriefList

@@ -1,3 +1,5 @@
+import {sortByKey} from '../../utils/sorting';
+
 /** @typedef {import('../../api/schema').components['schemas']['Brief']} Brief */
 
 export const SECTION_NAMES = [
@@ -9,8 +11,41 @@ export const SECTION_NAMES = [
   'concerns',
 ];
 
+const EXPECTED_SECTION_NAMES = {
+  meeting: ['summary', 'decisions', 'keyPoints', 'followUps'],
+  document: ['summary', 'keyNumbers', 'concerns'],
+};
+
 export function getLatestSession(brief) {
   return brief.sessions[brief.sessions.length - 1];
+}
+
+export function findSession(brief, sessionId) {
+  return brief.sessions.find(({id}) => id === sessionId) ?? null;
+}
+
+/** Sessions are numbered from 1, in the order of `recordedAt`. */
+export function getSessionNumber(brief, session) {
+  return brief.sessions.indexOf(session) + 1;
+}
+
+/** Returns the session that joined the brief last, or null when there is nothing to split out. */
+export function findLastMergedSession(brief) {
+  const mergedSessions = brief.sessions.filter(session => session.mergedAt);
+  const [session = null] = sortByKey(
+    mergedSessions,
+    ({mergedAt}) => -Date.parse(mergedAt),
+  );
+  return brief.sessions.length > 1 ? session : null;
+}
+
+/** Returns one speaker for each person in a session, since two labels can be given one name. */
+export function listParticipants({speakers}) {
+  return [
+    ...new Map(
+      speakers.map(speaker => [speaker.name ?? speaker.id, speaker]),
+    ).values(),
+  ];
 }
 
 /** The name of a session's recording or document in the app's private directory. */
@@ -102,5 +137,12 @@ export function getVisibleSections(brief, sessionId = null) {
 
   return Object.fromEntries(
     SECTION_NAMES.map(name => [name, selectLines(name)]),
+  );
+}
+
+/** Returns the sections that this kind of brief has, and that hold no line in `sections`. */
+export function listEmptySectionNames(brief, sections) {
+  return EXPECTED_SECTION_NAMES[brief.kind].filter(
+    name => sections[name].length === 0,
   );
 }

@@ -49,6 +49,13 @@ export function applyTaskChanges(task, changes) {
   };
 }
 
+/** Returns a phrase such as "ASAP" that gave no date, unless the user has since edited the date. */
+export function getVagueDeadline(task) {
+  return task.dueDate || task.editedFields.includes('dueDate')
+    ? null
+    : task.deadlineExpression;
+}
+
 /** `today` and `dueDate` are calendar dates, YYYY-MM-DD, which compare as strings. */
 export function getDueGroupName(dueDate, today) {
   if (!dueDate) {
