@@ -23,7 +23,7 @@ def run_waiting_steps():
 
 
 def upload_file(client, content, *, file_type):
-    media_key = create_media_key(client, len(content), fileType=file_type)
+    media_key = create_media_key(client, len(content), file_type=file_type)
     patch_chunk(client, media_key, 0, content)
     return media_key
 
