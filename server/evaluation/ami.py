@@ -26,14 +26,14 @@ def score_ami_items(meetings: Iterable[tuple[Sequence[SegmentIndexes], Sequence[
     for predictions, labels in meetings:
         linked_labels = [label for label in labels if label]
         if linked_labels:
-            correct_flags += [any(_is_match(item, label) for label in linked_labels) for item in predictions]
-            found_flags += [any(_is_match(item, label) for item in predictions) for label in linked_labels]
+            correct_flags += [any(is_citation_match(item, label) for label in linked_labels) for item in predictions]
+            found_flags += [any(is_citation_match(item, label) for item in predictions) for label in linked_labels]
     return AmiScore(
         precision=sum(correct_flags) / (len(correct_flags) or 1), recall=sum(found_flags) / (len(found_flags) or 1)
     )
 
 
-def _is_match(prediction: SegmentIndexes, label: SegmentIndexes) -> bool:
+def is_citation_match(prediction: SegmentIndexes, label: SegmentIndexes) -> bool:
     return any(
         abs(predicted_index - labelled_index) <= MAX_SEGMENT_DISTANCE
         for predicted_index in prediction[:MAX_CITED_SEGMENTS]
