@@ -53,7 +53,7 @@ test('an offline run says that it continues on reconnection', async () => {
   await renderRun({}, {isOnline: false});
 
   expect(
-    screen.getByText(/carries on by itself when you reconnect/),
+    screen.getByText(/continues automatically when you reconnect/),
   ).toBeOnTheScreen();
 });
 
@@ -72,7 +72,7 @@ test('audio refused for its language can be retried as English', async () => {
     errorCode: 'language_unavailable',
   });
 
-  await pressControl('It is in English');
+  await pressControl('Try again as English');
 
   expect(api.startJob.mock.calls[0][1].sourceLanguage).toBe('en');
 });
@@ -81,7 +81,7 @@ test('an unknown error code shows a generic message', async () => {
   await renderRun({status: 'failed', errorCode: 'code_of_a_newer_server'});
 
   expect(
-    screen.getByText('Something went wrong. Please try again.'),
+    screen.getByText('Something went wrong. Try again.'),
   ).toBeOnTheScreen();
 });
 

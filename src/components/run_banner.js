@@ -8,17 +8,24 @@ import Banner from './banner';
 // The same request would give the same result, so Retry is not offered.
 const PERMANENT_ERROR_CODES = ['nothing_to_simplify', 'language_unavailable'];
 
+function describeFailure(t, {errorCode}) {
+  const message = getErrorMessage(errorCode);
+  return errorCode === 'quota_exceeded'
+    ? message
+    : `${message}\n${t('processing.notCharged')}`;
+}
+
 /** Reports a queued, active or failed run. `label` says what the run does. */
 export default observer(function RunBanner({run, label}) {
   const {t} = useTranslation();
-  const {canReachServer, runs} = useStore();
+  const {canReachServer, isOnline, runs} = useStore();
   if (run.status === 'failed') {
     const canRetry = !PERMANENT_ERROR_CODES.includes(run.errorCode);
     return (
       <Banner
         tone="neutral"
         icon={canRetry ? 'alert' : 'info'}
-        message={`${getErrorMessage(run.errorCode)}\n${t('processing.notCharged')}`}
+        message={describeFailure(t, run)}
         actionLabel={canRetry ? t('common.retry') : null}
         onAction={() => runs.retryRun(run.id)}
         onDismiss={() => runs.discardRun(run.id)}
@@ -30,7 +37,10 @@ export default observer(function RunBanner({run, label}) {
       <Banner
         tone="neutral"
         icon="offline"
-        message={joinDetails([label, t('brief.runs.queued')])}
+        message={joinDetails([
+          label,
+          t(isOnline ? 'brief.runs.delayed' : 'brief.runs.queued'),
+        ])}
         actionLabel={run.isSubmitted ? null : t('common.cancel')}
         onAction={() => runs.discardRun(run.id)}
       />

@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react';
 import {useEffect, useMemo, useState} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 import {StatusBar, useColorScheme, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
@@ -17,7 +18,7 @@ import {
   usePlatformDirection,
   watchInterfaceLanguage,
 } from './launch/interface_language';
-import Launch from './launch/Launch';
+import Launch, {RenderFailure} from './launch/Launch';
 import Welcome from './sign_in/Welcome';
 import Navigation from './stacks/Navigation';
 
@@ -91,7 +92,9 @@ export default function App({
               colorScheme={colorScheme}
               bodyFontFamily={services.bodyFontFamily}>
               <Window>
-                <Content linking={linking} />
+                <ErrorBoundary FallbackComponent={RenderFailure}>
+                  <Content linking={linking} />
+                </ErrorBoundary>
               </Window>
             </ThemeProvider>
           </AppContext>

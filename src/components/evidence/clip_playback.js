@@ -34,7 +34,7 @@ export function useClipPlayback(session, {startMs, endMs}) {
   return {
     icon: isPlaying ? 'pauseCircle' : 'playCircle',
     label: isPlaying
-      ? i18next.t('recorder.pause')
+      ? i18next.t('player.pause')
       : i18next.t('player.playFrom', {time: formatTimestamp(startMs)}),
     message: isCurrent ? getPlaybackMessage(player) : null,
     togglePlayback: () =>

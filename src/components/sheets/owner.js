@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {EVERYONE_OWNER} from '../../stores/models/task_owner';
-import {MAX_TEXT_LENGTHS} from '../../utils/limits';
 import {useStore} from '../app_context';
 import Chip from '../chip';
+import {editDisplayName} from '../people/display_name';
 import NameForm from '../people/name_form';
-import {openSheet, useCloseSheet} from './sheet';
+import {useCloseSheet} from './sheet';
 
 /** Resolves with the name of a task's new owner, or null for no owner. */
 export default function OwnerSheet({briefId, currentOwner}) {
@@ -15,19 +15,11 @@ export default function OwnerSheet({briefId, currentOwner}) {
 
   async function selectCurrentUser() {
     if (!settings.displayName) {
-      const displayName = await openSheet('textPrompt', {
-        title: t('me.name'),
-        message: t('me.nameMessage'),
-        label: t('me.nameLabel'),
-        maxLength: MAX_TEXT_LENGTHS.name,
-        autoCapitalize: 'words',
-      });
-      if (!displayName) {
-        return;
-      }
-      settings.updateSettings({displayName});
+      await editDisplayName(settings);
     }
-    closeSheet(settings.displayName);
+    if (settings.displayName) {
+      closeSheet(settings.displayName);
+    }
   }
 
   return (

@@ -5,11 +5,11 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from '../../components/app_context';
 import {RowGroup} from '../../components/card';
 import Row from '../../components/cells/row';
+import {editDisplayName} from '../../components/people/display_name';
 import SectionLabel from '../../components/section_label';
 import {openSheet} from '../../components/sheets/sheet';
 import {formatTime} from '../../i18n/formatters';
 import {getLanguageName} from '../../i18n/languages';
-import {MAX_TEXT_LENGTHS} from '../../utils/limits';
 
 export const LanguageSettings = observer(() => {
   const {t} = useTranslation();
@@ -64,22 +64,6 @@ export const TaskSettings = observer(() => {
   const {settings, today} = useStore();
   const reminderDate = parseISO(`${today}T${settings.activeReminderTime}`);
 
-  async function editDisplayName() {
-    const displayName = await openSheet('textPrompt', {
-      title: t('me.name'),
-      message: t('me.nameMessage'),
-      label: t('me.nameLabel'),
-      initialValue: settings.displayName ?? '',
-      removeLabel: settings.displayName ? t('me.removeName') : undefined,
-      maxLength: MAX_TEXT_LENGTHS.name,
-      autoCapitalize: 'words',
-      autoComplete: 'given-name',
-    });
-    if (displayName !== undefined) {
-      settings.updateSettings({displayName});
-    }
-  }
-
   async function pickReminderTime() {
     const date = await openSheet('dateTime', {
       title: t('me.reminders'),
@@ -100,7 +84,7 @@ export const TaskSettings = observer(() => {
           icon="person"
           title={t('me.name')}
           value={settings.displayName ?? t('me.notSet')}
-          onPress={editDisplayName}
+          onPress={() => editDisplayName(settings)}
         />
         <Row
           icon="bell"

@@ -7,6 +7,7 @@ import Button from '../../components/button';
 import EmptyState from '../../components/empty_state';
 import LargeTitle from '../../components/header/large_title';
 import IconButton from '../../components/icon_button';
+import {editDisplayName} from '../../components/people/display_name';
 import {useTaskActions} from '../../components/tasks/task_actions';
 import TaskList from '../../components/tasks/task_list';
 import {
@@ -16,6 +17,27 @@ import {
 import OwnerFilters from './owner_filters';
 
 const DEFAULT_FILTER = {key: ALL_OWNERS_FILTER};
+
+const NoTasks = observer(({isMine, onAdd}) => {
+  const {t} = useTranslation();
+  const {settings} = useStore();
+  return (
+    <EmptyState
+      isFlush
+      icon="checkCircle"
+      title={t(isMine ? 'tasks.emptyMineTitle' : 'tasks.emptyTitle')}
+      message={t(isMine ? 'tasks.emptyMineMessage' : 'tasks.emptyMessage')}>
+      <Button icon="add" title={t('tasks.add')} onPress={onAdd} />
+      {isMine && !settings.displayName && (
+        <Button
+          title={t('tasks.setName')}
+          variant="secondary"
+          onPress={() => editDisplayName(settings)}
+        />
+      )}
+    </EmptyState>
+  );
+});
 
 export default observer(function Tasks() {
   const {t} = useTranslation();
@@ -46,7 +68,7 @@ export default observer(function Tasks() {
           onPress={addVisibleTask}
         />
       </LargeTitle>
-      {hasTasks && (
+      {(hasTasks || filter.key !== ALL_OWNERS_FILTER) && (
         <OwnerFilters selectedFilter={filter} onSelect={setFilter} />
       )}
       <TaskList
@@ -55,21 +77,10 @@ export default observer(function Tasks() {
         tasks={tasks.filterTasks(filter.key)}
         showsBrief
         emptyState={
-          <EmptyState
-            isFlush
-            icon="checkCircle"
-            title={t('tasks.emptyTitle')}
-            message={t(
-              filter.key === CURRENT_USER_FILTER
-                ? 'tasks.emptyMineMessage'
-                : 'tasks.emptyMessage',
-            )}>
-            <Button
-              icon="add"
-              title={t('tasks.add')}
-              onPress={addVisibleTask}
-            />
-          </EmptyState>
+          <NoTasks
+            isMine={filter.key === CURRENT_USER_FILTER}
+            onAdd={addVisibleTask}
+          />
         }
       />
     </>

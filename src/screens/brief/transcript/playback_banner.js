@@ -15,7 +15,7 @@ export default observer(function PlaybackBanner() {
         t('player.playing'),
         formatTimestamp(player.positionMs),
       ])}
-      actionLabel={t('recorder.pause')}
+      actionLabel={t('player.pause')}
       onAction={player.pausePlayback}
     />
   ) : null;

@@ -17,7 +17,7 @@ import SeekBar from './seek_bar';
 export const PLAYER_OVERLAP = 32;
 
 const BUTTONS_BY_STATUS = {
-  playing: {icon: 'pause', labelKey: 'recorder.pause', variant: 'primary'},
+  playing: {icon: 'pause', labelKey: 'player.pause', variant: 'primary'},
   downloading: {icon: 'close', labelKey: 'common.cancel', variant: 'tinted'},
   unavailable: {icon: 'refresh', labelKey: 'common.retry', variant: 'tinted'},
 };
