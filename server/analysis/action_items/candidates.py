@@ -14,8 +14,9 @@ from analysis.text import TokenMatch
 
 UNMARKED_IMPERATIVE = compile_pattern("<frequent_task_verb> (the | a | an | NAME) _{0,10} DATE")
 DEPENDENT_STEP = compile_pattern(
-    """_ <particle>? <preposition>? (it | them | that | those | him | her | one) (<particle> | <preposition> | DATE | $)
-    | let _{1,2} know | (get | come | report | circle) back | see | find out | make sure | (tell | ask) (them | him | her)"""
+    """_ <particle>? <preposition>? (it | them | that | those | him | her | one)
+    (<particle> | <preposition> | DATE | $) | let _{1,2} know | (get | come | report | circle) back | see | find out
+    | make sure | (tell | ask) (them | him | her)"""
 )
 
 
@@ -70,7 +71,7 @@ def find_candidates(utterance: Utterance) -> list[Candidate]:
 def _find_heads(utterance: Utterance) -> list[Candidate]:
     """Match every construction, up to and including its verb. Of two overlapping matches the first one stays."""
     heads: dict[int, Candidate] = {}
-    for construction in CONSTRUCTIONS.values():
+    for construction in CONSTRUCTIONS:
         for match in construction.pattern.finditer(utterance.symbols):
             if head := _build_head(utterance, construction, match):
                 heads.setdefault(head.verb_index, head)

@@ -20,11 +20,13 @@ MAX_FOCUS_DISTANCE = 8
 MAX_DIGRESSION_COUNT = 2
 
 WHEN_QUESTION = compile_pattern(
-    """by when | when (by | for | $) | how (soon | quickly | long) | when (do | can | could | will | would) (you | he | she | they | we)
-    | (what | which) (day | date) | (the | a | your) (deadline | timeline | timeframe | eta) | when (is | does) (it | that)"""
+    """by when | when (by | for | $) | how (soon | quickly | long)
+    | when (do | can | could | will | would) (you | he | she | they | we) | (what | which) (day | date)
+    | (the | a | your) (deadline | timeline | timeframe | eta) | when (is | does) (it | that)"""
 )
 PRO_VERB_PHRASE = compile_pattern(
-    "<generic_verb> <preposition>? (all of?)? <object_pronoun>? (done | sorted | finished | ready | a _ | <particle> | <tail> | <preposition> _+)*"
+    """<generic_verb> <preposition>? (all of?)? <object_pronoun>?
+    (done | sorted | finished | ready | a _ | <particle> | <tail> | <preposition> _+)*"""
 )
 
 

@@ -34,20 +34,25 @@ DELIVERY_LEAD = compile_pattern(
 DUE_LEAD = compile_pattern(
     f"""((is | 's | are)? due (in | back)? | (deadline | cutoff | cut-off) _{{0,4}} (is | 's)
     | (must | (has | have | need | needs | is got | 's got) to) (be | go) {DELIVERED}
-    | (need | needs | want | wants | expect | expects | asked for) ((?P<object> {PRONOUN}) | _{{1,5}}?) {DELIVERED}?) $"""
+    | (need | needs | want | wants | expect | expects | asked for) ((?P<object> {PRONOUN}) | _{{1,5}}?) {DELIVERED}?)
+    $"""
 )
 REPORT_LEAD = compile_pattern(
     f"(he | she | they | NAME) _? (said | says | promised | reckons | thinks) {APPROXIMATELY}* $"
 )
 APPROVAL_TAIL = compile_pattern(
-    """('s | is | would be | will be | should be)? (fine | okay | ok | good | better | doable | great | perfect | easier
-    | all right | alright | ideal | time enough | safer | more? realistic | possible | too (soon | late) | soon enough | enough time | plenty) | works | work | suits | it is | then $ | instead | at the latest | will do"""
+    """('s | is | would be | will be | should be)?
+    (fine | okay | ok | good | better | doable | great | perfect | easier | all right | alright | ideal | time enough
+    | safer | more? realistic | possible | too (soon | late) | soon enough | enough time | plenty) | works | work
+    | suits | it is | then $ | instead | at the latest | will do"""
 )
 OPPORTUNITY_LEAD = compile_pattern(
-    "i (am | will be) (going | passing | seeing | meeting | heading | driving | (over | up | down | in)? there) _{0,5} $"
+    """i (am | will be) (going | passing | seeing | meeting | heading | driving | (over | up | down | in)? there)
+    _{0,5} $"""
 )
 CORRECTION_MARKER = compile_pattern(
-    "actually | sorry | wait | hang on | make (it | that) | i (mean | meant) | second thought | second thoughts | instead | ^ no"
+    """actually | sorry | wait | hang on | make (it | that) | i (mean | meant) | second thought | second thoughts
+    | instead | ^ no"""
 )
 NEGATION_LEAD = compile_pattern("(not (do | make | manage | by)? | no way) $")
 

@@ -10,7 +10,8 @@ from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
 
 NON_TASK_VERB = compile_pattern("(?! <task_phrase> | go back to the <role_noun>) <non_task_verb>")
 NON_TASK_PHRASE = compile_pattern(
-    "(?! take care of | sit down with | (summarise | summarize) the) <non_task_phrase> | tell $ | give (me | us) $ | _ (something | anything) else"
+    """(?! take care of | sit down with | (summarise | summarize) the) <non_task_phrase> | tell $ | give (me | us) $
+    | _ (something | anything) else"""
 )
 GENERIC_PHRASE = compile_pattern("<generic_verb>")
 AGENT_NOUN_PATTERN = re.compile("(er|or|ist|ian|ant|man|men)s?$")
@@ -23,7 +24,8 @@ SPECULATION = compile_pattern("<speculation_marker>")
 HEDGE = compile_pattern("<hedge> that? $")
 CONDITION = compile_pattern("(if | unless) (?! <politeness_condition>) (?P<subject> _)")
 QUOTATION = compile_pattern(
-    "(he | she | they | NAME | i | you) _? <reporting_verb> that? (i | we) | (keeps | keep | always) (saying | says | say | promising) _"
+    """(he | she | they | NAME | i | you) _? <reporting_verb> that? (i | we)
+    | (keeps | keep | always) (saying | says | say | promising) _"""
 )
 SUBORDINATOR = compile_pattern(
     "(when | whenever | how | what | why | where | before | until | whether | than | unless | nobody) $"
@@ -31,7 +33,8 @@ SUBORDINATOR = compile_pattern(
 ABSENCE = compile_pattern(
     """take (the | a | some)? _? off $ | take (a | some | annual)? (leave | holiday | vacation)
     | (pick up | collect | get | fetch | drop off) (my | the) (kids | son | daughter | children)
-    | catch (a | my | the) (train | bus | flight | plane) | (run | drop | drop off | jump | head | shoot | fly | hop off) $
+    | catch (a | my | the) (train | bus | flight | plane)
+    | (run | drop | drop off | jump | head | shoot | fly | hop off) $
     | (fly | travel | head | go | drive) <particle>? to (NAME | _ $)"""
 )
 

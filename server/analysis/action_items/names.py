@@ -23,7 +23,8 @@ AFTER_NAME = compile_pattern(
     | to <work_verb> (the | a | an)"""
 )
 BEFORE_NAME = compile_pattern(
-    "(thanks | thank you | cheers | hi | hello | hey | morning | i am | this is | it is | name is | (speaking | talking) (to | with) | over to | you | <title>) $"
+    """(thanks | thank you | cheers | hi | hello | hey | morning | i am | this is | it is | name is
+    | (speaking | talking) (to | with) | over to | you | <title>) $"""
 )
 
 

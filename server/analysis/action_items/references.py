@@ -17,7 +17,8 @@ MIN_SALIENCE = -2.5
 PRONOUN_SUBJECT = compile_pattern("<opener>* (i think)? <finite_auxiliary>? (it | that | they)")
 PREDICATE_LEAD = compile_pattern("(it | that | they | one) (is | was | are | 's) (just | only | like | all)? $")
 OBJECT_PREPOSITION_LEAD = compile_pattern(
-    "((what | how) about | (looking | asking | asked | ask | waiting | chasing | due) (for | on) | (out | short) of | low on) $"
+    """((what | how) about | (looking | asking | asked | ask | waiting | chasing | due) (for | on) | (out | short) of
+    | low on) $"""
 )
 
 

@@ -13,7 +13,8 @@ MAX_REPLY_LENGTH = 2
 
 HESITATION = "(oh | well | so | ooh | sorry | actually | honestly | ha | NAME)*"
 COMMITMENT = compile_pattern(
-    f"{HESITATION} <agreement>* (<commitment> (?! not | be) | i (will | can | shall) ($ | do | <agreement> | <tail> | i | DATE))"
+    f"""{HESITATION} <agreement>* (<commitment> (?! not | be)
+    | i (will | can | shall) ($ | do | <agreement> | <tail> | i | DATE))"""
 )
 AGREEMENT = compile_pattern(f"{HESITATION} (<agreement> (?! not | you | we) | _{{0,4}} (thanks | thank you))")
 # "No" refuses only before a new clause: "no bother" and "no wahala" accept.
@@ -32,17 +33,20 @@ HANDOVERS = {
         f"(leave | give | hand | pass | assign | reassign) {IT} over? (with | to) {OWNER}"
     ),
     "That's you, Ana.": compile_pattern(
-        f"{IT} (is | 's | are | will be | would be | can be) (on | with | for | down to | one for)? (?P<owner> me | mine | yours | you (two | both | and NAME+)?) (?= $ | <tail> | please | NAME | DATE | i)"
+        f"""{IT} (is | 's | are | will be | would be | can be) (on | with | for | down to | one for)?
+        (?P<owner> me | mine | yours | you (two | both | and NAME+)?) (?= $ | <tail> | please | NAME | DATE | i)"""
     ),
     "That one goes to Ana.": compile_pattern(
         f"{IT} ((is | 's) (on | down to | one for) | goes to | can go to) {OWNER}"
     ),
     "Put me down for that.": compile_pattern(f"(put | sign | count) {OWNER} (down | up | in)"),
     "I can.": compile_pattern(
-        f"^ <opener>* (?P<owner> i | {PEOPLE}) (can | will | could | volunteer | am happy to | do not mind) (<tail> | DATE)* $"
+        f"""^ <opener>* (?P<owner> i | {PEOPLE}) (can | will | could | volunteer | am happy to | do not mind)
+        (<tail> | DATE)* $"""
     ),
     "Ana's on it.": compile_pattern(
-        f"(?P<owner> i | {PEOPLE} | <team>) ((am | is | 's | are) on | (have | has | 's) got) {IT} (?= $ | <tail> | DATE)"
+        f"""(?P<owner> i | {PEOPLE} | <team>) ((am | is | 's | are) on | (have | has | 's) got) {IT}
+        (?= $ | <tail> | DATE)"""
     ),
     "Me.": compile_pattern("^ <opener>* (?P<owner> me | mine) (<tail> | i (guess | suppose))* $"),
 }

@@ -21,25 +21,28 @@ NEW_DATE = "(<particle> | to | till | until | for | now | forward)* (?P<date> DA
 REVISIONS = {
     "The report slips to Tuesday.": compile_pattern(
         f"""TASK+ (<finite_auxiliary> | going to | <padding> | been | be | being | got)*
-        (slip | slips | slipped | slipping | move | moves | moved | moving | pushed | delayed | postponed | wait | due | now
-        | (needs | has | have | need | got) to (be | go) _? | (not | will) be (ready | done | finished)?) {NEW_DATE}"""
+        (slip | slips | slipped | slipping | move | moves | moved | moving | pushed | delayed | postponed | wait | due
+        | now | (needs | has | have | need | got) to (be | go) _? | (not | will) be (ready | done | finished)?)
+        {NEW_DATE}"""
     ),
     "Push the report to Tuesday.": compile_pattern(
         f"""(push | pushing | pushed | move | moving | moved | bring | postpone | delay | extend | make | need | want
         | (deadline | date) (for | on)) TASK+ (is | 's | done | ready)? {NEW_DATE}"""
     ),
     "On the report, make that Tuesday.": compile_pattern(
-        f"TASK+ _{{0,8}}? (make (it | that) | let us say | (that | it) (is now | can wait | will be) | need (it | that | them | those)) {NEW_DATE}"
+        f"""TASK+ _{{0,8}}? (make (it | that) | let us say | (that | it) (is now | can wait | will be)
+        | need (it | that | them | those)) {NEW_DATE}"""
     ),
     "Tuesday is fine for the report.": compile_pattern(
         "(?P<date> DATE+) ((is | 's) (fine | okay | better) | works | then)? for TASK+"
     ),
     "Tom takes over the report.": compile_pattern(
-        f"""{OWNER} now? (takes | (took | has taken | 's taken) over | owns | handles | gets | does | (has | have | 's) got? | (is | 's | am | are) on)
-        (over | on)? TASK+ (from _)? (?P<date> DATE+)?"""
+        f"""{OWNER} now? (takes | (took | has taken | 's taken) over | owns | handles | gets | does
+        | (has | have | 's) got? | (is | 's | am | are) on) (over | on)? TASK+ (from _)? (?P<date> DATE+)?"""
     ),
     "Give the report to Tom.": compile_pattern(
-        f"(give | giving | hand | handing | handed | reassign | reassigned | assign | leave) TASK+ over? (to | with) {OWNER}"
+        f"""(give | giving | hand | handing | handed | reassign | reassigned | assign | leave) TASK+ over? (to | with)
+        {OWNER}"""
     ),
     "The report goes to Tom.": compile_pattern(
         f"TASK+ ((goes | moves | passes) over? to | (is | 's) now with) {OWNER}"

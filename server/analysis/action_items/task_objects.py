@@ -22,7 +22,8 @@ PRONOUN_OBJECT = compile_pattern(
 )
 OMITTED_OBJECT = compile_pattern("_ (you | me | us)? (a _? (look | go | call | ring | shout))? <particle>? $")
 LATER_PRONOUN = compile_pattern(
-    "(on | for | about | of | at | with | to | in | into) (?P<pronoun> it | them | that | those | this | these | him | her) $"
+    """(on | for | about | of | at | with | to | in | into)
+    (?P<pronoun> it | them | that | those | this | these | him | her) $"""
 )
 SUBSTITUTE = compile_pattern(
     "_ (?! this | that | which | no) _ (?P<one> one | ones) ($ | <preposition>) | (more | another) $"

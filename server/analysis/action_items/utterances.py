@@ -31,7 +31,7 @@ class DeadlineMention:
 
 @dataclass(frozen=True)
 class Utterance:
-    """A sentence at position `index` of the meeting. `symbols` holds each token's word, NAME, DATE, or IT for the team."""
+    """The sentence at `index` of the meeting. `symbols` has each token's word, NAME, DATE, or IT for the team."""
 
     index: int
     speaker: str | None

@@ -15,7 +15,8 @@ CLAUSE_BREAK = compile_pattern(
 CONJUNCTION = compile_pattern("(and | then | plus) <padding>*")
 CONDITION = compile_pattern("if | when | where | which | who | (before | after | as) (<subject_pronoun> | you | it)")
 PRONOUN_CLAUSE = compile_pattern(
-    "<subject_pronoun> | (it | that | there | this | you | what | who | nobody | <someone>) (<finite_auxiliary> | needs)"
+    """<subject_pronoun> | (it | that | there | this | you | what | who | nobody | <someone>)
+    (<finite_auxiliary> | needs)"""
 )
 
 

@@ -14,9 +14,10 @@ AFTER_VOCATIVE = compile_pattern(
 )
 QUESTION_TO_LISTENER = compile_pattern("what about | how (is | are | about) | where are (we | you)")
 BEFORE_VOCATIVE = compile_pattern(
-    """(thanks | thank you | cheers | hi | hello | hey | morning | afternoon | evening | welcome | bye | sorry | please
-    | go ahead | go on | (^ | <opener> | hand | hand it) over to | over to you | (what | how) about you? | and you | start with you? | yes | yeah
-    | am i (speaking | talking) (to | with) | is (this | that) | well done | (good | nice | great) (one | point | work | job | question | idea)) $"""
+    """(thanks | thank you | cheers | hi | hello | hey | morning | afternoon | evening | welcome | bye | sorry
+    | please | go ahead | go on | (^ | <opener> | hand | hand it) over to | over to you | (what | how) about you?
+    | and you | start with you? | yes | yeah | am i (speaking | talking) (to | with) | is (this | that) | well done
+    | (good | nice | great) (one | point | work | job | question | idea)) $"""
 )
 OBJECT_VERBS = WORDS["contact_verb"] | WORDS["transfer_verb"] | {"want", "need", "expect", "have", "see"}
 NAME_LINKS = WORDS["preposition"] | {NAME, "or", "is", "am", "was", "'s", "than", "like", "the", "a", "an", "not"}

@@ -1,0 +1,29 @@
+"""The ways in which English introduces a task. Each pattern matches the words before the task's verb."""
+
+from collections.abc import Callable
+from dataclasses import replace
+
+from analysis.action_items.constructions import assignments, commitments, implied_verbs, needs, omissions, requests
+from analysis.action_items.constructions.fragments import PEOPLE
+from analysis.action_items.constructions.types import Construction, SpeechAct, VerbForm
+
+__all__ = ["CONSTRUCTIONS", "DEFINITIONS", "IMPERATIVE", "PEOPLE", "Construction", "SpeechAct", "VerbForm"]
+
+# When two constructions lead to the same verb, the earlier one wins.
+DEFINITIONS = (
+    *requests.DEFINITIONS,
+    *assignments.DEFINITIONS,
+    *commitments.DEFINITIONS,
+    *needs.DEFINITIONS,
+    *implied_verbs.DEFINITIONS,
+    *omissions.DEFINITIONS,
+)
+
+
+def _build_construction(define: Callable[[], Construction]) -> Construction:
+    return replace(define(), name=define.__name__.removeprefix("define_"))
+
+
+CONSTRUCTIONS = tuple(map(_build_construction, DEFINITIONS))
+# An imperative has no words before its verb, so it is tried only where no other construction matches.
+IMPERATIVE = _build_construction(requests.define_imperative)

@@ -1,0 +1,96 @@
+"""Constructions that give a task to a third party."""
+
+from analysis.action_items.constructions.fragments import DESCRIBED_PARTY, FUTURE, OBLIGATION, PEOPLE, TEAM, THIRD_PARTY
+from analysis.action_items.constructions.types import Construction, SpeechAct, VerbForm
+from analysis.action_items.vocabulary import compile_pattern
+
+
+def define_minutes_style() -> Construction:
+    """Example: "Ana to send the report by Friday"."""
+    pattern = (
+        f"(action (item | point)? (for | on)? | that is)? (?P<subject> {TEAM} | {PEOPLE} | <everyone> | all | me) to"
+    )
+    return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern), is_clause_initial=True)
+
+
+def define_action_label() -> Construction:
+    """Example: "Action for Imran and Joyce, trace the leak"."""
+    pattern = f"""(action | task | to-do | one | job) (item | point)? (for | on | to)?
+        (?P<subject> {TEAM} | {PEOPLE} | <everyone> | all | me) is? to?"""
+    return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern))
+
+
+def define_third_party_future() -> Construction:
+    """Example: "Legal is going to check the terms"."""
+    pattern = f"""{THIRD_PARTY} <padding>* ({FUTURE} | {OBLIGATION} | plans to
+        | (is | are | 's) (coming <particle>? | in)? DATE* to)"""
+    return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern))
+
+
+def define_third_party_promise() -> Construction:
+    """Example: "Desmond has offered to write the letters"."""
+    pattern = f"""{THIRD_PARTY} (has | have | 's | is)? (already | kindly)?
+        ((agreed | offered | promised | volunteered) to
+        | (said | says | say | promised | confirmed | told me) that? (he | she | they)
+        (will | would | can | is going to))"""
+    return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern))
+
+
+def define_delegation() -> Construction:
+    """Example: "I've asked Desmond to write the letters"."""
+    pattern = f"""((i | we) (have? (asked | told) | need | want | would like)
+        | (let us | can we | we will) (have | get | ask) | i will have) (?P<subject> {TEAM} | {PEOPLE}) to?"""
+    return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern))
+
+
+def define_described_party() -> Construction:
+    """Example: "The glaziers will fit the window on Tuesday"."""
+    pattern = f"(?P<subject> {DESCRIBED_PARTY}) ({FUTURE} | (is | are | 's) (coming <particle>? | in)? DATE* to)"
+    return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern), is_tentative=True)
+
+
+def define_third_party_option() -> Construction:
+    """Example: "Desmond can write the letters tomorrow"."""
+    pattern = f"{THIRD_PARTY} (can | should)"
+    return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern), is_tentative=True)
+
+
+def define_third_party_question() -> Construction:
+    """Example: "Can Legal check the terms by Friday?"."""
+    pattern = f"(can | could | let) (?P<subject> {TEAM} | {PEOPLE})"
+    return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern), is_tentative=True)
+
+
+def define_third_party_future_activity() -> Construction:
+    """Example: "Ana will be drafting the agenda"."""
+    pattern = f"{THIRD_PARTY} {FUTURE} <padding>* be"
+    return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern), VerbForm.GERUND)
+
+
+def define_third_party_activity() -> Construction:
+    """Example: "Ana's writing the announcement by Friday"."""
+    pattern = f"(?P<subject> {TEAM} | {PEOPLE} | {DESCRIBED_PARTY} | <everyone> | he | she) (is | are | 's)"
+    return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern), VerbForm.GERUND, is_tentative=True)
+
+
+def define_third_party_present() -> Construction:
+    """Example: "Ana sends the report on Friday"."""
+    pattern = f"(?P<subject> {PEOPLE} | <team> | <everyone>)"
+    return Construction(
+        SpeechAct.ASSIGNMENT, compile_pattern(pattern), VerbForm.PRESENT, is_tentative=True, is_clause_initial=True
+    )
+
+
+DEFINITIONS = (
+    define_minutes_style,
+    define_action_label,
+    define_third_party_future,
+    define_third_party_promise,
+    define_delegation,
+    define_described_party,
+    define_third_party_option,
+    define_third_party_question,
+    define_third_party_future_activity,
+    define_third_party_activity,
+    define_third_party_present,
+)

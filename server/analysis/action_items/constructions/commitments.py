@@ -1,0 +1,74 @@
+"""Constructions with which the speaker takes or offers to take a task."""
+
+from analysis.action_items.constructions.fragments import FUTURE, OBLIGATION
+from analysis.action_items.constructions.types import Construction, SpeechAct, VerbForm
+from analysis.action_items.vocabulary import compile_pattern
+
+
+def define_commitment() -> Construction:
+    """Example: "I'll send the report"."""
+    pattern = f"(?P<subject> i) <padding>* ({FUTURE} | promise to | volunteer to) (do is (i will)?)?"
+    return Construction(SpeechAct.COMMITMENT, compile_pattern(pattern))
+
+
+def define_own_duty() -> Construction:
+    """Example: "I need to organise a pest inspection"."""
+    pattern = f"""(?P<subject> i) do? <padding>* {OBLIGATION} | remind me to | (note | reminder) to (self | myself) to?
+        | my (action | job | task | next step) item? is to"""
+    return Construction(SpeechAct.COMMITMENT, compile_pattern(pattern))
+
+
+def define_commitment_without_subject() -> Construction:
+    """Example: "Also need to order more gloves"."""
+    pattern = "^ <opener>* <padding>* (need to | got to | have to | must | going to | will | better)"
+    return Construction(SpeechAct.COMMITMENT, compile_pattern(pattern))
+
+
+def define_own_future_activity() -> Construction:
+    """Example: "I'll be sending the invitations"."""
+    pattern = f"(?P<subject> i) {FUTURE} <padding>* be"
+    return Construction(SpeechAct.COMMITMENT, compile_pattern(pattern), VerbForm.GERUND)
+
+
+def define_willingness() -> Construction:
+    """Example: "I don't mind collecting the forms"."""
+    pattern = "(?P<subject> i) ((do | would) not mind | am (up for | fine | okay) with?)"
+    return Construction(SpeechAct.COMMITMENT, compile_pattern(pattern), VerbForm.GERUND)
+
+
+def define_own_backlog() -> Construction:
+    """Example: "I've still got the care plans to review by Friday"."""
+    pattern = "(?P<subject> i) still? have still? got?"
+    return Construction(SpeechAct.COMMITMENT, compile_pattern(pattern), VerbForm.DELAYED_INFINITIVE, is_tentative=True)
+
+
+def define_own_activity() -> Construction:
+    """Example: "I'm sending the invitations tomorrow"."""
+    pattern = "(?P<subject> i) am (planning on)?"
+    return Construction(SpeechAct.COMMITMENT, compile_pattern(pattern), VerbForm.GERUND, is_tentative=True)
+
+
+def define_offer() -> Construction:
+    """Example: "I can print the flyers tomorrow"."""
+    pattern = """(?P<subject> i) (can | could | should | ought to | (am | would be) (happy | glad) to | would like to
+        | want to | (may | might) as well) | ^ <opener>* happy to | let me | why do not i | how about i"""
+    return Construction(SpeechAct.OFFER, compile_pattern(pattern), is_tentative=True)
+
+
+def define_offer_question() -> Construction:
+    """Example: "Shall I print the flyers tomorrow?"."""
+    pattern = "(shall | should) (?P<subject> i) | (want | like | need) me to"
+    return Construction(SpeechAct.OFFER, compile_pattern(pattern), is_tentative=True)
+
+
+DEFINITIONS = (
+    define_commitment,
+    define_own_duty,
+    define_commitment_without_subject,
+    define_own_future_activity,
+    define_willingness,
+    define_own_backlog,
+    define_own_activity,
+    define_offer,
+    define_offer_question,
+)

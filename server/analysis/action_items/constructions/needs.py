@@ -1,0 +1,67 @@
+"""Constructions that state the work or its result rather than who does it."""
+
+from analysis.action_items.constructions.fragments import FUTURE, OBLIGATION, WANT
+from analysis.action_items.constructions.types import Construction, SpeechAct, VerbForm
+from analysis.action_items.vocabulary import compile_pattern
+
+
+def define_shared_need() -> Construction:
+    """Example: "We need to raise the threshold"."""
+    pattern = f"""(we | <someone>) (do | will | (are | is | 's) going to)? <padding>* {OBLIGATION}"""
+    return Construction(SpeechAct.NEED, compile_pattern(pattern))
+
+
+def define_proposal() -> Construction:
+    """Example: "We should update the price list this week"."""
+    pattern = (
+        "(we | <someone>) <padding>* (should | ought to) | (can | could) we | (next step | action | action item) is to"
+    )
+    return Construction(SpeechAct.NEED, compile_pattern(pattern), is_tentative=True)
+
+
+def define_shared_plan() -> Construction:
+    """Example: "We'll ship the replacement on Monday"."""
+    pattern = f"(?P<subject> we | they) <padding>* {FUTURE} | let us"
+    return Construction(SpeechAct.PLAN, compile_pattern(pattern), is_tentative=True)
+
+
+def define_passive_need() -> Construction:
+    """Example: "The register has to be audited"."""
+    pattern = f"(will | is going to)? <padding>* ({OBLIGATION} <padding>* (be | get) | needs | need | wants)"
+    return Construction(SpeechAct.NEED, compile_pattern(pattern), VerbForm.PASSIVE)
+
+
+def define_outgoing_object() -> Construction:
+    """Example: "The newsletter has to go out by Friday"."""
+    pattern = f"<padding>* {OBLIGATION} (?= go (out | in | off | back | to))"
+    return Construction(SpeechAct.NEED, compile_pattern(pattern), VerbForm.PASSIVE, implied_verb="send")
+
+
+def define_passive_plan() -> Construction:
+    """Example: "The minutes are to be circulated by Friday"."""
+    pattern = "(should | (is | are)? to) be"
+    return Construction(SpeechAct.PLAN, compile_pattern(pattern), VerbForm.PASSIVE, is_tentative=True)
+
+
+def define_requested_result() -> Construction:
+    """Example: "Gurpreet, I need the locations marked by Thursday"."""
+    pattern = f"i {WANT} | (can | could) i (have | get)"
+    return Construction(SpeechAct.REQUEST, compile_pattern(pattern), VerbForm.RESULT)
+
+
+def define_needed_result() -> Construction:
+    """Example: "We need the gutters cleared"."""
+    pattern = f"we {WANT}"
+    return Construction(SpeechAct.NEED, compile_pattern(pattern), VerbForm.RESULT)
+
+
+DEFINITIONS = (
+    define_shared_need,
+    define_proposal,
+    define_shared_plan,
+    define_passive_need,
+    define_outgoing_object,
+    define_passive_plan,
+    define_requested_result,
+    define_needed_result,
+)

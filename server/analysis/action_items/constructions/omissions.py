@@ -1,0 +1,27 @@
+"""Constructions that report undone work. It becomes a task once someone takes it."""
+
+from analysis.action_items.constructions.types import Construction, SpeechAct, VerbForm
+from analysis.action_items.vocabulary import compile_pattern
+
+
+def define_unfinished_work() -> Construction:
+    """Example: "Nobody has booked the room. I'll do it"."""
+    pattern = """(has | have) (you | we | <someone> | NAME+) | (i | we) <padding>* have not (yet | even)?
+        | (nobody | no one) (has | 's)"""
+    return Construction(SpeechAct.OMISSION, compile_pattern(pattern), VerbForm.PARTICIPLE, is_tentative=True)
+
+
+def define_neglected_object() -> Construction:
+    """Example: "The generator hasn't been tested. I'll do it"."""
+    pattern = "still? (has | have | 's | is) (not | never) (yet | even)? been"
+    return Construction(SpeechAct.OMISSION, compile_pattern(pattern), VerbForm.PASSIVE, is_tentative=True)
+
+
+def define_forgotten_work() -> Construction:
+    """Example: "I forgot to book the room. I'll do it"."""
+    pattern = """did (you | we | <someone> | NAME+) ever? (manage to | get a chance to)?
+        | (forgot | meant | meaning | (was | were) (supposed | going) | not had (time | a chance) | yet) to"""
+    return Construction(SpeechAct.OMISSION, compile_pattern(pattern), is_tentative=True)
+
+
+DEFINITIONS = (define_unfinished_work, define_neglected_object, define_forgotten_work)

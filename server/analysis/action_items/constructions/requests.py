@@ -1,0 +1,111 @@
+"""Constructions that ask the addressee, or anyone, to do something."""
+
+from analysis.action_items.constructions.fragments import ADDRESSEE, FUTURE, OBLIGATION
+from analysis.action_items.constructions.types import Construction, SpeechAct, VerbForm
+from analysis.action_items.vocabulary import compile_pattern
+
+
+def define_question_request() -> Construction:
+    """Example: "Could you review the contract?"."""
+    pattern = f"(can | could | would | will | might) {ADDRESSEE}"
+    return Construction(SpeechAct.REQUEST, compile_pattern(pattern))
+
+
+def define_indirect_request() -> Construction:
+    """Example: "Any chance you could review the contract?"."""
+    pattern = f"""(if | any chance | something | (do you)? (think | reckon) | hoping | any way | maybe | perhaps)
+        {ADDRESSEE} (could | can | would) | (how about | why do not | (i will | i would) ask that) you"""
+    return Construction(SpeechAct.REQUEST, compile_pattern(pattern))
+
+
+def define_willingness_request() -> Construction:
+    """Example: "Are you able to review the contract?"."""
+    pattern = f"""(are | would | will | do) {ADDRESSEE} be? still?
+        (able | okay | ok | happy | willing | all right | alright | good | free | have time | want | like) to"""
+    return Construction(SpeechAct.REQUEST, compile_pattern(pattern))
+
+
+def define_mind_request() -> Construction:
+    """Example: "Would you mind reviewing the contract?"."""
+    pattern = f"""(would | do | are) {ADDRESSEE} (mind | okay with? | be? (up for | open to) | fancy)
+        | (^ | NAME) you? (mind | fancy)"""
+    return Construction(SpeechAct.REQUEST, compile_pattern(pattern), VerbForm.GERUND)
+
+
+def define_stated_request() -> Construction:
+    """Example: "I need you to review the contract"."""
+    pattern = f"""((i | we) (will | am going to | do)? <padding>*
+        (need | want | would like | would love | ask | am asking | leave it to | leave)
+        | (can | could | may) (i | we) <padding>* (ask | get | leave) | ^ need) {ADDRESSEE} to"""
+    return Construction(SpeechAct.REQUEST, compile_pattern(pattern))
+
+
+def define_stated_duty() -> Construction:
+    """Example: "You'll need to sign the contract by Friday"."""
+    pattern = f"""(?P<subject> you) (will | are going to)? <padding>* {OBLIGATION}
+        | your (job | task | action | homework) _? is to"""
+    return Construction(SpeechAct.REQUEST, compile_pattern(pattern), is_tentative=True)
+
+
+def define_stated_future() -> Construction:
+    """Example: "Murugan, you send the samples by Wednesday"."""
+    pattern = f"""(?P<subject> you (two | both | and NAME+)? | the two of you)
+        ({FUTURE} | should | can | are to | get to | (want | okay | good | happy | able) to)?
+        (?! have | get | go | look | sound)"""
+    return Construction(SpeechAct.REQUEST, compile_pattern(pattern), is_tentative=True, is_clause_initial=True)
+
+
+def define_stated_activity() -> Construction:
+    """Example: "Ana, you're booking the venue by Friday"."""
+    pattern = f"(?P<subject> you (two | both | and NAME+)?) ({FUTURE} <padding>* be | are)"
+    return Construction(SpeechAct.REQUEST, compile_pattern(pattern), VerbForm.GERUND, is_tentative=True)
+
+
+def define_polite_imperative() -> Construction:
+    """Example: "Don't forget to lock the gate"."""
+    pattern = """(?P<subject> <everyone>)? (please | kindly | (do not forget | remember | be sure | make sure) to
+        | make sure that? you)"""
+    return Construction(SpeechAct.REQUEST, compile_pattern(pattern))
+
+
+def define_open_request() -> Construction:
+    """Example: "Who can call the venue?"."""
+    pattern = """who (can | could | wants to | would like to | is (able | free | willing | happy) to | has time to)
+        | (can | could | would | will) <someone> | (does | is)? <someone> (want | able | free | willing | happy) to
+        | (any | a) (volunteer | volunteers | takers) to | (need | needs | want) <someone> to
+        | if <someone> (could | can)"""
+    return Construction(SpeechAct.NEED, compile_pattern(pattern))
+
+
+def define_open_future() -> Construction:
+    """Example: "Who's going to call the venue tomorrow?"."""
+    pattern = "who (will | is going to | should)"
+    return Construction(SpeechAct.NEED, compile_pattern(pattern), is_tentative=True)
+
+
+def define_open_question() -> Construction:
+    """Example: "Who's booking the venue by Friday?"."""
+    pattern = "who (is | fancies) | <someone> (fancy | up for | mind | feel like) | (volunteers | takers) for"
+    return Construction(SpeechAct.NEED, compile_pattern(pattern), VerbForm.GERUND, is_tentative=True)
+
+
+def define_imperative() -> Construction:
+    """Example: "Email the contract today"."""
+    pattern = "<opener>* (?P<subject> <everyone>)?"
+    return Construction(SpeechAct.REQUEST, compile_pattern(pattern), is_tentative=True)
+
+
+DEFINITIONS = (
+    define_question_request,
+    define_indirect_request,
+    define_willingness_request,
+    define_mind_request,
+    define_stated_request,
+    define_stated_duty,
+    define_stated_future,
+    define_stated_activity,
+    define_polite_imperative,
+    define_open_request,
+    define_open_future,
+    define_open_question,
+)
