@@ -9,11 +9,12 @@ DocumentErrorCode = Literal[
     "file_too_large",
     "too_many_pages",
     "document_too_long",
+    "processing_failed",
 ]
 
 
 class DocumentError(Exception):
-    """A fault of the document, which a retry cannot fix."""
+    """A failure that another attempt cannot fix."""
 
     def __init__(self, code: DocumentErrorCode, detail: str) -> None:
         super().__init__(code, detail)

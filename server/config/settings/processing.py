@@ -7,6 +7,9 @@ from config.settings.environment import DATA_DIRECTORY, env
 MODEL_DIRECTORY = Path(env.str("MODEL_DIRECTORY", default=str(DATA_DIRECTORY / "models")))
 DOWNLOAD_MODELS = env.bool("DOWNLOAD_MODELS", default=False)
 
+# The installed Tesseract models that read scanned pages, such as "eng+deu".
+OCR_LANGUAGES = env.str("OCR_LANGUAGES", default="eng")
+
 LANGUAGE_MODEL_URL = env.str("LANGUAGE_MODEL_URL", default="") or None
 LANGUAGE_MODEL_NAME = env.str("LANGUAGE_MODEL_NAME", default="llama3.1")
 

@@ -1,0 +1,32 @@
+"""Recognizes headings by their wording."""
+
+from analysis.passages import get_marker_length, has_final_mark
+from documents.characters import is_numeric
+from documents.wrapping import FIELD_PATTERN
+
+MAX_HEADING_LENGTH = 120
+MAX_UNSTYLED_WORD_COUNT = 9
+MAX_MINOR_WORD_LENGTH = 4
+
+
+def can_be_heading(text: str) -> bool:
+    """Tells whether bold or large text is a heading, and not an emphasized sentence or amount."""
+    title = text[get_marker_length(text) :]
+    is_sentence = has_final_mark(title) and not title.endswith("?") and len(title.split()) > 3
+    is_value = is_numeric(title.rpartition(": ")[2])
+    return 0 < len(title) <= MAX_HEADING_LENGTH and not (is_sentence or is_value or title.endswith((",", ";")))
+
+
+def is_unstyled_heading(text: str, next_text: str) -> bool:
+    """Examples: "PAYMENT TERMS", and "4. Late Payment" above a sentence."""
+    title = text[get_marker_length(text) :]
+    words = title.split()
+    if len(words) > MAX_UNSTYLED_WORD_COUNT or not text[0].isalnum() or not can_be_heading(text):
+        return False
+    if FIELD_PATTERN.match(title) or any(is_numeric(word) and not word.isalnum() for word in words):
+        return False
+    is_title_case = title[0].isupper() and not any(
+        word.islower() and len(word) > MAX_MINOR_WORD_LENGTH for word in words[3:]
+    )
+    is_above_sentence = has_final_mark(next_text) and len(next_text) > len(text)
+    return title.isupper() or (is_title_case and is_above_sentence and not title.endswith((".", "!")))

@@ -1,0 +1,77 @@
+"""Groups the fragments of one region into horizontal bands: a line of prose, or a table row with wrapped cells."""
+
+from collections.abc import Iterator, Mapping, Sequence
+from itertools import chain, pairwise
+
+from documents.characters import is_numeric
+from documents.layout.boxes import TextBox, group_lines, is_same_size, measure_horizontal_overlap
+from documents.layout.direction import is_right_to_left
+from documents.layout.paragraphs import merge_lines
+from documents.wrapping import FIELD_PATTERN
+
+# Consecutively drawn fragments, each below the one before.
+Stack = list[TextBox]
+# The cells of a row in reading order, or a single line.
+Band = list[TextBox]
+
+# Distances are in ems.
+MAX_LINE_GAP = 0.8
+MIN_BAND_OVERLAP = 0.35
+
+
+def build_bands(lines: Sequence[Sequence[TextBox]]) -> Iterator[Band]:
+    groups = group_stacks(build_stacks(lines))
+    for index, stacks in enumerate(groups):
+        cells = list(map(merge_lines, stacks))
+        adjacent_groups = [*groups[max(0, index - 1) : index], *groups[index + 1 : index + 2]]
+        if any(measure_horizontal_overlap(*pair) > 0 for pair in pairwise(cells)):
+            yield from map(order_cells, group_lines(chain.from_iterable(stacks)))
+        elif len(stacks) == 1 or are_separate_blocks(stacks, adjacent_groups):
+            yield from ([box] for box in sorted(chain.from_iterable(stacks), key=lambda box: box.index))
+        else:
+            yield order_cells(cells)
+
+
+def build_stacks(lines: Sequence[Sequence[TextBox]]) -> list[Stack]:
+    lines_by_fragment = {fragment: line for line in lines for fragment in line}
+    stacks: list[Stack] = []
+    for fragment in sorted(lines_by_fragment, key=lambda box: box.index):
+        if stacks and is_stacked(stacks[-1][-1], fragment, lines_by_fragment):
+            stacks[-1].append(fragment)
+        else:
+            stacks.append([fragment])
+    return stacks
+
+
+def is_stacked(upper: TextBox, lower: TextBox, lines_by_fragment: Mapping[TextBox, Sequence[TextBox]]) -> bool:
+    if not upper.top < lower.top < upper.bottom + MAX_LINE_GAP * upper.font_size or not is_same_size(upper, lower):
+        return False
+    # A line that spans several cells of the other line lies outside the table.
+    above = [box for box in lines_by_fragment[upper] if measure_horizontal_overlap(box, lower) > 0]
+    below = [box for box in lines_by_fragment[lower] if measure_horizontal_overlap(box, upper) > 0]
+    if above != [upper] or below != [lower]:
+        return False
+    are_labels = upper.text.endswith(":") and lower.text.endswith(":")
+    is_in_row = len(lines_by_fragment[lower]) > 1 and not FIELD_PATTERN.match(lower.text)
+    return not (is_in_row and (are_labels or (is_numeric(upper.text) and is_numeric(lower.text))))
+
+
+def group_stacks(stacks: Sequence[Stack]) -> list[list[Stack]]:
+    """Returns the groups that overlap vertically, from top to bottom, each from left to right."""
+    groups: list[list[Stack]] = []
+    bottom = float("-inf")
+    for stack in sorted(stacks, key=lambda stack: stack[0].top):
+        if stack[0].top > bottom - MIN_BAND_OVERLAP * stack[0].font_size:
+            groups.append([])
+        groups[-1].append(stack)
+        bottom = max(bottom, stack[-1].bottom)
+    return [sorted(group, key=lambda stack: stack[0].left) for group in groups]
+
+
+def are_separate_blocks(stacks: Sequence[Stack], adjacent_groups: Sequence[Sequence[Stack]]) -> bool:
+    """Example: the sender's address beside the recipient's."""
+    return all(len(stack) > 1 for stack in stacks) and all(len(group) != len(stacks) for group in adjacent_groups)
+
+
+def order_cells(cells: Band) -> Band:
+    return cells[::-1] if is_right_to_left("".join(cell.text for cell in cells)) else cells

@@ -1,0 +1,62 @@
+"""Gives each cell of a table the label of the header cell above it."""
+
+from collections.abc import Sequence
+
+from documents.layout.bands import Band
+from documents.layout.boxes import TextBox, measure_horizontal_overlap
+from documents.tables import format_row, is_header_row
+
+# In ems. A wider gap ends a table.
+MAX_ROW_GAP = 2.2
+
+
+def format_rows(bands: Sequence[Band]) -> dict[int, str]:
+    """Returns the text of each band that has several cells, by its index."""
+    texts = {}
+    header: Band = []
+    for index, band in enumerate(bands):
+        if header and not is_inside_table(band, bands[index - 1], header):
+            header = []
+        if len(band) == 1:
+            continue
+        is_bold = all(cell.is_bold for cell in band)
+        can_start_table = index == 0 or len(bands[index - 1]) != len(band) or is_apart(bands[index - 1], band)
+        next_row = next((other for other in bands[index + 1 : index + 3] if len(other) > 1), [])
+        is_header = (
+            can_start_table
+            and (is_bold or not header)
+            and match_labels(next_row, band)
+            and is_header_row(list_texts(band), list_texts(next_row), is_styled=is_bold)
+        )
+        texts[index] = format_row(list_texts(band), () if is_header else match_labels(band, header))
+        if is_header:
+            header = band
+    return texts
+
+
+def list_texts(band: Band) -> list[str]:
+    return [cell.text for cell in band]
+
+
+def is_inside_table(band: Band, previous_band: Band, header: Band) -> bool:
+    """A single line is inside when it is a subheading, which does not reach the columns of values."""
+    if is_apart(previous_band, band):
+        return False
+    return len(band) > 1 or all(measure_horizontal_overlap(band[0], cell) < 0 for cell in header[1:])
+
+
+def is_apart(upper: Band, lower: Band) -> bool:
+    gap = min(cell.top for cell in lower) - max(cell.bottom for cell in upper)
+    return gap > MAX_ROW_GAP * lower[0].font_size
+
+
+def match_labels(row: Band, header: Band) -> list[str]:
+    """Returns no label when the cells do not fall under distinct header cells. The first cell names the row."""
+    if not header or not row:
+        return []
+    header_cells = [find_header_cell(cell, header) for cell in row[1:]]
+    return ["", *list_texts(header_cells)] if len(set(header_cells)) == len(header_cells) else []
+
+
+def find_header_cell(cell: TextBox, header: Band) -> TextBox:
+    return max(header, key=lambda header_cell: measure_horizontal_overlap(cell, header_cell))

@@ -1,0 +1,76 @@
+import zipfile
+import zlib
+from pathlib import Path
+
+from docx2python.bullets_and_numbering import BulletGenerator
+from docx2python.docx_reader import DocxReader
+from lxml import etree
+
+from documents.blocks import DocumentText
+from documents.errors import DocumentError
+from documents.limits import MAX_PAGE_COUNT, MAX_UNPACKED_SIZE, MAX_XML_SIZE, check_limit
+from documents.word.body import BodyReader
+from documents.word.elements import Element, get_attribute, get_name, get_property
+from documents.word.runs import RunReader
+
+HEADING_STYLE_NAMES = ("heading", "title", "subtitle")
+ENCRYPTED_ENTRY_FLAG = 0x1
+PACKAGE_ERRORS = (
+    zipfile.BadZipFile,
+    zlib.error,
+    etree.LxmlError,
+    EOFError,
+    LookupError,
+    ValueError,
+    NotImplementedError,
+)
+
+
+def read_docx(path: Path) -> DocumentText:
+    try:
+        with DocxReader(path) as package:
+            check_archive(package.zipf)
+            document = read_package(package)
+    except PACKAGE_ERRORS as error:
+        raise DocumentError("corrupt_file", f"Reading the Word package raised {type(error).__name__}") from error
+    check_limit("page_count", document.page_count, MAX_PAGE_COUNT, "too_many_pages")
+    return document
+
+
+def check_archive(archive: zipfile.ZipFile) -> None:
+    entries = archive.infolist()
+    if any(entry.flag_bits & ENCRYPTED_ENTRY_FLAG for entry in entries):
+        raise DocumentError("password_protected", "The archive is encrypted")
+    if any(entry.compress_type not in (zipfile.ZIP_STORED, zipfile.ZIP_DEFLATED) for entry in entries):
+        raise DocumentError("corrupt_file", "The archive has a compression method that Word does not use")
+    check_limit("unpacked_size", sum(entry.file_size for entry in entries), MAX_UNPACKED_SIZE)
+    xml_size = sum(entry.file_size for entry in entries if entry.filename.endswith((".xml", ".rels")))
+    check_limit("xml_size", xml_size, MAX_XML_SIZE)
+
+
+def read_package(package: DocxReader) -> DocumentText:
+    [root] = parse_parts(package, "officeDocument")
+    if get_name(root) != "document":
+        raise DocumentError("corrupt_file", f"root_element={get_name(root)} is not that of a Word document")
+    notes = {
+        (get_name(note), get_attribute(note, "id")): note
+        for part in [*parse_parts(package, "footnotes"), *parse_parts(package, "endnotes")]
+        for note in part
+    }
+    heading_style_ids = {
+        get_attribute(style, "styleId")
+        for part in parse_parts(package, "styles")
+        for style in part
+        if (get_property(style, "name") or "").lower().startswith(HEADING_STYLE_NAMES)
+    }
+    runs = RunReader(notes)
+    blocks = list(BodyReader(runs, BulletGenerator(package.numId2Attrs), heading_style_ids).read_blocks(root))
+    return DocumentText(runs.page, blocks)
+
+
+def parse_parts(package: DocxReader, part_type: str) -> list[Element]:
+    """The library's own `root_element` merges adjacent runs, whatever their formatting."""
+    paths = {part.path for part in package.files_of_type(part_type) if "glossary" not in part.path}
+    check_limit("xml_size", sum(package.zipf.getinfo(path).file_size for path in paths), MAX_XML_SIZE)
+    parser = etree.XMLParser(resolve_entities=False, remove_comments=True, remove_pis=True)
+    return [etree.parse(package.zipf.open(path), parser).getroot() for path in sorted(paths)]
