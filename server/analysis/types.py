@@ -40,6 +40,7 @@ class ActionItem:
     due_date: date | None = None
     deadline_expression: str | None = None
     spans: tuple[EvidenceSpan, ...] = ()
+    is_done: bool = False
 
 
 @dataclass(frozen=True)

@@ -1,0 +1,133 @@
+"""Answers from the brief's own lines and tasks, which hold the user's edits and what later sessions changed."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import replace
+
+from analysis.answers.content import Content
+from analysis.answers.facts import FactType, find_fact_type
+from analysis.answers.matching import has_topic
+from analysis.answers.questions import Question, extract_people, parse_question
+from analysis.answers.terms import build_alternation, split_words
+from analysis.dates import format_date
+from analysis.types import ActionItem, Answer, BriefLine
+
+# In order of precedence. The word class `NAME_request` holds the phrases that ask for each.
+SUBJECTS = ("deadlines", "tasks", "follow_ups", "decisions", "key_numbers", "concerns", "key_points", "summary")
+SUBJECT_PATTERNS = {subject: re.compile(build_alternation(f"{subject}_request")) for subject in SUBJECTS}
+SCOPE_PATTERN = re.compile(build_alternation("scope"))
+OWNER_SEPARATOR_PATTERN = re.compile(r",? and |, ")
+EVERYONE = "Everyone"
+MAX_LINE_COUNT = 20
+
+
+def answer_from_brief(text: str, content: Content) -> Answer | None:
+    """Return None when the question is not about the brief, or the brief has nothing on it."""
+    owners = {name for task in content.brief.action_items for name in list_owners(task)} - {EVERYONE}
+    people = owners | content.speakers
+    subject, topic_text = extract_subject(text)
+    question = replace(parse_question(topic_text, people), fact_type=find_fact_type(text))
+    if subject in ("tasks", "deadlines"):
+        lines = list_requested_tasks(subject, question, content, is_own=is_first_person(text))
+    elif subject:
+        lines = list_section_lines(subject, question, content)
+    else:
+        lines = []
+    lines = lines or find_fact_lines(parse_question(text, people), content)
+    return join_lines(lines) if lines else None
+
+
+def extract_subject(text: str) -> tuple[str | None, str]:
+    """Return the part of the brief that a question asks for, and the question's other words."""
+    text = " ".join(split_words(text))
+    subject = next((subject for subject, pattern in SUBJECT_PATTERNS.items() if pattern.search(text)), None)
+    for pattern in (*SUBJECT_PATTERNS.values(), SCOPE_PATTERN):
+        text = pattern.sub("", text)
+    return subject, text
+
+
+def is_first_person(text: str) -> bool:
+    return not {"i", "my", "mine"}.isdisjoint(split_words(text))
+
+
+def list_section_lines(section_name: str, question: Question, content: Content) -> list[BriefLine]:
+    """What one person said, and the discussion of one topic, are left to the source."""
+    if question.speakers or question.fact_type or (question.terms and section_name in ("summary", "key_points")):
+        return []
+    lines = getattr(content.brief, section_name) or (content.brief.summary if section_name == "key_points" else ())
+    return [line for line in map(describe_line, lines) if has_topic(line.text, question)]
+
+
+def list_requested_tasks(subject: str, question: Question, content: Content, *, is_own: bool) -> list[BriefLine]:
+    """Answer "What does Ana have to do?" and "When is the report due?". Open tasks come first, by due date."""
+    if question.fact_type not in (None, FactType.OBLIGATION, FactType.DATE, FactType.PERSON):
+        return []
+    people = question.speakers or (content.user_names if is_own and content.speakers else ())
+    tasks = [
+        task
+        for task in content.brief.action_items
+        if has_topic(task.text, question)
+        and (not people or is_owned_by(task, list(people)))
+        and (task.due_date or subject == "tasks")
+        and (task.owner or question.fact_type != FactType.PERSON)
+    ]
+    tasks.sort(key=lambda task: (task.is_done, task.due_date is None, str(task.due_date)))
+    return list(map(describe_task, tasks))
+
+
+def find_fact_lines(question: Question, content: Content) -> list[BriefLine]:
+    """Answer "Who books the venue?" from a task, and "When is the launch?" from an edited line or a decision."""
+    if not question.terms:
+        return []
+    edited_lines = [] if question.speakers else select_fact_lines(content.edited_lines, question)
+    if edited_lines or question.fact_type is None:
+        return edited_lines
+    tasks = [describe_task(task) for task in content.brief.action_items if is_task_fact(task, question)]
+    return tasks or ([] if question.speakers else select_fact_lines(content.brief.decisions, question))
+
+
+def select_fact_lines(lines: Sequence[BriefLine], question: Question) -> list[BriefLine]:
+    described_lines = map(describe_line, lines)
+    return [line for line in described_lines if has_topic(line.text, question) and question.is_fact_stated(line.text)]
+
+
+def is_task_fact(task: ActionItem, question: Question) -> bool:
+    """The question must name the action: the due date of "Book the party" does not answer "When is the party?"."""
+    facts = {FactType.DATE: task.due_date, FactType.PERSON: task.owner}
+    if question.fact_type is None or not facts.get(question.fact_type) or not has_topic(task.text, question):
+        return False
+    verb = task.text.partition(" ")[0]
+    single_terms = (replace(question, terms=(replace(term, is_required=True),)) for term in question.terms)
+    has_action = any(has_topic(verb, single_term) for single_term in single_terms)
+    return has_action and (not question.speakers or is_owned_by(task, list(question.speakers)))
+
+
+def list_owners(task: ActionItem) -> list[str]:
+    return OWNER_SEPARATOR_PATTERN.split(task.owner) if task.owner else []
+
+
+def is_owned_by(task: ActionItem, people: Sequence[str]) -> bool:
+    named_owners, _ = extract_people(split_words(" and ".join(people)), list_owners(task))
+    return bool(named_owners) or task.owner == EVERYONE
+
+
+def describe_task(task: ActionItem) -> BriefLine:
+    """Example: "Ana: Send the report (due Friday 5 March 2027)"."""
+    owner = f"{task.owner}: " if task.owner else ""
+    notes = [f"due {format_date(task.due_date)}"] if task.due_date else []
+    notes += ["already done"] if task.is_done else []
+    suffix = f" ({', '.join(notes)})" if notes else ""
+    return BriefLine(f"{owner}{task.text.rstrip('.')}{suffix}", task.segment_indexes)
+
+
+def describe_line(line: BriefLine) -> BriefLine:
+    return BriefLine(f"{line.label}: {line.text}", line.segment_indexes) if line.label else line
+
+
+def join_lines(lines: Sequence[BriefLine]) -> Answer:
+    """Each line has one citation, its first."""
+    listed_lines, omitted_count = lines[:MAX_LINE_COUNT], len(lines[MAX_LINE_COUNT:])
+    texts = [f"• {line.text}" if len(lines) > 1 else line.text for line in listed_lines]
+    texts += [f"The brief has {omitted_count} more."] if omitted_count else []
+    segment_indexes = dict.fromkeys(index for line in listed_lines for index in line.segment_indexes[:1])
+    return Answer("\n".join(texts), tuple(segment_indexes))

@@ -1,0 +1,86 @@
+"""Where the terms of one question occur in the source."""
+
+from functools import cached_property
+
+import numpy as np
+from numpy.typing import NDArray
+
+from analysis.answers.matching import find_matching_terms
+from analysis.answers.questions import Question
+from analysis.answers.sentence_index import SentenceIndex
+from analysis.text import get_rarity
+
+Array = NDArray[np.float64]
+
+MIN_RARITY = 0.15
+BACKGROUND_WEIGHT = 0.5
+# Distances are counted in terms, of which speech has about 50 a minute.
+NEARBY_DISTANCE = 40
+
+
+class Search:
+    """Each matrix has a row per sentence and a column per term of the question, with strengths from 0 to 1."""
+
+    def __init__(self, question: Question, index: SentenceIndex) -> None:
+        self.question = question
+        self.index = index
+        self.rarities = np.array([max(get_rarity(term.word), MIN_RARITY) for term in question.terms])
+        self.is_required = np.array([term.is_required for term in question.terms])
+
+    @cached_property
+    def sentence_matches(self) -> Array:
+        matches = np.zeros((len(self.index.sentences), len(self.question.terms)))
+        for column, term in enumerate(self.question.terms):
+            for source_term, strength in find_matching_terms(term, self.index.postings).items():
+                rows = self.index.postings[source_term]
+                matches[rows, column] = np.maximum(matches[rows, column], strength)
+        return matches
+
+    @cached_property
+    def context_matches(self) -> Array:
+        """Adds the terms of a sentence's heading and of the two sentences that it continues."""
+        antecedents = self.index.antecedent_indexes
+        contexts = (slice(None), antecedents, antecedents[antecedents], self.index.heading_indexes)
+        return np.maximum.reduce([self.sentence_matches[rows] for rows in contexts])
+
+    @cached_property
+    def segment_matches(self) -> Array:
+        segment_indexes = self.index.segment_indexes
+        matches = np.zeros((segment_indexes[-1] + 1, len(self.question.terms)))
+        np.maximum.at(matches, segment_indexes, self.context_matches)
+        return matches[segment_indexes]
+
+    @cached_property
+    def nearby_matches(self) -> Array:
+        return np.maximum(self.segment_matches, np.minimum(self.count_matches(NEARBY_DISTANCE), self.source_matches))
+
+    @cached_property
+    def source_matches(self) -> Array:
+        """The best match of each term anywhere in the source."""
+        return self.sentence_matches.max(axis=0)
+
+    @cached_property
+    def term_weights(self) -> Array:
+        """Favours terms that are rare both in the source and in English. The weights add up to 1."""
+        sentence_counts = np.count_nonzero(self.sentence_matches, axis=0)
+        inverse_frequencies = np.log(1 + len(self.index.sentences) / np.maximum(sentence_counts, 1))
+        is_secondary = np.array([term.is_background for term in self.question.terms]) | ~self.is_required
+        weights = inverse_frequencies * np.sqrt(self.rarities) * np.where(is_secondary, BACKGROUND_WEIGHT, 1)
+        weights *= sentence_counts > 0
+        return weights / (weights.sum() or 1)
+
+    def count_matches(self, distance: int) -> Array:
+        return self.sum_within(self.sentence_matches, before=distance, after=distance)
+
+    def sum_within(self, values: Array, *, before: int, after: int) -> Array:
+        """Add up the rows of `values` from `before` terms before each sentence to `after` terms after it."""
+        positions = np.cumsum(self.index.term_counts) - self.index.term_counts / 2
+        totals = np.insert(np.cumsum(values, axis=0), 0, 0, axis=0)
+        starts = np.searchsorted(positions, positions - before, side="left")
+        ends = np.searchsorted(positions, positions + after, side="right")
+        return totals[ends] - totals[starts]
+
+    def measure_coverage(self, matches: Array) -> Array:
+        """Return the matched share of the required terms, weighted by their rarity in English."""
+        weights = self.rarities * self.is_required
+        return matches @ weights / weights.sum()

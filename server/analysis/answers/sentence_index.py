@@ -1,0 +1,118 @@
+"""The source text as sentences, with the sentences in which each term occurs."""
+
+import re
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+import numpy as np
+
+from analysis.answers.terms import WORDS, extract_terms, split_words
+from analysis.types import Segment
+
+SENTENCE_GAP_PATTERN = re.compile(r"(?:(?<=[.?!])|(?<=[.?!][\"”)]))\s+(?![a-z])")
+INITIALS_PATTERN = re.compile(r"\(?(?:[A-Z]\.)+|(?:[a-z]\.){2,}")
+LIST_NUMBER_PATTERN = re.compile(r"[\d.]+")
+MAX_LABEL_WORD_COUNT = 4
+MAX_FRAGMENT_TERM_COUNT = 3
+# A pronoun further into a sentence usually refers to something in that sentence.
+MAX_ANAPHOR_INDEX = 5
+
+
+@dataclass(frozen=True)
+class SourceSentence:
+    text: str
+    terms: list[str]
+    segment_index: int
+    speaker: str | None
+    is_heading: bool
+
+    @property
+    def is_question(self) -> bool:
+        return self.text.endswith("?")
+
+
+class SentenceIndex:
+    """Each array has one entry per sentence. A sentence without an antecedent or a heading points to itself."""
+
+    def __init__(self, segments: Sequence[Segment]) -> None:
+        self.sentences = [
+            sentence for index, segment in enumerate(segments) for sentence in build_sentences(segment, index)
+        ]
+        self.postings: dict[str, list[int]] = defaultdict(list)
+        for sentence_index, sentence in enumerate(self.sentences):
+            for term in dict.fromkeys(sentence.terms):
+                self.postings[term].append(sentence_index)
+        self.segment_indexes = np.array([sentence.segment_index for sentence in self.sentences])
+        self.term_counts = np.array([len(sentence.terms) for sentence in self.sentences])
+        self.antecedent_indexes = np.array(find_antecedents(self.sentences))
+        self.heading_indexes = np.array(find_headings(self.sentences))
+
+
+def build_sentences(segment: Segment, segment_index: int) -> list[SourceSentence]:
+    """The opening words of a passage such as "3. Rent. The tenant pays…" count as a heading."""
+    texts = split_sentences(segment.text)
+    has_label = not segment.speaker and bool(texts) and is_label(texts[0], is_alone=len(texts) == 1)
+    return [
+        SourceSentence(
+            text, extract_terms(text), segment_index, segment.speaker, segment.is_heading or (has_label and index == 0)
+        )
+        for index, text in enumerate(texts)
+    ]
+
+
+def is_label(text: str, *, is_alone: bool) -> bool:
+    words = [word for word in text.rstrip(".:").split() if word not in ("and", "of", "&")]
+    words = words[1:] if words and LIST_NUMBER_PATTERN.fullmatch(words[0]) else words
+    if len(words) > MAX_LABEL_WORD_COUNT or not all(word.isalpha() for word in words):
+        return False
+    return all(word[0].isupper() for word in words) and not (is_alone and text.endswith("."))
+
+
+def split_sentences(text: str) -> list[str]:
+    sentences: list[str] = []
+    for part in SENTENCE_GAP_PATTERN.split(text.strip()):
+        if sentences and is_unfinished(sentences[-1]):
+            sentences[-1] += f" {part}"
+        elif part:
+            sentences.append(part)
+    return sentences
+
+
+def is_unfinished(text: str) -> bool:
+    """Match a full stop that belongs to "Dr.", "J." or the number of a clause."""
+    last_word = text.rsplit(maxsplit=1)[-1]
+    if last_word in ("a.m.", "p.m."):
+        return False
+    is_abbreviation = last_word.lower().removesuffix(".") in WORDS["abbreviation"]
+    return is_abbreviation or bool(INITIALS_PATTERN.fullmatch(last_word) or LIST_NUMBER_PATTERN.fullmatch(text))
+
+
+def find_antecedents(sentences: Sequence[SourceSentence]) -> list[int]:
+    antecedent_indexes = []
+    previous_index = 0
+    for index, sentence in enumerate(sentences):
+        antecedent_indexes.append(previous_index if is_continuation(sentence, sentences[previous_index]) else index)
+        if sentence.terms:
+            previous_index = index
+    return antecedent_indexes
+
+
+def is_continuation(sentence: SourceSentence, previous: SourceSentence) -> bool:
+    """Match a reply, a spoken fragment ("Four hundred pounds.") and a sentence such as "It costs $40."."""
+    if previous.is_question or (sentence.speaker and len(sentence.terms) <= MAX_FRAGMENT_TERM_COUNT):
+        return previous.is_question or not WORDS["new_subject"] & set(split_words(sentence.text)[:1])
+    if not sentence.speaker and sentence.segment_index != previous.segment_index:
+        return False
+    opening = " ".join(sentence.text.split(maxsplit=MAX_ANAPHOR_INDEX)[:MAX_ANAPHOR_INDEX])
+    return not WORDS["anaphor"].isdisjoint(split_words(opening))
+
+
+def find_headings(sentences: Sequence[SourceSentence]) -> list[int]:
+    heading_indexes = []
+    heading_index = None
+    for index, sentence in enumerate(sentences):
+        if sentence.is_heading:
+            heading_index = index
+        heading_indexes.append(index if heading_index is None else heading_index)
+    return heading_indexes

@@ -1,0 +1,84 @@
+"""Answers by quoting the transcript or the document."""
+
+from collections.abc import Sequence
+from itertools import groupby
+
+from analysis.answers.content import Content
+from analysis.answers.models import ModelName, Models
+from analysis.answers.questions import parse_question
+from analysis.answers.ranking import Candidate, rank_sentences, select_ranking_model
+from analysis.answers.search import Search
+from analysis.answers.sentence_index import SourceSentence
+from analysis.answers.support import is_supported
+from analysis.text import capitalize_first, join_tokens, remove_disfluencies, tokenize
+from analysis.types import Answer
+
+MAX_CITATION_COUNT = 3
+MAX_QUOTE_COUNT = 2
+# How far below the best score a sentence of a direct answer is still quoted, and its segment still cited.
+QUOTE_SCORE_MARGIN = 0.5
+CITATION_SCORE_MARGIN = 2.0
+# The citations of a discussion are at least this many terms apart, so that each opens another part of it.
+MIN_CITATION_DISTANCE = 60
+
+
+def answer_from_source(text: str, content: Content, models: Models) -> Answer | None:
+    question = parse_question(text, content.speakers)
+    if not question.terms or not content.index.sentences:
+        return quote_speakers(question.speakers, content) if question.is_about_discussion else None
+    search = Search(question, content.index)
+    candidates = rank_sentences(search, models)
+    if not candidates or not is_supported(search, candidates[0].sentence_index, models):
+        return None
+    if select_ranking_model(search) == ModelName.DISCUSSION_RANKING:
+        cited_indexes = select_discussion_sentences(search, candidates)
+        quoted_indexes = cited_indexes[:MAX_QUOTE_COUNT]
+    else:
+        quoted_indexes = select_direct_sentences(search, candidates)
+        cited_indexes = quoted_indexes + list_close_sentences(candidates, CITATION_SCORE_MARGIN)
+    return build_answer(content.index.sentences, quoted_indexes, cited_indexes)
+
+
+def quote_speakers(speakers: frozenset[str], content: Content) -> Answer | None:
+    """Answer "What did Ana say?", which has no topic, with her fullest statements."""
+    sentences = content.index.sentences
+    indexes = [index for index, sentence in enumerate(sentences) if sentence.speaker in speakers and sentence.terms]
+    indexes = sorted(indexes, key=lambda index: -len(set(sentences[index].terms)))[:MAX_QUOTE_COUNT]
+    return build_answer(sentences, indexes, indexes) if indexes else None
+
+
+def select_discussion_sentences(search: Search, candidates: Sequence[Candidate]) -> list[int]:
+    positions = search.index.term_counts.cumsum()
+    indexes: list[int] = []
+    for candidate in candidates:
+        if all(abs(positions[candidate.sentence_index] - positions[indexes]) >= MIN_CITATION_DISTANCE):
+            indexes.append(candidate.sentence_index)
+    return indexes
+
+
+def select_direct_sentences(search: Search, candidates: Sequence[Candidate]) -> list[int]:
+    """Return the best sentence, with its reply, the sentence that it depends on, or one that is nearly as good."""
+    sentences, best_index = search.index.sentences, candidates[0].sentence_index
+    if sentences[best_index].is_question and best_index + 1 < len(sentences):
+        return [best_index, best_index + 1]
+    antecedent_index = int(search.index.antecedent_indexes[best_index])
+    if any(search.sentence_matches[antecedent_index] > search.sentence_matches[best_index]):
+        return [best_index, antecedent_index]
+    return list_close_sentences(candidates, QUOTE_SCORE_MARGIN)[:MAX_QUOTE_COUNT]
+
+
+def list_close_sentences(candidates: Sequence[Candidate], margin: float) -> list[int]:
+    return [candidate.sentence_index for candidate in candidates if candidate.score >= candidates[0].score - margin]
+
+
+def build_answer(sentences: Sequence[SourceSentence], quoted_indexes: list[int], cited_indexes: list[int]) -> Answer:
+    turns = groupby((sentences[index] for index in sorted(quoted_indexes)), key=lambda sentence: sentence.speaker)
+    quotes = [format_quote(speaker, " ".join(sentence.text for sentence in turn)) for speaker, turn in turns]
+    segment_indexes = tuple(dict.fromkeys(sentences[index].segment_index for index in cited_indexes))
+    return Answer("\n".join(quotes), segment_indexes[:MAX_CITATION_COUNT])
+
+
+def format_quote(speaker: str | None, text: str) -> str:
+    if speaker is None:
+        return text
+    return f"{speaker}: “{capitalize_first(join_tokens(remove_disfluencies(tokenize(text))))}”"

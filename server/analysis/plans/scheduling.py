@@ -1,0 +1,39 @@
+"""Spreads a plan's steps over the days that are left."""
+
+import math
+from calendar import SATURDAY
+from collections.abc import Sequence
+from datetime import date, timedelta
+
+from analysis.dates import format_date
+from analysis.plans.request import PlanRequest
+from analysis.plans.source_context import find_requester
+
+MIN_STEP_COUNT = 3
+# An overdue task gets one step more.
+MAX_STEP_COUNT = 6
+
+
+def schedule_steps(steps: Sequence[str], request: PlanRequest) -> list[str]:
+    """Dates are written in full, since a stored "today" would be wrong tomorrow."""
+    due_date = request.task.due_date
+    if due_date is None:
+        return list(steps)
+    if due_date < request.today:
+        requester = find_requester(request)
+        action = f"Agree a new date with {requester}" if requester else "Set a new date and tell anyone who is waiting"
+        return [f"This was due on {format_date(due_date)}. {action}.", *steps]
+    days = [get_step_date(request.today, due_date, (index + 1) / len(steps)) for index in range(len(steps))]
+    next_days = [*days[1:], None]
+    return [
+        step if day == next_day else f"{step} {'Finish' if day == due_date else 'Do this'} by {format_date(day)}."
+        for step, day, next_day in zip(steps, days, next_days, strict=True)
+    ]
+
+
+def get_step_date(today: date, due_date: date, progress: float) -> date:
+    """A step before the due date moves from a weekend to the Friday before it, unless that is past."""
+    day = today + timedelta(days=math.floor((due_date - today).days * progress))
+    if day == due_date or day.weekday() < SATURDAY:
+        return day
+    return max(today, day - timedelta(days=day.weekday() - SATURDAY + 1))
