@@ -12,6 +12,7 @@ from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
 from analysis.action_items.vocatives import is_object
 from analysis.text import TokenMatch
 
+DIRECT_OBJECT_TAGS = frozenset({"DT", "PRP", "PRP$", "CD", "NN", "NNS", "JJ", NAME})
 UNMARKED_IMPERATIVE = compile_pattern("<frequent_task_verb> (the | a | an | NAME) _{0,10} DATE")
 DEPENDENT_STEP = compile_pattern(
     """_ <particle>? <preposition>? (it | them | that | those | him | her | one)
@@ -49,9 +50,9 @@ class Candidate:
         indexes = [
             index for index in self.complement if self.utterance.symbols[index] not in WORDS["particle"] - {"on", "in"}
         ]
-        return (
-            bool(indexes) and self.utterance.get_tag(indexes[0]) in {"DT", "PRP", "PRP$", "CD", "NNS", "JJ", NAME}
-        ) or "that" in self.symbols[1:2]
+        return (bool(indexes) and self.utterance.get_tag(indexes[0]) in DIRECT_OBJECT_TAGS) or "that" in self.symbols[
+            1:2
+        ]
 
     @property
     def subject_symbols(self) -> tuple[str, ...]:
@@ -158,7 +159,8 @@ def _is_same_task(first: Sequence[str], second: Sequence[str]) -> bool:
     if DATE in first and DATE in second:
         return False
     is_purpose = first[0] in WORDS["contact_verb"] - {"write", "email"} and second[0] in WORDS["purpose_verb"]
-    return is_purpose or DEPENDENT_STEP.match(second) is not None
+    has_no_object = all(symbol == DATE for symbol in second[1:])
+    return is_purpose or has_no_object or DEPENDENT_STEP.match(second) is not None
 
 
 def _find_imperatives(utterance: Utterance, candidates: Sequence[Candidate]) -> Iterator[Candidate]:

@@ -1,5 +1,7 @@
 """Decides whether an utterance is still about a task, and whether a mention makes the task definite."""
 
+from collections.abc import Sequence
+
 from analysis.action_items.constructions import IMPERATIVE, SpeechAct, VerbForm
 from analysis.action_items.due_dates import (
     has_correction_marker,
@@ -12,6 +14,7 @@ from analysis.action_items.matching import get_term_stems, has_conflict
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.mentions import Mention, Status, Task
 from analysis.action_items.noun_phrases import find_noun_phrases
+from analysis.action_items.references import is_sentence_topic
 from analysis.action_items.utterances import DeadlineMention, Utterance, get_preceding
 from analysis.action_items.verb_forms import is_work_verb
 from analysis.action_items.vocabulary import NAME, WORDS, compile_pattern
@@ -24,17 +27,24 @@ WHEN_QUESTION = compile_pattern(
     | when (do | can | could | will | would) (you | he | she | they | we) | (what | which) (day | date)
     | (the | a | your) (deadline | timeline | timeframe | eta) | when (is | does) (it | that)"""
 )
+INNER_QUESTION = compile_pattern("(do | did | have) you (want | need | got) | (shall | should) (i | we)")
 PRO_VERB_PHRASE = compile_pattern(
     """<generic_verb> <preposition>? (all of?)? <object_pronoun>?
     (done | sorted | finished | ready | a _ | <particle> | <tail> | <preposition> _+)*"""
 )
 
 
+CAUSATIVE_PRONOUN = compile_pattern("(have | get) (it | them | that | those) _ <particle>? $")
+
+
 def is_in_focus(meeting: Meeting, task: Task, utterance: Utterance) -> bool:
     """A task leaves the focus after a question about something else, or after a few other statements."""
     between = meeting.utterances[task.utterances[-1].index + 1 : utterance.index]
     digressions = [other for other in between if _is_digression(task, other)]
-    has_new_topic = any(other.is_question and not is_when_question(other) for other in digressions)
+    has_new_topic = any(
+        (other.is_question or INNER_QUESTION.search(other.symbols)) and not is_when_question(other)
+        for other in digressions
+    )
     return len(between) < MAX_FOCUS_DISTANCE and len(digressions) <= MAX_DIGRESSION_COUNT and not has_new_topic
 
 
@@ -53,6 +63,8 @@ def is_deadline_of_task(meeting: Meeting, task: Task, utterance: Utterance, dead
     between = meeting.utterances[task.utterances[-1].index + 1 : utterance.index]
     if any(map(is_when_question, get_preceding(meeting.utterances, utterance, 2))) and not task.deadline:
         return True
+    if _is_date_disputed(task, between) and is_bare_date(utterance, deadline):
+        return True
     if is_deadline_statement(utterance, deadline):
         return (
             not any(_is_digression(task, other) for other in between)
@@ -70,6 +82,12 @@ def is_deadline_of_task(meeting: Meeting, task: Task, utterance: Utterance, dead
     )
 
 
+def _is_date_disputed(task: Task, utterances: Sequence[Utterance]) -> bool:
+    """Match "On Tuesday you're in court", said of a task that is due on Tuesday."""
+    due_dates = {deadline.due_date for utterance in utterances for deadline in utterance.deadlines}
+    return task.deadline is not None and task.deadline.due_date in due_dates
+
+
 def is_when_question(utterance: Utterance) -> bool:
     """Example: "By when?", "When do you think, roughly?"."""
     return WHEN_QUESTION.search(utterance.symbols) is not None
@@ -85,7 +103,9 @@ def continues_task(task: Task, mention: Mention) -> bool:
         return True
     if task.status is not Status.DECLINED and _has_newer_antecedent(task, mention):
         return False
-    if PRO_VERB_PHRASE.fullmatch(mention.candidate.symbols):
+    if len(mention.candidate.symbols) == 1 and not mention.is_first_person:
+        return False
+    if PRO_VERB_PHRASE.fullmatch(mention.candidate.symbols) or CAUSATIVE_PRONOUN.match(mention.candidate.symbols):
         return True
     is_same_owner = bool(task.owner and mention.owner and task.owner.name == mention.owner.name)
     is_next_step = is_same_owner and mention.utterance.index - task.utterances[-1].index <= 2
@@ -98,7 +118,13 @@ def _has_newer_antecedent(task: Task, mention: Mention) -> bool:
     antecedent = mention.wording.antecedent
     if not antecedent or antecedent.utterance.index <= task.utterances[-1].index:
         return False
-    return antecedent.utterance.is_clause_start(antecedent.indexes.start) and _is_digression(task, antecedent.utterance)
+    is_topic = is_sentence_topic(antecedent) or _is_settled_with_other_owner(task, mention)
+    return is_topic and _is_digression(task, antecedent.utterance)
+
+
+def _is_settled_with_other_owner(task: Task, mention: Mention) -> bool:
+    has_other_owner = bool(task.owner and mention.owner and task.owner.name != mention.owner.name)
+    return has_other_owner and task.status is Status.CONFIRMED and task.deadline is not None
 
 
 def is_confirmed(meeting: Meeting, task: Task, mention: Mention) -> bool:

@@ -10,7 +10,8 @@ from analysis.action_items.vocabulary import compile_pattern
 MAX_EARLIER_DISTANCE = 3
 
 PRONOUN = "(it | that | them | those | they | this | one | both)"
-DELIVERED = "(done | ready | finished | sorted | sent | there | <particle> | (to | with | for) (you | me | us | NAME+))"
+DELIVERED = """(done | ready | finished | sorted | sent | there | <particle> | (in | on) (your | my) (inbox | desk)
+    | (to | with | for) (you | me | us | them | him | her | NAME+))"""
 APPROXIMATELY = (
     "(probably | hopefully | maybe | ideally | realistically | definitely | more like | <preposition> | till | until)"
 )
@@ -28,8 +29,10 @@ PROPOSAL_LEAD = compile_pattern(
 )
 DELIVERY_LEAD = compile_pattern(
     f"""((need | needs | want | wants | like | have | get | do) {PRONOUN} | {PRONOUN} can wait
-    | ({PRONOUN} | ^) (will | would | should | might | can | must | (has | have | need | needs | is got | is going) to)
-    not? <padding>* (be | go) | (can | could) {PRONOUN} (be | wait)) {DELIVERED}* {APPROXIMATELY}* $"""
+    | ({PRONOUN} | ^) (will | would | should | might | can | must
+    | (has | have | need | needs | is got | is going) to) not? <padding>*
+    ((be | get) _? | go | happen | take (me | us)?) | {PRONOUN} (gets _ | goes | is due | are due)
+    | (can | could) {PRONOUN} (be | wait)) {DELIVERED}* {APPROXIMATELY}* $"""
 )
 DUE_LEAD = compile_pattern(
     f"""((is | 's | are)? due (in | back)? | (deadline | cutoff | cut-off) _{{0,4}} (is | 's)
@@ -47,8 +50,13 @@ APPROVAL_TAIL = compile_pattern(
     | suits | it is | then $ | instead | at the latest | will do"""
 )
 OPPORTUNITY_LEAD = compile_pattern(
-    """i (am | will be) (going | passing | seeing | meeting | heading | driving | (over | up | down | in)? there)
-    _{0,5} $"""
+    """((i | he | she) (am | is | will be | would be)
+    (going | passing | seeing | meeting | heading | driving | at | (over | up | down | in)? there) _{0,5}
+    | (when | once | as soon as | after | before | while) (i | we | you) _{1,4}) $"""
+)
+DATE_ANAPHOR = compile_pattern(
+    """(by | before | for) then | (that | the) same day | that (day | morning | afternoon) | before that
+    | (?P<weak> then $)"""
 )
 CORRECTION_MARKER = compile_pattern(
     """actually | sorry | wait | hang on | make (it | that) | i (mean | meant) | second thought | second thoughts
@@ -71,17 +79,30 @@ def find_own_deadline(candidate: Candidate, siblings: Sequence[Candidate]) -> De
 def find_earlier_deadline(
     utterances: Sequence[Utterance], candidate: Candidate, stems: frozenset[str]
 ) -> DeadlineMention | None:
-    """Example: "The grant report is due on the 30th." "I'll write it.". `stems` are those of the task's text."""
+    """Return a date that was said before the task. `stems` are those of the task's text."""
     for utterance in (candidate.utterance, *get_preceding(utterances, candidate.utterance, MAX_EARLIER_DISTANCE)):
-        for deadline in utterance.deadlines:
-            start = deadline.indexes.start
-            lead = DUE_LEAD.search(utterance.symbols[:start])
-            if not lead or (utterance is candidate.utterance and start > candidate.start):
+        for deadline in reversed(utterance.deadlines):
+            if utterance is candidate.utterance and deadline.indexes.start > candidate.start:
                 continue
-            has_pronoun = utterance.get_symbol(lead.start - 1) in {"it", "that", "they"} or "object" in lead.groups
-            if has_pronoun or not stems.isdisjoint(get_term_stems(utterance.tokens[:start])):
+            if _refers_to_date(candidate, utterance) or _is_due_date_of(utterance, deadline, stems):
                 return deadline
     return None
+
+
+def _refers_to_date(candidate: Candidate, dated_utterance: Utterance) -> bool:
+    """Example: "They gave us until Friday, so I'll send it by then". A bare "then" reaches only its own sentence."""
+    anaphor = DATE_ANAPHOR.search(candidate.utterance.symbols[candidate.verb_index : candidate.end])
+    return anaphor is not None and ("weak" not in anaphor.groups or dated_utterance is candidate.utterance)
+
+
+def _is_due_date_of(utterance: Utterance, deadline: DeadlineMention, stems: frozenset[str]) -> bool:
+    """Example: "The grant report is due on the 30th." "I'll write it"."""
+    start = deadline.indexes.start
+    lead = DUE_LEAD.search(utterance.symbols[:start])
+    if not lead:
+        return False
+    has_pronoun = utterance.get_symbol(lead.start - 1) in {"it", "that", "they"} or "object" in lead.groups
+    return has_pronoun or not stems.isdisjoint(get_term_stems(utterance.tokens[:start]))
 
 
 def is_deadline_statement(utterance: Utterance, deadline: DeadlineMention) -> bool:

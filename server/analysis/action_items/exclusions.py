@@ -4,6 +4,7 @@ import re
 
 from analysis.action_items.candidates import Candidate
 from analysis.action_items.constructions import IMPERATIVE, SpeechAct, VerbForm
+from analysis.action_items.due_dates import find_own_deadline
 from analysis.action_items.noun_phrases import is_person_noun
 from analysis.action_items.verb_forms import is_work_verb
 from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
@@ -11,7 +12,8 @@ from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
 NON_TASK_VERB = compile_pattern("(?! <task_phrase> | go back to the <role_noun>) <non_task_verb>")
 NON_TASK_PHRASE = compile_pattern(
     """(?! take care of | sit down with | (summarise | summarize) the) <non_task_phrase> | tell $ | give (me | us) $
-    | _ (something | anything) else"""
+    | _ (something | anything) else | _ (everything | nothing) $
+    | _ (it | this | that) (a bit | a little)? (closer | bigger | smaller | louder)"""
 )
 GENERIC_PHRASE = compile_pattern("<generic_verb>")
 AGENT_NOUN_PATTERN = re.compile("(er|or|ist|ian|ant|man|men)s?$")
@@ -79,8 +81,10 @@ def is_hypothetical(candidate: Candidate) -> bool:
 def is_quoted(candidate: Candidate) -> bool:
     """Example: "He keeps writing, I'll come home by Christmas", but not "Like I said, I'll send it"."""
     utterance = candidate.utterance
-    if candidate.construction is IMPERATIVE and utterance.get_symbol(candidate.start - 1) in WORDS["reporting_verb"]:
-        return True
+    if utterance.get_symbol(candidate.start - 1) in WORDS["reporting_verb"]:
+        is_aside = not {"like", "as", "that"}.isdisjoint(utterance.symbols[: candidate.start][-3:])
+        if candidate.construction is IMPERATIVE or (utterance.tokens[candidate.start - 1].punctuation and not is_aside):
+            return True
     match = QUOTATION.search(utterance.symbols[: candidate.start + 1])
     return match is not None and utterance.get_symbol(match.start - 1) not in {"like", "as"}
 
@@ -96,6 +100,15 @@ def is_embedded(candidate: Candidate) -> bool:
     is_deadline_question = preceding[-1] == "when" and candidate.act is SpeechAct.REQUEST
     is_inverted = preceding[-1] in {"do", "does", "did"} and utterance.get_tag(candidate.start - 2) != "PRP"
     return (is_inverted or SUBORDINATOR.search(preceding) is not None) and not is_deadline_question
+
+
+def lacks_required_deadline(candidate: Candidate) -> bool:
+    """Example: "I send the invoices", which is a task only as "I send the invoices tomorrow"."""
+    if not candidate.construction.needs_deadline:
+        return False
+    is_subordinate = candidate.utterance.get_symbol(candidate.start - 1) in {"after", "once", "as", "if", "till"}
+    is_work = is_work_verb(candidate.verb) and candidate.has_direct_object and not candidate.utterance.is_question
+    return is_subordinate or not is_work or find_own_deadline(candidate, [candidate]) is None
 
 
 def is_weak(candidate: Candidate) -> bool:
@@ -115,6 +128,8 @@ def is_prediction(candidate: Candidate) -> bool:
     if candidate.act is not SpeechAct.ASSIGNMENT and subject != ("they",):
         return False
     if subject[0] in {"the", "our"} and not AGENT_NOUN_PATTERN.search(subject[-1]) and not is_person_noun(subject[-1]):
+        return True
+    if candidate.verb == "have" and subject == ("they",) and not candidate.utterance.deadlines:
         return True
     return not {"probably", "likely", "only"}.isdisjoint(
         candidate.utterance.symbols[candidate.start : candidate.verb_index]
@@ -159,6 +174,7 @@ EXCLUSIONS = (
     is_hypothetical,
     is_quoted,
     is_embedded,
+    lacks_required_deadline,
     is_weak,
     is_prediction,
     is_rescheduling,

@@ -9,22 +9,27 @@ import jellyfish
 from wordfreq import zipf_frequency
 
 from analysis.action_items.vocabulary import WORDS, compile_pattern
-from analysis.text import Sentence, Token, is_base_verb, is_common_word
+from analysis.text import Sentence, Token, is_attested_word, is_base_verb, is_common_word
 
 MIN_SPELLING_SIMILARITY = 0.75
 NAME_SHAPE_PATTERN = re.compile(r"(?:[od]')?[^\W\d_]{2,}(?:-[^\W\d_]+)?")
-WORD_SUFFIX_PATTERN = re.compile(r"\w{3}(?:ed|ing|tion|ment|ness|ly|[^aeiou]s)$")
+WORD_SUFFIX_PATTERN = re.compile(r"\w{3}(?:ed|(?<![aeiou]{2}[lmpjqy])ing|tion|ment|ness|ly|[^aeiou]s)$")
+# Short, with no cluster of three consonants and a final vowel, as in "Thandeka". Misheard English rarely is.
+UNATTESTED_NAME_PATTERN = re.compile(r"(?=.{4,9}$)(?:[^aeiou]{0,2}[aeiou]{1,2}){2,4}h?")
+# Above this share of words that no English text has, an unknown word is more likely misheard than a name.
+MAX_NON_WORD_SHARE = 0.008
+MIN_ZIPF_FREQUENCY_WHEN_GARBLED = 3.0
 NON_NAME_PREDECESSOR_TAGS = frozenset({"DT", "PRP$", "CD"})
 
 AFTER_FIRST_NAME = frozenset({"to", "'s", "is", "has", "said", "says", "i", "we", "and", "the", "think", "if"})
 AFTER_NAME = compile_pattern(
     """(can | could | would | will | do | did | are | have) you | you | your | please | what | how | where | anything
-    | (is | 's | are) going to | will | can | needs to | has (agreed | offered) | and i | here $
-    | to <work_verb> (the | a | an)"""
+    | (is | 's | are) going to | will | can | needs to | has (agreed | offered) | and i | here $ | <honorific>
+    | (said | says) (he | she) | to <work_verb> (the | a | an)"""
 )
 BEFORE_NAME = compile_pattern(
     """(thanks | thank you | cheers | hi | hello | hey | morning | i am | this is | it is | name is
-    | (speaking | talking) (to | with) | over to | you | <title>) $"""
+    | (speaking | talking) (to | with) | over to | you | (you | me) and | <title>) $"""
 )
 
 
@@ -36,6 +41,8 @@ class NameDetector:
         self._word_counts = Counter(token.word for token in tokens)
         self._lower_case_words = {token.word for token in tokens if token.text.islower()}
         self._has_capitals = any(token.text.istitle() and token.word != "i" for token in tokens)
+        non_word_count = sum(word.isalpha() and not is_attested_word(word) for word in self._lower_case_words)
+        self._is_garbled = self._has_capitals and non_word_count > MAX_NON_WORD_SHARE * len(tokens)
         self._known_words = {word for name in known_names for word in name.lower().split() if word.isalpha()}
         self._known_words -= WORDS["team"] | WORDS["everyone"] | {"and", "speaker", "the", "team"}
 
@@ -49,6 +56,12 @@ class NameDetector:
     def _is_name(self, sentence: Sentence, index: int) -> bool:
         token = sentence.tokens[index]
         word = remove_accents(token.word)
+        if (
+            index > 0
+            and sentence.words[index - 1] in WORDS["place_prefix"]
+            and not sentence.tokens[index - 1].punctuation
+        ):
+            return False
         if word in WORDS["given_name"] or (token.word in self._known_words and not is_common_word(word)):
             return True
         is_capitalized = _is_capitalized_inside_sentence(sentence.tokens, index)
@@ -70,7 +83,11 @@ class NameDetector:
             return False
         if self._has_capitals and word in self._lower_case_words:
             return False
-        return self._word_counts[word] > 1 or zipf_frequency(remove_accents(word), "en") > 0
+        if self._word_counts[word] > 1:
+            return True
+        if self._is_garbled:
+            return zipf_frequency(word, "en") >= MIN_ZIPF_FREQUENCY_WHEN_GARBLED
+        return is_attested_word(remove_accents(word)) or UNATTESTED_NAME_PATTERN.fullmatch(word) is not None
 
     def _find_adjacent_names(self, tokens: Sequence[Token], index: int) -> Iterator[int]:
         """Extend a name to its title ("Dr. Menon"), its first half ("Xiao Ling") or its partner ("Grace and Minh")."""
@@ -78,6 +95,8 @@ class NameDetector:
             is_first_half = previous.text.istitle() and not previous.punctuation and self._is_plausible_name(previous)
             if is_first_half or previous.word in WORDS["title"]:
                 yield index - 1
+        if index + 1 < len(tokens) and tokens[index + 1].word in WORDS["honorific"]:
+            yield index + 1
         for other_index in (index - 2, index + 2):
             if 0 <= other_index < len(tokens) and tokens[(index + other_index) // 2].word == "and":
                 other = tokens[other_index]
@@ -89,6 +108,8 @@ class NameDetector:
 
 def format_name(tokens: Sequence[Token], known_names: Collection[str] = ()) -> str:
     """Write a name with capitals, in the spelling that the user has given it."""
+    if len(tokens) > 1 and tokens[-1].word in WORDS["honorific"]:
+        tokens = tokens[:-1]
     words = [token.text.title() if token.text.islower() else token.text for token in tokens]
     if tokens[0].word in WORDS["title"] and tokens[0].punctuation == ".":
         words[0] += "."

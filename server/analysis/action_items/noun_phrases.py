@@ -4,8 +4,9 @@ from dataclasses import dataclass
 
 from analysis.action_items.utterances import Utterance
 from analysis.action_items.vocabulary import NAME, WORDS
-from analysis.text import get_lemma
+from analysis.text import get_lemma, get_rarity, is_noun
 
+MIN_NOUN_RARITY = 0.4
 DETERMINER_TAGS = frozenset({"DT", "PRP$"})
 NOUN_TAGS = frozenset({"NN", "NNS", "NNP", "NNPS", NAME})
 MODIFIER_TAGS = frozenset({"JJ", "JJR", "JJS", "CD"})
@@ -40,6 +41,8 @@ class NounPhrase:
 
     @property
     def is_abstract(self) -> bool:
+        if self.utterance.symbols[self.indexes.start] == "no" and len(self.indexes) == len(self.utterance.tokens):
+            return True
         return self.lemma in WORDS["abstract_noun"] and self.utterance.get_tag(self.head_index - 1) not in {"NN", NAME}
 
 
@@ -74,10 +77,19 @@ def read_noun_phrase(utterance: Utterance, start: int) -> NounPhrase | None:
         elif not _is_modifier(utterance, index, start, has_noun=head_index == index - 1):
             break
         index += 1
+    if head_index is None and _is_nominal_adjective(utterance, start, index - 1):
+        head_index = index - 1
     if head_index is None:
         return None
     has_number = utterance.get_tag(head_index + 1) == "CD" and not _ends_phrase(utterance, head_index)
     return NounPhrase(utterance, range(start, head_index + 1 + has_number), head_index)
+
+
+def _is_nominal_adjective(utterance: Utterance, start: int, index: int) -> bool:
+    """Match "a circular" and "the manual", whose last word is tagged as an adjective."""
+    has_article = index > start and utterance.get_symbol(start) in {"the", "a", "an"}
+    word = utterance.get_symbol(index)
+    return has_article and utterance.get_tag(index) == "JJ" and is_noun(word) and get_rarity(word) >= MIN_NOUN_RARITY
 
 
 def _ends_phrase(utterance: Utterance, index: int) -> bool:

@@ -53,7 +53,7 @@ def resolve_subject(meeting: Meeting, utterance: Utterance, subject: range) -> O
         return None
     if phrase in WORDS["everyone"] or phrase == "all":
         return Owner(EVERYONE, tokens=tokens)
-    if phrase in {"i", "me", "mine"}:
+    if phrase in {"i", "me", "mine", "my", "myself"}:
         return get_speaker_owner(meeting, utterance.speaker, tokens)
     if phrase in {"he", "she", "they"}:
         return _resolve_pronoun(meeting, utterance, subject.start)

@@ -77,7 +77,7 @@ def _score_salience(phrase: NounPhrase) -> float:
     utterance, start = phrase.utterance, phrase.indexes.start
     is_definite = utterance.symbols[start] in {"the", "those", "that", "these"} or utterance.get_tag(start) == "PRP$"
     return (
-        1.0 * _is_topic(phrase)
+        1.0 * is_sentence_topic(phrase)
         + 0.7 * is_definite
         + 0.4 * (len(phrase.indexes) - is_definite > 1)
         - 1.0 * _is_oblique(phrase)
@@ -85,7 +85,7 @@ def _score_salience(phrase: NounPhrase) -> float:
     )
 
 
-def _is_topic(phrase: NounPhrase) -> bool:
+def is_sentence_topic(phrase: NounPhrase) -> bool:
     """Match "The gate is stuck", "Is the gate stuck?", "It's the gate", but not "The council wants a report"."""
     utterance, start, stop = phrase.utterance, phrase.indexes.start, phrase.indexes.stop
     has_auxiliary = utterance.get_symbol(stop) in WORDS["finite_auxiliary"]
@@ -103,6 +103,8 @@ def _is_topic(phrase: NounPhrase) -> bool:
 def _is_oblique(phrase: NounPhrase) -> bool:
     """Match "in the shed", but not "they asked for a letter"."""
     preceding = phrase.utterance.symbols[: phrase.indexes.start]
+    if preceding[-1:] in {("about",), ("around",), ("over",)} and phrase.utterance.get_tag(len(preceding)) == "CD":
+        return False
     return (
         bool(preceding)
         and preceding[-1] in WORDS["preposition"] - {"of"}

@@ -23,7 +23,9 @@ REFUSAL = compile_pattern(
 )
 EXCUSE = compile_pattern("<excuse>")
 CANCELLATION = compile_pattern("<cancellation>")
-NEGATED_IMPERATIVE = compile_pattern("(^ | <opener> | NAME) do not (?! forget | know | think | let | be | tell me)")
+NEGATED_IMPERATIVE = compile_pattern(
+    "(^ | <opener> | NAME) do not (?! let | tell me | get me | ask me | go $) (?= $ | <work_verb> | <subject_pronoun>)"
+)
 COMPLETION = compile_pattern("<completion> (?! start | started | begun)")
 
 IT = "(it | that | this | them | those | (that | this) one)"
@@ -39,6 +41,7 @@ HANDOVERS = {
     "That one goes to Ana.": compile_pattern(
         f"{IT} ((is | 's) (on | down to | one for) | goes to | can go to) {OWNER}"
     ),
+    "Add it to my list.": compile_pattern(f"_ {IT} (on | to | onto) (?P<owner> my) (list | plate | pile)"),
     "Put me down for that.": compile_pattern(f"(put | sign | count) {OWNER} (down | up | in)"),
     "I can.": compile_pattern(
         f"""^ <opener>* (?P<owner> i | {PEOPLE}) (can | will | could | volunteer | am happy to | do not mind)

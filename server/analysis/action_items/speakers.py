@@ -78,7 +78,7 @@ def _is_introduction(utterance: Utterance, name: range) -> bool:
         return False
     if INTRODUCTION.search(preceding) or GREETING_INTRODUCTION.search(preceding):
         return True
-    if preceding[-2:] == ("it", "is") and utterance.get_symbol(name.stop) in {"from", "at", "over"}:
+    if preceding[-2:] in {("it", "is"), ("this", "is")} and utterance.get_symbol(name.stop) in {"from", "at", "over"}:
         return True
     is_subject = utterance.is_clause_start(name.start) or preceding[-2:] == ("it", "is")
     return is_subject and AFTER_OWN_NAME.match(utterance.symbols, name.stop) is not None

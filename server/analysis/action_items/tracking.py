@@ -197,7 +197,7 @@ class TaskTracker:
                 # "Not by Friday. Monday works." accepts the request with another date.
                 task.set_owner(mention.owner or get_speaker_owner(self.meeting, task.utterances[-1].speaker))
                 task.status = Status.CONFIRMED
-            elif task.status is Status.TENTATIVE and task.owner:
+            elif task.status is Status.TENTATIVE and (task.owner or mention.candidate.act is SpeechAct.REQUEST):
                 task.status = Status.CONFIRMED
             task.set_deadline(deadline)
             task.utterances.append(utterance)

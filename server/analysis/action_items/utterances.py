@@ -7,8 +7,9 @@ from itertools import groupby
 
 from analysis.action_items.names import NameDetector
 from analysis.action_items.respelling import respell_sentence
+from analysis.action_items.time_allowances import find_time_allowances
 from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
-from analysis.deadlines import find_deadlines, find_event_dates
+from analysis.deadlines import find_deadlines, find_event_dates, resolve_due_date
 from analysis.text import Sentence, Token, build_sentences
 from analysis.types import Segment
 
@@ -109,8 +110,14 @@ def get_previous_speaker(utterances: Sequence[Utterance], utterance: Utterance) 
 def _find_deadline_mentions(
     sentence: Sentence, reference_date: date, event_dates: Mapping[str, date]
 ) -> Iterator[DeadlineMention]:
+    dated_indexes: set[int] = set()
     for deadline in find_deadlines(sentence.text, reference_date=reference_date, event_dates=event_dates):
-        indexes = sentence.get_token_indexes(deadline.start, deadline.end)
-        if indexes:
+        if indexes := sentence.get_token_indexes(deadline.start, deadline.end):
+            dated_indexes.update(indexes)
             tokens = sentence.tokens[indexes.start : indexes.stop]
             yield DeadlineMention(indexes, tokens, deadline.expression, deadline.due_date)
+    for indexes in filter(dated_indexes.isdisjoint, find_time_allowances(sentence.words)):
+        tokens = sentence.tokens[indexes.start : indexes.stop]
+        expression = " ".join(token.text for token in tokens)
+        if due_date := resolve_due_date(f"in {expression}", reference_date=reference_date):
+            yield DeadlineMention(indexes, tokens, expression, due_date)

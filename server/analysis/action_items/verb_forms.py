@@ -4,10 +4,12 @@ from analysis.action_items.constructions import Construction, SpeechAct, VerbFor
 from analysis.action_items.noun_phrases import find_noun_phrases, read_noun_phrase
 from analysis.action_items.utterances import Utterance
 from analysis.action_items.vocabulary import WORDS, compile_pattern
-from analysis.text import get_lemma, is_base_verb, is_common_word
+from analysis.text import get_lemma, get_rarity, is_base_verb, is_common_word
 
-PADDING = compile_pattern("(<padding> | DATE)*")
-PADDING_WITH_NAME = compile_pattern("NAME* (<padding> | DATE)*")
+MIN_TRADE_VERB_RARITY = 0.68
+
+PADDING = compile_pattern("(<padding> | DATE | (run | nip | pop | head | go | pass | swing) (<particle> | by) and)*")
+PADDING_WITH_NAME = compile_pattern("NAME* (<padding> | DATE | be (a | an) _ and)*")
 RESULT_VERBS = {"done": "finish", "ready": "prepare"}
 
 
@@ -34,20 +36,13 @@ def has_verb_form(utterance: Utterance, index: int, verb_form: VerbForm) -> bool
     if verb_form is VerbForm.INFINITIVE:
         is_jargon = symbol.isalpha() and not is_common_word(symbol) and utterance.get_tag(index + 1) in {"DT", "PRP"}
         return is_base_verb(symbol) or (is_jargon and symbol.islower() and not symbol.endswith(("ing", "ed")))
-    if verb_form is VerbForm.GERUND or utterance.get_symbol(index - 1) in {"need", "needs", "wants"}:
+    if verb_form is VerbForm.GERUND or utterance.get_symbol(index - 1) in {"need", "needs", "wants", "with"}:
         return is_inflected and symbol.endswith(("ing",) if verb_form is VerbForm.GERUND else ("ing", "ed"))
     if verb_form is VerbForm.PRESENT:
         return (
             is_inflected and symbol.endswith("s") and get_lemma(symbol, "VERB") in WORDS["work_verb"] - {"have", "go"}
         )
-    return (is_inflected and not symbol.endswith(("ing", "s"))) or symbol in {
-        "put",
-        "set",
-        "cut",
-        "reset",
-        "read",
-        "run",
-    }
+    return (is_inflected and not symbol.endswith(("ing", "s"))) or symbol in WORDS["invariant_verb"]
 
 
 def get_infinitive(word: str) -> str:
@@ -58,7 +53,9 @@ def get_infinitive(word: str) -> str:
 
 
 def is_work_verb(verb: str) -> bool:
-    return not WORDS["work_verb"].isdisjoint({verb, verb.removeprefix("re").removeprefix("-")})
+    """Accept a listed verb, and any verb that is rare enough to be a term of some trade: "flameproof"."""
+    is_listed = not WORDS["work_verb"].isdisjoint({verb, verb.removeprefix("re").removeprefix("-")})
+    return is_listed or get_rarity(verb) >= MIN_TRADE_VERB_RARITY
 
 
 def _find_verb_after_object(utterance: Utterance, start: int, verb_form: VerbForm) -> int | None:

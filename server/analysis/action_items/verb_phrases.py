@@ -128,6 +128,17 @@ def _continues_after_comma(utterance: Utterance, verb_index: int, index: int) ->
         return True
     if utterance.get_tag(index - 1) == "JJ" and utterance.get_tag(index) in NOUN_TAGS - {NAME} | {"JJ"}:
         return True
+    if _is_split_compound(utterance, verb_index, index):
+        return True
     following = range(index, min(index + MAX_LIST_ITEM_LENGTH, len(utterance.tokens)))
     other_index = next((i for i in following if utterance.get_tag(i) not in NOUN_TAGS | {"DT", "JJ"}), index)
     return other_index > index and utterance.symbols[other_index] == "and" and utterance.symbols[index] != NAME
+
+
+def _is_split_compound(utterance: Utterance, verb_index: int, index: int) -> bool:
+    """Match "redo the retention, chart by Friday", where the deadline shows that the phrase goes on."""
+    rest = read_noun_phrase(utterance, index) if utterance.get_tag(index) in {"NN", "NNS"} else None
+    if not rest or utterance.get_tag(index - 1) != "NN" or DATE in utterance.symbols[verb_index:index]:
+        return False
+    is_last = rest.indexes.stop == len(utterance.tokens)
+    return is_last or utterance.symbols[rest.indexes.stop] in WORDS["preposition"] | {DATE}

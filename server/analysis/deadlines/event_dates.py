@@ -47,6 +47,9 @@ def parse_named_event(name: str, day: date) -> Statement:
 
 
 @STATEMENT_RULES.register(
+    "STATEMENT", "noun:WORD (is|starts|begins) on? day:DAY", after="^|right|okay|so|and|now", not_before="'s"
+)
+@STATEMENT_RULES.register(
     "STATEMENT",
     f"{DETERMINER} first:WORD? noun:WORD (is|'s|are|starts|begins|happens) ({LINK}|on)? day:DAY",
     not_before="'s",

@@ -16,3 +16,9 @@ def get_rarity(word: str) -> float:
     """Return 0 for a word as common as "time", rising to 1 for one as rare as "dahlia"."""
     rarity = (COMMON_ZIPF_FREQUENCY - zipf_frequency(word, "en")) / (COMMON_ZIPF_FREQUENCY - RARE_ZIPF_FREQUENCY)
     return min(max(rarity, 0.0), 1.0)
+
+
+@lru_cache(maxsize=WORD_CACHE_SIZE)
+def is_attested_word(word: str) -> bool:
+    """Tell whether English text has the word at all, as it has most names and no misheard word such as "snurged"."""
+    return zipf_frequency(word, "en") > 0

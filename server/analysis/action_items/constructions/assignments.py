@@ -7,16 +7,15 @@ from analysis.action_items.vocabulary import compile_pattern
 
 def define_minutes_style() -> Construction:
     """Example: "Ana to send the report by Friday"."""
-    pattern = (
-        f"(action (item | point)? (for | on)? | that is)? (?P<subject> {TEAM} | {PEOPLE} | <everyone> | all | me) to"
-    )
+    pattern = f"""(action (item | point)? (for | on)? | that is)?
+        (?P<subject> {TEAM} | {PEOPLE} | <everyone> | all | me | myself) to"""
     return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern), is_clause_initial=True)
 
 
 def define_action_label() -> Construction:
     """Example: "Action for Imran and Joyce, trace the leak"."""
     pattern = f"""(action | task | to-do | one | job) (item | point)? (for | on | to)?
-        (?P<subject> {TEAM} | {PEOPLE} | <everyone> | all | me) is? to?"""
+        (?P<subject> {TEAM} | {PEOPLE} | <everyone> | all | me | myself) is? to?"""
     return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern))
 
 
@@ -30,9 +29,24 @@ def define_third_party_future() -> Construction:
 def define_third_party_promise() -> Construction:
     """Example: "Desmond has offered to write the letters"."""
     pattern = f"""{THIRD_PARTY} (has | have | 's | is)? (already | kindly)?
-        ((agreed | offered | promised | volunteered) to
-        | (said | says | say | promised | confirmed | told me) that? (he | she | they)
-        (will | would | can | is going to))"""
+        ((agreed | offered | promised | volunteered | committed | undertook | undertaken) to
+        | (said | says | say | promised | confirmed | reckons | texted
+        | (told | tells | assures | assured | promised) (me | us)) that? (he | she | they)
+        (will | would | can | (is | are) going to))"""
+    return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern))
+
+
+def define_appointment() -> Construction:
+    """Example: "The clerk is directed to publish the notice"."""
+    pattern = f"""{THIRD_PARTY} ((is | are | 's | was | (has | have | 's) been) <padding>* <appointed> to
+        | 's (job | task | action) is to)"""
+    return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern))
+
+
+def define_allotted_duty() -> Construction:
+    """Example: "It's up to Ana to book the venue"."""
+    pattern = f"""(it | that) ((is | will be) (on | up to | down to | for) | falls to)
+        (?P<subject> me | you | {TEAM} | {PEOPLE}) to"""
     return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern))
 
 
@@ -81,11 +95,21 @@ def define_third_party_present() -> Construction:
     )
 
 
+def define_joint_present() -> Construction:
+    """Example: "Ana and Tom replace the motor on Friday"."""
+    pattern = "(?P<subject> (me | NAME+) and (NAME+ | i))"
+    return Construction(
+        SpeechAct.ASSIGNMENT, compile_pattern(pattern), is_tentative=True, is_clause_initial=True, needs_deadline=True
+    )
+
+
 DEFINITIONS = (
     define_minutes_style,
     define_action_label,
     define_third_party_future,
     define_third_party_promise,
+    define_appointment,
+    define_allotted_duty,
     define_delegation,
     define_described_party,
     define_third_party_option,
@@ -93,4 +117,5 @@ DEFINITIONS = (
     define_third_party_future_activity,
     define_third_party_activity,
     define_third_party_present,
+    define_joint_present,
 )

@@ -7,14 +7,17 @@ from analysis.action_items.vocabulary import compile_pattern
 
 def define_commitment() -> Construction:
     """Example: "I'll send the report"."""
-    pattern = f"(?P<subject> i) <padding>* ({FUTURE} | promise to | volunteer to) (do is (i will)?)?"
+    pattern = f"""(?P<subject> i) <padding>* ({FUTURE} | (promise | volunteer | commit | agree) to | am about to)
+        (do is (i will)? | take (an | the) action to)? | (count on | leave it (to | with)) me to"""
     return Construction(SpeechAct.COMMITMENT, compile_pattern(pattern))
 
 
 def define_own_duty() -> Construction:
     """Example: "I need to organise a pest inspection"."""
-    pattern = f"""(?P<subject> i) do? <padding>* {OBLIGATION} | remind me to | (note | reminder) to (self | myself) to?
-        | my (action | job | task | next step) item? is to"""
+    pattern = f"""(?P<subject> i) do? <padding>* {OBLIGATION} | remind me to
+        | (note | reminder) to (self | myself) to?
+        | my (action | job | task | next step | plan | homework) item? is to | it is my (job | turn) to
+        | i? must not forget to"""
     return Construction(SpeechAct.COMMITMENT, compile_pattern(pattern))
 
 
@@ -44,8 +47,15 @@ def define_own_backlog() -> Construction:
 
 def define_own_activity() -> Construction:
     """Example: "I'm sending the invitations tomorrow"."""
-    pattern = "(?P<subject> i) am (planning on)?"
+    pattern = "(?P<subject> i) am (planning on | the one)?"
     return Construction(SpeechAct.COMMITMENT, compile_pattern(pattern), VerbForm.GERUND, is_tentative=True)
+
+
+def define_reported_promise() -> Construction:
+    """Example: "I told her I'd send the report by Friday"."""
+    pattern = """(?P<subject> i) (have? (said | promised | told) _{0,2}? i (would | will)
+        | have? (promised | agreed | offered) to | am (supposed | meant | due | hoping)? to | (hope | expect) to)"""
+    return Construction(SpeechAct.COMMITMENT, compile_pattern(pattern), is_tentative=True, needs_deadline=True)
 
 
 def define_offer() -> Construction:
@@ -61,6 +71,20 @@ def define_offer_question() -> Construction:
     return Construction(SpeechAct.OFFER, compile_pattern(pattern), is_tentative=True)
 
 
+def define_own_present() -> Construction:
+    """Example: "I send the sample tomorrow"."""
+    pattern = "(?P<subject> i) (?! <padding>* (have | get | go | see | <invariant_verb>))"
+    return Construction(SpeechAct.COMMITMENT, compile_pattern(pattern), is_tentative=True, needs_deadline=True)
+
+
+def define_activity_without_subject() -> Construction:
+    """Example: "Sending the invitations tonight"."""
+    pattern = "^ <opener>*"
+    return Construction(
+        SpeechAct.COMMITMENT, compile_pattern(pattern), VerbForm.GERUND, is_tentative=True, needs_deadline=True
+    )
+
+
 DEFINITIONS = (
     define_commitment,
     define_own_duty,
@@ -69,6 +93,9 @@ DEFINITIONS = (
     define_willingness,
     define_own_backlog,
     define_own_activity,
+    define_reported_promise,
     define_offer,
     define_offer_question,
+    define_own_present,
+    define_activity_without_subject,
 )

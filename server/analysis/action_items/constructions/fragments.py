@@ -6,11 +6,12 @@ TEAM = f"""((the | our | my | their | your | NAME 's) {MODIFIER}{{0,2}}
     (<group_noun> | <role_noun>) | (night | day | morning | evening) <group_noun> | <team> <group_noun>?)"""
 DESCRIBED_PARTY = f"(the | our) {MODIFIER}{{1,3}}"
 THIRD_PARTY = f"(?P<subject> {TEAM} | {PEOPLE} | <everyone> | he | she) ((from | in | at) the? {MODIFIER}{{1,2}}?)??"
-FUTURE = "(will | shall | (am | is | are | 's) <padding>* (going | planning) to | (plan | intend | intends) to)"
+BE = "(am | is | are | 's)"
+FUTURE = f"""(will | shall | {BE} <padding>* ((going | heading) <particle>? | planning | aiming | fixing | down) to
+    | (plan | intend | intends | aim | aims | undertake | undertakes) to)"""
 OBLIGATION = (
     "(need to | needs to | have to | has to | (have | has | 's | is)? <padding>* got to | must | (had | would) better)"
 )
 WANT = "(will | (am | are) going to | do)? <padding>* (need | want | would like)"
-ADDRESSEE = (
-    "(?P<subject> <everyone> (?! right) | you (two | both | and NAME+)? | (the two | both) of you | NAME+ and you)"
-)
+YOU = "(you (two | both | and NAME+)? | (the two | both) of you | NAME+ and you)"
+ADDRESSEE = f"(?P<subject> <everyone> (?! right) | {YOU})"

@@ -13,9 +13,8 @@ def define_shared_need() -> Construction:
 
 def define_proposal() -> Construction:
     """Example: "We should update the price list this week"."""
-    pattern = (
-        "(we | <someone>) <padding>* (should | ought to) | (can | could) we | (next step | action | action item) is to"
-    )
+    pattern = """(we | <someone>) <padding>* (should | ought to) | (can | could) we
+        | (next step | action | action item | plan | priority | that is left) is to | we must not forget to"""
     return Construction(SpeechAct.NEED, compile_pattern(pattern), is_tentative=True)
 
 
@@ -27,7 +26,9 @@ def define_shared_plan() -> Construction:
 
 def define_passive_need() -> Construction:
     """Example: "The register has to be audited"."""
-    pattern = f"(will | is going to)? <padding>* ({OBLIGATION} <padding>* (be | get) | needs | need | wants)"
+    pattern = (
+        f"(will | is going to)? <padding>* ({OBLIGATION} <padding>* (be | get) | needs | need | wants | could do with)"
+    )
     return Construction(SpeechAct.NEED, compile_pattern(pattern), VerbForm.PASSIVE)
 
 
@@ -35,6 +36,19 @@ def define_outgoing_object() -> Construction:
     """Example: "The newsletter has to go out by Friday"."""
     pattern = f"<padding>* {OBLIGATION} (?= go (out | in | off | back | to))"
     return Construction(SpeechAct.NEED, compile_pattern(pattern), VerbForm.PASSIVE, implied_verb="send")
+
+
+def define_scheduled_dispatch() -> Construction:
+    """Example: "The draft goes to the lawyer by Friday"."""
+    pattern = "(will | is going to)? (?= (go | goes) (out | off | to))"
+    return Construction(
+        SpeechAct.NEED,
+        compile_pattern(pattern),
+        VerbForm.PASSIVE,
+        is_tentative=True,
+        needs_deadline=True,
+        implied_verb="send",
+    )
 
 
 def define_passive_plan() -> Construction:
@@ -61,6 +75,7 @@ DEFINITIONS = (
     define_shared_plan,
     define_passive_need,
     define_outgoing_object,
+    define_scheduled_dispatch,
     define_passive_plan,
     define_requested_result,
     define_needed_result,

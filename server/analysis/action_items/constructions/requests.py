@@ -13,8 +13,10 @@ def define_question_request() -> Construction:
 
 def define_indirect_request() -> Construction:
     """Example: "Any chance you could review the contract?"."""
-    pattern = f"""(if | any chance | something | (do you)? (think | reckon) | hoping | any way | maybe | perhaps)
-        {ADDRESSEE} (could | can | would) | (how about | why do not | (i will | i would) ask that) you"""
+    pattern = f"""(if | any chance | something | (do you)? (think | reckon) | hoping | any way | maybe | perhaps
+        | do not suppose) {ADDRESSEE} (could | can | would)
+        | (how about | why do not | (i will | i would) ask that | i (suggest | request) that? | see that) you
+        | you (could | would) not (?= _+ (could | would) you)"""
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern))
 
 
@@ -23,6 +25,21 @@ def define_willingness_request() -> Construction:
     pattern = f"""(are | would | will | do) {ADDRESSEE} be? still?
         (able | okay | ok | happy | willing | all right | alright | good | free | have time | want | like) to"""
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern))
+
+
+def define_feasibility_question() -> Construction:
+    """Example: "Is it possible for you to review the contract?"."""
+    pattern = f"""(is | would | will) (it | that | DATE+) be? (at all)? <feasibility> DATE* (for {ADDRESSEE})? to
+        | (do | would | will | have) you (have | got) (a | an | any | the | some)? _? <spare_time> DATE* to
+        | (would | will) you be (so (kind | good) as | (kind | good) enough) to
+        | (can | could | may) (i | we) (trouble | bother | persuade | (count | rely) on) you to"""
+    return Construction(SpeechAct.REQUEST, compile_pattern(pattern))
+
+
+def define_duration_question() -> Construction:
+    """Example: "How long do you need to review the contract?"."""
+    pattern = "how (long | much time | many days) ((will | would) it take you? | (do | will | would) you need)? to"
+    return Construction(SpeechAct.REQUEST, compile_pattern(pattern), is_tentative=True)
 
 
 def define_mind_request() -> Construction:
@@ -35,15 +52,16 @@ def define_mind_request() -> Construction:
 def define_stated_request() -> Construction:
     """Example: "I need you to review the contract"."""
     pattern = f"""((i | we) (will | am going to | do)? <padding>*
-        (need | want | would like | would love | ask | am asking | leave it to | leave)
+        (need | want | would like | would love | ask | am asking | request | expect
+        | (am | are) (counting | relying) on | leave it (to | with) | leave)
         | (can | could | may) (i | we) <padding>* (ask | get | leave) | ^ need) {ADDRESSEE} to"""
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern))
 
 
 def define_stated_duty() -> Construction:
     """Example: "You'll need to sign the contract by Friday"."""
-    pattern = f"""(?P<subject> you) (will | are going to)? <padding>* {OBLIGATION}
-        | your (job | task | action | homework) _? is to"""
+    pattern = f"""(?P<subject> you (two | both | and NAME+)?) (will | are going to)? <padding>* {OBLIGATION}
+        | your (job | task | action | homework | assignment | mission) _? is to"""
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern), is_tentative=True)
 
 
@@ -70,7 +88,8 @@ def define_polite_imperative() -> Construction:
 
 def define_open_request() -> Construction:
     """Example: "Who can call the venue?"."""
-    pattern = """who (can | could | wants to | would like to | is (able | free | willing | happy) to | has time to)
+    pattern = """who (can | could | wants to | would like to | is (able | free | willing | happy) to
+        | (has | 's | is) got? (a | an | any | the | some)? _? <spare_time> DATE* to)
         | (can | could | would | will) <someone> | (does | is)? <someone> (want | able | free | willing | happy) to
         | (any | a) (volunteer | volunteers | takers) to | (need | needs | want) <someone> to
         | if <someone> (could | can)"""
@@ -99,6 +118,8 @@ DEFINITIONS = (
     define_question_request,
     define_indirect_request,
     define_willingness_request,
+    define_feasibility_question,
+    define_duration_question,
     define_mind_request,
     define_stated_request,
     define_stated_duty,

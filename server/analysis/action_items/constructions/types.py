@@ -29,12 +29,16 @@ class VerbForm(Enum):
 
 @dataclass(frozen=True)
 class Construction:
-    """A tentative construction is a task only with more evidence: a deadline, an acceptance or a volunteer."""
+    """A tentative construction is a task only with more evidence: a deadline, an acceptance or a volunteer.
+
+    One that `needs_deadline` also states habits and facts, so it is ignored unless it has an object and a deadline.
+    """
 
     act: SpeechAct
     pattern: TokenPattern
     verb_form: VerbForm = VerbForm.INFINITIVE
     is_tentative: bool = False
     is_clause_initial: bool = False
+    needs_deadline: bool = False
     implied_verb: str | None = None
     name: str = ""
