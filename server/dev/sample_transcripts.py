@@ -8,8 +8,12 @@ TRANSCRIPT_DIRECTORY = Path(__file__).parent / "transcripts"
 MS_PER_CHARACTER = 70
 
 
+def read_transcript(name: str) -> str:
+    return (TRANSCRIPT_DIRECTORY / f"{name}.txt").read_text(encoding="utf-8")
+
+
 def load_transcript(name: str) -> list[Segment]:
-    return parse_transcript((TRANSCRIPT_DIRECTORY / f"{name}.txt").read_text(encoding="utf-8"))
+    return parse_transcript(read_transcript(name))
 
 
 def parse_transcript(transcript: str) -> list[Segment]:

@@ -12,6 +12,8 @@ SECURE_SSL_REDIRECT = False
 SECURE_HSTS_SECONDS = 0
 
 INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
+# The standard formatter, which prints the messages of exceptions.
+LOGGING = {**LOGGING, "formatters": {"default": {"format": LOG_FORMAT}}}
 
 vars().update(env.email_url("EMAIL_URL", default="consolemail://"))
 DOWNLOAD_MODELS = env.bool("DOWNLOAD_MODELS", default=True)

@@ -1,7 +1,7 @@
 """New versions of a whole brief. Lines and tasks keep their ids, so the user's edits and ticks survive."""
 
 from billing.services.ledger import release_run
-from briefs.models import Brief, TaskMention
+from briefs.models import QA, Brief, Task, TaskMention
 from briefs.services.records import save_records
 from processing.jobs.steps import complete_job
 from processing.languages.output import OutputTranslator
@@ -25,7 +25,8 @@ def translate_brief(step: Step) -> None:
         replace_contents(brief, translate_sections(content.sections, translator), plain_sections)
         translate_titles(brief, translator)
         translate_mentions(brief, translator)
-        save_records(brief, *brief.tasks.all())
+        translate_answers(brief, translator)
+        save_records(brief, *(translate_plan(task, translator) for task in brief.tasks.all()))
 
 
 def list_english_texts(brief: Brief) -> list[str]:
@@ -33,6 +34,8 @@ def list_english_texts(brief: Brief) -> list[str]:
         *(text for content in brief.contents.all() for text in list_source_texts(content.sections)),
         *brief.sessions.values_list("source_title", flat=True),
         *TaskMention.objects.filter(session__brief=brief).values_list("source_text", flat=True),
+        *brief.answers.values_list("source_answer", flat=True),
+        *(step for task in brief.tasks.all() for step in task.source_plan or ()),
     ]
 
 
@@ -49,3 +52,16 @@ def translate_mentions(brief: Brief, translator: OutputTranslator) -> None:
     for mention in mentions:
         mention.text = translator.translate_text(mention.source_text)
     TaskMention.objects.bulk_update(mentions, ["text"])
+
+
+def translate_answers(brief: Brief, translator: OutputTranslator) -> None:
+    answers = list(brief.answers.exclude(source_answer=""))
+    for answer in answers:
+        answer.answer = translator.translate_text(answer.source_answer)
+    QA.objects.bulk_update(answers, ["answer"])
+
+
+def translate_plan(task: Task, translator: OutputTranslator) -> Task:
+    if task.source_plan:
+        task.plan = translator.translate_texts(task.source_plan)
+    return task

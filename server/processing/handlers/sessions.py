@@ -1,19 +1,17 @@
 """The two free jobs, which rearrange a brief's sessions."""
 
-from collections.abc import Sequence
-from datetime import date, datetime
+from datetime import datetime
 from uuid import UUID
 
 from analysis.action_items import extract_action_items
-from analysis.deadlines import find_event_dates, resolve_due_date
+from analysis.deadlines import find_event_dates
 from analysis.text import build_sentences
-from analysis.types import Segment
 from briefs.models import Session, Task, TaskMention
 from briefs.selectors import get_session
 from briefs.services.records import save_records
 from briefs.services.splitting import split_session
 from processing.jobs.steps import complete_job
-from processing.languages.translator import translate_to_english
+from processing.languages.deadlines import resolve_expression
 from processing.models import Job, Step
 from processing.results.lines import arrange_sections, replace_contents
 from processing.results.sessions import convert_to_english_segments, get_session_date, load_segments
@@ -57,29 +55,23 @@ def get_redated_session(job: Job) -> Session:
 
 def resolve_mentions(session: Session) -> list[TaskMention]:
     """Prefers a new extraction, which reads a deadline in its context and repairs a misheard one."""
-    mentions = list(session.mentions.exclude(deadline_expression=None))
+    reference_date = get_session_date(session)
     stored_segments = load_segments([session])
     segments = convert_to_english_segments(stored_segments)
     extracted_dates = {
         (item.text, stored_segments[item.segment_indexes[0]].id): item.due_date
-        for item in extract_action_items(segments, reference_date=get_session_date(session))
+        for item in extract_action_items(segments, reference_date=reference_date)
     }
-    expression_dates = resolve_expressions(
-        [mention.deadline_expression or "" for mention in mentions], session, segments
-    )
-    for mention, expression_date in zip(mentions, expression_dates, strict=True):
-        extracted_date = next(
-            filter(None, (extracted_dates.get((mention.source_text, id_)) for id_ in mention.segment_ids)), None
-        )
-        mention.due_date = extracted_date or expression_date
-    return mentions
-
-
-def resolve_expressions(expressions: Sequence[str], session: Session, segments: Sequence[Segment]) -> list[date | None]:
-    reference_date = get_session_date(session)
     sentences = [sentence.text for sentence in build_sentences(segments)]
     event_dates = find_event_dates(sentences, reference_date=reference_date)
-    return [
-        resolve_due_date(expression, reference_date=reference_date, event_dates=event_dates)
-        for expression in translate_to_english(expressions, language=session.language)
-    ]
+
+    mentions = list(session.mentions.exclude(deadline_expression=None))
+    for mention in mentions:
+        due_dates = (extracted_dates.get((mention.source_text, segment_id)) for segment_id in mention.segment_ids)
+        mention.due_date = next(filter(None, due_dates), None) or resolve_expression(
+            mention.deadline_expression or "",
+            language=session.language,
+            reference_date=reference_date,
+            event_dates=event_dates,
+        )
+    return mentions

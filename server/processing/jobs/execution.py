@@ -3,13 +3,12 @@
 import errno
 import logging
 import threading
-import traceback
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 
 from django.conf import settings
 from django.db import Error as DatabaseError
-from django.db import connection
+from django.db import OperationalError, connection
 from django.db.models.functions import Now
 from django.utils.module_loading import import_string
 
@@ -31,7 +30,8 @@ def run_next_step(queue: str) -> bool:
     step = lease_next_step(queue)
     if step is None:
         return False
-    with suppress(LeaseLostError):
+    # If the database is unreachable, the lease expires by itself.
+    with suppress(LeaseLostError, OperationalError):
         try:
             with keep_lease(step):
                 start_step(step)
@@ -42,15 +42,12 @@ def run_next_step(queue: str) -> bool:
 
 
 def handle_step_error(step: Step, error: Exception) -> None:
-    """If the database is unreachable here too, the lease expires by itself."""
     with lock_step(step) as job:
         if error_code := get_error_code(error):
             fail_job(job, error_code)
-            return
-        # The exception's message is left out, since it can quote the transcript.
-        frames = "".join(traceback.format_tb(error.__traceback__))
-        logger.error("job_id=%s stage=%s raised %s\n%s", job.id, step.stage, type(error).__name__, frames)
-        filter_leased_step(step).update(lease_expires_at=Now())
+        else:
+            logger.error("job_id=%s stage=%s failed", job.id, step.stage, exc_info=error)
+            filter_leased_step(step).update(lease_expires_at=Now())
 
 
 def get_error_code(error: Exception) -> ErrorCode | None:

@@ -84,5 +84,6 @@ def prepare_session_job(
     stage: Stage, user: User, brief_id: UUID, session_id: UUID, parameters: dict[str, Any]
 ) -> JobInput:
     get_ready_brief(user=user, brief_id=brief_id)
-    get_session(user=user, session_id=session_id)
-    return JobInput(stage, brief_id=brief_id, session_id=session_id, parameters=parameters)
+    # As for a task, an earlier split may have moved the session.
+    session = get_session(user=user, session_id=session_id)
+    return JobInput(stage, brief_id=session.brief_id, session_id=session_id, parameters=parameters)

@@ -2,6 +2,7 @@
 
 import logging
 
+from celery import current_app
 from django.db import transaction
 from django.db.models.functions import Now
 
@@ -14,15 +15,18 @@ from processing.models import Step
 logger = logging.getLogger(__name__)
 
 MAX_ATTEMPT_COUNT = 4
-# Bounds the surplus messages that a long but healthy queue collects.
-MAX_RESENT_MESSAGE_COUNT = 100
 
 
 def recover_steps() -> None:
     """Only a lease counts as an attempt, so a step can wait for any length of time without failing its job."""
     requeue_expired_steps()
     for queue in Queue:
-        notify_workers(queue.value, step_count=list_waiting_steps(queue)[:MAX_RESENT_MESSAGE_COUNT].count())
+        notify_workers(queue.value, step_count=list_waiting_steps(queue).count() - count_messages(queue.value))
+
+
+def count_messages(queue: str) -> int:
+    with current_app.connection_for_write() as connection:
+        return connection.default_channel.queue_declare(queue).message_count
 
 
 def requeue_expired_steps() -> None:

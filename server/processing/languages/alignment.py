@@ -4,16 +4,16 @@ The models give no word alignment, so an English phrase is translated back and m
 """
 
 import re
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import replace
 from typing import NamedTuple
 
-from rapidfuzz import fuzz
+from rapidfuzz import fuzz, process
 
 from analysis.types import ActionItem, EvidenceSpan, Segment
 from processing.languages.names import OWNER_SEPARATOR, split_owners
 from processing.languages.source_text import SourceText
-from processing.languages.translator import translate_from_english
+from processing.languages.translator import translate_from_english, translate_to_english
 from translation import TranslationUnavailableError
 
 MIN_PHRASE_SIMILARITY = 55
@@ -72,34 +72,54 @@ def align_spans(
 
 def align_names(english_names: Iterable[str], source: SourceText) -> dict[str, str]:
     """Returns the source spelling of the names that the translation changed, such as "Анна" for "Anna"."""
+    if source.is_english:
+        return {}
     source_names = {}
-    for name, expected_name in translate_back(english_names, source.language).items():
-        matches = [
-            (match_phrase(expected_name, segment.text), segment.text)
-            for segment, english_segment in zip(source.segments, source.english_segments, strict=True)
-            if name in english_segment.text and name not in segment.text
-        ]
-        if matches and max(matches)[0].similarity >= MIN_NAME_SIMILARITY:
-            match, text = max(matches)
-            source_names[name] = text[match.start : match.end]
+    changed_names = [name for name in english_names if not has_phrase(source.segments, name)]
+    for name, expected_name in translate_back(changed_names, source.language).items():
+        pairs = zip(source.segments, source.english_segments, strict=True)
+        texts = [segment.text for segment, english in pairs if name.casefold() in english.text.casefold()]
+        if texts and (words := find_name(expected_name, texts) or find_by_translation(name, texts, source.language)):
+            source_names[name] = words[0].upper() + words[1:]
     return source_names
+
+
+def find_name(expected_name: str, texts: Sequence[str]) -> str | None:
+    match, text = max((match_phrase(expected_name, text), text) for text in texts)
+    return text[match.start : match.end] if match.similarity >= MIN_NAME_SIMILARITY else None
+
+
+def find_by_translation(english_name: str, texts: Sequence[str], language: str) -> str | None:
+    """Slower, for a name that comes back as a synonym: "equipo legal", "Legal team", "Equipo jurídico"."""
+    text = min(texts, key=len)
+    phrases = sorted((text[start:end] for start, end in iterate_token_ranges(text, english_name)), key=len)
+    translations = dict(zip(phrases, translate_to_english(phrases, language=language), strict=True))
+    match = process.extractOne(
+        english_name, translations, scorer=fuzz.ratio, processor=str.casefold, score_cutoff=MIN_NAME_SIMILARITY
+    )
+    return match[2] if match else None
+
+
+def has_phrase(segments: Sequence[Segment], phrase: str) -> bool:
+    return any(re.search(rf"\b{re.escape(phrase)}\b", segment.text) for segment in segments)
 
 
 def match_phrase(phrase: str, text: str, *, excluded_spans: Sequence[EvidenceSpan] = ()) -> PhraseMatch:
     """Returns the run of whole tokens in `text` that is most similar to `phrase`."""
-    tokens = list(TOKEN_PATTERN.finditer(text))
-    max_token_count = 2 * len(TOKEN_PATTERN.findall(phrase)) + 1
-    ranges = (
-        (first.start(), last.end())
-        for index, first in enumerate(tokens)
-        for last in tokens[index : index + max_token_count]
-    )
     matches = (
         PhraseMatch(fuzz.ratio(phrase, text[start:end], processor=str.casefold), start, end)
-        for start, end in ranges
+        for start, end in iterate_token_ranges(text, phrase)
         if all(end <= span.start or span.end <= start for span in excluded_spans)
     )
     return max(matches, default=PhraseMatch(0, 0, 0))
+
+
+def iterate_token_ranges(text: str, phrase: str) -> Iterator[tuple[int, int]]:
+    """Yields each run of whole tokens in `text` that is short enough to stand for `phrase`."""
+    tokens = list(TOKEN_PATTERN.finditer(text))
+    max_token_count = 2 * len(TOKEN_PATTERN.findall(phrase)) + 1
+    for index, first in enumerate(tokens):
+        yield from ((first.start(), last.end()) for last in tokens[index : index + max_token_count])
 
 
 def translate_back(english_phrases: Iterable[str], language: str) -> dict[str, str]:

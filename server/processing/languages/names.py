@@ -36,12 +36,13 @@ def find_source_names(text: str, *, language: str) -> set[str]:
     candidates = sorted(
         word for word in words if word.istitle() and word.lower() not in words and remove_accents(word).isascii()
     )
-    vocatives = () if language in NOUN_CAPITALIZING_LANGUAGES else VOCATIVE_PATTERN.findall(text)
+    marked_text = "" if language in NOUN_CAPITALIZING_LANGUAGES else text
+    vocatives, inner_words = set(VOCATIVE_PATTERN.findall(marked_text)), set(INNER_WORD_PATTERN.findall(marked_text))
     translations = translate_to_english(candidates, language=language)
     return {
         word
         for word, translation in zip(candidates, translations, strict=True)
-        if word in vocatives or is_given_name(translation)
+        if word in vocatives or is_given_name(translation) or (word in inner_words and is_given_name(word))
     }
 
 

@@ -15,26 +15,27 @@ def store_action_items(new_session: NewSession, *, known_names: Collection[str] 
     unmatched_tasks = list(
         brief.tasks.filter(mentions__isnull=False).distinct().prefetch_related("mentions").order_by("created_at")
     )
+    items = new_session.draft.brief.action_items
+    # Several people can each have a task with the same text, so every item tries its owner's tasks first.
+    own_tasks = [pop_same_task(item, unmatched_tasks, requires_same_owner=True) for item in items]
     items_by_task: dict[Task, ActionItem] = {}
-    for item in new_session.draft.brief.action_items:
-        task = pop_same_task(item, unmatched_tasks) or Task.objects.create(user_id=brief.user_id, brief=brief)
-        items_by_task[task] = item
+    for item, own_task in zip(items, own_tasks, strict=True):
+        task = own_task or pop_same_task(item, unmatched_tasks, requires_same_owner=False)
+        items_by_task[task or Task.objects.create(user_id=brief.user_id, brief=brief)] = item
     if unmatched_tasks:
         items_by_task |= find_updates(new_session, unmatched_tasks, known_names)
     TaskMention.objects.bulk_create(build_mention(task, item, new_session) for task, item in items_by_task.items())
     return list(items_by_task)
 
 
-def pop_same_task(item: ActionItem, tasks: list[Task]) -> Task | None:
-    """Tries the owner's tasks first, since several people can each have one with the same text."""
-    own_tasks = [task for task in tasks if task.get_values().owner == item.owner]
-    for candidates in (own_tasks, tasks):
-        mentions = [mention for task in candidates for mention in task.mentions.all()]
-        index = find_same_task(item.text, [mention.source_text for mention in mentions])
-        if index is not None:
-            tasks.remove(mentions[index].task)
-            return mentions[index].task
-    return None
+def pop_same_task(item: ActionItem, tasks: list[Task], *, requires_same_owner: bool) -> Task | None:
+    candidates = [task for task in tasks if not requires_same_owner or task.get_values().owner == item.owner]
+    mentions = [mention for task in candidates for mention in task.mentions.all()]
+    index = find_same_task(item.text, [mention.source_text for mention in mentions])
+    if index is None:
+        return None
+    tasks.remove(mentions[index].task)
+    return mentions[index].task
 
 
 def find_updates(

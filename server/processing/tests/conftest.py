@@ -27,3 +27,8 @@ def text_recognizer(settings, monkeypatch):
 @pytest.fixture
 def tagging_translator(settings):
     settings.TRANSLATOR_FACTORY = "dev.translator.TaggingTranslator"
+
+
+@pytest.fixture
+def spanish_translator(settings):
+    settings.TRANSLATOR_FACTORY = "processing.tests.spanish.PhraseTableTranslator"

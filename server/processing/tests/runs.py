@@ -4,6 +4,7 @@ import uuid
 
 from django.utils import timezone
 
+from dev.sample_transcripts import read_transcript
 from processing.jobs.execution import run_next_step
 from processing.jobs.stages import Queue
 from uploads.tests.tus_client import create_media_key, patch_chunk
@@ -15,6 +16,9 @@ TRANSCRIPT = """
     Speaker 1: Ana to send the report by Friday.
     Speaker 2: I'll book the venue tomorrow.
 """
+LAUNCH_TRANSCRIPT = read_transcript("product_launch")
+FOLLOW_UP_TRANSCRIPT = read_transcript("product_launch_follow_up")
+UNRELATED_TRANSCRIPT = read_transcript("kitchen_renovation")
 
 
 def run_waiting_steps():
@@ -77,6 +81,12 @@ def record_meeting(client, transcript=TRANSCRIPT, **fields):
 def record_follow_up(client, result, transcript, **fields):
     fields = {"followUpBriefId": get_brief(result)["id"], "recordedAt": "2027-03-08T10:00:00Z", **fields}
     return record_meeting(client, transcript, **fields)
+
+
+def redate_session(client, result, recorded_at):
+    """Changes the date of the brief's last session."""
+    session_id = get_brief(result)["sessions"][-1]["id"]
+    return run_brief_job(client, result, "redate", sessionId=session_id, recordedAt=recorded_at, timeZone="UTC")
 
 
 def edit_record(client, path, **changes):

@@ -1,54 +1,46 @@
-import json
-from collections.abc import Mapping, Sequence
-from pathlib import Path
-from typing import Any
+from collections.abc import Sequence
 
-from django.core.management.base import BaseCommand, CommandError, CommandParser
-
-from analysis.json_lines import parse_reference_date, parse_segments, read_json_lines
-from analysis.meetings import analyze_meeting
+from analysis.json_lines import parse_reference_date, parse_segments
 from analysis.types import ActionItem, BriefLine
+from processing.drafting import draft_meeting
+from processing.languages.output import OutputTranslator
+from processing.languages.source_text import build_source_text
+from processing.management.json_lines_command import JsonLinesCommand, Row, parse_language
+from translation import PIVOT_LANGUAGE, TranslationUnavailableError
 
 
-class Command(BaseCommand):
-    help = "Prints the brief of each {id, recorded_at, time_zone, segments} row of a JSON Lines file."
-    requires_system_checks = []
+class Command(JsonLinesCommand):
+    help = (
+        "Prints the brief of each {id, recorded_at, time_zone, segments} row of a JSON Lines file. "
+        "A row's language is detected, and its output_language is English, unless the row has these fields."
+    )
 
-    def add_arguments(self, parser: CommandParser) -> None:
-        parser.add_argument("path", type=Path)
-
-    def handle(self, *args: Any, path: Path, **options: Any) -> None:
+    def process_row(self, row: Row) -> Row:
         try:
-            for row in read_json_lines(path):
-                self.stdout.write(json.dumps(analyze_row(row), ensure_ascii=False))
-        except KeyError as error:
-            raise CommandError(
-                f"path={path} has a row with a missing field or an unknown time_zone: {error}"
-            ) from error
-        except (OSError, TypeError, ValueError) as error:
-            raise CommandError(error) from error
+            source = build_source_text(parse_segments(row), language=parse_language(row))
+            draft = draft_meeting(source, reference_date=parse_reference_date(row))
+            translator = OutputTranslator(row.get("output_language", PIVOT_LANGUAGE), names=draft.list_names())
+            translator.preload_texts(draft.list_texts())
+        except TranslationUnavailableError as error:
+            return {"id": row["id"], "error_code": error.code}
+        return {
+            "id": row["id"],
+            "title": translator.translate_text(draft.brief.title),
+            "summary": " ".join(translator.translate_text(line.text) for line in draft.brief.summary),
+            "key_points": serialize_lines(draft.brief.key_points, translator),
+            "decisions": serialize_lines(draft.brief.decisions, translator),
+            "follow_ups": serialize_lines(draft.brief.follow_ups, translator),
+            "action_items": [serialize_action_item(item, translator) for item in draft.brief.action_items],
+        }
 
 
-def analyze_row(row: Mapping[str, Any]) -> dict[str, Any]:
-    brief = analyze_meeting(parse_segments(row), reference_date=parse_reference_date(row))
+def serialize_lines(lines: Sequence[BriefLine], translator: OutputTranslator) -> list[Row]:
+    return [{"text": translator.translate_text(line.text), "segment_indexes": line.segment_indexes} for line in lines]
+
+
+def serialize_action_item(item: ActionItem, translator: OutputTranslator) -> Row:
     return {
-        "id": row["id"],
-        "title": brief.title,
-        "summary": " ".join(line.text for line in brief.summary),
-        "key_points": serialize_lines(brief.key_points),
-        "decisions": serialize_lines(brief.decisions),
-        "follow_ups": serialize_lines(brief.follow_ups),
-        "action_items": [serialize_action_item(item) for item in brief.action_items],
-    }
-
-
-def serialize_lines(lines: Sequence[BriefLine]) -> list[dict[str, Any]]:
-    return [{"text": line.text, "segment_indexes": line.segment_indexes} for line in lines]
-
-
-def serialize_action_item(item: ActionItem) -> dict[str, Any]:
-    return {
-        "text": item.text,
+        "text": translator.translate_text(item.text),
         "segment_indexes": item.segment_indexes,
         "owner": item.owner,
         "due_date": item.due_date.isoformat() if item.due_date else None,
