@@ -13,6 +13,7 @@ FIELD_PATTERN = re.compile(r"[^\W\d_a-z][\w/#.'’()-]*(?: [\w/#.'’()%&-]+){0,
 ADDRESS_PATTERN = re.compile(r"\S+@|www\.|https?:")
 BROKEN_WORD_PATTERN = re.compile(r"(\w+)[-‐\xad]$")
 FIRST_WORD_PATTERN = re.compile(r"\w*")
+MIN_WRAPPED_LENGTH = 18
 # Zipf frequencies: the base-10 logarithm of a word's occurrences per billion words.
 FUNCTION_WORD_FREQUENCY = 6.55
 STANDALONE_WORD_FREQUENCY = 3.7
@@ -26,7 +27,7 @@ def is_continuation(previous_line: str, line: str, *, is_previous_full: bool) ->
     if get_marker_length(line) or FIELD_PATTERN.match(line):
         return False
     if line[0].islower() and not has_final_mark(previous_line) and not ADDRESS_PATTERN.match(line):
-        return True
+        return is_previous_full or len(previous_line) >= MIN_WRAPPED_LENGTH
     return is_previous_full and (line.isupper() or not previous_line.isupper())
 
 
@@ -35,7 +36,8 @@ def is_unfinished(line: str) -> bool:
     last_word = line.rpartition(" ")[2]
     if BROKEN_WORD_PATTERN.search(last_word[-2:]):
         return True
-    return last_word.isalpha() and last_word.islower() and zipf_frequency(last_word, "en") >= FUNCTION_WORD_FREQUENCY
+    is_word = last_word.isalpha() and not last_word.isupper()
+    return is_word and zipf_frequency(last_word, "en") >= FUNCTION_WORD_FREQUENCY
 
 
 def join_lines(lines: Sequence[str]) -> str:

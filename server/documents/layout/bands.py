@@ -16,10 +16,33 @@ Band = list[TextBox]
 
 # Distances are in ems.
 MAX_LINE_GAP = 0.8
+MAX_WRAPPED_LINE_GAP = 0.45
 MIN_BAND_OVERLAP = 0.35
 
 
-def build_bands(lines: Sequence[Sequence[TextBox]]) -> Iterator[Band]:
+def build_bands(lines: Sequence[Sequence[TextBox]]) -> list[Band]:
+    bands: list[Band] = []
+    for band in iterate_drawn_bands(lines):
+        if bands and is_wrapped_row(bands[-1], band):
+            bands[-1] = [merge_lines([cell, *list_overlapping(cell, band)]) for cell in bands[-1]]
+        else:
+            bands.append(band)
+    return bands
+
+
+def is_wrapped_row(row: Band, band: Band) -> bool:
+    """OCR reads a table line by line, so the second lines of a row's cells arrive as another band."""
+    if len(row) == 1 or not band[0].text[0].islower() or (len(band) == 2 and is_numeric(band[1].text)):
+        return False
+    is_close = band[0].top - max(cell.bottom for cell in row) < MAX_WRAPPED_LINE_GAP * band[0].font_size
+    return is_close and all(len(list_overlapping(cell, row)) == 1 for cell in band) and " " in row[0].text
+
+
+def list_overlapping(box: TextBox, others: Sequence[TextBox]) -> list[TextBox]:
+    return [other for other in others if measure_horizontal_overlap(box, other) > 0]
+
+
+def iterate_drawn_bands(lines: Sequence[Sequence[TextBox]]) -> Iterator[Band]:
     groups = group_stacks(build_stacks(lines))
     for index, stacks in enumerate(groups):
         cells = list(map(merge_lines, stacks))
@@ -47,13 +70,14 @@ def is_stacked(upper: TextBox, lower: TextBox, lines_by_fragment: Mapping[TextBo
     if not upper.top < lower.top < upper.bottom + MAX_LINE_GAP * upper.font_size or not is_same_size(upper, lower):
         return False
     # A line that spans several cells of the other line lies outside the table.
-    above = [box for box in lines_by_fragment[upper] if measure_horizontal_overlap(box, lower) > 0]
-    below = [box for box in lines_by_fragment[lower] if measure_horizontal_overlap(box, upper) > 0]
+    above, below = list_overlapping(lower, lines_by_fragment[upper]), list_overlapping(upper, lines_by_fragment[lower])
     if above != [upper] or below != [lower]:
         return False
     are_labels = upper.text.endswith(":") and lower.text.endswith(":")
     is_in_row = len(lines_by_fragment[lower]) > 1 and not FIELD_PATTERN.match(lower.text)
-    return not (is_in_row and (are_labels or (is_numeric(upper.text) and is_numeric(lower.text))))
+    are_values = is_numeric(upper.text) and is_numeric(lower.text)
+    is_subheading = upper.is_bold and not lower.is_bold and len(lines_by_fragment[upper]) == 1
+    return not (is_in_row and (are_labels or are_values or is_subheading))
 
 
 def group_stacks(stacks: Sequence[Stack]) -> list[list[Stack]]:

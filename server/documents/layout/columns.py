@@ -9,7 +9,7 @@ from itertools import chain, groupby, pairwise
 from typing import NamedTuple
 
 from documents.characters import is_numeric
-from documents.layout.boxes import TextBox, group_lines
+from documents.layout.boxes import TextBox, group_lines, measure_vertical_overlap, merge_boxes
 from documents.layout.direction import is_right_to_left
 
 Lines = Sequence[Sequence[TextBox]]
@@ -73,15 +73,24 @@ def split_sides(fragments: Sequence[TextBox], x: float) -> tuple[list[TextBox], 
 def separates_columns(lines: Lines, x: float) -> bool:
     fragments = sorted(chain.from_iterable(lines), key=lambda box: box.index)
     left, right = split_sides(fragments, x)
-    if min(len(group_lines(left)), len(group_lines(right))) < 2 or has_labelled_values(lines, x):
+    if min(len(group_lines(left)), len(group_lines(right))) < 2 or not are_side_by_side(left, right):
         return False
-    if min(box.top for box in left) > max(box.bottom for box in right):
+    if has_labelled_values(lines, x) or is_wrapped_cell(left, right):
         return False
     side_change_count = sum((first.left < x) != (second.left < x) for first, second in pairwise(fragments))
     if side_change_count <= max(1, len(lines) / MIN_LINES_PER_SIDE_CHANGE):
         return True
     is_drawn_line_by_line = side_change_count >= len(lines)
     return is_drawn_line_by_line and is_prose(left) and is_prose(right)
+
+
+def are_side_by_side(left: Sequence[TextBox], right: Sequence[TextBox]) -> bool:
+    return measure_vertical_overlap(merge_boxes(left, ""), merge_boxes(right, "")) > 0
+
+
+def is_wrapped_cell(left: Sequence[TextBox], right: Sequence[TextBox]) -> bool:
+    """Example: the last item of an invoice, beside its quantity and above the totals."""
+    return len(left) < MIN_LINES_PER_SIDE_CHANGE and right[0].index == left[-1].index + 1 and is_numeric(right[0].text)
 
 
 def has_labelled_values(lines: Lines, x: float) -> bool:

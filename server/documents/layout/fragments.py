@@ -5,7 +5,7 @@ from itertools import pairwise
 from statistics import median_low
 
 from analysis.passages import LIST_MARKER_PATTERN
-from documents.characters import normalize_text
+from documents.characters import is_numeric, normalize_text
 from documents.layout.boxes import TextBox, is_same_line, merge_boxes
 from documents.layout.direction import convert_to_logical_order
 
@@ -14,6 +14,8 @@ MIN_SPACE_WIDTH = 0.1
 MIN_CELL_GAP = 0.75
 MAX_JUSTIFIED_SPACE_WIDTH = 2.5
 MAX_MARKER_GAP = 4
+MAX_NARROW_COLUMN_WIDTH = 24
+EDGE_TOLERANCE = 0.3
 SPACE_WIDTH_TOLERANCE = 0.08
 SPACES_PER_CELL_GAP = 2.8
 CURRENCY_SIGNS = ("$", "£", "€", "¥")
@@ -21,11 +23,28 @@ CURRENCY_SIGNS = ("$", "£", "€", "¥")
 
 def build_fragments(words: Sequence[TextBox]) -> list[TextBox]:
     """`words` are in drawing order, and the characters of each from left to right."""
-    groups = (group for line in split_drawn_lines(words) for group in split_at_gaps(line))
+    lines = split_drawn_lines(words)
+    groups = (
+        group
+        for index, line in enumerate(lines)
+        for group in ([line] if is_justified(lines, index) else split_at_gaps(line))
+    )
     fragments = [merge_boxes(group, text) for group in groups if (text := join_words(group))]
     for index, fragment in enumerate(fragments):
         fragment.index = index
     return fragments
+
+
+def is_justified(lines: Sequence[Sequence[TextBox]], index: int) -> bool:
+    """A few words stretched across a narrow column have gaps as wide as those of a table."""
+    line = lines[index]
+    first, last = line[0], line[-1]
+    if last.right - first.left > MAX_NARROW_COLUMN_WIDTH * first.font_size or is_numeric(last.text):
+        return False
+    return any(word.text.islower() for word in line[1:]) and any(
+        max(abs(other[0].left - first.left), abs(other[-1].right - last.right)) < EDGE_TOLERANCE * first.font_size
+        for other in [*lines[max(0, index - 1) : index], *lines[index + 1 : index + 2]]
+    )
 
 
 def split_drawn_lines(words: Sequence[TextBox]) -> list[list[TextBox]]:

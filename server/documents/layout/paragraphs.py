@@ -15,7 +15,7 @@ from documents.wrapping import is_continuation, join_lines
 DEFAULT_LINE_PITCH = 1.5
 MAX_LINE_PITCH = 2.5
 PITCH_TOLERANCE = 0.25
-MIN_WRAPPED_WIDTH = 12
+MIN_WRAPPED_WIDTH = 10
 MARGIN_TOLERANCE = 1.5
 MIN_INDENT = 0.8
 
@@ -30,7 +30,8 @@ def build_paragraphs(lines: Sequence[TextBox], column: Column) -> Iterator[TextB
     max_pitch = estimate_line_pitch(lines, column) + PITCH_TOLERANCE
     paragraph = [lines[0]]
     for previous, line in pairwise(lines):
-        if not (0 < measure_pitch(previous, line) <= max_pitch and is_same_paragraph(paragraph, line, column)):
+        is_close = 0 < measure_pitch(previous, line) <= max_pitch or wraps_inside_sentence(previous, line, column)
+        if not (is_close and is_same_paragraph(paragraph, line, column)):
             yield merge_lines(paragraph)
             paragraph = []
         paragraph.append(line)
@@ -46,13 +47,14 @@ def measure_pitch(previous: TextBox, line: TextBox) -> float:
 
 
 def estimate_line_pitch(lines: Sequence[TextBox], column: Column) -> float:
-    """Measures the lines that wrap inside a sentence."""
-    pitches = [
-        measure_pitch(previous, line)
-        for previous, line in pairwise(lines)
-        if not has_final_mark(previous.text) and not line.text[0].isupper() and is_full_line(previous, line, column)
-    ]
-    return median_low([pitch for pitch in pitches if 0 < pitch < MAX_LINE_PITCH] or [DEFAULT_LINE_PITCH])
+    pitches = [measure_pitch(*pair) for pair in pairwise(lines) if wraps_inside_sentence(*pair, column)]
+    return median_low(pitches or [DEFAULT_LINE_PITCH])
+
+
+def wraps_inside_sentence(previous: TextBox, line: TextBox, column: Column) -> bool:
+    if has_final_mark(previous.text) or line.text[0].isupper() or previous.text.endswith((":", ";")):
+        return False
+    return 0 < measure_pitch(previous, line) < MAX_LINE_PITCH and is_full_line(previous, line, column)
 
 
 def is_same_paragraph(paragraph: Sequence[TextBox], line: TextBox, column: Column) -> bool:

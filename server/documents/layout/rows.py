@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from documents.characters import is_numeric
 from documents.layout.bands import Band
 from documents.layout.boxes import TextBox, measure_horizontal_overlap
 from documents.tables import format_row, is_header_row
@@ -14,24 +15,32 @@ def format_rows(bands: Sequence[Band]) -> dict[int, str]:
     """Returns the text of each band that has several cells, by its index."""
     texts = {}
     header: Band = []
+    subheading = ""
     for index, band in enumerate(bands):
         if header and not is_inside_table(band, bands[index - 1], header):
-            header = []
-        if len(band) == 1:
-            continue
-        is_bold = all(cell.is_bold for cell in band)
-        can_start_table = index == 0 or len(bands[index - 1]) != len(band) or is_apart(bands[index - 1], band)
-        next_row = next((other for other in bands[index + 1 : index + 3] if len(other) > 1), [])
-        is_header = (
-            can_start_table
-            and (is_bold or not header)
-            and match_labels(next_row, band)
-            and is_header_row(list_texts(band), list_texts(next_row), is_styled=is_bold)
-        )
-        texts[index] = format_row(list_texts(band), () if is_header else match_labels(band, header))
-        if is_header:
-            header = band
+            header, subheading = [], ""
+        cells = list_texts(band)
+        if starts_table(bands, index, has_header=bool(header)):
+            header, subheading = band, ""
+        elif header and band[0].is_bold:
+            subheading = band[0].text if len(band) < len(header) - 1 and not any(map(is_numeric, cells[1:])) else ""
+        elif subheading and len(band) >= len(header):
+            cells[0] = f"{subheading}, {cells[0]}"
+        if len(band) > 1:
+            texts[index] = format_row(cells, () if band is header else match_labels(band, header))
     return texts
+
+
+def starts_table(bands: Sequence[Band], index: int, *, has_header: bool) -> bool:
+    """Tells whether `bands[index]` is a header row."""
+    band = bands[index]
+    is_bold = all(cell.is_bold for cell in band)
+    follows_row = index > 0 and len(bands[index - 1]) == len(band) and not is_apart(bands[index - 1], band)
+    if len(band) == 1 or follows_row or (has_header and not is_bold):
+        return False
+    next_row = next((other for other in bands[index + 1 : index + 3] if len(other) > 1), [])
+    is_aligned = bool(match_labels(next_row, band))
+    return is_aligned and is_header_row(list_texts(band), list_texts(next_row), is_styled=is_bold)
 
 
 def list_texts(band: Band) -> list[str]:

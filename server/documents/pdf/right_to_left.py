@@ -2,25 +2,33 @@
 
 import unicodedata
 from collections.abc import Sequence
+from dataclasses import replace
 
 from documents.layout.boxes import TextBox, merge_boxes
-from documents.layout.fragments import MIN_SPACE_WIDTH, split_drawn_lines
+from documents.layout.fragments import MIN_SPACE_WIDTH, measure_gap, split_drawn_lines
+
+# In ems.
+MAX_KERNING_GAP = 0.16
 
 
 def build_visual_words(glyphs: Sequence[TextBox]) -> list[TextBox]:
-    """Returns words whose characters run from left to right.
+    """Returns words whose characters run from left to right."""
+    return [word for line in split_drawn_lines(glyphs) for word in split_words(attach_marks(line))]
 
-    The letters of a ligature share one box, and PDFium gives them reversed. The stable sort by position keeps that.
-    """
+
+def split_words(line: Sequence[TextBox]) -> list[TextBox]:
+    """The letters of a ligature share one box, and PDFium gives them reversed. The stable sort keeps that order."""
     groups: list[list[TextBox]] = []
-    for line in split_drawn_lines(glyphs):
-        right = float("-inf")
-        for glyph in sorted(attach_marks(line), key=get_center):
-            if glyph.left - right > MIN_SPACE_WIDTH * glyph.font_size:
-                groups.append([])
-            groups[-1].append(glyph)
-            right = max(right, glyph.right)
-    return [merge_boxes(group, "".join(glyph.text for glyph in group)) for group in groups]
+    for glyph in sorted(line, key=get_center):
+        if not groups or is_word_gap(groups[-1][-1], glyph):
+            groups.append([])
+        groups[-1].append(glyph)
+    return [replace(merge_boxes(group, "".join(glyph.text for glyph in group)), has_space=True) for group in groups]
+
+
+def is_word_gap(left_glyph: TextBox, right_glyph: TextBox) -> bool:
+    has_space = left_glyph.has_space or right_glyph.has_space
+    return measure_gap(left_glyph, right_glyph) > (MIN_SPACE_WIDTH if has_space else MAX_KERNING_GAP)
 
 
 def attach_marks(line: Sequence[TextBox]) -> list[TextBox]:
