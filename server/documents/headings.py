@@ -1,6 +1,6 @@
 """Recognizes headings by their wording."""
 
-from analysis.passages import get_marker_length, has_final_mark
+from analysis.passages import CELL_SEPARATOR, get_marker_length, has_final_mark
 from documents.characters import is_numeric
 from documents.wrapping import FIELD_PATTERN
 
@@ -28,5 +28,7 @@ def is_unstyled_heading(text: str, next_text: str) -> bool:
     is_title_case = title[0].isupper() and not any(
         word.islower() and len(word) > MAX_MINOR_WORD_LENGTH for word in words[3:]
     )
-    is_above_sentence = has_final_mark(next_text) and len(next_text) > len(text)
-    return title.isupper() or (is_title_case and is_above_sentence and not title.endswith((".", "!")))
+    is_above_list = get_marker_length(next_text) > 0 and title == text
+    is_above_table = CELL_SEPARATOR in next_text and not any(map(str.isdigit, title))
+    is_above_body = is_above_list or is_above_table or (has_final_mark(next_text) and len(next_text) > len(text))
+    return title.isupper() or (is_title_case and is_above_body and not title.endswith((".", "!")))

@@ -5,7 +5,7 @@ from collections.abc import Iterator, Sequence
 from dataclasses import replace
 from itertools import groupby, pairwise
 
-from analysis.passages import get_marker_length
+from analysis.passages import get_marker_length, has_final_mark
 from documents.blocks import Block, DocumentText
 from documents.characters import UNSPACED_PATTERN, normalize_text
 from documents.headings import is_unstyled_heading
@@ -15,8 +15,9 @@ from documents.wrapping import FIELD_PATTERN, is_continuation, join_lines
 
 RULE_PATTERN = re.compile(r"[-=_*~+|:─━ ]{3,}")
 HEADING_MARKUP_PATTERN = re.compile(r"#{1,6} ")
-# Typists put two spaces after a sentence, so a gap between cells has three.
+# Typists put two spaces after a sentence, so only a gap of three shows that a line is a row.
 CELL_GAP_PATTERN = re.compile(r"[\t|]|(?<![.!? ]) {3,}|\.{4,}")
+ROW_GAP_PATTERN = re.compile(r" *[\t|] *| ?\.{4,} *| {2,}")
 FINAL_AMOUNT_PATTERN = re.compile(r"(?:[$£€¥₹]\s?\d[\d,]*\d|\d[.,]\d\d)$")
 # The widths, in characters, at which editors and printed pages wrap.
 WRAP_WIDTHS = range(32, 141)
@@ -48,22 +49,30 @@ def split_cells(line: str) -> list[str]:
     if RULE_PATTERN.fullmatch(line):
         return []
     marker_length = get_marker_length(line)
-    first_cell, *other_cells = CELL_GAP_PATTERN.split(line[marker_length:])
+    content = line[marker_length:]
+    first_cell, *other_cells = ROW_GAP_PATTERN.split(content) if CELL_GAP_PATTERN.search(content) else [content]
     cells = list(map(normalize_text, [line[:marker_length] + first_cell, *other_cells]))
     return cells if any(cells) else []
 
 
 def unwrap_lines(lines: Sequence[str]) -> Iterator[str]:
     """Yields the paragraphs of consecutive lines."""
-    wrap_width = max(map(measure_width, lines))
+    wrap_width = find_wrap_width(lines)
     paragraph = [lines[0]]
     for previous_line, line in pairwise(lines):
-        is_full = wrap_width in WRAP_WIDTHS and is_full_line(previous_line, line, wrap_width)
+        is_full = wrap_width is not None and is_full_line(previous_line, line, wrap_width)
         if not is_continuation(previous_line, line, is_previous_full=is_full):
             yield join_lines(paragraph)
             paragraph = []
         paragraph.append(line)
     yield join_lines(paragraph)
+
+
+def find_wrap_width(lines: Sequence[str]) -> int | None:
+    """Returns None for lines that are not wrapped prose, such as an address or one sentence a line."""
+    width = max(map(measure_width, lines))
+    is_prose = any(has_final_mark(line) or line[0].islower() for line in lines[1:])
+    return width if width in WRAP_WIDTHS and is_prose and not all(map(has_final_mark, lines)) else None
 
 
 def is_full_line(line: str, next_line: str, wrap_width: int) -> bool:

@@ -1,0 +1,92 @@
+"""Applies the conventions of written deadlines to the results of `analysis.deadlines`."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from datetime import date
+
+from analysis.deadlines import Deadline, find_deadlines, resolve_due_date
+from analysis.document_briefs.profile import Profile
+from analysis.document_briefs.quantities import DATE_PATTERN
+from analysis.document_briefs.statements import Statement
+from analysis.document_briefs.vocabulary import WORDS, build_alternation, has_phrase
+
+_UNIT = rf"{build_alternation(WORDS['time_unit'])}s?"
+PERIOD_PATTERN = re.compile(rf"(?:\d\)?|\b{build_alternation(WORDS['number_word'])}|\ba) (?:\w+ )?{_UNIT}\b")
+ISSUE_DATE_ANCHOR_PATTERN = re.compile(
+    r" (?:of|from|after) (?:(?:the )?date of (?:this \w+|issue)|this (?:letter|notice)|(?:the )?invoice date)",
+    re.IGNORECASE,
+)
+RECURRING_PATTERN = re.compile(
+    r"\b(?:on or before|no later than|on|by|before|within) the [\w() -]{3,25}? of (?:each|every) (?:calendar )?"
+    r"(?:month|quarter|year)",
+    re.IGNORECASE,
+)
+NUMERIC_DATE_PATTERN = re.compile(r"\b(\d{1,2})[/.-](\d{1,2})[/.-]((?:20)?\d\d)\b")
+NON_DEADLINE_PATTERN = re.compile(
+    r"(?:from|until|through|after|since|for|effective|starting|beginning|as of)\b", re.IGNORECASE
+)
+MONTH_COUNT = 12
+
+
+@dataclass(frozen=True)
+class Calendar:
+    """`is_day_first` is None when no date in the document shows the order of day and month."""
+
+    reference_date: date
+    issue_date: date | None
+    is_day_first: bool | None
+    is_contract: bool
+
+    def find_deadlines(self, text: str) -> list[Deadline]:
+        """Leaves out vague phrases such as "promptly", which every contract is full of."""
+        recurring = [Deadline(*match.span(), match.group(), None) for match in RECURRING_PATTERN.finditer(text)]
+        deadlines = [
+            replace(deadline, due_date=self._get_due_date(deadline, text))
+            for deadline in find_deadlines(text, reference_date=self.reference_date)
+            if (
+                deadline.due_date
+                or PERIOD_PATTERN.search(deadline.expression)
+                or DATE_PATTERN.search(deadline.expression)
+            )
+            and not NON_DEADLINE_PATTERN.match(deadline.expression)
+            and not any(other.start < deadline.end and deadline.start < other.end for other in recurring)
+        ]
+        return sorted([*recurring, *deadlines], key=lambda deadline: deadline.start)
+
+    def resolve_date(self, expression: str) -> date | None:
+        return resolve_due_date(
+            NUMERIC_DATE_PATTERN.sub(self._spell_date, expression), reference_date=self.reference_date
+        )
+
+    def _get_due_date(self, deadline: Deadline, text: str) -> date | None:
+        expression = deadline.expression
+        if DATE_PATTERN.search(expression) or has_phrase(expression, "month"):
+            return deadline.due_date or (
+                self.resolve_date(expression) if NUMERIC_DATE_PATTERN.search(expression) else None
+            )
+        if self.is_contract:
+            # "Within 7 days" or "by noon" counts from an event that may never happen.
+            return deadline.due_date if re.search(r"\d{4}", expression) else None
+        if (anchor := ISSUE_DATE_ANCHOR_PATTERN.search(expression)) and self.issue_date:
+            return resolve_due_date(expression[: anchor.start()], reference_date=self.issue_date)
+        is_conditional = PERIOD_PATTERN.search(expression) and has_phrase(text, "condition")
+        return None if is_conditional else deadline.due_date
+
+    def _spell_date(self, match: re.Match[str]) -> str:
+        if self.is_day_first is None:
+            return match.group()
+        day, month = (match[1], match[2]) if self.is_day_first else (match[2], match[1])
+        return f"20{match[3][-2:]}-{month:0>2}-{day:0>2}"
+
+
+def build_calendar(profile: Profile, statements: Sequence[Statement], reference_date: date) -> Calendar:
+    dates = (match for statement in statements for match in NUMERIC_DATE_PATTERN.finditer(statement.text))
+    pairs = [(int(match[1]), int(match[2])) for match in dates if DATE_PATTERN.fullmatch(match.group())]
+    orders = {first > MONTH_COUNT for first, second in pairs if (first > MONTH_COUNT) != (second > MONTH_COUNT)}
+    calendar = Calendar(
+        reference_date, None, orders.pop() if len(orders) == 1 else None, profile.has_type("contract_type")
+    )
+    if profile.issue_date and re.search(r"\d{4}|/\d\d$", profile.issue_date.text):
+        return replace(calendar, issue_date=calendar.resolve_date(profile.issue_date.text))
+    return calendar

@@ -1,0 +1,136 @@
+"""Builds an action item for each clause, field or row that has both a task and a deadline."""
+
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import replace
+from datetime import date
+
+from analysis.deadlines import Deadline
+from analysis.document_briefs.key_numbers import KeyNumber
+from analysis.document_briefs.obligations.constructions import Obligation, parse_obligation, starts_with_action
+from analysis.document_briefs.obligations.due_dates import Calendar, build_calendar
+from analysis.document_briefs.obligations.fields import read_bill_payment, read_task_row
+from analysis.document_briefs.obligations.task_text import trim_phrase, write_task_text
+from analysis.document_briefs.phrases import spell_phrase
+from analysis.document_briefs.profile import Profile
+from analysis.document_briefs.statements import Statement
+from analysis.document_briefs.vocabulary import WORDS, build_alternation
+from analysis.document_briefs.wording import convert_to_name_case
+from analysis.text import Token, capitalize_first, get_content_stems
+from analysis.types import ActionItem
+
+MAX_DATED_COUNT = 25
+MAX_UNDATED_COUNT = 5
+_TIME_WORD = build_alternation(WORDS["time_unit"] | WORDS["month"] | WORDS["weekday"] | {"tomorrow", "quarter"})
+TIME_PATTERN = re.compile(rf"\b{_TIME_WORD}s?\b|\d[/.-]\d+[/.-]\d|\bQ[1-4]\b", re.IGNORECASE)
+OPEN_CONDITION_PATTERN = re.compile(
+    r"(?<!know )\b(?:if|unless|when|because)\b(?:(?!\b(?:must|shall|should|please)\b|, ).)*$", re.IGNORECASE
+)
+
+
+def find_obligations(
+    profile: Profile, statements: Sequence[Statement], numbers: Sequence[KeyNumber], *, reference_date: date
+) -> list[ActionItem]:
+    calendar = build_calendar(profile, statements, reference_date)
+    timed_statements = [statement for statement in statements if TIME_PATTERN.search(statement.text)]
+    items = list(read_bill_payment(profile, timed_statements, numbers, calendar))
+    for statement in timed_statements:
+        candidates = (
+            read_task_row(statement, calendar) if statement.is_row else read_sentence(statement, calendar, profile)
+        )
+        for item in candidates:
+            if has_room(item, items) and not any(is_repeat(item, other) for other in items):
+                items.append(item)
+    return sorted(items, key=lambda item: item.segment_indexes[0])
+
+
+def has_room(item: ActionItem, items: Sequence[ActionItem]) -> bool:
+    similar_count = sum(bool(other.due_date) == bool(item.due_date) for other in items)
+    return similar_count < (MAX_DATED_COUNT if item.due_date else MAX_UNDATED_COUNT)
+
+
+def is_repeat(item: ActionItem, other: ActionItem) -> bool:
+    if (item.due_date, item.owner) != (other.due_date, other.owner):
+        return False
+    stems, other_stems = set(get_content_stems(item.text)), set(get_content_stems(other.text))
+    is_same_payment = other.text.startswith("Pay") and re.fullmatch(r"(?:Pay|Make)\D*", item.text)
+    return stems <= other_stems or other_stems <= stems or bool(item.due_date and is_same_payment)
+
+
+def read_sentence(statement: Statement, calendar: Calendar, profile: Profile) -> Iterator[ActionItem]:
+    """Reads the clause around each deadline. In "shall pay by May and leave by June", both have one owner."""
+    deadlines = calendar.find_deadlines(statement.text)
+    previous = None
+    for deadline, tokens in zip(deadlines, split_clauses(statement.tokens, deadlines), strict=True):
+        if previous and starts_with_action(tokens):
+            obligation: Obligation | None = Obligation(tokens, previous.owner)
+        else:
+            obligation = parse_obligation(tokens)
+        if obligation and not is_in_condition(statement, deadline):
+            yield from build_item(statement, cut_after_deadline(obligation, deadline), deadline, profile)
+        previous = obligation
+
+
+def split_clauses(tokens: Sequence[Token], deadlines: Sequence[Deadline]) -> Iterator[list[Token]]:
+    """Yields the tokens around each deadline, up to the "and" or semicolon that follows it."""
+    remaining = [token for token in tokens if not any(other.start <= token.start < other.end for other in deadlines)]
+    for deadline in deadlines:
+        ends = (
+            index
+            for index, token in enumerate(remaining)
+            if token.start >= deadline.end
+            and (token.word in ("and", "but") or ";" in tokens[tokens.index(token) - 1].punctuation)
+        )
+        end = len(remaining) if deadline is deadlines[-1] else next(ends, len(remaining))
+        yield remaining[:end]
+        remaining = (
+            remaining[end + 1 :] if remaining[end:] and remaining[end].word in ("and", "but") else remaining[end:]
+        )
+
+
+def is_in_condition(statement: Statement, deadline: Deadline) -> bool:
+    """Examples: "shall pay a fee if rent is unpaid on 5 May", "If you leave within a year, you must repay it"."""
+    return bool(OPEN_CONDITION_PATTERN.search(statement.text[: deadline.start]))
+
+
+def cut_after_deadline(obligation: Obligation, deadline: Deadline) -> Obligation:
+    """Keeps the words after the deadline only when the verb has no object before it."""
+    before = [token for token in obligation.predicate if token.end <= deadline.start]
+    has_object = bool(obligation.subject) or (len(before) > 1 and before[-1].word not in ("know", "us"))
+    return replace(obligation, predicate=before) if has_object else obligation
+
+
+def build_item(
+    statement: Statement, obligation: Obligation, deadline: Deadline, profile: Profile
+) -> Iterator[ActionItem]:
+    """The reader's own task has no owner. One that the writer takes on is left out when the writer is unknown."""
+    owner: str | None = capitalize_first(convert_to_name_case(spell_phrase(obligation.owner)))
+    spans = [statement.build_span("deadline", deadline.start, deadline.end)]
+    if owner in ("We", "I"):
+        if profile.issuer is None:
+            return
+        owner = profile.issuer.text
+    elif owner in ("", "You"):
+        owner = find_list_owner(statement)
+    else:
+        spans.append(statement.build_span("owner", obligation.owner[0].start, obligation.owner[-1].end))
+    task_tokens = trim_phrase(obligation.subject or obligation.predicate)
+    if not task_tokens:
+        return
+    task_tokens = [token for token in task_tokens if token.end <= deadline.start] or task_tokens
+    spans.append(statement.build_span("task", task_tokens[0].start, task_tokens[-1].end))
+    yield ActionItem(
+        text=write_task_text(obligation),
+        segment_indexes=(statement.segment_index,),
+        owner=owner,
+        due_date=deadline.due_date,
+        deadline_expression=deadline.expression,
+        spans=tuple(sorted(spans, key=lambda span: span.start)),
+    )
+
+
+def find_list_owner(statement: Statement) -> str | None:
+    """Example: "Supplier" for an item below "The Supplier shall:"."""
+    obligation = parse_obligation([*statement.lead_in.tokens, *statement.tokens]) if statement.lead_in else None
+    owner = capitalize_first(spell_phrase(obligation.owner)) if obligation else ""
+    return None if owner in ("", "You", "We", "I") else owner
