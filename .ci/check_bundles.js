@@ -20,10 +20,12 @@ function runCommand(command, ...args) {
 
 function checkSources(sourceMapPath, forbiddenDirectories) {
   const {sources} = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
-  const forbiddenSources = sources.filter(source =>
-    forbiddenDirectories.includes(
-      path.relative('.', source).split(path.sep)[0],
-    ),
+  const forbiddenSources = sources.filter(
+    source =>
+      source.endsWith('react.development.js') ||
+      forbiddenDirectories.includes(
+        path.relative('.', source).split(path.sep)[0],
+      ),
   );
   if (forbiddenSources.length > 0) {
     throw new Error(`${sourceMapPath} contains ${forbiddenSources.join(', ')}`);

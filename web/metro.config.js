@@ -11,7 +11,7 @@ function resolveRequest(context, moduleName, platform) {
 
 module.exports = mergeConfig(phoneConfig, {
   // A browser bundle reads the API address from its host page.
-  cacheVersion: 'web',
+  cacheVersion: 'browser',
   resolver: {
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],
