@@ -50,7 +50,7 @@ const propertiesMissingInHermes = [
 
 module.exports = {
   root: true,
-  extends: '@react-native',
+  extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: {es2022: true},
   ignorePatterns: [

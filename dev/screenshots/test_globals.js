@@ -16,4 +16,4 @@ function createMockFunction(initialImplementation = () => {}) {
 }
 
 // The fakes in test/ expect these globals of Jest's environment.
-Object.assign(window, {Buffer, jest: {fn: createMockFunction}});
+Object.assign(globalThis, {Buffer, jest: {fn: createMockFunction}});

@@ -1,3 +1,5 @@
+import {sortByKey} from '../../utils/sorting';
+
 // Every offset in this module counts Unicode code points, as the API does.
 const SENTENCE_END = /[.!?؟।]\s|[。！？]./gu;
 const MAX_CONTEXT_LENGTH = 90;
