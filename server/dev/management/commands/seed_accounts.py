@@ -1,7 +1,7 @@
 from datetime import timedelta
 from typing import Any
 
-from django.core.management import BaseCommand
+from django.core.management import BaseCommand, CommandParser
 from django.db import transaction
 from django.utils import timezone
 
@@ -22,12 +22,15 @@ LANGUAGE = "en"
 
 
 class Command(BaseCommand):
-    help = f"Creates {FREE_EMAIL} and {PRO_EMAIL} with sample briefs. An existing account is left as it is."
+    help = "Creates accounts with sample briefs. An existing account is left as it is."
     requires_system_checks = []
 
+    def add_arguments(self, parser: CommandParser) -> None:
+        parser.add_argument("emails", nargs="*", default=[FREE_EMAIL, PRO_EMAIL])
+
     @transaction.atomic
-    def handle(self, **options: Any) -> None:
-        for email in (FREE_EMAIL, PRO_EMAIL):
+    def handle(self, *, emails: list[str], **options: Any) -> None:
+        for email in emails:
             user, is_created = User.objects.get_or_create(email=email)
             if is_created:
                 seed_account(user)
