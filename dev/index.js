@@ -5,6 +5,11 @@ import {createFakeBilling} from './fake_billing';
 import {getPreviewOption} from './preview_options';
 import {previewPermissions, previewRecorder} from './sample_microphone';
 
+// A reload stands for a new launch, which never starts by recording.
+if (location.pathname === '/record') {
+  history.replaceState(null, '', '/');
+}
+
 mountApp({
   linking,
   services: {
