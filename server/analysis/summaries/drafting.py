@@ -7,7 +7,7 @@ from analysis.summaries.decisions.selection import rank_decisions
 from analysis.summaries.executive_summary import select_lead_points, write_summary
 from analysis.summaries.follow_ups import rank_follow_ups
 from analysis.summaries.key_phrases import rank_key_phrases
-from analysis.summaries.key_points import rank_key_points
+from analysis.summaries.key_points.ranking import rank_key_points
 from analysis.summaries.lines import Line, convert_action_item, remove_outdated, select_distinct, write_lines
 from analysis.summaries.titles import write_title
 from analysis.summaries.transcript import build_transcript
@@ -50,7 +50,7 @@ def summarize_meeting(
         ],
         person_names={*speaker_names.values(), *(item.owner for item in action_items if item.owner)},
     )
-    lead_points = select_lead_points(key_points, key_phrases)
+    lead_points = select_lead_points(key_points, key_phrases, has_decision=bool(decisions))
     return BriefDraft(
         title=write_title(transcript, key_phrases, decisions),
         summary=write_summary(

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from analysis.summaries.key_phrases import KeyPhrase
 from analysis.summaries.lines import Line, sort_by_time, write_lines
 from analysis.summaries.statements.grammar import is_whole_imperative
-from analysis.summaries.statements.phrases import parse_imperative
+from analysis.summaries.statements.phrases import Phrase, parse_imperative
 from analysis.summaries.statements.references import has_dangling_reference
 from analysis.summaries.transcript import Transcript
 from analysis.text import capitalize_first, inflect_verb
@@ -14,6 +14,8 @@ from analysis.types import ActionItem, BriefLine
 MAX_TOPIC_COUNT = 3
 MAX_NAMED_OUTCOME_COUNT = 2
 MAX_TASK_WORD_COUNT = 12
+MIN_LISTED_POINT_COUNT = 2
+CLOSING_SHARE = 0.15
 
 
 def write_summary(
@@ -24,20 +26,28 @@ def write_summary(
     decisions: Sequence[Line],
     action_items: Sequence[ActionItem],
 ) -> tuple[BriefLine, ...]:
-    """`key_phrases` and `decisions` are ranked, best first. `lead_points` holds at most one statement."""
+    """`key_phrases` and `decisions` are ranked, best first."""
     if not transcript.clauses:
         return ()
     outcomes = [*_describe_decisions(decisions, transcript), *_describe_tasks(action_items, transcript)]
     topics = _describe_topics(key_phrases, transcript)
-    if not outcomes:
-        outcomes = [BriefLine("No decisions or tasks were recorded.", topics.segment_indexes)]
+    if not decisions and not action_items:
+        outcomes = [BriefLine("No decisions or tasks were found.", topics.segment_indexes)]
+    elif not outcomes and not lead_points:
+        text = "One task was recorded." if len(action_items) == 1 else "Several tasks were recorded."
+        outcomes = [BriefLine(text, action_items[0].segment_indexes)]
     return (topics, *write_lines(lead_points), *outcomes)
 
 
-def select_lead_points(key_points: Sequence[Line], key_phrases: Sequence[KeyPhrase]) -> list[Line]:
-    """Return the best key point about a topic that the summary names, if any. It moves from its list to the summary."""
-    topics = [key_phrase.phrase for key_phrase in key_phrases[:MAX_TOPIC_COUNT]]
-    return [line for line in key_points if any(topic.stems <= line.phrase.stems for topic in topics)][:1]
+def select_lead_points(
+    key_points: Sequence[Line], key_phrases: Sequence[KeyPhrase], *, has_decision: bool
+) -> list[Line]:
+    """Return the key points that move from their list to the summary: the best ones about the topics that it names."""
+    topic_stems = {stem for topic in key_phrases[:MAX_TOPIC_COUNT] for stem in topic.phrase.subject_stems}
+    on_topic = [line for line in key_points if not topic_stems.isdisjoint(line.phrase.stems)]
+    has_many_points = len(key_points) > MIN_LISTED_POINT_COUNT
+    max_count = 1 + (not has_decision and len(key_points) > MIN_LISTED_POINT_COUNT + 1)
+    return on_topic[:max_count] or list(key_points[:has_many_points])
 
 
 def _describe_topics(key_phrases: Sequence[KeyPhrase], transcript: Transcript) -> BriefLine:
@@ -73,19 +83,17 @@ def _write_complement(decision: Line) -> str:
 
 
 def _describe_tasks(action_items: Sequence[ActionItem], transcript: Transcript) -> list[BriefLine]:
-    if not action_items:
-        return []
     named = _select_main_tasks(action_items, transcript)
-    texts = [item.text[:1].lower() + item.text[1:].rstrip(".") for item in named]
     if not named:
-        text = "One task was recorded" if len(action_items) == 1 else "Several tasks were recorded"
-    elif all(map(_has_named_owner, named)) and not transcript.is_long:
+        return []
+    texts = [item.text[:1].lower() + item.text[1:].rstrip(".") for item in named]
+    if all(map(_has_named_owner, named)) and not transcript.is_long:
         text = _write_assignments(named, texts)
     elif len(named) < len(action_items):
         text = f"Next steps include {_join_list([_write_gerund(text) for text in texts])}"
     else:
         text = f"The next {'step is' if len(named) == 1 else 'steps are'} to {_join_list(texts)}"
-    return [_build_sentence(text, [index for item in named or action_items[:1] for index in item.segment_indexes[:1]])]
+    return [_build_sentence(text, [index for item in named for index in item.segment_indexes[:1]])]
 
 
 def _write_assignments(items: Sequence[ActionItem], texts: Sequence[str]) -> str:
@@ -102,13 +110,28 @@ def _select_main_tasks(action_items: Sequence[ActionItem], transcript: Transcrip
     for index, item in enumerate(action_items):
         phrase = parse_imperative(item.text)
         is_simple = (
-            len(phrase) <= MAX_TASK_WORD_COUNT and {"and", "not", "our"}.isdisjoint(phrase.words) and "," not in item.text
+            len(phrase) <= MAX_TASK_WORD_COUNT
+            and {"and", "not", "our"}.isdisjoint(phrase.words)
+            and "," not in item.text
         )
-        if is_simple and is_whole_imperative(phrase) and not has_dangling_reference(phrase):
+        if (
+            is_simple
+            and _is_clear_assignment(item, phrase, transcript)
+            and is_whole_imperative(phrase)
+            and not has_dangling_reference(phrase)
+        ):
             firmness = 1 + (item.due_date is not None) + (item.owner is not None) + _has_named_owner(item)
             weights[index] = firmness * transcript.sum_weights(phrase.subject_stems)
     best_indexes = sorted(weights, key=lambda index: -weights[index])[:MAX_NAMED_OUTCOME_COUNT]
     return [action_items[index] for index in sorted(best_indexes)]
+
+
+def _is_clear_assignment(item: ActionItem, phrase: Phrase, transcript: Transcript) -> bool:
+    """A long meeting is full of passing promises. Its real tasks have a deadline or are handed out at its end."""
+    if not phrase.subject_stems or transcript.has_misheard_word(phrase):
+        return False
+    is_at_end = item.segment_indexes[0] >= (1 - CLOSING_SHARE) * transcript.clauses[-1].segment_indexes[0]
+    return not transcript.is_long or (len(phrase.subject_stems) > 1 and (is_at_end or item.due_date is not None))
 
 
 def _has_named_owner(item: ActionItem) -> bool:

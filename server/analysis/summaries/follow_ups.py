@@ -4,7 +4,7 @@ import re
 from typing import NamedTuple
 
 from analysis.summaries.lines import Line
-from analysis.summaries.statements.antecedents import resolve_object_pronoun
+from analysis.summaries.statements.antecedents import resolve_references
 from analysis.summaries.statements.clauses import Clause
 from analysis.summaries.statements.grammar import is_fluent
 from analysis.summaries.statements.phrases import Phrase, parse_imperative
@@ -61,20 +61,18 @@ def _build_line(clause: Clause, transcript: Transcript) -> Line | None:
         return Line(clause.body, clause.segment_indexes, clause, is_question=True) if is_open else None
     for verb, pattern in REWRITES:
         if match := compile_pattern(pattern).match(clause.body.words):
-            phrase = resolve_object_pronoun(
-                parse_imperative(verb) + clause.body[match.groups["rest"]], clause, transcript
-            )
+            phrase = resolve_references(parse_imperative(verb) + clause.body[match.groups["rest"]], clause, transcript)
             prefix = next(filter(_is_presentable, list_prefixes(phrase)), None)
             return Line(prefix, clause.segment_indexes, clause) if prefix else None
     return None
 
 
 def _is_unanswered(question: Clause, transcript: Transcript) -> bool:
-    """Match "When is the audit?" "No idea."."""
-    return any(
-        reply.speaker != question.speaker and UNKNOWN_REPLY.match(reply.spoken.words)
-        for reply in transcript.get_following_clauses(question, 1)
-    )
+    """Match "When is the audit?" "No idea.", but not "Not yet, but Ana has offered."."""
+    replies = transcript.get_following_clauses(question, 2)
+    if not replies or replies[0].speaker == question.speaker or "but" in replies[-1].opening:
+        return False
+    return UNKNOWN_REPLY.match(replies[0].spoken.words) is not None
 
 
 def _is_whole_question(phrase: Phrase) -> bool:

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from analysis.summaries.statements.clauses import Clause
 from analysis.summaries.statements.phrases import Phrase, parse_imperative, write_sentence
 from analysis.summaries.supersession import is_superseded, parse_claim
+from analysis.text import get_lemma
 from analysis.types import ActionItem, BriefLine
 
 MIN_REPEATED_SHARE = 0.7
@@ -22,10 +23,11 @@ class Line:
     is_imperative: bool = False
     is_question: bool = False
     is_explicit: bool = False
+    owner: str | None = None
 
 
 def convert_action_item(item: ActionItem) -> Line:
-    return Line(parse_imperative(item.text), item.segment_indexes, is_imperative=True)
+    return Line(parse_imperative(item.text), item.segment_indexes, is_imperative=True, owner=item.owner)
 
 
 def select_distinct(ranked_lines: Iterable[Line], *, shown_lines: Sequence[Line], max_count: int) -> list[Line]:
@@ -69,10 +71,22 @@ def _is_repeat(line: Line, other: Line) -> bool:
         return True
     stems, other_stems = line.phrase.stems, other.phrase.stems
     shared_count = len(stems & other_stems)
-    if line.segment_indexes[0] in other.segment_indexes[: 1 if other.clause else None]:
+    if other.clause is None and _restates_task(line, other):
+        return True
+    if line.segment_indexes[0] in other.segment_indexes[: 1 if other.clause else None] and line.is_imperative:
         return shared_count >= max(MIN_REPEATED_SHARE_IN_SEGMENT * min(len(stems), len(other_stems)), 1)
     if other.clause and line.phrase.subject_stems and line.phrase.subject_stems <= other.phrase.subject_stems:
         return parse_claim(line.phrase).amounts <= other_stems and parse_claim(line.phrase).subject <= other_stems
     # "The venue holds ninety" adds to the task "Book the venue", so the share is that of the new line.
     is_covered = shared_count >= MIN_REPEATED_SHARE * len(stems)
     return is_covered or (other.clause is not None and len(other_stems) > 1 and other_stems <= stems)
+
+
+def _restates_task(line: Line, task: Line) -> bool:
+    """Match "Maria is getting three quotes" and the recap "Maria has the quotes" with her task "Get three quotes"."""
+    if line.phrase.stems.isdisjoint(task.phrase.stems):
+        return False
+    has_verb = task.phrase.words[0] in {get_lemma(word, "VERB") for word in line.phrase.words}
+    has_owner = task.owner is not None and line.phrase.text.lower().startswith(task.owner.lower())
+    is_past = "E" in line.phrase.shape and "V" not in line.phrase.shape
+    return (has_owner and not is_past) or (has_verb and line.segment_indexes[0] in task.segment_indexes)

@@ -13,6 +13,7 @@ MIN_REPEATED_SHARE = 0.75
 # A number after a noun names a thing ("door six"). Any other number is a value ("six doors").
 SUBJECT_PATTERN = re.compile(r"[JN]*NC*(?![CN])")
 REPLACED_OPTION = compile_pattern("(instead of | rather than | in place of) (?P<option> _+)")
+INCLUSION = compile_pattern("go (with | for) | stick (with | to) | we (want | need | will have) | <inclusion_verb>")
 FOLLOW_UP_VERBS = frozenset({"revisit", "decide", "discuss"})
 
 ValueKind = Literal["month", "weekday", "ordinal", "number"]
@@ -51,7 +52,7 @@ def is_reversed(earlier: Claim, later: Claim) -> bool:
         option = later.phrase[match.groups["option"]].stems
         if option and option <= earlier.phrase.stems and not earlier.is_negative:
             return True
-    if _is_other_variant(earlier.phrase, later.phrase):
+    if _is_other_variant(earlier.phrase, later.phrase) or _rules_out(later, earlier) or _rules_out(earlier, later):
         return True
     if not earlier.subject or earlier.subject != later.subject:
         return False
@@ -112,6 +113,15 @@ def _is_other_variant(earlier: Phrase, later: Phrase) -> bool:
     """Match "Go with the blue logo" with "Go with the green logo"."""
     are_choices = earlier.words[:3] == later.words[:3] == ("go", "with", "the")
     return are_choices and earlier.words[-1] == later.words[-1] and earlier.words != later.words
+
+
+def _rules_out(refusal: Claim, choice: Claim) -> bool:
+    """Match "There will be no LCD" with "Go for a small LCD screen"."""
+    choice_stems = get_class_stems("inclusion_verb")
+    is_bare_refusal = refusal.is_negative and not (refusal.details - choice_stems or refusal.dates or refusal.amounts)
+    if not is_bare_refusal or choice.is_negative or not INCLUSION.match(choice.phrase.words):
+        return False
+    return bool(refusal.subject and choice.subject) and refusal.subject <= choice.subject
 
 
 def _has_other_value(earlier: Claim, later: Claim) -> bool:

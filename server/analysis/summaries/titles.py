@@ -13,11 +13,12 @@ DEFAULT_TITLE = "Meeting notes"
 MAX_TITLE_LENGTH = 44
 OPENING_CLAUSE_COUNT = 40
 MIN_SUBJECT_MENTION_COUNT = 10
-MIN_SECOND_TOPIC_SHARE = 0.5
+MIN_SECOND_TOPIC_SHARE = 0.35
 
 _INTRODUCTION = "welcome _{0,2} (to | at) | this is | here for | (start | begin | open) with? | time for"
+_IS_HEADING = "^ (?= _{1,3} <meeting_noun> $)"
 _ARTICLE = "(the | our | this | today 's)? (<generic_adjective> | <ordinal>)*"
-MEETING_NAME = compile_pattern(f"({_INTRODUCTION}) {_ARTICLE} (?P<name> _{{1,3}}? <meeting_noun>+)")
+MEETING_NAME = compile_pattern(f"({_INTRODUCTION} | {_IS_HEADING}) {_ARTICLE} (?P<name> _{{1,3}}? <meeting_noun>+)")
 
 
 def write_title(transcript: Transcript, key_phrases: Sequence[KeyPhrase], decisions: Sequence[Line]) -> str:
@@ -25,6 +26,8 @@ def write_title(transcript: Transcript, key_phrases: Sequence[KeyPhrase], decisi
     topics = [_add_month(key_phrase.phrase, decisions) for key_phrase in key_phrases]
     if name := _find_meeting_name(transcript):
         options = [*_qualify_name(name, key_phrases), name.text]
+    elif key_phrases and key_phrases[0].is_stated_subject and len(key_phrases[0].phrase) > 1:
+        options = [topics[0].text]
     elif len(topics) > 1 and key_phrases[1].score >= MIN_SECOND_TOPIC_SHARE * key_phrases[0].score:
         options = [f"{topics[0].text} and {topics[1].text}", topics[0].text]
     else:

@@ -6,6 +6,8 @@ from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from functools import cached_property
 
+from wordfreq import zipf_frequency
+
 from analysis.summaries.statements.clauses import Clause, build_clauses
 from analysis.summaries.statements.phrases import Phrase
 from analysis.summaries.vocabulary import compile_pattern, get_class_stems
@@ -13,6 +15,7 @@ from analysis.text import STOP_WORDS, build_sentences, get_rarity, is_common_wor
 from analysis.types import Segment
 
 LONG_MEETING_WORD_COUNT = 1200
+MIN_ZIPF_FREQUENCY = 1.5
 MIN_TOPIC_COUNT = 3
 WORDS_PER_TOPIC_MENTION = 150
 ADDRESS = compile_pattern("let us | (can | could | will | would) you | we (decided | agreed) | everyone | welcome")
@@ -47,9 +50,11 @@ class Transcript:
         )
 
     def has_misheard_word(self, phrase: Phrase) -> bool:
-        """Find a word that is in no dictionary, is no name and was said only once."""
+        """Find a word that English writing hardly has, and that was said only once: "snurged"."""
         return any(
-            self.stem_counts[stem_word(word)] == 1 and get_rarity(word) == 1 and not is_common_word(word)
+            self.stem_counts[stem_word(word)] == 1
+            and zipf_frequency(word, "en") < MIN_ZIPF_FREQUENCY
+            and not is_common_word(word)
             for word in (token.word for token in phrase.tokens if token.text.isalpha() and token.text.islower())
         )
 

@@ -6,7 +6,7 @@ from dataclasses import dataclass, replace
 
 from analysis.summaries.decisions.constructions import Commitment, Wording, find_wording
 from analysis.summaries.decisions.cues import MIN_CUE_SCORE, is_contested, score_cues
-from analysis.summaries.statements.antecedents import resolve_object_pronoun
+from analysis.summaries.statements.antecedents import resolve_references
 from analysis.summaries.statements.clauses import Clause
 from analysis.summaries.statements.grammar import is_whole_imperative, is_whole_statement
 from analysis.summaries.statements.phrases import Phrase
@@ -40,11 +40,12 @@ def _build_candidate(clause: Clause, transcript: Transcript) -> Candidate | None
     for wording in _list_wordings(clause.body):
         if clause.is_question and wording.construction not in ASKING_CONSTRUCTIONS:
             continue
-        phrase = resolve_object_pronoun(wording.phrase, clause, transcript)
+        phrase = resolve_references(wording.phrase, clause, transcript)
         for prefix in list_prefixes(phrase):
             if _is_presentable(shortened := replace(wording, phrase=prefix)):
                 cue_score = score_cues(shortened, clause, transcript)
                 is_open = wording.construction in ASKING_CONSTRUCTIONS and cue_score < MIN_CUE_SCORE
+                is_open = is_open or (wording.construction == "option" and cue_score == 0)
                 is_past = contains_phrase(clause.spoken.words, "past_marker")
                 return None if is_open or is_past else Candidate(clause, shortened, cue_score)
     return None

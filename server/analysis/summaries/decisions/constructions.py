@@ -58,6 +58,10 @@ def _rewrite_verb_phrase(phrase: Phrase) -> Wording | None:
         return None
     verb_phrase = Phrase((phrase.tokens[index]._replace(text=lemma, word=lemma),), "V") + phrase[index + 1 :]
     is_negated = not WORD_CLASSES["negation"].isdisjoint(phrase.words[:index])
+    if lemma == "have" and phrase.words[index + 1 : index + 2] == ("to",):
+        return None if is_negated else _rewrite_verb_phrase(phrase[index + 1 :])
+    if lemma == "do" and is_negated and phrase.shape[index + 1 : index + 2] in {"D", "N", "J"}:
+        verb_phrase = parse_imperative("go ahead with") + phrase[index + 1 :]
     if lemma == "have":
         return Wording(parse_phrase("we will not" if is_negated else "we will") + verb_phrase)
     return Wording(parse_phrase("do not") + verb_phrase if is_negated else verb_phrase, is_imperative=True)
@@ -73,8 +77,15 @@ def _rewrite_present(phrase: Phrase) -> Wording | None:
 
 def _rewrite_prohibition(phrase: Phrase) -> Wording | None:
     """Turn "no deliveries before seven" into "there will be no deliveries before seven"."""
-    is_noun_phrase = re.fullmatch(rf"Q[JRN]*N(?:I{NOUN_PHRASE})?", phrase.shape)
+    is_noun_phrase = re.fullmatch(rf"Q[JRN]*N(?:I{NOUN_PHRASE}|QN)?", phrase.shape)
     return Wording(parse_phrase("there will be") + phrase.lower_first_word()) if is_noun_phrase else None
+
+
+def _rewrite_rejection(phrase: Phrase) -> Wording | None:
+    """Turn "the rebrand" into "do not go ahead with the rebrand", and "hiring a temp" into "do not hire a temp"."""
+    if phrase.shape[0] == "G":
+        return _rewrite_verb_phrase(parse_phrase("not") + phrase)
+    return Wording(parse_phrase("do not go ahead with") + phrase, is_imperative=True)
 
 
 def _rewrite_option(phrase: Phrase) -> Wording | None:
@@ -96,6 +107,8 @@ _WE_SHOULD = "we <adverb>* (should | must | (have | need | ought | want | plan |
 _PROPOSAL = (
     "(i would? (propose | move | suggest | recommend | vote | say) that? we | (why do not | how about) we | motion to)"
 )
+_IS_BEST = "it (is | will be | would be) <adverb>* (better | best | a good idea) | it makes sense | the best _ is"
+_HAS_CONSENSUS = "(we <adverb>* (have | are | reached | have reached) | there is) (all? in | a | an)? _? <consensus>"
 _HAS_RULED = "((decided | agreed | voted) not? to | (approved | rejected) (the | our | a | an))"
 _REQUIRED = "(will | shall | should | must | (is | are) <adverb>* not? going to | (has | have | needs | need) to)"
 
@@ -112,11 +125,20 @@ CONSTRUCTIONS = (
     Construction(
         "decided", Commitment.EXPLICIT, find_wording, f"(?! i agree) ({_HAS_DECIDED} | {_DECISION_IS}) that? {_REST}"
     ),
+    # "We have consensus on dropping the opcode." "We're in agreement that the fee stays."
+    Construction("decided", Commitment.EXPLICIT, _rewrite_verb_phrase, f"{_HAS_CONSENSUS} (on | (?= not? to)) {_REST}"),
+    Construction("decided", Commitment.EXPLICIT, find_wording, f"({_HAS_CONSENSUS} that | let us agree that?) {_REST}"),
+    # "We decided against the rebrand."
+    Construction("decided", Commitment.EXPLICIT, _rewrite_rejection, f"{_HAS_DECIDED} against {_REST}"),
     # "Two sides it is."
     Construction("choice", Commitment.EXPLICIT, _rewrite_option, "(?P<rest> _{1,5}) it is $"),
     # "Let's go with dahlias."
     Construction(
         "choice", Commitment.EXPLICIT, _rewrite_verb_phrase, f"({_WE_WILL} | let us | we) (?= <choice_verb>) {_REST}"
+    ),
+    # "We went for the rubber case." "We've gone with oak."
+    Construction(
+        "recap", Commitment.INTENDED, _rewrite_option, f"we <adverb>* (went | have <adverb>* gone) (for | with) {_REST}"
     ),
     # "The landlord has agreed to freeze the rent." "The board approved the budget."
     Construction(
@@ -147,8 +169,18 @@ CONSTRUCTIONS = (
     Construction("intention", Commitment.INTENDED, _rewrite_verb_phrase, f"({_WE_WILL} | let us) {_REST}"),
     # "We should drop the display."
     Construction("suggestion", Commitment.NONE, _rewrite_verb_phrase, f"{_WE_SHOULD} (?! have) {_REST}"),
+    # "It's better to include a battery."
+    Construction("suggestion", Commitment.NONE, _rewrite_verb_phrase, f"({_IS_BEST}) (?= not? to) {_REST}"),
+    # "We can keep the wheel."
+    Construction("option", Commitment.NONE, _rewrite_verb_phrase, f"we <adverb>* (can | could) (?! not) {_REST}"),
+    # "The client wants us to use their colours."
+    Construction(
+        "mandate", Commitment.NONE, Wording, "(?P<rest> (the | our)? <authority> <adverb>* <mandate_verb> _+)"
+    ),
     # "We want large buttons." "We should have a display."
-    Construction("wish", Commitment.NONE, Wording, "(?P<rest> we <adverb>* (do not)? (want | need | should have) _+)"),
+    Construction(
+        "wish", Commitment.NONE, Wording, "(?P<rest> we <adverb>* (do not <adverb>*)? (want | need | should have) _+)"
+    ),
     # "We're switching to iced tea."
     Construction("progressive", Commitment.INTENDED, _rewrite_progressive, f"we <adverb>* are {_REST}"),
     # "We stay with the confocal." "We don't give two board seats."

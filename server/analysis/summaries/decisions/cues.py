@@ -9,6 +9,7 @@ MIN_CUE_SCORE = 3
 REPLY_CLAUSE_COUNT = 2
 QUESTION_CLAUSE_COUNT = 6
 DIRECT_ANSWER_DISTANCE = 2
+MAX_RESPONSE_LENGTH = 2
 
 RATIFICATION = compile_pattern("<ratification> | ^ <opening_filler>* <short_ratification> then? $")
 CHOICE_QUESTION = compile_pattern(
@@ -16,19 +17,23 @@ CHOICE_QUESTION = compile_pattern(
 )
 CHOICE_VERB = compile_pattern("(do not)? <choice_verb>")
 AGREEMENT = compile_pattern("<agreement>")
-PROPOSING_CONSTRUCTIONS = frozenset({"proposal", "question", "poll", "suggestion"})
+CONFIRMATION_TAGS = frozenset({"okay", "ok", "agreed", "alright", "deal"})
+# The constructions that need a listener's "yes", and what that adds to their score.
+ACCEPTANCE_SCORES = {"proposal": 2, "question": 2, "poll": 2, "suggestion": 1, "option": 0}
 
 
 def score_cues(wording: Wording, clause: Clause, transcript: Transcript) -> int:
     if _is_ratified(clause, transcript):
         return MIN_CUE_SCORE + wording.commitment + _score_verb(wording)
-    if wording.construction in PROPOSING_CONSTRUCTIONS:
-        acceptance_score = 1 if wording.construction == "suggestion" else 2
+    if wording.construction in ACCEPTANCE_SCORES:
+        acceptance_score = ACCEPTANCE_SCORES[wording.construction]
         return wording.commitment + _score_verb(wording) + acceptance_score if _is_accepted(clause, transcript) else 0
     return (
         wording.commitment
         + _score_verb(wording)
-        + min(len(WORD_CLASSES["conclusion_marker"].intersection(clause.opening)), 1 + wording.is_imperative)
+        + min(_count_conclusion_markers(clause, transcript), 1 + wording.is_imperative)
+        + 2 * _is_confirmed(clause, transcript)
+        + (wording.construction == "intention" and not transcript.is_long and _is_accepted(clause, transcript))
         + 2 * contains_phrase(clause.spoken.words, "policy_marker")
         + 2 * _answers_choice_question(wording, clause, transcript)
     )
@@ -54,12 +59,27 @@ def _score_verb(wording: Wording) -> int:
     return (verb in WORD_CLASSES["weak_policy_verb"]) + is_refusal
 
 
+def _count_conclusion_markers(clause: Clause, transcript: Transcript) -> int:
+    """Count 2 in "Fine. We hold the story, then."."""
+    words = set(clause.opening) | ({"then"} & set(clause.spoken.words[-1:]))
+    for other in transcript.get_preceding_clauses(clause, 1):
+        if other.speaker == clause.speaker and len(other.spoken) <= MAX_RESPONSE_LENGTH:
+            words.update(other.spoken.words)
+    return len(WORD_CLASSES["conclusion_marker"] & words)
+
+
+def _is_confirmed(clause: Clause, transcript: Transcript) -> bool:
+    """Match "So the piano goes to the church, okay?" "Okay."."""
+    last = clause.spoken.tokens[-1]
+    return last.word in CONFIRMATION_TAGS and "?" in last.punctuation and _is_accepted(clause, transcript)
+
+
 def _is_ratified(clause: Clause, transcript: Transcript) -> bool:
     """Match "..., that's final", a reply of "Agreed", and "Motion carries, ..."."""
     if contains_phrase(clause.spoken.words, "ratification"):
         return True
     for other in transcript.get_following_clauses(clause, REPLY_CLAUSE_COUNT + 1):
-        if RATIFICATION.search(other.spoken.words) and len(other.body.stems) <= 2:
+        if RATIFICATION.search(other.spoken.words) and len(other.body.stems) <= 2 and not _has_own_subject(other):
             return True
         if len(other.body.stems) > 1:
             break
@@ -67,6 +87,11 @@ def _is_ratified(clause: Clause, transcript: Transcript) -> bool:
         contains_phrase(other.spoken.words, "vote") and other.speaker == clause.speaker
         for other in transcript.get_preceding_clauses(clause, REPLY_CLAUSE_COUNT)
     )
+
+
+def _has_own_subject(clause: Clause) -> bool:
+    """In "so they're one forty, and that's final", the ratified statement is in the clause itself."""
+    return clause.body.words[:1] in {("they",), ("he",), ("she",)}
 
 
 def _is_accepted(clause: Clause, transcript: Transcript) -> bool:

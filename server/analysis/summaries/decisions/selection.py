@@ -11,18 +11,25 @@ from analysis.summaries.decisions.passage_model import predict_probabilities
 from analysis.summaries.decisions.revisions import apply_revisions
 from analysis.summaries.lines import Line
 from analysis.summaries.statements.clauses import Clause
+from analysis.summaries.supersession import list_value_kinds
 from analysis.summaries.transcript import Transcript
-from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern
+from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase, get_class_stems
 
 SHORTLIST_LENGTH = 30
 MAX_PASSAGE_COUNT = 5
 MIN_PASSAGE_GAP = 3
 LIKELY_CLAUSE_COUNT = 200
-MAX_SUBJECT_SHARE = 0.05
-MIN_MODEL_SCORE = 0.12
-STATEMENT_WEIGHT = 0.4
+MAX_SUBJECT_SHARE = 0.1
+MIN_MODEL_SCORE = 0.08
+STATEMENT_WEIGHT = 0.7
 CUE_WEIGHT = 2.0
-SPECIFICATION = compile_pattern("(the | our) _{1,3} (is | are | has | have) (?! that | been) | we have (a | an | no)")
+SPECIFICATION = compile_pattern("(the | our) _{1,3} (is | are | has | have) (?! that | been)")
+_WILL = "(will | shall | going to) (<adverb> | not)*"
+REQUIREMENT = compile_pattern(f"(?! we | people) _+ ({_WILL} <specification_verb> | should | must | (?! going) _ to)")
+# "Let's move to the budget." "We'll do speech."
+PASSING_REMARK = compile_pattern(
+    "(do not)? (do (?! not) | move to | go (?! with | for | in for | ahead | live | without))"
+)
 
 
 def rank_decisions(transcript: Transcript) -> list[Line]:
@@ -51,15 +58,17 @@ def _accept_with_model(candidates: Sequence[Candidate], transcript: Transcript) 
 
 
 def _can_be_implicit_decision(candidate: Candidate) -> bool:
-    """Without a cue, accept no opinion, and no plain statement but a specification: "The buttons are rubber"."""
-    phrase = candidate.wording.phrase
-    if candidate.wording.commitment == Commitment.EXPLICIT:
-        return True
-    if not phrase.subject_stems or not WORD_CLASSES["evaluative_word"].isdisjoint(phrase.words):
+    """Without a cue, accept no opinion, no forecast, and no plain statement but one such as "The case is rubber"."""
+    wording, phrase = candidate.wording, candidate.wording.phrase
+    if not (phrase.subject_stems - get_class_stems("attribute_noun") or any(list_value_kinds(phrase))):
         return False
-    if candidate.wording.construction == "statement":
-        return phrase.shape[0] in "DNP" and SPECIFICATION.match(phrase.words) is not None
-    return True
+    if wording.commitment == Commitment.EXPLICIT:
+        return not contains_phrase(phrase.words, "procedure_noun")
+    if not WORD_CLASSES["evaluative_word"].isdisjoint(phrase.words) or PASSING_REMARK.match(phrase.words):
+        return False
+    if wording.construction == "statement":
+        return SPECIFICATION.match(phrase.words) is not None
+    return wording.construction != "requirement" or REQUIREMENT.match(phrase.words) is not None
 
 
 def _get_wording_weight(candidate: Candidate) -> float:

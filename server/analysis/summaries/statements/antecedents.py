@@ -1,47 +1,112 @@
-"""Replaces the "it" of "We'll postpone it" with what was under discussion."""
+"""Replaces the "it" of "We'll postpone it" or "It failed the inspection" with what was under discussion."""
 
 import re
 
 from analysis.summaries.statements.clauses import Clause
-from analysis.summaries.statements.phrases import Phrase
+from analysis.summaries.statements.phrases import Phrase, parse_phrase
 from analysis.summaries.statements.trimming import remove_final_punctuation
 from analysis.summaries.transcript import Transcript
-from analysis.summaries.vocabulary import TIME_WORDS, WORD_CLASSES
+from analysis.summaries.vocabulary import TIME_WORDS, WORD_CLASSES, compile_pattern, get_class_stems
+from analysis.text import get_lemma
 
 ANTECEDENT_CLAUSE_COUNT = 4
-OBJECT_PRONOUN_PATTERN = re.compile(r"(?<=V)[YOH](?![NJ]*N|[MAVZPD])")
-DEFINITE_PHRASE_PATTERN = re.compile(r"D[JCN]*N")
+POINTING_DETERMINERS = frozenset({"this", "that", "these", "those", "their", "your"})
+PRONOUN_PATTERN = re.compile(r"^Y(?=R*[MAZE])|(?<=[VZEG])[YOH](?![NJ]*N|[MAVZPD])")
+NOUN_PHRASE_PATTERN = re.compile(r"[DQ]?[JCNp]*N")
+# The pronouns of "It is tragic", "It is the new flour", "It takes two" and "We'll keep it simple" stand for no noun.
+EMPTY_SUBJECT_SHAPE = re.compile(r"Y[RM]*[AV]R*[DNCQSWHI]|YR*AR*J|Y\w*J(?:I\w+)?[THSPG]")
+EMPTY_PRONOUN = compile_pattern("^ it (<adverb> | <modal> | <auxiliary> | not)* <impersonal_verb> | <pronoun_idiom>")
 
 
-def resolve_object_pronoun(phrase: Phrase, clause: Clause, transcript: Transcript) -> Phrase:
-    """Return `phrase` unchanged unless a question or plan just before it names exactly one thing that fits."""
-    match = OBJECT_PRONOUN_PATTERN.search(phrase.shape)
-    if not match or phrase.words[match.start()] not in {"it", "them", "that"}:
+def resolve_references(phrase: Phrase, clause: Clause, transcript: Transcript) -> Phrase:
+    """Return `phrase` unchanged unless the clauses just before it leave exactly one thing that its pronoun can mean."""
+    phrase = phrase if transcript.is_long else _replace_determiner(phrase)
+    index = _find_pronoun_index(phrase)
+    if index is None:
         return phrase
-    if re.search(r"N.*[KS]", phrase.shape[: match.start()]) or phrase.words[match.start() - 1] in {
-        "make",
-        "do",
-        "have",
-    }:
+    antecedent = _find_antecedent(phrase.words[index], clause, transcript, is_subject=index == 0)
+    if antecedent is None or not antecedent.stems.isdisjoint(phrase.stems):
         return phrase
-    is_plural = phrase.words[match.start()] == "them"
-    for other in reversed(transcript.get_preceding_clauses(clause, ANTECEDENT_CLAUSE_COUNT)):
-        if things := _find_definite_phrases(other.body, is_plural=is_plural):
-            is_under_discussion = other.is_question or other.body.words[0] in {"we", "let"}
-            if is_under_discussion and len(things) == 1:
-                return phrase[: match.start()] + things[0] + phrase[match.end() :]
-            break
+    return phrase[:index] + antecedent + phrase[index + 1 :]
+
+
+def _replace_determiner(phrase: Phrase) -> Phrase:
+    """Turn "that freezer" or "their freezer" into "the freezer". A short meeting seldom has two of them."""
+    for match in re.finditer(r"(?:^|(?<=[VZEGIT]))[DQH]J*N+", phrase.shape):
+        start, end = match.span()
+        is_clause_link = start > 0 and re.search(r"[MAVZE]", phrase.shape[end:]) is not None
+        head_stems = phrase[end - 1 : end].subject_stems
+        is_specific = head_stems - get_class_stems("attribute_noun") - get_class_stems("person_noun")
+        if phrase.words[start] in POINTING_DETERMINERS and is_specific and not is_clause_link:
+            return phrase[:start] + parse_phrase("the") + phrase[start + 1 :]
     return phrase
 
 
-def _find_definite_phrases(body: Phrase, *, is_plural: bool) -> list[Phrase]:
-    if body.words[:2] == ("what", "about") and re.fullmatch(r"D?[JN]*N", body.shape[2:]):
-        return [remove_final_punctuation(body[2:])]
-    phrases = (body[match.start() : match.end()] for match in DEFINITE_PHRASE_PATTERN.finditer(body.shape))
+def _find_pronoun_index(phrase: Phrase) -> int | None:
+    match = PRONOUN_PATTERN.search(phrase.shape)
+    if not match or phrase.words[match.start()] not in {"it", "them", "that"}:
+        return None
+    has_own_antecedent = re.search(r"N.*[KSWHT]", phrase.shape[: match.start()]) and not _is_one_verb_group(
+        phrase[: match.start()]
+    )
+    # What was done to "it" in the past is often something further back than the last noun.
+    is_narrative = phrase.shape[: match.start()].endswith("E")
+    is_copula = not {"is", "was", "be"}.isdisjoint(phrase.words[:4])
+    is_empty = EMPTY_PRONOUN.search(phrase.words) or (is_copula and EMPTY_SUBJECT_SHAPE.match(phrase.shape))
+    return None if has_own_antecedent or is_narrative or is_empty else match.start()
+
+
+def _is_one_verb_group(before: Phrase) -> bool:
+    """In "the landlord has agreed to freeze it", the subject cannot be the antecedent."""
+    return re.fullmatch(r"[DJN]+[MARZEV]+TV", before.shape) is not None
+
+
+def _find_antecedent(pronoun: str, clause: Clause, transcript: Transcript, *, is_subject: bool) -> Phrase | None:
+    for other in reversed(transcript.get_preceding_clauses(clause, ANTECEDENT_CLAUSE_COUNT)):
+        things = _find_things(other.body)
+        # In "The church wants it", the church is not what "it" means.
+        if not things or (pronoun != "that" and pronoun in other.body.words and not is_subject):
+            continue
+        fitting = [thing for thing in things if _is_plural(thing) == (pronoun == "them")]
+        if fitting != things[:1] or pronoun in other.body.words:
+            return None
+        is_salient = not is_subject or _introduces_topic(other, things[0], clause)
+        return _make_definite(things[0], other) if is_salient else None
+    return None
+
+
+def _introduces_topic(earlier: Clause, thing: Phrase, clause: Clause) -> bool:
+    """Match "What about the van?", "Now, the van." and the speaker's own "I checked the van."."""
+    if earlier.is_question or earlier.body.words == thing.words:
+        return True
+    before = earlier.body.shape[: earlier.body.words.index(thing.words[-1]) + 1 - len(thing)]
+    is_direct_object = re.fullmatch(r"P.*[VEG]R?", before) is not None
+    return is_direct_object and earlier.speaker == clause.speaker and earlier.index + 1 == clause.index
+
+
+def _find_things(body: Phrase) -> list[Phrase]:
+    """Return the noun phrases of `body` that name neither a time nor a person."""
+    phrases = (body[match.start() : match.end()] for match in NOUN_PHRASE_PATTERN.finditer(body.shape))
     return [
         remove_final_punctuation(phrase).lower_first_word()
         for phrase in phrases
-        if phrase.words[0] in {"the", "our"}
-        and (phrase.tokens[-1].tag == "NNS") == is_plural
-        and phrase.words[-1] not in TIME_WORDS | WORD_CLASSES["generic_noun"]
+        if phrase.subject_stems
+        and phrase.words[-1] not in TIME_WORDS
+        and get_lemma(phrase.words[-1], "NOUN") not in WORD_CLASSES["person_noun"]
     ]
+
+
+def _make_definite(thing: Phrase, clause: Clause) -> Phrase | None:
+    """Accept "the van", "a van", and a bare noun that is the whole topic: "What about late fines?"."""
+    if "," in thing.text or not thing[-1:].subject_stems:
+        return None
+    if thing.words[0] in {"the", "our"}:
+        return thing
+    if thing.words[0] in {"a", "an"}:
+        return parse_phrase("the") + thing[1:]
+    is_topic = clause.body.words in {thing.words, ("what", "about", *thing.words)}
+    return thing if is_topic and thing.shape[0] in "JN" and thing.text.islower() else None
+
+
+def _is_plural(thing: Phrase) -> bool:
+    return get_lemma(thing.words[-1], "NOUN") != thing.words[-1] or thing.tokens[-1].tag == "NNS"

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from functools import cached_property
 
 from analysis.summaries.statements.phrases import Phrase, build_phrase
+from analysis.summaries.statements.repairs import remove_word_fragments
 from analysis.summaries.statements.shapes import CLAUSE_START_PATTERN
 from analysis.summaries.statements.trimming import measure_opening, remove_inner_fillers, trim_ending
 from analysis.summaries.vocabulary import TIME_WORDS, WORD_CLASSES
@@ -39,7 +40,7 @@ class Clause:
 def build_clauses(sentences: Sequence[Sentence]) -> list[Clause]:
     clauses: list[Clause] = []
     for sentence_index, sentence in enumerate(sentences):
-        for spoken in _split_sentence(build_phrase(sentence.tokens)):
+        for spoken in _split_sentence(build_phrase(remove_word_fragments(sentence.tokens))):
             opening_length = measure_opening(spoken)
             body = remove_inner_fillers(trim_ending(spoken[opening_length:]))
             opening = spoken.words[:opening_length]

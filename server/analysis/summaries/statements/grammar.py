@@ -5,18 +5,22 @@ from itertools import pairwise
 
 from analysis.summaries.statements.phrases import Phrase
 from analysis.summaries.statements.shapes import CLAUSE_START_PATTERN, NOUN_PHRASE
-from analysis.summaries.vocabulary import TIME_WORDS, WORD_CLASSES
+from analysis.summaries.vocabulary import TIME_WORDS, WORD_CLASSES, compile_pattern
 from analysis.text import STOP_WORDS, get_lemma, get_rarity, is_common_word
 
 MAX_WORD_COUNT = 26
 MAX_FRAGMENT_LENGTH = 4
-MIN_FRAGMENT_RARITY = 0.6
+MIN_FRAGMENT_RARITY = 0.8
 MIN_REPEAT_DISTANCE = 4
 
 BE_FORMS = frozenset({"am", "is", "are", "was", "were", "be"})
 CLAUSE_LINKS = WORD_CLASSES["reporting_verb"] | WORD_CLASSES["contact_clause_head"] | WORD_CLASSES["clause_preposition"]
 
 FRONTED_PHRASE_PATTERN = re.compile(rf"I{NOUN_PHRASE}(?=[PDX])|I(?=C)|[JQ]?N(?=P)|KR(?=[PD])|R(?=[PDX])")
+FRONTED_TIME = compile_pattern(
+    "(on | in | by | from | since) (last | next | this)? (<weekday> | <month> | <time_noun>)"
+)
+REDUCED_RELATIVE = compile_pattern("_ by | based | gone | given | taken | done | known | made (of | from) | compared")
 FINITE_GROUP_PATTERN = re.compile(r"[PYXH]Q?R*[MAVZE]|(?<=[NC])R*[MAZ]")
 VERBLESS_CLAUSE_PATTERN = re.compile(r"[SW][^MAVZET]*$")
 BROKEN_SEQUENCE_PATTERN = re.compile(
@@ -28,7 +32,7 @@ BROKEN_SEQUENCE_PATTERN = re.compile(
     | AR*[MPZ] | [VZ][MZ]             # "is can", "make goes"
     | DJ+[DPYMAIT]                    # "a small the"
     | [KS][KSM] | [WA]K | U           # "and but"
-    | K[VZE]$ | QR[EV]                # "and gave", "no not decided"
+    | [^E]K[VZE]$ | QR[EV]            # "and gave", "no not decided"
     | N{5}
     """,
     re.VERBOSE,
@@ -38,16 +42,17 @@ BROKEN_SEQUENCE_PATTERN = re.compile(
 def is_whole_statement(phrase: Phrase) -> bool:
     """Accept a subject, a finite verb and a complete ending: "The appeal brought in eighteen thousand"."""
     start = find_clause_start(phrase)
-    if start is None or start.end() == len(phrase):
+    if start is None or (start.end() == len(phrase) and phrase.words[-1] not in WORD_CLASSES["intransitive_verb"]):
         return False
     subject = phrase[start.start() : start.end("subject")]
     is_subordinate = not WORD_CLASSES["clause_preposition"].isdisjoint(subject.words)
     has_wrong_agreement = start["verb"] == "V" and subject.tokens[-1].tag == "NN" and len(subject.stems) == 1
     # "The costs estimated by finance" is a noun phrase.
-    is_participle = (
-        start["verb"] == "E" and phrase.words[start.end()] == "by" and "C" not in phrase.shape[start.end() :]
-    )
-    return not (is_subordinate or has_wrong_agreement or is_participle) and is_fluent(phrase, clause_count=1)
+    predicate = phrase[start.start("verb") :]
+    is_participle = start["verb"] == "E" and REDUCED_RELATIVE.match(predicate.words) and "C" not in predicate.shape
+    # After a noun, a verb in -ed could be a participle, so the count of clauses does not include it.
+    clause_count = int(FINITE_GROUP_PATTERN.search(phrase.shape, 0, start.end()) is not None)
+    return not (is_subordinate or has_wrong_agreement or is_participle) and is_fluent(phrase, clause_count=clause_count)
 
 
 def is_whole_imperative(phrase: Phrase) -> bool:
@@ -58,7 +63,9 @@ def is_whole_imperative(phrase: Phrase) -> bool:
 def find_clause_start(phrase: Phrase) -> re.Match[str] | None:
     """Match the subject and its verb in `phrase.shape`, also after a fronted phrase such as "in March"."""
     fronted = FRONTED_PHRASE_PATTERN.match(phrase.shape)
-    match = CLAUSE_START_PATTERN.match(phrase.shape[:MAX_WORD_COUNT], fronted.end() if fronted else 0)
+    fronted_time = FRONTED_TIME.match(phrase.words)
+    index = max(fronted.end() if fronted else 0, fronted_time.end if fronted_time else 0)
+    match = CLAUSE_START_PATTERN.match(phrase.shape[:MAX_WORD_COUNT], index)
     if match and any(token.punctuation for token in phrase.tokens[match.start() : match.end()]):
         return None
     return match
@@ -143,7 +150,11 @@ def _has_stray_comma(phrase: Phrase) -> bool:
         phrase.shape[index] in "DPMATKSpH"
         or bool(token.punctuation.strip(",.'’"))
         or phrase.words[index + 1] in {"so", "say", "then", "like"}
-        or ("," in token.punctuation and re.fullmatch(r"[NJV][^KMAZ]*", phrase.shape[index + 1 :]) is not None)
+        or (
+            index > 1
+            and "," in token.punctuation
+            and re.fullmatch(r"(?:[NJVCD]|IC+$)[^KMAZ]*", phrase.shape[index + 1 :]) is not None
+        )
         for index, token in enumerate(phrase.tokens[:-1])
         if token.punctuation
     )
@@ -161,18 +172,15 @@ def _has_restart(phrase: Phrase) -> bool:
 
 
 def _has_word_fragment(phrase: Phrase) -> bool:
-    """Find a broken-off word, such as "rever" or "th"."""
+    """Find a broken-off word that `repairs` could not be sure of, such as "ro" or "whee"."""
     for index, token in enumerate(phrase.tokens):
-        if (
-            not token.word.isalpha()
-            or token.word in STOP_WORDS
-            or (not token.text.islower() and (index > 0 or len(token.word) > 2))
-        ):
+        is_lower_case = token.text.islower() or (index == 0 and len(token.word) <= 2 and token.text.istitle())
+        if not token.word.isalpha() or token.word in STOP_WORDS or not is_lower_case:
             continue
         following = phrase.words[index + 1 : index + MIN_REPEAT_DISTANCE]
         if len(token.word) <= 2 or any(word.startswith(token.word) for word in following):
             return True
-        is_short = len(token.word) <= MAX_FRAGMENT_LENGTH and token.text.islower()
+        is_short = len(token.word) <= MAX_FRAGMENT_LENGTH and not token.word.endswith("s")
         if is_short and not is_common_word(token.word) and get_rarity(token.word) > MIN_FRAGMENT_RARITY:
             return True
     return False

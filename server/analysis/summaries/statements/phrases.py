@@ -7,9 +7,7 @@ from functools import cached_property
 
 from analysis.summaries.statements.shapes import compute_shape
 from analysis.summaries.vocabulary import TIME_WORDS, WORD_CLASSES, get_class_stems
-from analysis.text import Token, capitalize_first, get_content_stems, is_common_word, stem_word, tokenize
-
-PERFECT_PARTICIPLES = frozenset({"got", "been", "had", "gone", "come", "said", "agreed", "asked", "called", "sent"})
+from analysis.text import STOP_WORDS, Token, capitalize_first, get_content_stems, is_common_word, stem_word, tokenize
 
 
 @dataclass(frozen=True)
@@ -89,7 +87,7 @@ def _write_token(token: Token, letter: str) -> str:
 def _normalize_token(tokens: Sequence[Token], index: int) -> Token:
     token, following = tokens[index], tokens[index + 1 : index + 3]
     if token.is_clitic:
-        word = _expand_apostrophe_s(token, following) if token.word in {"'s", "is"} else token.word
+        word = _expand_apostrophe_s(tokens[index - 1], token, following) if token.word in {"'s", "is"} else token.word
         return token._replace(text=word, word=word, is_clitic=False)
     if following and following[0].is_clitic and token.text.lower() != token.word:
         return token._replace(text=token.word)
@@ -98,13 +96,13 @@ def _normalize_token(tokens: Sequence[Token], index: int) -> Token:
     return token._replace(text=token.word) if is_segment_start and not token.tag.startswith("NN") else token
 
 
-def _expand_apostrophe_s(token: Token, following: Sequence[Token]) -> str:
+def _expand_apostrophe_s(host: Token, token: Token, following: Sequence[Token]) -> str:
     """Tell "Ana's report" from "Ana's writing the report" and "Ana's got the report"."""
     tags = [other.tag for other in following]
     has_object = tags[:1] in (["VBN"], ["VBD"]) and tags[1:] in (["DT"], ["PRP"], ["PRP$"], ["CD"])
-    if has_object or any(other.word in PERFECT_PARTICIPLES for other in following[:1]):
+    if has_object or any(other.word in WORD_CLASSES["perfect_participle"] for other in following[:1]):
         return "has"
-    if tags[1:] == ["DT"]:
+    if tags[1:] == ["DT"] or host.word in STOP_WORDS:
         return "is"
     precedes_noun = re.match(r"((JJ\w?|VB[GN]|CD) )?(NN|VB[PZ]?\b)", " ".join(tags))
     return token.word if precedes_noun or not following else "is"

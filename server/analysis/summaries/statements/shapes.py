@@ -35,6 +35,9 @@ LETTER_BY_TAG_PREFIX = {"VB": "V", "JJ": "J", "RB": "R", "RP": "R", "CD": "C", "
 NOUN_PHRASE = r"Q?D?[QRCJGENp]*[NC]"
 SUBJECT = rf"(?:[PYXH]Q?|(?:{NOUN_PHRASE}|Q)(?:[IK]{NOUN_PHRASE}){{0,2}})"
 CLAUSE_START_PATTERN = re.compile(rf"(?P<subject>{SUBJECT})R*(?P<verb>[MAVZE])")
+VERBLESS_CLAUSE_PATTERN = re.compile(
+    r"(?:^|(?<=K))[DJCNp]{0,4}(?P<subject>N)R?(?P<verb>N)(?=[DCIJR][^MAVZEK]{0,12}(?:K|$))"
+)
 
 
 def compute_shape(tokens: Sequence[Token]) -> str:
@@ -48,8 +51,33 @@ def compute_shape(tokens: Sequence[Token]) -> str:
             letters[index] = "N"
         if token.punctuation:
             previous = "^"
+        elif token.word == "us" and tokens[index - 1].word == "let":
+            previous = "M"
         elif letters[index] != "R":
             previous = letters[index]
+    return _find_missing_verbs(tokens, _correct_first_word(tokens, "".join(letters)))
+
+
+def _correct_first_word(tokens: Sequence[Token], shape: str) -> str:
+    """Find the subject in "Lift licence is expiring" and "Paid search gets more"."""
+    if re.match(r"VN+[AM]", shape) and is_noun(tokens[0].word) and tokens[0].word not in STOP_WORDS:
+        return "N" + shape[1:]
+    return re.sub(r"^E(?=N[AMZE])", "J", shape)
+
+
+def _find_missing_verbs(tokens: Sequence[Token], shape: str) -> str:
+    """In a clause that has no verb, find the one that looks like a noun: "The contract ends on Friday"."""
+    letters = list(shape)
+    for match in VERBLESS_CLAUSE_PATTERN.finditer(shape):
+        subject, verb = tokens[match.start("subject")], tokens[match.start("verb")]
+        lemma = get_lemma(verb.word, "VERB")
+        if lemma in WORD_CLASSES["noun_like_verb"] and not (subject.punctuation or verb.punctuation):
+            if verb.word.endswith("s") and subject.tag != "NNS":
+                letters[match.start("verb")] = "Z"
+            elif verb.word in WORD_CLASSES["unmarked_participle"]:
+                letters[match.start("verb")] = "E"
+            elif verb.word == lemma and subject.tag == "NNS":
+                letters[match.start("verb")] = "V"
     return "".join(letters)
 
 
@@ -64,18 +92,20 @@ def _get_letter(token: Token) -> str:
 
 
 # Each context is three letters: the previous word, the word itself and the next word.
-BASE_VERB_CONTEXT = re.compile(r"[PM][NJI].|ME.|T[NJE][DYOQH]|\^N[DO]")
-THIRD_PERSON_VERB_CONTEXT = re.compile(r"[NYH]N[DYOC]|PN.")
-NOUN_CONTEXT = re.compile(r"[DJpI][VZ].|[NC][VZ][AMZ]|NV[$]|[K^]V[EAZM]|[DJ][JG][AMZI$]|[VG]V.")
+BASE_VERB_CONTEXT = re.compile(r"[PM][NJI].|ME.|T[NJE][DYOQH]|[\^KY]N[DO]")
+THIRD_PERSON_VERB_CONTEXT = re.compile(r"[NYH]N[DYOC]|PN.|YN[IRJ$]")
+NOUN_CONTEXT = re.compile(r"[DJpI][VZ].|[NC][VZ][AMZ]|NV[$]|[K^]V[EAZM]|[K^]Z[VEAM]|[DJ][JG][AMZI$]|[VG]V.")
 GERUND_CONTEXT = re.compile(r"A[NJ][NDYOQC]|AN.|.N[DYO]")
-UNKNOWN_NOUN_CONTEXT = re.compile(r"DJ[$I]|.J[AMZE]")
-MODIFIER_CONTEXT = re.compile(r"[DJp][EG][NJ]|DRN")
+UNKNOWN_NOUN_CONTEXT = re.compile(r"DJ[$IT]|.J[AMZE]")
+MODIFIER_CONTEXT = re.compile(r"[DJp][EG][NJ]|DRN|IEN")
 
 
 def _correct_letter(word: str, context: str) -> str:
     """Tell "we lease" from "the lease", and "the venue costs ten" from "the costs are high"."""
     if word == "may" and context[2] in "VA" and context[0] not in "ITD":
         return "M"
+    if context[:2] == "AV" and word in WORD_CLASSES["unmarked_participle"] and context[2] not in "DYO":
+        return "E"
     if BASE_VERB_CONTEXT.match(context) and is_base_verb(word):
         return "V"
     if THIRD_PERSON_VERB_CONTEXT.match(context) and word.endswith("s") and get_lemma(word, "VERB") != word:
@@ -85,5 +115,7 @@ def _correct_letter(word: str, context: str) -> str:
     if GERUND_CONTEXT.match(context) and word.endswith("ing") and get_lemma(word, "VERB") != word:
         return "G"
     if UNKNOWN_NOUN_CONTEXT.match(context) and not is_common_word(word):
+        return "N"
+    if context in {"^JM", "^JZ"} and word not in STOP_WORDS:
         return "N"
     return "J" if MODIFIER_CONTEXT.match(context) else context[1]

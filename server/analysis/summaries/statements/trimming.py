@@ -53,6 +53,8 @@ def _starts_afterthought(phrase: Phrase, index: int) -> bool:
     previous, token = phrase.tokens[index - 1 : index + 1]
     if previous.punctuation or token.word in {"which", "because", "cause", "so", "but"}:
         return True
+    if token.word in {"as", "since", "like", "and"} and phrase.shape[index + 1 : index + 2] in {"P", "Y"}:
+        return previous.word not in {"long", "soon", "far"} and phrase.words[index + 2 :] not in {("is",), ("are",)}
     return previous.segment_index != token.segment_index and phrase.shape[index] == "K"
 
 
@@ -65,7 +67,8 @@ def _measure_opening_part(phrase: Phrase) -> int:
         return 0 if phrase.words[:2] in {("so", "far"), ("now", "that")} else match.end
     if match := OPENING_RESPONSE.match(phrase.words):
         is_set_off = phrase.tokens[match.end - 1].punctuation or phrase.words[match.end : match.end + 1] == ("let",)
-        if is_set_off or phrase.shape[match.end :].startswith(("P", "Y", "D", "K", "U")):
+        starts_turn = phrase.tokens[0].start == 0 and phrase.words[0] == "right" and phrase.shape[1:2] == "N"
+        if is_set_off or starts_turn or phrase.shape[match.end :].startswith(("P", "Y", "D", "K", "U", "Q")):
             return match.end
     if (match := FRAME.match(phrase.words)) and CLAUSE_START_PATTERN.match(phrase.shape, match.end):
         return match.end

@@ -1,6 +1,6 @@
 import pytest
 
-from analysis.summaries.key_points import rank_key_points
+from analysis.summaries.key_points.ranking import rank_key_points
 from analysis.summaries.lines import write_lines
 from analysis.summaries.tests.helpers import build_segments, get_texts
 from analysis.summaries.transcript import build_transcript
@@ -17,6 +17,12 @@ def find_key_points(text, speaker_names=None):
         ("Well, um, the the appeal raised like nine thousand, by the way.", "The appeal raised nine thousand."),
         ("The bad news is the supplier's missed two deliveries.", "The supplier has missed two deliveries."),
         ("We've got forty overdue invoices, haven't we?", "We have forty overdue invoices."),
+        ("That supplier missed two deliveries.", "The supplier missed two deliveries."),
+        ("Their contract ends on June 30th.", "The contract ends on June 30th."),
+        ("The certificate for the gateway expired.", "The certificate for the gateway expired."),
+        ("The water bill's doubled.", "The water bill has doubled."),
+        ("The invoice for th for the ro roof is overdue.", "The invoice for the roof is overdue."),
+        ("Now, the van. It failed the inspection twice.", "The van failed the inspection twice."),
         ("Churn fell to three percent, and that surprised me.", "Churn fell to three percent."),
     ],
 )
@@ -28,8 +34,8 @@ def test_spoken_fact_becomes_a_written_statement(text, expected):
     "text",
     [
         "It failed the inspection twice.",
-        "That supplier missed two deliveries.",
-        "Your invoice is three weeks overdue.",
+        "That one missed two deliveries.",
+        "Your manager is three weeks late.",
         "The invoice total depends on the",
         "The budget is is going we need a sup supplier.",
         "Revenue might double in March.",

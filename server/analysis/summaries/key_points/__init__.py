@@ -1,0 +1,1 @@
+"""Finds what someone who missed the meeting would want to know."""

@@ -1,0 +1,89 @@
+"""Finds the statements of fact that can be read without the conversation around them."""
+
+import re
+
+from analysis.summaries.lines import Line
+from analysis.summaries.statements.antecedents import resolve_references
+from analysis.summaries.statements.clauses import Clause
+from analysis.summaries.statements.grammar import find_clause_start, is_whole_statement
+from analysis.summaries.statements.phrases import Phrase
+from analysis.summaries.statements.references import has_dangling_reference, replace_first_person
+from analysis.summaries.statements.trimming import list_prefixes
+from analysis.summaries.supersession import list_value_kinds
+from analysis.summaries.transcript import Transcript
+from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase
+from analysis.text import get_lemma
+
+MIN_WORD_COUNT = 4
+MIN_LONG_MEETING_STEM_COUNT = 4
+MAX_PLAN_LENGTH = 6
+RETRACTION_CLAUSE_COUNT = 2
+
+# Promises and plans are tasks or decisions. Those that were withdrawn must not return as key points.
+PLAN = compile_pattern(
+    "(i | we) <adverb>* (will | shall | should | can (?! not) | (am | are) going to | have? <decided>) | let"
+)
+# "I finished the migration" and "My pull request is waiting" are worth a line with a name. "I am sure" is not.
+PROGRESS_REPORT_PATTERN = re.compile(r"N?PA?R*E[IT]?[DCN]|D")
+SELF_EXPLANATORY_SUBJECT = compile_pattern(
+    "we all? | there | nobody | everyone | everybody | _* (people | team | work)"
+)
+MAIN_VERB_PATTERN = re.compile(r"[MAR]*(?:[VGE]?T|E(?=G))?[VZEG]")
+
+
+def find_statements(transcript: Transcript) -> list[Line]:
+    return [line for clause in transcript.clauses if (line := _build_line(clause, transcript))]
+
+
+def _build_line(clause: Clause, transcript: Transcript) -> Line | None:
+    if len(clause.body) < MIN_WORD_COUNT or not _is_asserted(clause, transcript):
+        return None
+    min_stem_count = MIN_LONG_MEETING_STEM_COUNT if transcript.is_long else 2
+    name = transcript.get_speaker_name(clause) if PROGRESS_REPORT_PATTERN.match(clause.body.shape) else None
+    for prefix in list_prefixes(resolve_references(clause.body, clause, transcript)):
+        phrase = replace_first_person(prefix, name)
+        has_content = len(prefix.stems) >= min_stem_count or (not transcript.is_long and prefix.words[-1:] == ("done",))
+        if has_content and (prefix.subject_stems or re.search("C.*[^C]C", prefix.shape)) and _is_presentable(phrase):
+            return None if transcript.has_misheard_word(phrase) else Line(phrase, clause.segment_indexes, clause)
+    return None
+
+
+def _is_asserted(clause: Clause, transcript: Transcript) -> bool:
+    """Reject a question, a plan, an example, and a statement that is taken back at once."""
+    following = transcript.get_following_clauses(clause, RETRACTION_CLAUSE_COUNT)
+    return not (
+        clause.is_question
+        or PLAN.search(clause.body.words[:MAX_PLAN_LENGTH])
+        or {"example", "instance", "or"}.intersection(clause.opening)
+        or any(contains_phrase(other.spoken.words, "reversal") for other in following)
+    )
+
+
+def _is_presentable(phrase: Phrase) -> bool:
+    return (
+        len(phrase) >= MIN_WORD_COUNT
+        and WORD_CLASSES["hedge"].isdisjoint(phrase.words)
+        and WORD_CLASSES["vague_word"].isdisjoint(phrase.words)
+        and not has_dangling_reference(phrase)
+        and is_whole_statement(phrase)
+        and not _is_about_conversation(phrase)
+    )
+
+
+def _is_about_conversation(phrase: Phrase) -> bool:
+    """Match "We talked about the case", "The next slide is mine" and "The second option is cheaper"."""
+    start = find_clause_start(phrase)
+    is_procedure = contains_phrase(phrase.words, "procedure_noun") and not has_date(phrase)
+    if start is None or is_procedure or contains_phrase(phrase.words, "procedure_phrase"):
+        return True
+    subject = phrase[start.start() : start.end("subject")]
+    if not subject.subject_stems and not SELF_EXPLANATORY_SUBJECT.fullmatch(subject.words):
+        return True
+    verb = MAIN_VERB_PATTERN.match(phrase.shape, start.start("verb"))
+    lemma = get_lemma(phrase.words[verb.end() - 1], "VERB") if verb else ""
+    # "The invoice says twenty tonnes" quotes a document.
+    return lemma in WORD_CLASSES["conversation_verb"] and not (lemma == "say" and subject.words[0] == "the")
+
+
+def has_date(phrase: Phrase) -> bool:
+    return not {"month", "weekday"}.isdisjoint(list_value_kinds(phrase))
