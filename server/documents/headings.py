@@ -6,7 +6,7 @@ from documents.wrapping import FIELD_PATTERN
 
 MAX_HEADING_LENGTH = 120
 MAX_UNSTYLED_WORD_COUNT = 9
-MAX_MINOR_WORD_LENGTH = 4
+MAX_LOWER_CASE_WORD_COUNT = 4
 
 
 def can_be_heading(text: str) -> bool:
@@ -18,17 +18,21 @@ def can_be_heading(text: str) -> bool:
 
 
 def is_unstyled_heading(text: str, next_text: str) -> bool:
-    """Examples: "PAYMENT TERMS", and "4. Late Payment" above a sentence."""
+    """Examples: "PAYMENT TERMS", and "4. Late payment" above a sentence."""
     title = text[get_marker_length(text) :]
     words = title.split()
     if len(words) > MAX_UNSTYLED_WORD_COUNT or not text[0].isalnum() or not can_be_heading(text):
         return False
     if FIELD_PATTERN.match(title) or any(is_numeric(word) and not word.isalnum() for word in words):
         return False
-    is_title_case = title[0].isupper() and not any(
-        word.islower() and len(word) > MAX_MINOR_WORD_LENGTH for word in words[3:]
+    is_capitalized = title[0].isupper() and sum(word.islower() for word in words) <= MAX_LOWER_CASE_WORD_COUNT
+    return title.isupper() or (
+        is_capitalized and not title.endswith((".", "!", ":")) and precedes_body(text, next_text)
     )
-    is_above_list = get_marker_length(next_text) > 0 and title == text
-    is_above_table = CELL_SEPARATOR in next_text and not any(map(str.isdigit, title))
-    is_above_body = is_above_list or is_above_table or (has_final_mark(next_text) and len(next_text) > len(text))
-    return title.isupper() or (is_title_case and is_above_body and not title.endswith((".", "!")))
+
+
+def precedes_body(text: str, next_text: str) -> bool:
+    if CELL_SEPARATOR in next_text:
+        return not any(map(str.isdigit, text[get_marker_length(text) :]))
+    starts_list = get_marker_length(next_text) > 0 and get_marker_length(text) == 0
+    return starts_list or (has_final_mark(next_text) and len(next_text) > len(text))

@@ -22,8 +22,8 @@ def format_table(rows: Sequence[Sequence[str]], *, is_first_row_styled: bool = F
 def is_header_row(cells: Sequence[str], next_cells: Sequence[str], *, is_styled: bool) -> bool:
     if max(len(cells), len(next_cells)) < MIN_HEADER_COLUMN_COUNT or sum(map(bool, cells)) < 2:
         return False
-    has_more_numbers_below = sum(map(is_quantity, next_cells)) > 0 and not any(map(is_quantity, cells))
-    return all(map(can_be_label, cells)) and (is_styled or has_more_numbers_below)
+    has_dates_below = any(map(is_numeric, next_cells)) and not any(map(is_numeric, cells))
+    return all(map(can_be_label, cells)) and (is_styled or has_dates_below or any(map(is_quantity, next_cells)))
 
 
 def is_quantity(cell: str) -> bool:

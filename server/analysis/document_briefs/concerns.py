@@ -39,7 +39,7 @@ NEGATION = compile_pattern(
     "((?! <clause_verb>) _){0,5} $"
 )
 DENIAL = compile_pattern(
-    "_{0,3} ((is | are | was | were | be | been) <dismissed> | (not | never) (apply | be? charged))"
+    "_{0,3} ((is | are | was | were | be | been) <adverb>? <dismissed> | (not | never) (apply | be? charged))"
 )
 EMPTY_VALUE_PATTERN = re.compile(r"(?:none|no|n/a|nil|low|waived|[$£€]?0(?:\.00)?)(?![\w.,%-]\w)\b", re.IGNORECASE)
 CONDITIONAL_CHARGE = compile_pattern("<default_word> _* <charge_noun> | <charge_noun> _* <default_word>")

@@ -7,6 +7,7 @@ from collections.abc import Collection, Sequence
 from analysis.document_briefs.bills import find_total
 from analysis.document_briefs.key_numbers import KeyNumber
 from analysis.document_briefs.profile import Profile
+from analysis.document_briefs.quantities import DATE_PATTERN
 from analysis.document_briefs.statements import Statement
 from analysis.document_briefs.vocabulary import WORDS, get_class_pattern, has_phrase
 from analysis.document_briefs.wording import MAX_LINE_LENGTH, convert_to_sentence_case, lower_first, write_line
@@ -34,18 +35,29 @@ def write_gist(
     if introduction and not profile.has_type("contract_type"):
         lines += describe_items(numbers)
     candidates = [
-        statement
-        for statement in list_candidates(statements)
-        if not (
-            introduction and "between" in statement.words and statement.segment_index in introduction.segment_indexes
-        )
+        statement for statement in list_candidates(statements) if not (introduction and is_preamble(statement, profile))
     ]
     lines += map(quote_statement, select_sentences(score_sentences(candidates, numbers, concerns), lines))
+    if len(lines) < MIN_SENTENCE_COUNT and not introduction and profile.caption and profile.issuer:
+        lines[:0] = (
+            [build_introduction(profile.caption, {"from": profile.issuer})] if profile.has_type("document_type") else []
+        )
     fields = [number for number in sorted(numbers, key=lambda number: -number.score) if number.statement.fields]
     unused_fields = (number for number in fields if not any(number.value in line.text for line in lines))
     while len(lines) < MIN_SENTENCE_COUNT and (number := next(unused_fields, None)):
         lines.append(BriefLine(f"{number.label}: {number.value}.", (number.statement.segment_index,)))
     return lines or list(map(quote_statement, statements[:MIN_SENTENCE_COUNT]))
+
+
+def is_preamble(statement: Statement, profile: Profile) -> bool:
+    """Tells whether `statement` only names the parties, which the introduction has done."""
+    has_party = any(party.text.lower() in statement.text.lower() for party in profile.parties)
+    return has_party and not has_phrase(statement.text, "purpose_cue")
+
+
+def is_boilerplate(statement: Statement) -> bool:
+    is_dated_opening = statement.text.startswith("Thank you for") and DATE_PATTERN.search(statement.text)
+    return has_phrase(statement.text, "boilerplate") and not is_dated_opening
 
 
 def quote_statement(statement: Statement) -> BriefLine:
@@ -87,10 +99,10 @@ def describe_items(numbers: Sequence[KeyNumber]) -> list[BriefLine]:
         and not has_final_mark(number.statement.text)
         and not has_phrase(number.label, "summary_label")
     ]
-    if not items:
+    if len(items) < 2:
         return []
     *names, last_name = [f"{lower_first(item.label)} ({item.value})" for item in items[:MAX_LISTED_ITEM_COUNT]]
-    text = f"Items include: {', '.join(names)} and {last_name}." if names else f"Item: {last_name}."
+    text = f"Items include: {', '.join(names)} and {last_name}."
     return [BriefLine(text, tuple(item.statement.segment_index for item in items[:MAX_LISTED_ITEM_COUNT]))]
 
 
@@ -104,7 +116,7 @@ def list_candidates(statements: Sequence[Statement]) -> list[Statement]:
     ]
     later_sentences = [other for other in sentences[MAX_CANDIDATE_COUNT:] if is_in_summary_section(other)]
     candidates = sentences[:MAX_CANDIDATE_COUNT] + later_sentences[:MAX_CANDIDATE_COUNT]
-    return [statement for statement in candidates if not has_phrase(statement.text, "boilerplate")]
+    return [statement for statement in candidates if not is_boilerplate(statement)]
 
 
 def is_in_summary_section(statement: Statement) -> bool:

@@ -34,7 +34,8 @@ class KeyNumber:
     def score(self) -> float:
         class_scores = (score for name, score in SCORES_BY_LABEL_CLASS.items() if has_phrase(self.label, name))
         is_zero = not re.search(r"[1-9a-z]", self.value)
-        return SCORES_BY_KIND[self.kind] + next(class_scores, 0) - self.statement.is_row - 3 * is_zero
+        is_total = self.label.lower() in WORDS["total_label"]
+        return SCORES_BY_KIND[self.kind] + next(class_scores, 0) + is_total - self.statement.is_row - 3 * is_zero
 
 
 def find_key_numbers(statements: Sequence[Statement]) -> list[KeyNumber]:
@@ -123,7 +124,9 @@ def read_row(row: Statement) -> Iterator[KeyNumber]:
     columns = [cell.rpartition(": ")[::2] for cell in row.cells]
     name = next((value for _, value in columns if is_row_name(value)), "")
     numbers = [(column, number) for column, value in columns[1:] if (number := read_field(name, value, row))]
-    numbers = [(column, number) for column, number in numbers if column or number.kind == "money"]
+    numbers = [
+        (column, number) for column, number in numbers if number.kind == "money" or (column and number.kind != "date")
+    ]
     if not numbers:
         return
     column, number = max(numbers if numbers[0][0] else numbers[::-1], key=lambda pair: rank_column(*pair))

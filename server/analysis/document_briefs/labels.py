@@ -1,77 +1,47 @@
 """Names a quantity from the sentence around it. Each rule reads one construction, and the first result counts."""
 
 import re
-from collections.abc import Sequence
-from dataclasses import dataclass
 
+from analysis.document_briefs.contexts import Context
 from analysis.document_briefs.phrases import (
-    cut_at_preposition,
     read_phrase_after,
     read_phrase_before,
-    read_subject,
     spell_phrase,
-    strip_determiners,
+    spell_subject,
 )
-from analysis.document_briefs.quantities import Quantity
-from analysis.document_briefs.statements import Statement
 from analysis.document_briefs.vocabulary import LABELS_BY_VERB, WORDS, compile_pattern, has_phrase
-from analysis.text import Token
 
-MAX_SUBJECT_LENGTH = 6
 MAX_HEADING_WORD_COUNT = 4
+SINGULAR_ROLES = {role for role in WORDS["party_role"] if not role.endswith("s")}
+UNINFORMATIVE_LABELS = WORDS["vague_label"] | WORDS["function_word"] | SINGULAR_ROLES
 DEFINED_TERM_PATTERN = re.compile(r" ?\((?:the )?[\"“]([^\"”]{3,40})[\"”]\)")
-QUALIFIER = compile_pattern("<approximation>? (?P<bound> <bound>)? <approximation>? $")
 NOUN_COMPLEMENT = compile_pattern(
-    "(in the (amount | sum) of | (?P<rate> at (a | an | the) _? rate of) | equal to | totalling | totaling | of | at "
-    "| from _{1,4} to) $"
+    "(in the (amount | sum) of | (?P<rate> at (a | an | the) _? rate of) | equal to | totalling | totaling | of | at) $"
 )
 LINK = compile_pattern(
     "((expected | forecast | projected | estimated | likely) to)? "
     "((?P<limit> <limit_verb>) | (?P<cost> <cost_verb>) | (?P<cover> insured | covered) for? "
-    "| <linking_verb> (for | (a | the) rate of)?) $"
+    "| <linking_verb> (for (a period of)? | (a | the) rate of)?) $"
 )
 CHANGE = compile_pattern(
     "((expected | forecast | projected) to)? ((?P<increase> <increase_verb>) | (?P<decrease> <decrease_verb>) "
     "| <change_verb>) (?P<target> _{0,6} to)? by? $"
 )
-DATED_EVENT = compile_pattern("((?P<start> <start_verb>) | (?P<end> <end_verb>) | valid until) on? <weekday>? $")
-PURPOSE = compile_pattern("(as | in | for | of | towards) <determiner>?")
+DATED_EVENT = compile_pattern("((?P<start> <start_verb>) | (?P<end> <end_verb>) | valid until) on? <weekday>? the? $")
+PURPOSES_BY_KIND = {
+    "money": compile_pattern("(as | for | towards) <determiner>? | in"),
+    "percentage": compile_pattern("as <determiner>?"),
+}
+CONTENT = compile_pattern("of")
+NON_PURPOSES = (WORDS["time_unit"] | WORDS["month"] | WORDS["vague_label"]) - {"time"}
 GENERAL_PURPOSE = compile_pattern(
     "(<auxiliary>* (applies | apply | charged | payable) (to | for | on) | for) <determiner>?"
 )
+FORMER_VALUE = compile_pattern("from _{1,4} to $")
+SALE = compile_pattern(
+    "(sell | sells | sold | buy | buys | bought | purchase | purchases | acquire | acquired) _{0,8} for $"
+)
 PREDICATE = compile_pattern("(?P<verb> <labelling_verb>) (for | by | at)? (a period of)? $")
-
-
-@dataclass(frozen=True)
-class Context:
-    """`before` and `after` are the tokens around the quantity and its qualifiers. `bound` is one such as "up to"."""
-
-    statement: Statement
-    quantity: Quantity
-    before: Sequence[Token]
-    after: Sequence[Token]
-    bound: str
-
-    @property
-    def words_before(self) -> list[str]:
-        return [token.word for token in self.before]
-
-    @property
-    def is_phrase_open(self) -> bool:
-        """Tells whether a word follows the quantity with no punctuation in between."""
-        return bool(re.match(r"(?:['’]s?)? \w", self.statement.text[self.quantity.end :]))
-
-
-def build_context(statement: Statement, quantity: Quantity) -> Context:
-    before = [token for token in statement.tokens if token.end <= quantity.start]
-    after = [token for token in statement.tokens if token.start >= quantity.end and token.word != "'s"]
-    words = [token.word for token in before]
-    qualifier = QUALIFIER.search(words)
-    # "Up to" is no bound in "goes up to".
-    if qualifier is None or " ".join(words[-3:-1]) in WORDS["increase_verb"]:
-        return Context(statement, quantity, before, after, "")
-    bound = spell_phrase(before[qualifier.groups["bound"]]).lower() if "bound" in qualifier.groups else ""
-    return Context(statement, quantity, before[: qualifier.start], after, bound)
 
 
 def find_label(context: Context) -> str | None:
@@ -85,7 +55,7 @@ def find_label(context: Context) -> str | None:
 
 def add_purpose(label: str, context: Context) -> str:
     """Example: "A fee of $35 applies to each returned check" has "fee for returned check"."""
-    match = GENERAL_PURPOSE.match([token.word for token in context.after]) if context.is_phrase_open else None
+    match = GENERAL_PURPOSE.match(context.words_after) if context.is_phrase_open else None
     if match and is_informative(purpose := spell_phrase(read_phrase_after(context.after[match.end :]))):
         return f"{label} for {purpose}"
     return f"late {label}" if "late" in context.statement.words and label.lower() in ("fee", "charge") else label
@@ -93,7 +63,7 @@ def add_purpose(label: str, context: Context) -> str:
 
 def is_informative(label: str) -> bool:
     has_word = sum(map(str.isalpha, label)) > 1
-    return has_word and label.lower() not in WORDS["vague_label"] | WORDS["party_role"] | WORDS["function_word"]
+    return has_word and label.lower() not in UNINFORMATIVE_LABELS
 
 
 def read_defined_term(context: Context) -> str:
@@ -111,7 +81,7 @@ def read_governing_noun(context: Context) -> str:
     label = spell_phrase(read_phrase_before(context.before[: match.start]))
     if "rate" in match.groups and "interest" in context.words_before:
         return "interest rate"
-    return label
+    return label or ("total" if context.words_before[-1].startswith("total") else "")
 
 
 def read_modified_noun(context: Context) -> str:
@@ -119,6 +89,8 @@ def read_modified_noun(context: Context) -> str:
     phrase = read_phrase_after(context.after) if context.is_phrase_open else []
     if phrase and phrase[-1].word == "notice":
         return "notice period"
+    if not phrase or "".join(context.words_after[len(phrase) :][:1]).isdigit():
+        return ""
     is_possessive = context.statement.text.startswith(("'", "’"), context.quantity.end)
     has_article = not WORDS["determiner"].isdisjoint(context.words_before[-2:])
     return spell_phrase(phrase) if (is_possessive or has_article) and not context.quantity.rate else ""
@@ -149,31 +121,52 @@ def read_changed_subject(context: Context) -> str:
     return next((f"{subject} {name}" for name in ("increase", "decrease") if name in match.groups), "")
 
 
+def read_changed_object(context: Context) -> str:
+    """Example: "We will raise the annual fee from £40 to £48"."""
+    match = FORMER_VALUE.search(context.words_before)
+    return spell_phrase(read_phrase_before(context.before[: match.start])) if match else ""
+
+
+def read_apposition(context: Context) -> str:
+    """Examples: "Rent $900 per month", "Take amoxicillin 500 mg", "as base rent the sum of $900"."""
+    phrase = read_phrase_before(context.before)
+    others = context.before[: len(context.before) - len(phrase)]
+    if not others:
+        return "" if [token.tag for token in phrase] == ["VB"] else spell_phrase(phrase)
+    return spell_phrase(phrase) if others[-1].word == "as" or [token.tag for token in others] == ["VB"] else ""
+
+
+def read_sale_price(context: Context) -> str:
+    """Example: "Seller agrees to sell the vehicle to Buyer for $19,750"."""
+    return "price" if context.quantity.kind == "money" and SALE.search(context.words_before) else ""
+
+
 def read_purpose(context: Context) -> str:
-    """Examples: "$900 as a deposit", "25 days of paid leave", but not "5% of the rent" or "30 days of receipt"."""
-    match = PURPOSE.match([token.word for token in context.after]) if context.is_phrase_open else None
-    if match is None or context.words_before[-1:] == ["within"]:
+    """Examples: "$900 as a deposit", "25 days of paid leave", but not "5% of the rent" or "$900 in March"."""
+    pattern = PURPOSES_BY_KIND.get(context.quantity.kind, CONTENT)
+    match = pattern.match(context.words_after) if context.is_phrase_open else None
+    phrase = read_phrase_after(context.after[match.end :]) if match else []
+    if not match or not phrase or phrase[-1].word in NON_PURPOSES or context.words_before[-1:] == ["within"]:
         return ""
-    if context.after[0].word not in {"money": ("as", "in", "for", "towards"), "percentage": ("as",)}.get(
-        context.quantity.kind, ("of",)
-    ):
-        return ""
-    phrase = read_phrase_after(context.after[match.end :])
-    if not phrase or phrase[-1].word in WORDS["time_unit"] | WORDS["month"] | WORDS["vague_label"] - {"time"}:
-        return ""
-    if context.after[0].word == "in" and match.end > 1:
-        return ""
-    has_particle = [token.word for token in context.after[match.end + len(phrase) :]][:1] == ["off"]
-    return "notice period" if phrase[-1].word == "notice" else spell_phrase(phrase) + " off" * has_particle
+    if phrase[-1].word == "notice":
+        return "notice period"
+    is_time_off = context.words_after[match.end + len(phrase) :][:1] == ["off"]
+    return f"{spell_phrase(phrase)} off" if is_time_off else spell_phrase(phrase)
 
 
 def read_predicate(context: Context) -> str:
     """Examples: "We have spent $412,000", "This quote is valid for 30 days"."""
     match = PREDICATE.search(context.words_before)
-    kind, _, label = (
-        LABELS_BY_VERB[" ".join(context.words_before[match.groups["verb"]])].partition(" ") if match else ("", "", "")
-    )
+    if match is None:
+        return ""
+    kind, _, label = LABELS_BY_VERB[" ".join(context.words_before[match.groups["verb"]])].partition(" ")
     return label if kind == context.quantity.kind else ""
+
+
+def read_recurring_payment(context: Context) -> str:
+    """Example: "You pay £32 a month"."""
+    is_payment = not {"pay", "pays", "charge", "charged", "billed"}.isdisjoint(context.words_before[-3:])
+    return "payment" if is_payment and context.quantity.kind == "money" and context.quantity.rate else ""
 
 
 def read_heading(context: Context) -> str:
@@ -199,20 +192,8 @@ def read_counted_noun(context: Context) -> str:
     phrase = read_phrase_after(context.after) if context.is_phrase_open else []
     if not phrase or phrase[-1].tag != "NNS" or not WORDS["identifier"].isdisjoint(context.words_before[-1:]):
         return ""
-    return "" if context.words_before[-1:] == ["of"] else spell_phrase(phrase)
-
-
-def spell_subject(tokens: Sequence[Token]) -> str:
-    subject = strip_determiners(read_subject(tokens))
-    if len(subject) > MAX_SUBJECT_LENGTH or any(
-        token.word in ("this", "these") or not token.word[0].isalpha() for token in subject if token.word != "'s"
-    ):
-        subject = cut_at_preposition(subject)
-    words = [token.word for token in subject]
-    if not words or len(words) > MAX_SUBJECT_LENGTH or words[0] in WORDS["function_word"] or not words[0][0].isalpha():
-        return ""
-    has_clause = not (WORDS["pronoun"] | WORDS["auxiliary"]).isdisjoint(words)
-    return "" if has_clause or words[-1] in WORDS["function_word"] or words[-1][0] in "$£€" else spell_phrase(subject)
+    is_part_of_name = len(context.before) > 1 and context.before[-1].text[0].isupper()
+    return "" if is_part_of_name or context.words_before[-1:] == ["of"] else spell_phrase(phrase)
 
 
 AMOUNT_RULES = (
@@ -221,9 +202,13 @@ AMOUNT_RULES = (
     read_governing_noun,
     read_modified_noun,
     read_changed_subject,
+    read_changed_object,
     read_purpose,
     read_predicate,
+    read_sale_price,
+    read_apposition,
     read_heading,
+    read_recurring_payment,
 )
 RULES_BY_KIND = {
     "date": (read_defined_term, read_dated_event, read_governing_noun, read_linked_subject),

@@ -6,15 +6,26 @@ from analysis.document_briefs.vocabulary import WORDS
 from analysis.text import Token, is_noun, join_tokens
 
 MAX_PHRASE_LENGTH = 4
+MAX_SUBJECT_LENGTH = 6
+NON_NOMINAL_WORDS = WORDS["function_word"] | WORDS["transfer_verb"] | WORDS["number_word"]
+PERIOD_ADJECTIVES = ("hourly", "daily", "weekly", "monthly", "quarterly", "yearly")
 CLAUSE_MARKS = frozenset(",;:–—")
 CLAUSE_OPENERS = (WORDS["conjunction"] | {"that"}) - {"and", "or"}
 
 
+def list_words(tokens: Sequence[Token]) -> list[str]:
+    return [token.word for token in tokens]
+
+
 def is_nominal(token: Token) -> bool:
     """Tells whether the token can be a noun or its modifier."""
-    if token.word in WORDS["function_word"] or token.word in WORDS["transfer_verb"] or not token.word[0].isalpha():
+    if token.word in NON_NOMINAL_WORDS or not token.word[0].isalpha():
         return False
-    return token.tag.startswith(("NN", "JJ", "VBN", "VBG", "VBD")) or is_noun(token.word) or token.word.endswith("thly")
+    return (
+        token.tag.startswith(("NN", "JJ", "VBN", "VBG", "VBD"))
+        or is_noun(token.word)
+        or token.word in PERIOD_ADJECTIVES
+    )
 
 
 def can_be_head(token: Token) -> bool:
@@ -105,3 +116,20 @@ def spell_phrase(tokens: Sequence[Token]) -> str:
     text = join_tokens([*tokens[:-1], tokens[-1]._replace(punctuation="")]).lstrip("(-")
     text = text.translate(str.maketrans("", "", '"“”'))
     return f"{text})" if text.count("(") > text.count(")") else text
+
+
+def spell_subject(tokens: Sequence[Token]) -> str:
+    """Returns the subject that ends `tokens` as a label, or "" when it is a pronoun, a number or a clause."""
+    subject = strip_determiners(read_subject(tokens))
+    if len(subject) > MAX_SUBJECT_LENGTH or any(token.word == "this" or is_number(token) for token in subject):
+        subject = cut_at_preposition(subject)
+    words = list_words(subject)
+    if not 0 < len(words) <= MAX_SUBJECT_LENGTH or is_number(subject[0]) or words[-1][0] in "$£€":
+        return ""
+    is_phrase = (WORDS["pronoun"] | WORDS["auxiliary"]).isdisjoint(words)
+    return spell_phrase(subject) if is_phrase and WORDS["function_word"].isdisjoint([words[0], words[-1]]) else ""
+
+
+def is_number(token: Token) -> bool:
+    """Example: "$900", but not "Q3"."""
+    return not token.word[0].isalpha() and any(map(str.isdigit, token.word))

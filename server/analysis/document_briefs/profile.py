@@ -8,7 +8,7 @@ from itertools import pairwise
 from analysis.document_briefs.quantities import DATE_PATTERN
 from analysis.document_briefs.statements import Statement
 from analysis.document_briefs.vocabulary import WORDS, build_alternation, get_class_pattern, has_phrase
-from analysis.document_briefs.wording import convert_to_name_case
+from analysis.document_briefs.wording import DEFINITION_PATTERN, convert_to_name_case
 from analysis.passages import CELL_SEPARATOR, get_marker_length
 from analysis.types import BriefLine, Segment
 
@@ -17,11 +17,10 @@ LETTERHEAD_SEGMENT_COUNT = 4
 MAX_NAME_WORD_COUNT = 7
 MAX_CAPTION_WORD_COUNT = 14
 
-_NAME_WORD = r"[A-ZÀ-Þ][\w&'’-]*\.?"
+_NAME_WORD = r"(?:(?:[A-Z]\.){2,}|[A-ZÀ-Þ][\w&'’-]*\.?)"
 NAME = rf"{_NAME_WORD}(?:(?: | & | of |, (?=Inc|LLC|Ltd|LLP|L\.P)){_NAME_WORD}){{0,6}}"
-PARTIES_PATTERN = re.compile(
-    rf"\b(?i:between):? ({NAME})(?:[ ,][^()]{{0,160}}?\([^()]*\))?,? and ({NAME}(?: and {NAME})?)"
-)
+_PARTY_DESCRIPTION = r"[ ,][^()]{0,160}?(?:\([^()]*\)|[\"“][\w ]+,?[\"”])"
+PARTIES_PATTERN = re.compile(rf"\b(?i:between):? ({NAME})(?:{_PARTY_DESCRIPTION})?,? and ({NAME}(?: and {NAME})?)")
 ADDRESS_PATTERN = re.compile(
     rf"\b\d+[A-Za-z]? (?:[A-Z][a-z]+ ){{1,3}}(?=[A-Z]){build_alternation(WORDS['street_word'])}\b"
 )
@@ -75,16 +74,19 @@ def iterate_header_lines(segments: Sequence[Segment]) -> Iterator[BriefLine]:
 
 
 def find_caption(header_lines: Sequence[BriefLine], segments: Sequence[Segment]) -> BriefLine | None:
-    """Prefers a line that names a type of document, and then the first heading that is not a company's name."""
+    """Prefers a line that names a type of document, and then the first heading. A letter starts with its sender."""
+    is_letter = any(SALUTATION_PATTERN.match(segment.text) for segment in segments)
     typed_lines = (line for line in header_lines if names_document_type(line.text))
-    headings = (
-        line
-        for line in header_lines
-        if (segments[line.segment_indexes[0]].is_heading or line.segment_indexes == (0,))
-        and not (is_organization(line.text) or line.text.endswith(".") or DATE_PATTERN.fullmatch(line.text))
-        and (segments[line.segment_indexes[0]].is_heading or ":" not in line.text)
-    )
+    headings = (line for line in header_lines[is_letter:] if can_be_caption(line, segments))
     return next(typed_lines, None) or next(headings, None)
+
+
+def can_be_caption(line: BriefLine, segments: Sequence[Segment]) -> bool:
+    [index] = line.segment_indexes
+    if is_organization(line.text) or line.text.endswith(".") or DATE_PATTERN.fullmatch(line.text):
+        return False
+    is_section = line.text.lower() in WORDS["summary_heading"] | WORDS["recipient_label"]
+    return not is_section and (segments[index].is_heading or (index == 0 and ":" not in line.text))
 
 
 def names_document_type(text: str) -> bool:
@@ -95,12 +97,11 @@ def names_document_type(text: str) -> bool:
 
 
 def is_organization(text: str) -> bool:
-    words = re.findall(r"[\w&'’-]+", text)
-    is_name = 0 < len(words) <= MAX_NAME_WORD_COUNT and bool(re.fullmatch(NAME, text.replace(" and ", " & ")))
-    return is_name and (
-        words[-1].lower() in WORDS["organization_word"]
-        or (words[1:2] == ["of"] and words[0].lower() in WORDS["organization_word"])
-    )
+    """Examples: "Northgate Plumbing & Heating Ltd", "City of Mapleton"."""
+    words = re.findall(r"[\w&'’-]+", text.lower())
+    if len(words) > MAX_NAME_WORD_COUNT or not re.fullmatch(NAME, text.replace(" and ", " & ")):
+        return False
+    return (words[0] if words[1:2] == ["of"] else words[-1]) in WORDS["organization_word"] | WORDS["trade_word"]
 
 
 def find_letterhead(header_lines: Sequence[BriefLine], caption: BriefLine | None) -> BriefLine | None:
@@ -149,16 +150,18 @@ def find_premises(statements: Sequence[Statement]) -> BriefLine | None:
 
 
 def find_parties(statements: Sequence[Statement]) -> list[BriefLine]:
-    """Examples: "between Acme Ltd and Jane Doe", or the fields "Landlord: Acme Ltd" and "Tenant: Jane Doe"."""
+    """Examples: "between Acme Ltd and Jane Doe", two fields such as "Tenant: Jane Doe", or a list of parties."""
     parties = []
     for statement in statements:
         if match := PARTIES_PATTERN.search(statement.text):
             return [build_party(name, statement) for name in match.groups()]
-        if match := re.match(NAME, statement.find_field("party_role") or ""):
+        is_listed = statement.lead_in is not None or statement.heading.lower() in ("between", "parties")
+        entry = statement.text if is_listed and DEFINITION_PATTERN.search(statement.text) else ""
+        if match := re.match(NAME, statement.find_field("party_role") or entry):
             parties.append(build_party(match.group(), statement))
     return parties[:2] if len(parties) > 1 else []
 
 
 def build_party(name: str, statement: Statement) -> BriefLine:
-    name = name if name.endswith(("Inc.", "Co.", "Corp.")) else name.rstrip(".")
+    name = name if name.endswith(("Inc.", "Co.", "Corp.", "L.P.")) else name.rstrip(".")
     return BriefLine(convert_to_name_case(name), (statement.segment_index,))

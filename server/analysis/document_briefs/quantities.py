@@ -40,6 +40,7 @@ RATE_PATTERN = re.compile(
     rf"| {build_alternation(WORDS['value_complement'])}\b(?! (?:fee|charge|payment))"
     r"| (?:monthly|annually|weekly|daily)(?=[.,;]|$| (?:in|on|for|and)\b)"
 )
+BASE_PATTERN = re.compile(r" of(?: [A-Za-z]+){1,4}(?=[.,;]|$)")
 QUANTITY_PATTERN = re.compile(
     rf"(?<![\w#/.,:-])(?:(?P<date>{DATE})|(?P<money>{_MONEY})|(?P<percentage>{_PERCENTAGE})"
     rf"|(?P<duration>{_DURATION})|(?P<measure>{_MEASURE})|(?P<count>{_COUNT}))(?!\w)"
@@ -65,6 +66,8 @@ def find_quantities(text: str) -> list[Quantity]:
 def build_quantity(match: re.Match[str]) -> Quantity:
     kind = cast(QuantityKind, match.lastgroup)
     rate_match = None if kind == "date" else RATE_PATTERN.match(match.string, match.end())
+    if kind == "percentage":
+        rate_match = rate_match or BASE_PATTERN.match(match.string, match.end())
     rate = rate_match.group() if rate_match else ""
     value = simplify_text(match.group()).rstrip(".")
     if kind == "duration":

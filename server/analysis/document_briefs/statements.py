@@ -5,6 +5,7 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from functools import cached_property
 
+from analysis.document_briefs.quantities import find_quantities
 from analysis.document_briefs.vocabulary import WORDS
 from analysis.passages import CELL_SEPARATOR, SUPERSCRIPT_DIGITS, find_sentence_ranges, get_marker_length
 from analysis.text import Token, tokenize
@@ -78,7 +79,9 @@ def build_statements(segments: Sequence[Segment]) -> list[Statement]:
     for index, segment in enumerate(segments):
         if segment.is_heading:
             heading, lead_in = segment.text[get_marker_length(segment.text) :].rstrip(".:"), None
-            continue
+            # Bold type also sets off a demand such as "Please pay by 31 March".
+            if not find_quantities(heading):
+                continue
         sentences = list(split_sentences(segment.text))
         if len(sentences) > 1 and is_run_in_heading(sentences[0][1]):
             heading, lead_in = sentences.pop(0)[1].rstrip("."), None

@@ -7,7 +7,7 @@ from collections.abc import Sequence
 from analysis.document_briefs.phrases import list_noun_phrases, spell_phrase
 from analysis.document_briefs.profile import Profile
 from analysis.document_briefs.statements import Statement
-from analysis.document_briefs.vocabulary import WORDS
+from analysis.document_briefs.vocabulary import has_phrase
 from analysis.document_briefs.wording import CALENDAR_WORDS, truncate_text
 from analysis.passages import has_final_mark
 from analysis.text import capitalize_first, get_rarity
@@ -17,19 +17,19 @@ MAX_TITLE_LENGTH = 80
 MAX_FALLBACK_LENGTH = 60
 TOPIC_STATEMENT_COUNT = 30
 LEGAL_FORM_PATTERN = re.compile(r",? (?:Inc|LLC|LLP|Ltd|Limited|plc|GmbH|Corp)\b\.?")
-GENERIC_WORDS = WORDS["generic_title_word"] | {word for phrase in WORDS["document_type"] for word in phrase.split()}
 
 
 def write_title(profile: Profile, statements: Sequence[Statement], gist: Sequence[BriefLine]) -> str:
-    title = profile.subject or profile.caption
-    if title is None:
-        return write_topic_title(profile, statements) or truncate_text(gist[0].text.rstrip("."), MAX_FALLBACK_LENGTH)
-    text = title.text.rstrip(".:").removeprefix("Your ")
-    if is_generic(text):
-        text += LEGAL_FORM_PATTERN.sub("", describe_origin(profile))
-    elif profile.subject and profile.caption and profile.has_type("price_type"):
-        text = f"{profile.caption.text}: {text}"
-    return truncate_text(capitalize_first(text), MAX_TITLE_LENGTH)
+    caption = profile.caption.text.rstrip(":").removeprefix("Your ") if profile.caption else ""
+    if profile.subject:
+        title = f"{caption}: {profile.subject.text}" if profile.has_type("price_type") else profile.subject.text
+    elif caption:
+        specific_title = caption + LEGAL_FORM_PATTERN.sub("", describe_origin(profile))
+        is_generic = has_phrase(caption, "document_type") and ":" not in caption
+        title = specific_title if is_generic and len(specific_title) <= MAX_TITLE_LENGTH else caption
+    else:
+        title = write_topic_title(profile, statements) or truncate_text(gist[0].text, MAX_FALLBACK_LENGTH)
+    return truncate_text(capitalize_first(title.rstrip(".")), MAX_TITLE_LENGTH)
 
 
 def write_topic_title(profile: Profile, statements: Sequence[Statement]) -> str:
@@ -47,11 +47,6 @@ def write_topic_title(profile: Profile, statements: Sequence[Statement]) -> str:
     }
     topic = max(scores, key=lambda phrase: scores[phrase], default="")
     return capitalize_first(": ".join(filter(None, [topic, issuer])))
-
-
-def is_generic(title: str) -> bool:
-    """Examples: "Residential Lease Agreement", "Invoice 2041"."""
-    return all(word in GENERIC_WORDS or not word.replace("-", "").isalpha() for word in title.lower().split())
 
 
 def describe_origin(profile: Profile) -> str:

@@ -7,15 +7,15 @@ from analysis.text import capitalize_first, is_common_word
 
 _NUMBER_WORD = build_alternation(WORDS["number_word"])
 SPELLED_NUMBER = rf"\b{_NUMBER_WORD}(?:(?:[ -]| and ){_NUMBER_WORD}){{0,12}}\b"
-DOUBLED_NUMBER_PATTERN = re.compile(
-    rf"{SPELLED_NUMBER}(?i: dollars| pounds| euros| percent| per cent)? \(([$£€]?\d[\d,.]*%?)\)"
-)
+_UNIT_NAME = "(?i: dollars| pounds| euros| percent| per cent)"
+DOUBLED_NUMBER_PATTERN = re.compile(rf"{SPELLED_NUMBER}(?: and \w\w/100)?{_UNIT_NAME}? \(([$£€]?\d[\d,.]*%?)\)")
 DEFINITION_PATTERN = re.compile(r" ?\([\w ,]{0,40}[\"“][^()]{1,60}[\"”]\)")
 CONNECTIVE_PATTERN = re.compile(rf"{build_alternation(WORDS['connective'])}(?:(?<=that)|[,:]) ")
 SECONDARY_CLAUSE_PATTERN = re.compile(r";|, (?=including|provided|which|whether|together|in each|and |but |except)")
 WORD_PATTERN = re.compile(r"[^\W\d_]+(?:['’][^\W\d_]+)?")
 CALENDAR_WORDS = (WORDS["month"] - {"may"}) | WORDS["weekday"]
 MAX_ACRONYM_LENGTH = 4
+MIN_CAPITAL_FRACTION = 0.85
 MIN_LINE_LENGTH = 100
 MAX_LINE_LENGTH = 280
 
@@ -62,8 +62,8 @@ def convert_word_case(word: str) -> str:
 
 
 def convert_to_name_case(text: str) -> str:
-    """Example: "BANK OF AVON LLC" gives "Bank of Avon LLC". Text with a lower-case letter is unchanged."""
-    if not text.isupper():
+    """Example: "BANK OF AVON LLC" gives "Bank of Avon LLC". Text in mixed case is unchanged."""
+    if sum(map(str.isupper, text)) < MIN_CAPITAL_FRACTION * sum(map(str.isalpha, text)):
         return text
     words = convert_to_sentence_case(text).split()
     return " ".join(word if word in WORDS["function_word"] else capitalize_first(word) for word in words)

@@ -3,20 +3,38 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from analysis.document_briefs.phrases import cut_at_preposition, read_phrase_after, read_subject, strip_determiners
+from analysis.document_briefs.obligations.clause_parts import (
+    is_object,
+    is_participle,
+    read_owner,
+    skip_aside,
+    split_agent,
+    starts_with_action,
+)
+from analysis.document_briefs.phrases import (
+    list_words,
+    read_phrase_after,
+    read_subject,
+    strip_determiners,
+)
 from analysis.document_briefs.vocabulary import GIVEN_NAMES, WORDS, compile_pattern
-from analysis.text import Token, get_lemma, is_base_verb, is_common_word
+from analysis.text import Token, get_lemma
 
 PASSIVE = compile_pattern("(?P<modal> <obligation>) <adverb>* be <adverb>* (?P<verb> _) (and (?P<second_verb> _))?")
 DUE = compile_pattern(
-    "(is | are | (shall | will) (be | become) | falls | becomes)? <adverb>* (due and payable | due | payable)"
+    "(is | are | (shall | will) (be | become) | falls | becomes)? <adverb>* "
+    "(due and payable | due | payable | (required | needed) $)"
 )
 ACTIVE = compile_pattern("(?P<modal> <obligation>) <adverb>*")
 REQUEST = compile_pattern("<request>+ <adverb>*")
+RESPONSIBILITY = compile_pattern("(is | are | (shall | will) be) responsible for (?P<verb> _)")
+OPTION = compile_pattern("(may | can | (has | have) (the (right | option))? to) (?P<verb> <option_verb>)")
+ULTIMATUM = compile_pattern(
+    "(unless (?P<subject> _{1,6}) (is | are) | if (?P<object> _{1,6}) (is | are) not) (?P<verb> _)"
+)
 NAMED_DEADLINE = compile_pattern("(deadline | closing date | last day) (?P<link> for | to) (?P<object> _{1,8}) is")
 # "The form must be received by Friday" asks the reader to send it.
 CONVERSE_VERBS = {"receive": "submit", "postmark": "mail"}
-MAX_OWNER_LENGTH = 5
 
 
 @dataclass(frozen=True)
@@ -27,11 +45,16 @@ class Obligation:
     owner: Sequence[Token] = ()
     verb: str = ""
     subject: Sequence[Token] = ()
+    # A right or a warning is a task only when its deadline is a known date.
+    needs_date: bool = False
 
 
 def parse_obligation(tokens: Sequence[Token]) -> Obligation | None:
     rules = (
+        parse_annotated_task,
         parse_active,
+        parse_responsibility,
+        parse_option,
         parse_request,
         parse_passive,
         parse_due,
@@ -40,10 +63,6 @@ def parse_obligation(tokens: Sequence[Token]) -> Obligation | None:
         parse_imperative,
     )
     return next(filter(None, (rule(tokens) for rule in rules)), None)
-
-
-def list_words(tokens: Sequence[Token]) -> list[str]:
-    return [token.word for token in tokens]
 
 
 def parse_active(tokens: Sequence[Token]) -> Obligation | None:
@@ -58,10 +77,46 @@ def parse_active(tokens: Sequence[Token]) -> Obligation | None:
     return None
 
 
+def parse_responsibility(tokens: Sequence[Token]) -> Obligation | None:
+    """Example: "Client is responsible for providing the data"."""
+    match = RESPONSIBILITY.search(list_words(tokens))
+    if match is None or not tokens[match.end - 1].word.endswith("ing"):
+        return None
+    owner = read_owner(read_subject(tokens[: match.start]))
+    return Obligation(tokens[match.end :], owner, get_lemma(tokens[match.end - 1].word, "VERB")) if owner else None
+
+
+def parse_option(tokens: Sequence[Token]) -> Obligation | None:
+    """Example: "Tenant may renew the lease", a right that lapses at the deadline."""
+    match = OPTION.search(list_words(tokens))
+    owner = read_owner(read_subject(tokens[: match.start])) if match else []
+    return Obligation(tokens[match.end - 1 :], owner, "decide whether to", needs_date=True) if match and owner else None
+
+
+def parse_ultimatum(tokens: Sequence[Token]) -> Obligation | None:
+    """Examples: "Unless payment is received", "If the form is not returned"."""
+    match = ULTIMATUM.match(list_words(tokens))
+    if match is None or not is_participle(tokens[match.end - 1]):
+        return None
+    subject = tokens[match.groups.get("subject") or match.groups["object"]]
+    verb = convert_passive_verb(get_lemma(tokens[match.end - 1].word, "VERB"), subject)
+    return Obligation([], verb=verb, subject=subject, needs_date=True) if is_object(subject) else None
+
+
+def parse_annotated_task(tokens: Sequence[Token]) -> Obligation | None:
+    """Example from a list of actions: "Retrain the operators (Owner: Luis Ortega)"."""
+    start = next((index for index, token in enumerate(tokens) if "(" in token.opening_punctuation), 0)
+    owner = read_owner([token for token in tokens[start:] if token.word not in ("owner", "due", "deadline")])
+    return Obligation(tokens[:start], owner) if start and owner and starts_with_action(tokens) else None
+
+
 def parse_request(tokens: Sequence[Token]) -> Obligation | None:
-    """Example: "To accept, please sign this letter"."""
-    predicates = (tokens[match.end :] for match in REQUEST.finditer(list_words(tokens)))
-    return next((Obligation(predicate) for predicate in predicates if starts_with_action(predicate)), None)
+    """Examples: "To accept, please sign this letter", "Marta, can you order the cards"."""
+    for match in REQUEST.finditer(list_words(tokens)):
+        if starts_with_action(tokens[match.end :]):
+            is_addressed = tokens[0].word in GIVEN_NAMES
+            return Obligation(tokens[match.end :], read_owner(tokens[: match.start]) if is_addressed else ())
+    return None
 
 
 def parse_passive(tokens: Sequence[Token]) -> Obligation | None:
@@ -79,8 +134,12 @@ def parse_passive(tokens: Sequence[Token]) -> Obligation | None:
     verb = " and ".join(get_lemma(tokens[index].word, "VERB") for index in verb_indexes)
     if verb in WORDS["non_action_verb"] - CONVERSE_VERBS.keys() or (tokens[match.start].word == "will" and not owner):
         return None
+    return Obligation(predicate, owner, convert_passive_verb(verb, subject), subject)
+
+
+def convert_passive_verb(verb: str, subject: Sequence[Token]) -> str:
     is_payment = verb in ("receive", "make") and not WORDS["payment_noun"].isdisjoint(list_words(subject))
-    return Obligation(predicate, owner, "pay" if is_payment else CONVERSE_VERBS.get(verb, verb), subject)
+    return "pay" if is_payment else CONVERSE_VERBS.get(verb, verb)
 
 
 def parse_due(tokens: Sequence[Token]) -> Obligation | None:
@@ -133,51 +192,3 @@ def parse_imperative(tokens: Sequence[Token]) -> Obligation | None:
         if has_object and WORDS["auxiliary"].isdisjoint(list_words(predicate[:5])):
             return Obligation(predicate)
     return None
-
-
-def skip_aside(tokens: Sequence[Token], start: int) -> Sequence[Token]:
-    if "," not in tokens[start - 1].punctuation or starts_with_action(tokens[start:]):
-        return tokens[start:]
-    return next((tokens[index + 1 :] for index in range(start, len(tokens)) if "," in tokens[index].punctuation), [])
-
-
-def starts_with_action(tokens: Sequence[Token]) -> bool:
-    word = tokens[0].word if tokens else ""
-    return bool(word) and is_base_verb(word) and word not in WORDS["non_action_verb"] | WORDS["function_word"]
-
-
-def is_participle(token: Token) -> bool:
-    return get_lemma(token.word, "VERB") != token.word and not token.word.endswith(("ing", "s"))
-
-
-def is_object(subject: Sequence[Token]) -> bool:
-    """Tells whether the subject of a passive sentence can be understood as a task's object."""
-    words = list_words(strip_determiners(subject))
-    if not words or subject[0].word in WORDS["negation"]:
-        return False
-    return WORDS["function_word"].isdisjoint([words[0], words[-1]]) and WORDS["auxiliary"].isdisjoint(words)
-
-
-def read_owner(subject: Sequence[Token]) -> Sequence[Token]:
-    """Returns the party, person or pronoun that `subject` names, or nothing when it names a thing."""
-    has_quantifier = bool(subject) and subject[0].word in ("each", "either", "both")
-    owner = cut_at_preposition(subject if has_quantifier else strip_determiners(subject))
-    if not owner or len(owner) > MAX_OWNER_LENGTH or subject[0].word in WORDS["negation"]:
-        return []
-    is_role = owner[-1].word in WORDS["party_role"] | WORDS["organization_word"] - {
-        "services",
-        "insurance",
-        "water",
-        "power",
-    }
-    is_capitalized = all(token.text[0].isupper() or token.word in ("and", "&") for token in owner)
-    is_name = is_capitalized and any(not is_common_word(token.word) or token.word in GIVEN_NAMES for token in owner)
-    return owner if is_role or is_name or list_words(owner) in (["you"], ["we"], ["i"]) else []
-
-
-def split_agent(predicate: Sequence[Token]) -> tuple[Sequence[Token], Sequence[Token]]:
-    """Example: "to Landlord by the Tenant" gives "to Landlord" and "Tenant"."""
-    for index, token in enumerate(predicate):
-        if token.word == "by" and (owner := read_owner(read_phrase_after(strip_determiners(predicate[index + 1 :])))):
-            return [*predicate[:index], *predicate[predicate.index(owner[-1]) + 1 :]], owner
-    return predicate, []

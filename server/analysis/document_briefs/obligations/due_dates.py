@@ -26,6 +26,10 @@ NUMERIC_DATE_PATTERN = re.compile(r"\b(\d{1,2})[/.-](\d{1,2})[/.-]((?:20)?\d\d)\
 NON_DEADLINE_PATTERN = re.compile(
     r"(?:from|until|through|after|since|for|effective|starting|beginning|as of)\b", re.IGNORECASE
 )
+_TIME_WORD = build_alternation(WORDS["time_unit"] | WORDS["month"] | WORDS["weekday"] | {"tomorrow", "quarter"})
+TIME_PATTERN = re.compile(rf"\b{_TIME_WORD}s?\b|\d[/.-]\d+[/.-]\d|\bQ[1-4]\b")
+EVENT_ANCHOR_PATTERN = re.compile(rf"{_UNIT} (?:of|after|from|following|before|prior to) ")
+EVENT_END_PATTERN = re.compile(r"(?: (?!and |or |if |unless |shall |must |will )[\w'’-]+){1,5}(?=[.,;]|$)")
 MONTH_COUNT = 12
 
 
@@ -39,18 +43,12 @@ class Calendar:
     is_contract: bool
 
     def find_deadlines(self, text: str) -> list[Deadline]:
-        """Leaves out vague phrases such as "promptly", which every contract is full of."""
         recurring = [Deadline(*match.span(), match.group(), None) for match in RECURRING_PATTERN.finditer(text)]
         deadlines = [
-            replace(deadline, due_date=self._get_due_date(deadline, text))
+            adjust_bounds(replace(deadline, due_date=self._get_due_date(deadline, text)), text)
             for deadline in find_deadlines(text, reference_date=self.reference_date)
-            if (
-                deadline.due_date
-                or PERIOD_PATTERN.search(deadline.expression)
-                or DATE_PATTERN.search(deadline.expression)
-            )
-            and not NON_DEADLINE_PATTERN.match(deadline.expression)
-            and not any(other.start < deadline.end and deadline.start < other.end for other in recurring)
+            if is_definite(deadline)
+            and all(other.end <= deadline.start or deadline.end <= other.start for other in recurring)
         ]
         return sorted([*recurring, *deadlines], key=lambda deadline: deadline.start)
 
@@ -78,6 +76,22 @@ class Calendar:
             return match.group()
         day, month = (match[1], match[2]) if self.is_day_first else (match[2], match[1])
         return f"20{match[3][-2:]}-{month:0>2}-{day:0>2}"
+
+
+def is_definite(deadline: Deadline) -> bool:
+    """Rejects "promptly" and "immediately", which every contract is full of, and the bounds of a period."""
+    expression = deadline.expression
+    has_value = deadline.due_date or PERIOD_PATTERN.search(expression) or DATE_PATTERN.search(expression)
+    return bool(has_value and TIME_PATTERN.search(expression)) and not NON_DEADLINE_PATTERN.match(expression)
+
+
+def adjust_bounds(deadline: Deadline, text: str) -> Deadline:
+    """Leaves "due" to the sentence, and completes the event in "within 10 days after receiving full payment"."""
+    start = deadline.end - len(deadline.expression.removeprefix("due "))
+    has_event = deadline.due_date is None and EVENT_ANCHOR_PATTERN.search(deadline.expression)
+    event_end = EVENT_END_PATTERN.match(text, deadline.end) if has_event else None
+    end = event_end.end() if event_end else deadline.end
+    return Deadline(start, end, text[start:end], deadline.due_date)
 
 
 def build_calendar(profile: Profile, statements: Sequence[Statement], reference_date: date) -> Calendar:

@@ -7,22 +7,24 @@ from datetime import date
 
 from analysis.deadlines import Deadline
 from analysis.document_briefs.key_numbers import KeyNumber
-from analysis.document_briefs.obligations.constructions import Obligation, parse_obligation, starts_with_action
-from analysis.document_briefs.obligations.due_dates import Calendar, build_calendar
+from analysis.document_briefs.obligations.clause_parts import starts_with_action
+from analysis.document_briefs.obligations.constructions import (
+    Obligation,
+    parse_obligation,
+    parse_ultimatum,
+)
+from analysis.document_briefs.obligations.due_dates import TIME_PATTERN, Calendar, build_calendar
 from analysis.document_briefs.obligations.fields import read_bill_payment, read_task_row
 from analysis.document_briefs.obligations.task_text import trim_phrase, write_task_text
 from analysis.document_briefs.phrases import spell_phrase
 from analysis.document_briefs.profile import Profile
 from analysis.document_briefs.statements import Statement
-from analysis.document_briefs.vocabulary import WORDS, build_alternation
 from analysis.document_briefs.wording import convert_to_name_case
 from analysis.text import Token, capitalize_first, get_content_stems
 from analysis.types import ActionItem
 
 MAX_DATED_COUNT = 25
 MAX_UNDATED_COUNT = 5
-_TIME_WORD = build_alternation(WORDS["time_unit"] | WORDS["month"] | WORDS["weekday"] | {"tomorrow", "quarter"})
-TIME_PATTERN = re.compile(rf"\b{_TIME_WORD}s?\b|\d[/.-]\d+[/.-]\d|\bQ[1-4]\b", re.IGNORECASE)
 OPEN_CONDITION_PATTERN = re.compile(
     r"(?<!know )\b(?:if|unless|when|because)\b(?:(?!\b(?:must|shall|should|please)\b|, ).)*$", re.IGNORECASE
 )
@@ -60,15 +62,16 @@ def is_repeat(item: ActionItem, other: ActionItem) -> bool:
 def read_sentence(statement: Statement, calendar: Calendar, profile: Profile) -> Iterator[ActionItem]:
     """Reads the clause around each deadline. In "shall pay by May and leave by June", both have one owner."""
     deadlines = calendar.find_deadlines(statement.text)
-    previous = None
+    obligation = None
     for deadline, tokens in zip(deadlines, split_clauses(statement.tokens, deadlines), strict=True):
-        if previous and starts_with_action(tokens):
-            obligation: Obligation | None = Obligation(tokens, previous.owner)
+        if is_in_condition(statement, deadline):
+            obligation = parse_ultimatum(tokens)
+        elif obligation and starts_with_action(tokens):
+            obligation = Obligation(tokens, obligation.owner)
         else:
             obligation = parse_obligation(tokens)
-        if obligation and not is_in_condition(statement, deadline):
+        if obligation and (deadline.due_date or not obligation.needs_date):
             yield from build_item(statement, cut_after_deadline(obligation, deadline), deadline, profile)
-        previous = obligation
 
 
 def split_clauses(tokens: Sequence[Token], deadlines: Sequence[Deadline]) -> Iterator[list[Token]]:

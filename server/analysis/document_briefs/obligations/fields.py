@@ -50,7 +50,7 @@ def read_task_row(row: Statement, calendar: Calendar) -> Iterator[ActionItem]:
     spans = (locate_value(row, kind, value) for kind, value in parts.items() if value)
     yield ActionItem(
         text=f"Pay {amounts[0]} ({lower_first(task)})"
-        if amounts
+        if amounts and not owner
         else truncate_text(capitalize_first(task), MAX_TASK_LENGTH),
         segment_indexes=(row.segment_index,),
         owner=owner,
