@@ -5,7 +5,8 @@ from collections import Counter
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
-from analysis.document_briefs.labels import build_context, find_label, is_informative
+from analysis.document_briefs.contexts import build_context
+from analysis.document_briefs.labels import find_label, is_informative
 from analysis.document_briefs.quantities import Quantity, QuantityKind, find_quantities
 from analysis.document_briefs.statements import Statement
 from analysis.document_briefs.vocabulary import WORDS, has_phrase
