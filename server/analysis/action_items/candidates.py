@@ -96,7 +96,7 @@ def _build_head(utterance: Utterance, construction: Construction, match: TokenMa
     head = Candidate(utterance, construction, match.start, range(subject.start, subject.stop), verb_index, verb)
     if construction.verb_form is VerbForm.RESULT:
         return replace(head, complement=tuple(range(match.end, verb_index)))
-    if construction.verb_form is VerbForm.DELAYED_INFINITIVE:
+    if construction.verb_form in {VerbForm.DELAYED_INFINITIVE, VerbForm.PERFECT_PASSIVE}:
         return replace(head, complement=tuple(range(match.end, verb_index - 1)))
     return _attach_passive_subject(head) if construction.verb_form is VerbForm.PASSIVE else head
 

@@ -34,7 +34,8 @@ PRO_VERB_PHRASE = compile_pattern(
 )
 
 
-CAUSATIVE_PRONOUN = compile_pattern("(have | get) (it | them | that | those) _ <particle>? $")
+CAUSATIVE_PRONOUN = compile_pattern("(have | get) (it | them | that | those | one) _ <particle>? $")
+ADDITION = compile_pattern("also | too | as well | (his | her | my | your | their) own")
 
 
 def is_in_focus(meeting: Meeting, task: Task, utterance: Utterance) -> bool:
@@ -113,12 +114,20 @@ def continues_task(task: Task, mention: Mention) -> bool:
     return (is_next_step or _is_answer(task, mention)) and (is_work or task.status is Status.CONFIRMED)
 
 
+def is_additional(task: Task, mention: Mention) -> bool:
+    """Match "Ana will also submit a timesheet" after "Tom will submit a timesheet", which is no reassignment."""
+    has_other_owner = bool(task.owner and mention.owner and task.owner.name != mention.owner.name)
+    symbols = mention.utterance.symbols[mention.candidate.start : mention.candidate.end]
+    return has_other_owner and not mention.wording.is_anaphoric and ADDITION.search(symbols) is not None
+
+
 def _has_newer_antecedent(task: Task, mention: Mention) -> bool:
     """Match "I'll submit the report." "And the van needs a service." "Tom's taking it in"."""
     antecedent = mention.wording.antecedent
     if not antecedent or antecedent.utterance.index <= task.utterances[-1].index:
         return False
-    is_topic = is_sentence_topic(antecedent) or _is_settled_with_other_owner(task, mention)
+    is_new_request = mention.candidate.act is SpeechAct.REQUEST and task.status is Status.TENTATIVE
+    is_topic = is_sentence_topic(antecedent) or is_new_request or _is_settled_with_other_owner(task, mention)
     return is_topic and _is_digression(task, antecedent.utterance)
 
 

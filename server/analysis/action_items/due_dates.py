@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from analysis.action_items.candidates import Candidate
 from analysis.action_items.matching import get_term_stems
 from analysis.action_items.utterances import DeadlineMention, Utterance, get_preceding
-from analysis.action_items.vocabulary import compile_pattern
+from analysis.action_items.vocabulary import DATE, compile_pattern
 
 MAX_EARLIER_DISTANCE = 3
 
@@ -47,7 +47,7 @@ APPROVAL_TAIL = compile_pattern(
     """('s | is | would be | will be | should be)?
     (fine | okay | ok | good | better | doable | great | perfect | easier | all right | alright | ideal | time enough
     | safer | more? realistic | possible | too (soon | late) | soon enough | enough time | plenty) | works | work
-    | suits | it is | then $ | instead | at the latest | will do"""
+    | suits | it is | then $ | instead | at the latest | (will | would) do | do $"""
 )
 OPPORTUNITY_LEAD = compile_pattern(
     """((i | he | she) (am | is | will be | would be)
@@ -66,7 +66,7 @@ NEGATION_LEAD = compile_pattern("(not (do | make | manage | by)? | no way) $")
 
 
 def find_own_deadline(candidate: Candidate, siblings: Sequence[Candidate]) -> DeadlineMention | None:
-    """Return the deadline inside the phrase, else one before it, else one after a phrase that is coordinated with it."""
+    """Return the deadline inside the phrase, else one before it, else that of a later coordinated phrase."""
     coordinated = [other for other in siblings if other.start == candidate.start and other.end > candidate.end]
     trailing = (_find_inner_deadline(other) for other in coordinated)
     return (
@@ -111,7 +111,8 @@ def is_deadline_statement(utterance: Utterance, deadline: DeadlineMention) -> bo
     if NEGATION_LEAD.search(preceding) and deadline.tokens[0].word not in {"till", "until", "before"}:
         return False
     return (
-        any(lead.search(preceding) for lead in (PROPOSAL_LEAD, DELIVERY_LEAD, REPORT_LEAD))
+        (deadline.is_time_allowance and not is_bare_date(utterance, deadline))
+        or any(lead.search(preceding) for lead in (PROPOSAL_LEAD, DELIVERY_LEAD, REPORT_LEAD))
         or APPROVAL_TAIL.match(utterance.symbols, deadline.indexes.stop) is not None
     )
 
@@ -167,4 +168,9 @@ def is_bare_date(utterance: Utterance, deadline: DeadlineMention) -> bool:
     start, stop = deadline.indexes.start, deadline.indexes.stop
     clause_starts = (index for index in range(start, max(-1, start - 6), -1) if utterance.is_clause_start(index))
     has_bare_lead = any(BARE_DATE_LEAD.fullmatch(utterance.symbols[index:start]) for index in clause_starts)
-    return has_bare_lead and bool(deadline.tokens[-1].punctuation or BARE_DATE_TAIL.match(utterance.symbols, stop))
+    is_list_item = utterance.symbols[start - 2 : start] in {(DATE, "and"), (DATE, "or")}
+    return (
+        has_bare_lead
+        and not is_list_item
+        and bool(deadline.tokens[-1].punctuation or BARE_DATE_TAIL.match(utterance.symbols, stop))
+    )

@@ -13,6 +13,7 @@ NON_TASK_VERB = compile_pattern("(?! <task_phrase> | go back to the <role_noun>)
 NON_TASK_PHRASE = compile_pattern(
     """(?! take care of | sit down with | (summarise | summarize) the) <non_task_phrase> | tell $ | give (me | us) $
     | _ (something | anything) else | _ (everything | nothing) $
+    | (grab | get | take | find | pull up) (yourself | yourselves)? a _? (chair | seat | plate | cup | drink)
     | _ (it | this | that) (a bit | a little)? (closer | bigger | smaller | louder)"""
 )
 GENERIC_PHRASE = compile_pattern("<generic_verb>")
@@ -21,23 +22,25 @@ RESCHEDULING = compile_pattern(
     "(push | move | bring | change | bump) (it | that | this | the (deadline | date)) _? to DATE"
 )
 MEETING_TIME = compile_pattern("<meeting_time>")
+WAIT_REQUEST = compile_pattern("(bear with me | (one | just a | give me a) (moment | second | sec | minute)) _? $")
 HABIT = compile_pattern("<habit_marker>")
 SPECULATION = compile_pattern("<speculation_marker>")
 HEDGE = compile_pattern("<hedge> that? $")
 CONDITION = compile_pattern("(if | unless) (?! <politeness_condition>) (?P<subject> _)")
 QUOTATION = compile_pattern(
-    """(he | she | they | NAME | i | you) _? <reporting_verb> that? (i | we)
+    """(he | she | they | NAME | i | you | <someone>) _? <reporting_verb> that? (i | we)
     | (keeps | keep | always) (saying | says | say | promising) _"""
 )
 SUBORDINATOR = compile_pattern(
     "(when | whenever | how | what | why | where | before | until | whether | than | unless | nobody) $"
 )
+PURPOSE = compile_pattern("(?! <opener>) _ so that? _{1,2} (can | could) <padding>* $")
 ABSENCE = compile_pattern(
     """take (the | a | some)? _? off $ | take (a | some | annual)? (leave | holiday | vacation)
     | (pick up | collect | get | fetch | drop off) (my | the) (kids | son | daughter | children)
     | catch (a | my | the) (train | bus | flight | plane)
     | (run | drop | drop off | jump | head | shoot | fly | hop off) $
-    | (fly | travel | head | go | drive) <particle>? to (NAME | _ $)"""
+    | (fly | travel | head | go | drive) <particle>? to (NAME | the? _ $)"""
 )
 
 
@@ -51,8 +54,10 @@ def is_state_or_idiom(candidate: Candidate) -> bool:
 
 
 def is_inside_meeting(candidate: Candidate) -> bool:
-    """Example: "I'll cover the budget in a minute"."""
-    return MEETING_TIME.search(_get_clause_words(candidate)) is not None
+    """Example: "I'll cover the budget in a minute", "Bear with me, I'll run a test"."""
+    utterance = candidate.utterance
+    is_awaited = not utterance.deadlines and WAIT_REQUEST.search(utterance.symbols[: candidate.start])
+    return bool(is_awaited or MEETING_TIME.search(_get_clause_words(candidate)))
 
 
 def is_absence(candidate: Candidate) -> bool:
@@ -95,6 +100,11 @@ def is_embedded(candidate: Candidate) -> bool:
     preceding = utterance.symbols[: candidate.start]
     if not preceding or utterance.tokens[candidate.start - 1].punctuation:
         return False
+    if (
+        PURPOSE.search(utterance.symbols[: candidate.verb_index])
+        and DATE not in utterance.symbols[candidate.start : candidate.end]
+    ):
+        return True
     if candidate.act is SpeechAct.ASSIGNMENT and preceding[-1] in {"to", "with", "for", "from", "of", "the", "a", "if"}:
         return True
     is_deadline_question = preceding[-1] == "when" and candidate.act is SpeechAct.REQUEST
@@ -113,6 +123,8 @@ def lacks_required_deadline(candidate: Candidate) -> bool:
 
 def is_weak(candidate: Candidate) -> bool:
     """Example: "Mind the step", "I'm hunting next week": neither the construction nor the verb suggests work."""
+    if candidate.construction.verb_form is VerbForm.GERUND and len(candidate.symbols) == 1:
+        return True
     if is_work_verb(candidate.verb) or GENERIC_PHRASE.match(candidate.symbols):
         return False
     if candidate.construction.verb_form is VerbForm.GERUND and candidate.act is SpeechAct.COMMITMENT:

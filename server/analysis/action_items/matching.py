@@ -73,7 +73,9 @@ def has_conflict(first: TaskTerms, second: TaskTerms) -> bool:
 @lru_cache(maxsize=4096)
 def parse_task_terms(text: str) -> TaskTerms:
     tokens = tokenize(text)
-    complement = tokens[1:]
+    complement = (
+        tokens[3:] if text.lower().startswith(("take care of ", "take a look ", "have a look ")) else tokens[1:]
+    )
     first_content_index = next((index for index, token in enumerate(complement) if _is_term(token)), 0)
     preposition_indexes = [
         index

@@ -3,6 +3,8 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from enum import Enum, auto
+from functools import cached_property
+from operator import attrgetter
 
 from analysis.action_items.candidates import Candidate, find_candidates
 from analysis.action_items.constructions import SpeechAct
@@ -30,12 +32,18 @@ class Mention:
     def terms(self) -> TaskTerms:
         return parse_task_terms(self.wording.text)
 
-    @property
+    @cached_property
     def specificity(self) -> tuple[bool, ...]:
         """Ranks "I'll write the notice" above "Staff need to be told", "I'll do the notice" and "I'll write it"."""
         wording = self.wording
         has_own_verb = not self.terms.has_generic_verb and not self.candidate.construction.implied_verb
-        return wording.is_complete, not wording.is_anaphoric, has_own_verb, not self.is_unassigned
+        return (
+            wording.is_complete,
+            not wording.is_anaphoric,
+            has_own_verb,
+            not self.is_unassigned,
+            self.candidate.act is not SpeechAct.OFFER,
+        )
 
     @property
     def is_unassigned(self) -> bool:
@@ -66,7 +74,7 @@ class Task:
     @property
     def main_mention(self) -> Mention:
         """The first of the most specific mentions."""
-        return max(self.mentions, key=lambda mention: mention.specificity)
+        return max(self.mentions, key=attrgetter("specificity"))
 
     @property
     def text(self) -> str:

@@ -101,7 +101,9 @@ class NameDetector:
             if 0 <= other_index < len(tokens) and tokens[(index + other_index) // 2].word == "and":
                 other = tokens[other_index]
                 if self._allows_name(other) and (
-                    other.word in WORDS["ambiguous_name"] or self._is_plausible_name(other)
+                    other.word in WORDS["ambiguous_name"]
+                    or self._is_plausible_name(other)
+                    or _is_capitalized_word(tokens, other_index)
                 ):
                     yield other_index
 
@@ -149,6 +151,13 @@ def _get_sound_key(name: str) -> tuple[str, str, str]:
 
 def _is_capitalized_inside_sentence(tokens: Sequence[Token], index: int) -> bool:
     return index > 0 and tokens[index].start > 0 and tokens[index].text[0].isupper()
+
+
+def _is_capitalized_word(tokens: Sequence[Token], index: int) -> bool:
+    """Match a nickname that is an ordinary word, such as "Skip"."""
+    word = tokens[index].word
+    is_other_word = word == "i" or word in WORDS["team"] or word in WORDS["non_name"]
+    return _is_capitalized_inside_sentence(tokens, index) and is_common_word(word) and not is_other_word
 
 
 def _is_name_position(sentence: Sentence, index: int) -> bool:

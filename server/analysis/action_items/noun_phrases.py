@@ -115,7 +115,11 @@ def _is_noun(utterance: Utterance, index: int, start: int) -> bool:
     next_symbol = utterance.get_symbol(index + 1)
     is_last = not next_symbol or next_symbol in WORDS["finite_auxiliary"] or _ends_phrase(utterance, index)
     has_article = utterance.symbols[start] in {"the", "a", "an", "our"}
-    return has_article and (is_last or tag == "VB" or index == start + 1) and utterance.get_tag(index - 1) != "POS"
+    return (
+        has_article
+        and (is_last or (tag == "VB" and is_noun(utterance.symbols[index])) or index == start + 1)
+        and utterance.get_tag(index - 1) != "POS"
+    )
 
 
 def _is_modifier(utterance: Utterance, index: int, start: int, *, has_noun: bool) -> bool:

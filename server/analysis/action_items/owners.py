@@ -107,9 +107,10 @@ def _resolve_listeners(meeting: Meeting, utterance: Utterance, subject: range) -
     """Resolve "you", and "you and Tom", whose "you" is whoever replies when no name is said."""
     addressee = find_addressee(meeting, utterance, subject.stop)
     partner = _resolve_people(meeting, utterance, subject)
-    if partner and not addressee and (reply := get_reply(meeting.utterances, utterance)):
-        addressee = get_speaker_owner(meeting, reply[0].speaker)
-    return join_owners([addressee, partner])
+    if partner and (not addressee or addressee.name == partner.name):
+        reply = get_reply(meeting.utterances, utterance)
+        addressee = get_speaker_owner(meeting, reply[0].speaker) if reply else None
+    return join_owners([partner, addressee] if utterance.symbols[subject.start] == NAME else [addressee, partner])
 
 
 def _resolve_people(meeting: Meeting, utterance: Utterance, indexes: range) -> Owner | None:
@@ -122,7 +123,8 @@ def _resolve_people(meeting: Meeting, utterance: Utterance, indexes: range) -> O
                 get_speaker_owner(meeting, meeting.find_speaker_label(name), tokens) or Owner(name, tokens=tokens)
             )
     if not {"i", "me", "myself"}.isdisjoint(utterance.symbols[indexes.start : indexes.stop]):
-        owners.append(get_speaker_owner(meeting, utterance.speaker))
+        position = 0 if utterance.symbols[indexes.start] == "me" else len(owners)
+        owners.insert(position, get_speaker_owner(meeting, utterance.speaker))
     return join_owners(owners)
 
 

@@ -25,6 +25,7 @@ OBJECT_PREPOSITION_LEAD = compile_pattern(
 class Referent(Enum):
     THING = auto()  # "it"
     THINGS = auto()  # "those"
+    KIND = auto()  # "one"
     TOPIC = auto()  # "that", or an omitted object
     PERSON = auto()  # "her"
     PEOPLE = auto()  # "call them", which can also be an organisation
@@ -127,6 +128,8 @@ def _score_fit(phrase: NounPhrase, reference: Reference) -> float:
         return 0 if phrase.is_person and phrase.head != NAME else -0.7 * MISMATCH_PENALTY
     if phrase.head == NAME:
         return -2 * MISMATCH_PENALTY
+    if reference.referent is Referent.KIND and phrase.utterance.symbols[phrase.indexes.start] in {"a", "an"}:
+        return 0 if phrase.utterance.is_question else 1.5
     is_plural = reference.referent is Referent.THINGS
     has_other_number = reference.referent is not Referent.TOPIC and phrase.is_plural != is_plural
     is_typical_object = reference.verb in WORDS["document_verb"] and phrase.lemma in WORDS["document_noun"]

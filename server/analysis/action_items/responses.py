@@ -42,9 +42,12 @@ HANDOVERS = {
         f"{IT} ((is | 's) (on | down to | one for) | goes to | can go to) {OWNER}"
     ),
     "Add it to my list.": compile_pattern(f"_ {IT} (on | to | onto) (?P<owner> my) (list | plate | pile)"),
+    "Tom instead of Ana.": compile_pattern(
+        f"(?P<owner> {PEOPLE}) (instead of | in place of | rather than) (NAME | me)"
+    ),
     "Put me down for that.": compile_pattern(f"(put | sign | count) {OWNER} (down | up | in)"),
     "I can.": compile_pattern(
-        f"""^ <opener>* (?P<owner> i | {PEOPLE}) (can | will | could | volunteer | am happy to | do not mind)
+        f"""^ <opener>* (?P<owner> i | {PEOPLE}) (can | will | could | do it | volunteer | am happy to | do not mind)
         (<tail> | DATE)* $"""
     ),
     "Ana's on it.": compile_pattern(
@@ -105,6 +108,8 @@ def find_cancellation(utterance: Utterance) -> Cancellation | None:
     ):
         return None
     end = find_phrase_end(utterance, match.end - 1, len(utterance.tokens))
+    if utterance.get_symbol(match.end) in {"be", "come", "stay", "wait", "decide"}:
+        return None
     has_object = not utterance.tokens[match.end - 1].punctuation
     return Cancellation(match.start, range(match.end, end if has_object else match.end))
 

@@ -101,7 +101,7 @@ def _measure_overlap(stems: frozenset[str], task_text: str) -> float:
 def _list_references(utterance: Utterance) -> Iterator[range]:
     """Yield each noun phrase, and the phrase with a following gerund: "the venue booking"."""
     for phrase in find_noun_phrases(utterance):
-        if phrase.head != NAME:
+        if phrase.head != NAME and not phrase.is_abstract:
             yield phrase.indexes
             if utterance.get_tag(phrase.indexes.stop) == "VBG":
                 yield range(phrase.indexes.start, phrase.indexes.stop + 1)

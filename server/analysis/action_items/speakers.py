@@ -2,7 +2,7 @@
 
 import re
 from collections import Counter
-from collections.abc import Collection, Iterator, Sequence
+from collections.abc import Collection, Iterator, Mapping, Sequence
 
 from analysis.action_items.names import format_name, is_homophone
 from analysis.action_items.utterances import Utterance, get_previous_speaker, get_reply
@@ -10,10 +10,12 @@ from analysis.action_items.vocabulary import compile_pattern
 from analysis.action_items.vocatives import find_vocatives
 
 INTRODUCTION_WEIGHT = 10
-REPLY_WEIGHT = 3
+REPLY_WEIGHT = 4
 WEAK_WEIGHT = 2
+GUESS_WEIGHT = 1
 # People rarely say their own name, except to introduce themselves.
-OWN_MENTION_WEIGHT = -4
+OWN_MENTION_WEIGHT = -5
+FIRST_TURN_LENGTH = 3
 ANONYMOUS_LABEL_PATTERN = re.compile(r"speaker\W*\w{1,3}|\w{1,2}", re.IGNORECASE)
 
 INTRODUCTION = compile_pattern("(i am | my name (is | 's) | call me | you are (speaking | through) (to | with)) $")
@@ -22,12 +24,16 @@ GREETING_INTRODUCTION = compile_pattern(
 )
 AFTER_OWN_NAME = compile_pattern("here | speaking | calling")
 ACKNOWLEDGEMENT = compile_pattern(
-    """(thanks | thank you | cheers | sorry | well done | (good | nice | great | fair) (one | point | work | job
-    | question | idea | catch) | you are right | i agree | i know) (for _{1,4} | so much | very much)? $"""
+    """(thanks | thank you | cheers | ta | bless you | sorry | well done
+    | (good | nice | great | fair) (one | point | work | job | question | idea | catch) | you are right | i agree
+    | i know) (for _{1,4} | so much | very much)? $"""
 )
 ABSENCE_REPLY = compile_pattern(
     "<opener>* ((he | she) (is | has | had | just | left) | NAME+ ('s | is) (not | off | out))"
 )
+PROMPT = compile_pattern("you | your | yours | please")
+COMMAND = compile_pattern("<opener>* <work_verb>")
+OPENERS = compile_pattern("<opener>+")
 ASSIGNED_NAME = compile_pattern("^ <opener>* action? (?P<name> NAME+) (to | will)")
 OWN_ACCEPTANCE = compile_pattern("<opener>* (will do | can do | i will $ | on it | i am on it | got it | no problem)")
 
@@ -36,11 +42,11 @@ Vote = tuple[str | None, range, int]  # speaker label, token indexes of the name
 
 def find_speaker_names(utterances: Sequence[Utterance], known_names: Collection[str] = ()) -> dict[str, str]:
     """Return a name for each label that has one. No two labels get the same name."""
-    labels = {utterance.speaker for utterance in utterances if utterance.speaker}
+    first_indexes = {utterance.speaker: utterance.index for utterance in reversed(utterances)}
     scores: Counter[tuple[str, str]] = Counter()
     totals: Counter[str] = Counter()
     for utterance in utterances:
-        for label, indexes, weight in _collect_votes(utterances, utterance, labels):
+        for label, indexes, weight in _collect_votes(utterances, utterance, first_indexes):
             if label and ANONYMOUS_LABEL_PATTERN.fullmatch(label):
                 name = format_name(utterance.get_tokens(indexes), known_names)
                 scores[label, name] += weight
@@ -59,44 +65,71 @@ def is_acknowledgement(utterance: Utterance, vocative: range) -> bool:
     return not is_followed_by_request and ACKNOWLEDGEMENT.search(utterance.symbols[: vocative.start]) is not None
 
 
-def _collect_votes(utterances: Sequence[Utterance], utterance: Utterance, labels: set[str]) -> Iterator[Vote]:
+def _collect_votes(
+    utterances: Sequence[Utterance], utterance: Utterance, first_indexes: Mapping[str | None, int]
+) -> Iterator[Vote]:
+    """`first_indexes` has the index of each speaker's first utterance."""
     vocatives = find_vocatives(utterance)
     for name in utterance.find_names():
-        if _is_introduction(utterance, name):
+        if _is_introduction(
+            utterance, name, is_first_turn=utterance.index - first_indexes[utterance.speaker] < FIRST_TURN_LENGTH
+        ):
             yield utterance.speaker, name, INTRODUCTION_WEIGHT
             continue
         yield utterance.speaker, name, OWN_MENTION_WEIGHT
         if name in vocatives:
-            yield _vote_for_addressee(utterances, utterance, name, labels)
+            yield _vote_for_addressee(utterances, utterance, name, speaker_count=len(first_indexes))
     yield from _vote_for_assignee(utterances, utterance)
 
 
-def _is_introduction(utterance: Utterance, name: range) -> bool:
-    """Match "I'm Bill", "Hi, this is Marisol" and "Sal here"."""
+def _is_introduction(utterance: Utterance, name: range, *, is_first_turn: bool) -> bool:
+    """Match "I'm Bill", "Hi, this is Marisol" and "Sal here". A bare "It's Ana" counts in a speaker's first turn."""
     preceding = utterance.symbols[: name.start]
     if utterance.get_symbol(name.stop) in {"'s", "who", "he", "she", "our"}:
         return False
     if INTRODUCTION.search(preceding) or GREETING_INTRODUCTION.search(preceding):
         return True
-    if preceding[-2:] in {("it", "is"), ("this", "is")} and utterance.get_symbol(name.stop) in {"from", "at", "over"}:
+    is_identified = preceding[-2:] in {("it", "is"), ("this", "is")}
+    if is_identified and (is_first_turn or utterance.get_symbol(name.stop) in {"from", "at", "over"}):
         return True
-    is_subject = utterance.is_clause_start(name.start) or preceding[-2:] == ("it", "is")
+    is_subject = utterance.is_clause_start(name.start) or is_identified
     return is_subject and AFTER_OWN_NAME.match(utterance.symbols, name.stop) is not None
 
 
-def _vote_for_addressee(utterances: Sequence[Utterance], utterance: Utterance, name: range, labels: set[str]) -> Vote:
-    """ "Thanks, Ana" names the previous speaker, and "Ana, how is it going?" the next one."""
+def _vote_for_addressee(
+    utterances: Sequence[Utterance], utterance: Utterance, name: range, *, speaker_count: int
+) -> Vote:
+    """Name the previous speaker for "Thanks, Ana" or "Not yet, Ana", and the next for "Ana, how is it going?"."""
     reply = get_reply(utterances, utterance)
-    if is_acknowledgement(utterance, name) or (len(labels) == 2 and not reply):
-        return get_previous_speaker(utterances, utterance), name, REPLY_WEIGHT
+    previous_speaker = get_previous_speaker(utterances, utterance)
+    if is_acknowledgement(utterance, name) or (speaker_count == 2 and not reply):
+        return previous_speaker, name, REPLY_WEIGHT
+    if _is_retort(utterances, utterance, name):
+        return previous_speaker, name, WEAK_WEIGHT
     if not reply or ABSENCE_REPLY.match(reply[0].symbols):
         return None, name, 0
     rest_of_turn = utterances[utterance.index + 1 : reply[0].index]
     if name != find_vocatives(utterance)[-1] or any(find_vocatives(other) for other in rest_of_turn):
         return None, name, 0
-    is_prompt = any(other.is_question for other in (utterance, *rest_of_turn))
-    is_trailing = name.stop == len(utterance.tokens) and name.start > 2
-    return reply[0].speaker, name, REPLY_WEIGHT if is_prompt or not is_trailing else WEAK_WEIGHT
+    if _is_prompt(utterance, name) or (not rest_of_turn and utterance.is_clause_start(name.start)):
+        return reply[0].speaker, name, REPLY_WEIGHT
+    return reply[0].speaker, name, WEAK_WEIGHT if any(other.is_question for other in rest_of_turn) else GUESS_WEIGHT
+
+
+def _is_prompt(utterance: Utterance, name: range) -> bool:
+    """Match a question, a sentence about the listener and "Ana, send it"."""
+    return utterance.is_question or bool(
+        PROMPT.search(utterance.symbols) or COMMAND.match(utterance.symbols, name.stop)
+    )
+
+
+def _is_retort(utterances: Sequence[Utterance], utterance: Utterance, name: range) -> bool:
+    """Match a turn that opens with a statement and a name: "Nobody reads the sign, Yuto"."""
+    opens_turn = utterance.index > 0 and utterances[utterance.index - 1].speaker != utterance.speaker
+    has_statement = name.start > 0 and (
+        not OPENERS.fullmatch(utterance.symbols[: name.start]) or name.stop == len(utterance.tokens)
+    )
+    return opens_turn and has_statement and not _is_prompt(utterance, name) and not COMMAND.match(utterance.symbols)
 
 
 def _vote_for_assignee(utterances: Sequence[Utterance], utterance: Utterance) -> Iterator[Vote]:

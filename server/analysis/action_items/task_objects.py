@@ -26,7 +26,8 @@ LATER_PRONOUN = compile_pattern(
     (?P<pronoun> it | them | that | those | this | these | him | her) $"""
 )
 SUBSTITUTE = compile_pattern(
-    "_ (?! this | that | which | no) _ (?P<one> one | ones) ($ | <preposition>) | (more | another) $"
+    """_ (?! this | that | which | no) _ (?P<one> one | ones) ($ | <preposition>) | (more | another) $
+    | ^ _ (two | three | four | five | six | ten | a few) (?= $ | from)"""
 )
 CONTACT_ONLY = compile_pattern(
     """(<contact_verb> | get on | check | have a word) <particle>? (to | with)?
@@ -36,15 +37,18 @@ BARE_OBJECT = compile_pattern(
     f"""_ {RECIPIENT}? <particle>? (a | an | the | some | two | three | a few | a couple of | another)?
     (?P<noun> _) <particle>? $"""
 )
+DELEGATION = compile_pattern("(get | ask | tell | remind) them to <work_verb>")
 PROBLEM = compile_pattern("<problem_marker>")
 REFERENTS = {
-    **dict.fromkeys(["it", "one"], Referent.THING),
+    "it": Referent.THING,
+    "one": Referent.KIND,
     **dict.fromkeys(["them", "they", "those", "these", "both"], Referent.THINGS),
     **dict.fromkeys(["him", "her"], Referent.PERSON),
 }
 VERBS_BEFORE_ANTECEDENT = {
     **dict.fromkeys(["do", "take", "have", "get on", "get on to", "get onto"], "take care of"),
     **dict.fromkeys(["look", "have a look", "take a look"], "look at"),
+    **dict.fromkeys(["swing", "swing by"], "drop off"),
     **{verb: f"{verb} about" for verb in ("find out", "ask", "ask around", "think")},
 }
 
@@ -91,8 +95,10 @@ def find_gap_antecedent(
         return None
     referent = REFERENTS.get(" ".join(get_words(tokens[gap])), Referent.TOPIC)
     is_contacted = candidate.verb in WORDS["contact_verb"] - {"write", "go", "pop", "email"} and gap.start <= 2
-    is_recipient = tokens[gap.start - 1].word == "to" or any(
-        token.tag == "DT" for token in tokens[gap.stop : gap.stop + 1]
+    is_recipient = (
+        tokens[gap.start - 1].word == "to"
+        or any(token.tag == "DT" for token in tokens[gap.stop : gap.stop + 1])
+        or DELEGATION.match(get_words(tokens))
     )
     if referent is Referent.THINGS and (is_contacted or is_recipient):
         referent = Referent.PEOPLE

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from analysis.action_items.candidates import Candidate
-from analysis.action_items.constructions import SpeechAct
+from analysis.action_items.constructions import SpeechAct, VerbForm
 from analysis.action_items.due_dates import is_destination
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.noun_phrases import NOUN_TAGS, NounPhrase
@@ -26,8 +26,12 @@ MIN_SHORTENED_WORD_COUNT = 5
 
 TAIL = compile_pattern("<tail>+ $")
 HANDOVER_TAIL = compile_pattern("(with | to | on)? (me | you | mine | yours) $")
+GERUND_LEAD = compile_pattern(
+    "(take care of | see (about | to) | handle | take on) (?= _ (the | a | an | our | it | them))"
+)
 CAUSATIVE = compile_pattern(
-    "have (?! a (look | word | chat | go | think)) _+? (?P<state> _) <particle>? ((to | for) _+)? $"
+    """have (?! a (look | word | chat | go | think)) (_+ (?= done | ready) | _+?) (?P<state> _) <particle>?
+    ((to | for) _+)? $"""
 )
 VERBS_BY_STATE = {
     "done": "finish",
@@ -55,7 +59,7 @@ def write_task_text(meeting: Meeting, candidate: Candidate) -> TaskText:
     gap = find_object_gap(tokens)
     antecedent = find_gap_antecedent(meeting.utterances, candidate, tokens, gap) if gap else None
     is_anaphoric = gap is not None and not has_second_object(tokens, gap)
-    if gap and antecedent:
+    if gap and antecedent and (antecedent.head == NAME or antecedent.head not in get_words(tokens[1:])):
         tokens = fill_gap(tokens, gap, antecedent)
     tokens = add_topic(meeting.utterances, candidate, resolve_modifier(meeting.utterances, candidate, tokens))
     tokens = _replace_determiners(_replace_participants(meeting, candidate, tokens))
@@ -71,7 +75,26 @@ def _read_phrase(candidate: Candidate) -> list[Token]:
     ]
     tokens = _remove_tail([*tokenize(candidate.verb), *copy_tokens(utterance, indexes)])
     handover = HANDOVER_TAIL.search(get_words(tokens)) if candidate.construction.implied_verb == "handle" else None
-    return tokens[: handover.start] if handover else tokens
+    return _rewrite_gerunds(candidate, tokens[: handover.start] if handover else tokens)
+
+
+def _rewrite_gerunds(candidate: Candidate, tokens: list[Token]) -> list[Token]:
+    """Turn "see about renting a tent" into "rent a tent", and "ring them and asking" into "ring them and ask"."""
+    lead = GERUND_LEAD.match(get_words(tokens))
+    if lead and _is_gerund(tokens[lead.end]):
+        tokens = tokens[lead.end :]
+    elif candidate.construction.verb_form is not VerbForm.GERUND:
+        return tokens
+    return [
+        tokenize(get_lemma(token.word, "VERB"))[0]
+        if _is_gerund(token) and (index == 0 or (tokens[index - 1].word == "and" and index + 1 < len(tokens)))
+        else token
+        for index, token in enumerate(tokens)
+    ]
+
+
+def _is_gerund(token: Token) -> bool:
+    return token.word.endswith("ing") and get_lemma(token.word, "VERB") != token.word
 
 
 def _remove_tail(tokens: list[Token]) -> list[Token]:

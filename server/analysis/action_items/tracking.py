@@ -3,7 +3,14 @@
 from collections.abc import Sequence
 
 from analysis.action_items.constructions import SpeechAct
-from analysis.action_items.continuations import continues_task, is_aside, is_confirmed, is_deadline_of_task, is_in_focus
+from analysis.action_items.continuations import (
+    continues_task,
+    is_additional,
+    is_aside,
+    is_confirmed,
+    is_deadline_of_task,
+    is_in_focus,
+)
 from analysis.action_items.due_dates import find_earlier_deadline
 from analysis.action_items.matching import find_same_task, get_term_stems
 from analysis.action_items.meeting import Meeting
@@ -54,9 +61,7 @@ class TaskTracker:
             if deadline not in revised_deadlines and not any(_covers(mention, deadline) for mention in mentions)
         ]
         if mentions:
-            tasks = list(dict.fromkeys(task for mention in mentions for task in self._add_mention(mention)))
-            if not self.focus or not all(map(is_aside, tasks)):
-                self.focus = tasks
+            self._add_mentions(mentions)
             self._apply_cancellation(utterance, range(mentions[-1].candidate.end, len(utterance.tokens)))
         for deadline in free_deadlines:
             self._apply_deadline(utterance, deadline)
@@ -65,25 +70,38 @@ class TaskTracker:
     def _open_tasks(self) -> list[Task]:
         return self.tasks[-MAX_OPEN_TASK_COUNT:]
 
-    def _add_mention(self, mention: Mention) -> list[Task]:
+    def _add_mentions(self, mentions: Sequence[Mention]) -> None:
+        """Add one utterance's mentions. A pronoun refers to an earlier one of them rather than to the old focus."""
+        tasks: list[Task] = []
+        for mention in mentions:
+            own_focus = [
+                task
+                for task in tasks
+                if not is_aside(task) and task.mentions[-1].candidate.start != mention.candidate.start
+            ]
+            tasks += [task for task in self._add_mention(mention, own_focus or self.focus) if task not in tasks]
+        if not self.focus or not all(map(is_aside, tasks)):
+            self.focus = tasks
+
+    def _add_mention(self, mention: Mention, focus: Sequence[Task]) -> list[Task]:
         """Add the mention to the tasks that it continues or repeats, or start a task."""
-        tasks = self._find_mentioned_tasks(mention)
+        tasks = [task for task in self._find_mentioned_tasks(mention, focus) if not is_additional(task, mention)]
         if not tasks:
-            deadline = find_earlier_deadline(self.meeting.utterances, mention.candidate, mention.terms.stems)
-            is_taken = any(task.deadline is deadline for task in self.focus)
-            tasks = [Task(mentions=[], deadline=None if is_taken else deadline)]
+            tasks = [Task(mentions=[])]
             self.tasks += tasks
+        earlier_deadline = find_earlier_deadline(self.meeting.utterances, mention.candidate, mention.terms.stems)
+        is_taken = any(task.deadline is earlier_deadline for task in focus)
         for task in tasks:
             if is_confirmed(self.meeting, task, mention):
                 task.status = Status.CONFIRMED
             self._update_owner(task, mention)
-            task.set_deadline(mention.deadline)
+            task.set_deadline(mention.deadline or task.deadline or (None if is_taken else earlier_deadline))
             task.mentions.append(mention)
             task.utterances.append(mention.utterance)
         return tasks
 
-    def _find_mentioned_tasks(self, mention: Mention) -> list[Task]:
-        continued = [task for task in self.focus if continues_task(task, mention)]
+    def _find_mentioned_tasks(self, mention: Mention, focus: Sequence[Task]) -> list[Task]:
+        continued = [task for task in focus if continues_task(task, mention)]
         if continued and mention.wording.is_anaphoric:
             return [task for task in continued if task.main_mention.terms.verb == mention.terms.verb] or continued
         open_tasks = self._open_tasks

@@ -28,6 +28,7 @@ class DeadlineMention:
     tokens: tuple[Token, ...]
     expression: str
     due_date: date | None
+    is_time_allowance: bool = False
 
 
 @dataclass(frozen=True)
@@ -120,4 +121,4 @@ def _find_deadline_mentions(
         tokens = sentence.tokens[indexes.start : indexes.stop]
         expression = " ".join(token.text for token in tokens)
         if due_date := resolve_due_date(f"in {expression}", reference_date=reference_date):
-            yield DeadlineMention(indexes, tokens, expression, due_date)
+            yield DeadlineMention(indexes, tokens, expression, due_date, is_time_allowance=True)

@@ -20,7 +20,7 @@ def find_verb_index(utterance: Utterance, construction: Construction, index: int
         return index - 1 if is_pronoun or read_noun_phrase(utterance, index) else None
     if construction.implied_verb:
         return index
-    if construction.verb_form in {VerbForm.RESULT, VerbForm.DELAYED_INFINITIVE}:
+    if construction.verb_form in {VerbForm.RESULT, VerbForm.DELAYED_INFINITIVE, VerbForm.PERFECT_PASSIVE}:
         return _find_verb_after_object(utterance, index, construction.verb_form)
     padding = (PADDING_WITH_NAME if construction.act is SpeechAct.REQUEST else PADDING).match(utterance.symbols, index)
     verb_index = padding.end if padding else index
@@ -61,12 +61,18 @@ def is_work_verb(verb: str) -> bool:
 def _find_verb_after_object(utterance: Utterance, start: int, verb_form: VerbForm) -> int | None:
     """Return the index of the verb in "the gate fixed", "it ready" or "the gate to fix"."""
     ends = [phrase.indexes.stop for phrase in find_noun_phrases(utterance) if phrase.indexes.start == start]
-    if utterance.get_symbol(start) in WORDS["object_pronoun"]:
+    if utterance.get_symbol(start) in WORDS["object_pronoun"] | {"they"}:
         ends.append(start + 1)
     for end in ends:
         symbol = utterance.get_symbol(end)
         if verb_form is VerbForm.RESULT and (symbol == "ready" or has_verb_form(utterance, end, VerbForm.PARTICIPLE)):
             return end
         if verb_form is VerbForm.DELAYED_INFINITIVE and symbol == "to" and is_base_verb(utterance.get_symbol(end + 1)):
+            return end + 1
+        if (
+            verb_form is VerbForm.PERFECT_PASSIVE
+            and symbol == "been"
+            and has_verb_form(utterance, end + 1, VerbForm.PARTICIPLE)
+        ):
             return end + 1
     return None

@@ -46,11 +46,17 @@ def find_coordinated_verb(utterance: Utterance, index: int) -> int | None:
 def is_imperative_verb(utterance: Utterance, index: int) -> bool:
     """Tell "book the room" and "order gloves" from the nouns in "book sales are up"."""
     symbol, next_symbol = utterance.get_symbol(index), utterance.get_symbol(index + 1)
-    if not is_base_verb(symbol) or symbol in WORDS["opener"] or symbol in WORDS["particle"]:
+    if not is_base_verb(symbol) or symbol in WORDS["opener"] or symbol in WORDS["particle"] - {"round"}:
         return False
     if utterance.tokens[index].punctuation or next_symbol in WORDS["finite_auxiliary"] | WORDS["subject_pronoun"]:
         return False
     if utterance.get_tag(index + 1) in OBJECT_START_TAGS - {"CD"} or next_symbol in {"that", "up", "out"}:
+        return True
+    if (
+        symbol in WORDS["work_verb"]
+        and utterance.get_tag(index + 1) == "CD"
+        and _is_counted_object(utterance, index + 1)
+    ):
         return True
     if symbol in WORDS["frequent_task_verb"]:
         return next_symbol not in {"", "of", "and"} and not (
@@ -142,3 +148,9 @@ def _is_split_compound(utterance: Utterance, verb_index: int, index: int) -> boo
         return False
     is_last = rest.indexes.stop == len(utterance.tokens)
     return is_last or utterance.symbols[rest.indexes.stop] in WORDS["preposition"] | {DATE}
+
+
+def _is_counted_object(utterance: Utterance, index: int) -> bool:
+    """Match "twenty rooms", as opposed to the number of "line two"."""
+    phrase = read_noun_phrase(utterance, index)
+    return phrase is not None and phrase.is_plural

@@ -20,7 +20,27 @@ BEFORE_VOCATIVE = compile_pattern(
     | (good | nice | great) (one | point | work | job | question | idea)) $"""
 )
 OBJECT_VERBS = WORDS["contact_verb"] | WORDS["transfer_verb"] | {"want", "need", "expect", "have", "see"}
-NAME_LINKS = WORDS["preposition"] | {NAME, "or", "is", "am", "was", "'s", "than", "like", "the", "a", "an", "not"}
+NAME_LINKS = WORDS["preposition"] | {
+    NAME,
+    "or",
+    "is",
+    "am",
+    "was",
+    "'s",
+    "than",
+    "like",
+    "the",
+    "a",
+    "an",
+    "not",
+    "maybe",
+    "probably",
+    "until",
+    "till",
+    "since",
+    "only",
+    "just",
+}
 
 
 def find_vocatives(utterance: Utterance) -> list[range]:

@@ -8,6 +8,7 @@ from analysis.deadlines.word_lists import DETERMINERS, WORD_LISTS, build_alterna
 
 NON_DEADLINE_WORDS = frozenset(WORD_LISTS["non_deadline_words"])
 COMPLETION_WORDS = frozenset(WORD_LISTS["completion_words"])
+DELIVERY_VERBS = frozenset(WORD_LISTS["delivery_verbs"])
 SCHEDULING_VERBS = frozenset(WORD_LISTS["scheduling_verbs"])
 # The excluded words are also objects: "do that Friday", "call her tomorrow".
 ATTRIBUTIVE_DETERMINERS = DETERMINERS - {"this", "that", "these", "those", "her"}
@@ -60,5 +61,6 @@ def is_date_of_object(preceding_tokens: Sequence[Token]) -> bool:
     """Example: "book the room for Friday", "slides for the demo on Friday", but not "have it ready for Friday"."""
     symbols = [token.symbol for token in preceding_tokens]
     if symbols[-1:] == ["for"]:
-        return COMPLETION_WORDS.isdisjoint(symbols[-2:]) or not SCHEDULING_VERBS.isdisjoint(symbols)
+        is_due = not COMPLETION_WORDS.isdisjoint(symbols[-2:]) or not DELIVERY_VERBS.isdisjoint(symbols)
+        return not is_due or not SCHEDULING_VERBS.isdisjoint(symbols)
     return bool(EVENT_OBJECT_PATTERN.search(join_symbols(preceding_tokens))) and "ready" not in symbols

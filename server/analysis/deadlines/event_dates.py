@@ -7,12 +7,15 @@ from analysis.deadlines.corrections import merge_corrections
 from analysis.deadlines.grammar import DATE_RULES, parse_text
 from analysis.deadlines.patterns import UNRESOLVED, RuleList, apply_rules
 from analysis.deadlines.rules import offsets
+from analysis.deadlines.rules.events import ANCHOR_PATTERNS, OFFSET_LEAD
 from analysis.deadlines.rules.fragments import DETERMINER
+from analysis.deadlines.tokens import Token
 from analysis.deadlines.word_lists import FUNCTION_WORDS, build_alternation
 
 # PERIOD tokens stay unresolved, since "the launch is in June" gives no day to count from.
 EVENT_DAY_RULES = (*DATE_RULES, *offsets.RULES)
 STATEMENT_RULES = RuleList()
+ANCHOR_RULES = RuleList()
 
 LINK = f"{build_alternation('event_link_words')}+ (at TIME)? (on|for|to|until)?"
 PRONOUN = "it"
@@ -77,12 +80,35 @@ def parse_short_answer(day: date) -> Statement:
     return PRONOUN, day
 
 
+@ANCHOR_RULES.register("ANCHOR", *ANCHOR_PATTERNS, after=OFFSET_LEAD)
+def parse_anchor(noun: str, first: str = "") -> str | None:
+    """Example: "homecoming" in "two weeks before homecoming"."""
+    return noun if FUNCTION_WORDS.isdisjoint((first, noun)) else None
+
+
+@ANCHOR_RULES.register("DATED_WORD", f"noun:WORD (day|up|off|out)? ({LINK}|on|for)? day:DAY")
+def parse_dated_word(noun: str, day: date) -> Statement | None:
+    """Example: "we aim for discharge on Wednesday". The word is an event only if it is an anchor elsewhere."""
+    return None if noun in FUNCTION_WORDS else (noun, day)
+
+
 def find_event_dates(sentences: Sequence[str], *, reference_date: date) -> dict[str, date]:
     """Return the date of each event by its lower-case name. A later statement replaces an earlier one."""
+    token_lists = [merge_corrections(parse_text(sentence, EVENT_DAY_RULES, reference_date)) for sentence in sentences]
+    return _find_anchor_dates(token_lists) | _find_stated_dates(token_lists)
+
+
+def _find_anchor_dates(token_lists: Sequence[list[Token]]) -> dict[str, date]:
+    tokens = [token for sentence_tokens in token_lists for token in apply_rules(ANCHOR_RULES, sentence_tokens, {})]
+    anchors = {token.value for token in tokens if token.symbol == "ANCHOR"}
+    statements = (token.value for token in tokens if token.symbol == "DATED_WORD" and token.value is not UNRESOLVED)
+    return {name: day for name, day in statements if name in anchors}
+
+
+def _find_stated_dates(token_lists: Sequence[list[Token]]) -> dict[str, date]:
     event_dates: dict[str, date] = {}
     asked_name, asked_index = None, 0
-    for sentence_index, sentence in enumerate(sentences):
-        tokens = merge_corrections(parse_text(sentence, EVENT_DAY_RULES, reference_date))
+    for sentence_index, tokens in enumerate(token_lists):
         for token in apply_rules(STATEMENT_RULES, tokens, {}):
             if token.symbol == "QUESTION":
                 asked_name, asked_index = token.value, sentence_index

@@ -1,6 +1,14 @@
 """Constructions that give a task to a third party."""
 
-from analysis.action_items.constructions.fragments import DESCRIBED_PARTY, FUTURE, OBLIGATION, PEOPLE, TEAM, THIRD_PARTY
+from analysis.action_items.constructions.fragments import (
+    DESCRIBED_PARTY,
+    FUTURE,
+    OBLIGATION,
+    PEOPLE,
+    REPORTED,
+    TEAM,
+    THIRD_PARTY,
+)
 from analysis.action_items.constructions.types import Construction, SpeechAct, VerbForm
 from analysis.action_items.vocabulary import compile_pattern
 
@@ -30,8 +38,7 @@ def define_third_party_promise() -> Construction:
     """Example: "Desmond has offered to write the letters"."""
     pattern = f"""{THIRD_PARTY} (has | have | 's | is)? (already | kindly)?
         ((agreed | offered | promised | volunteered | committed | undertook | undertaken) to
-        | (said | says | say | promised | confirmed | reckons | texted
-        | (told | tells | assures | assured | promised) (me | us)) that? (he | she | they)
+        | {REPORTED}
         (will | would | can | (is | are) going to))"""
     return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern))
 
@@ -83,7 +90,8 @@ def define_third_party_future_activity() -> Construction:
 
 def define_third_party_activity() -> Construction:
     """Example: "Ana's writing the announcement by Friday"."""
-    pattern = f"(?P<subject> {TEAM} | {PEOPLE} | {DESCRIBED_PARTY} | <everyone> | he | she) (is | are | 's)"
+    pattern = f"""(?P<subject> {TEAM} | {PEOPLE} | {DESCRIBED_PARTY} | <everyone> | he | she)
+        ((has | have)? {REPORTED})? (is | are | 's)"""
     return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern), VerbForm.GERUND, is_tentative=True)
 
 
@@ -103,6 +111,14 @@ def define_joint_present() -> Construction:
     )
 
 
+def define_responsibility_for_activity() -> Construction:
+    """Example: "Ana is in charge of booking the venue"."""
+    pattern = (
+        f"(?P<subject> i | you | {TEAM} | {PEOPLE}) (am | is | are | 's | will be) (in charge of | responsible for)"
+    )
+    return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern), VerbForm.GERUND)
+
+
 DEFINITIONS = (
     define_minutes_style,
     define_action_label,
@@ -118,4 +134,5 @@ DEFINITIONS = (
     define_third_party_activity,
     define_third_party_present,
     define_joint_present,
+    define_responsibility_for_activity,
 )

@@ -23,7 +23,7 @@ def define_own_duty() -> Construction:
 
 def define_commitment_without_subject() -> Construction:
     """Example: "Also need to order more gloves"."""
-    pattern = "^ <opener>* <padding>* (need to | got to | have to | must | going to | will | better)"
+    pattern = "^ ((?! no need) <opener>)* <padding>* (need to | got to | have to | must | going to | will | better)"
     return Construction(SpeechAct.COMMITMENT, compile_pattern(pattern))
 
 
@@ -73,7 +73,7 @@ def define_offer_question() -> Construction:
 
 def define_own_present() -> Construction:
     """Example: "I send the sample tomorrow"."""
-    pattern = "(?P<subject> i) (?! <padding>* (have | get | go | see | <invariant_verb>))"
+    pattern = "(?P<subject> i) (?! <padding>* (<non_task_verb> | <invariant_verb>))"
     return Construction(SpeechAct.COMMITMENT, compile_pattern(pattern), is_tentative=True, needs_deadline=True)
 
 

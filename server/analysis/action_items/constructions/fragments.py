@@ -9,9 +9,11 @@ THIRD_PARTY = f"(?P<subject> {TEAM} | {PEOPLE} | <everyone> | he | she) ((from |
 BE = "(am | is | are | 's)"
 FUTURE = f"""(will | shall | {BE} <padding>* ((going | heading) <particle>? | planning | aiming | fixing | down) to
     | (plan | intend | intends | aim | aims | undertake | undertakes) to)"""
-OBLIGATION = (
-    "(need to | needs to | have to | has to | (have | has | 's | is)? <padding>* got to | must | (had | would) better)"
-)
+OBLIGATION = "(need to | needs to | (have | has) still? to | (have | has | 's | is)? <padding>* got to | must | (had | would) better)"
 WANT = "(will | (am | are) going to | do)? <padding>* (need | want | would like)"
 YOU = "(you (two | both | and NAME+)? | (the two | both) of you | NAME+ and you)"
 ADDRESSEE = f"(?P<subject> <everyone> (?! right) | {YOU})"
+
+
+REPORTED = """(said | says | say | promised | confirmed | reckons | texted
+    | (told | tells | assures | assured | promised) (me | us)) that? (he | she | they)"""

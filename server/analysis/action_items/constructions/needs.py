@@ -26,9 +26,8 @@ def define_shared_plan() -> Construction:
 
 def define_passive_need() -> Construction:
     """Example: "The register has to be audited"."""
-    pattern = (
-        f"(will | is going to)? <padding>* ({OBLIGATION} <padding>* (be | get) | needs | need | wants | could do with)"
-    )
+    pattern = f"""(will | is going to)? <padding>* (({OBLIGATION} | (has | have) yet to | (remains | remain) to)
+        <padding>* (be | get) | needs | need | wants | could do with)"""
     return Construction(SpeechAct.NEED, compile_pattern(pattern), VerbForm.PASSIVE)
 
 

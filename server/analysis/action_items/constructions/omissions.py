@@ -24,4 +24,10 @@ def define_forgotten_work() -> Construction:
     return Construction(SpeechAct.OMISSION, compile_pattern(pattern), is_tentative=True)
 
 
-DEFINITIONS = (define_unfinished_work, define_neglected_object, define_forgotten_work)
+def define_status_question() -> Construction:
+    """Example: "Have the licences been renewed? I'll do it"."""
+    pattern = "has | have"
+    return Construction(SpeechAct.OMISSION, compile_pattern(pattern), VerbForm.PERFECT_PASSIVE, is_tentative=True)
+
+
+DEFINITIONS = (define_unfinished_work, define_neglected_object, define_forgotten_work, define_status_question)

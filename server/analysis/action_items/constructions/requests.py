@@ -29,9 +29,9 @@ def define_willingness_request() -> Construction:
 
 def define_feasibility_question() -> Construction:
     """Example: "Is it possible for you to review the contract?"."""
-    pattern = f"""(is | would | will) (it | that | DATE+) be? (at all)? <feasibility> DATE* (for {ADDRESSEE})? to
-        | (do | would | will | have) you (have | got) (a | an | any | the | some)? _? <spare_time> DATE* to
-        | (would | will) you be (so (kind | good) as | (kind | good) enough) to
+    pattern = f"""(is | would | will) (it | that | DATE+) be? (at all)? (<feasibility> | too DATE) DATE*
+        (for {ADDRESSEE})? to | (do | would | will | have) you (have | got) (a | an | any | the | some)? _?
+        <spare_time> DATE* to | (would | will) you be (so (kind | good) as | (kind | good) enough) to
         | (can | could | may) (i | we) (trouble | bother | persuade | (count | rely) on) you to"""
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern))
 
@@ -60,7 +60,7 @@ def define_stated_request() -> Construction:
 
 def define_stated_duty() -> Construction:
     """Example: "You'll need to sign the contract by Friday"."""
-    pattern = f"""(?P<subject> you (two | both | and NAME+)?) (will | are going to)? <padding>* {OBLIGATION}
+    pattern = f"""{ADDRESSEE} (will | are going to)? <padding>* {OBLIGATION}
         | your (job | task | action | homework | assignment | mission) _? is to"""
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern), is_tentative=True)
 
@@ -69,7 +69,7 @@ def define_stated_future() -> Construction:
     """Example: "Murugan, you send the samples by Wednesday"."""
     pattern = f"""(?P<subject> you (two | both | and NAME+)? | the two of you)
         ({FUTURE} | should | can | are to | get to | (want | okay | good | happy | able) to)?
-        (?! have | get | go | look | sound)"""
+        (?! <padding>* (have | get | go | look | sound))"""
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern), is_tentative=True, is_clause_initial=True)
 
 

@@ -13,6 +13,12 @@ RULES = RuleList()
 
 MEETING_NOUNS = frozenset(WORD_LISTS["meeting_nouns"])
 MODIFIERS = "(first:(WORD|UNDATED_PERIOD|EVENT_NOUN|EVENT_MODIFIER) 's?)? second:(WORD|EVENT_NOUN)?"
+OFFSET_LEAD = "(DURATION|the (day|week|DAY_PART)) before"
+ANCHOR_PATTERNS = (
+    f"{DETERMINER} first:WORD noun:WORD",
+    f"{DETERMINER} noun:WORD (day|up|off|out)?",
+    "noun:WORD (day|up|off|out)?",
+)
 
 
 def find_event_date(name: str, event_dates: Mapping[str, date]) -> date | Unresolved:
@@ -109,3 +115,10 @@ def resolve_unlisted_event(noun: str, event_dates: Mapping[str, date], first: st
     """Example: "before the pour", after "the concrete pour is on Friday"."""
     day = find_event_date(f"{first} {noun}".strip(), event_dates)
     return None if day is UNRESOLVED else day
+
+
+@RULES.register("EVENT", *ANCHOR_PATTERNS, after=OFFSET_LEAD)
+def resolve_offset_anchor(noun: str, event_dates: Mapping[str, date], first: str = "") -> date | Unresolved | None:
+    """Example: "discharge" in "the day before discharge". Only an event can follow such an offset."""
+    name = parse_event_name(noun, first)
+    return find_event_date(name, event_dates) if name else None
