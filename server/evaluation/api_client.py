@@ -3,6 +3,8 @@
 import base64
 import json
 import uuid
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 from typing import Any
 
@@ -62,16 +64,14 @@ class ApiClient(httpx.Client):
     def start_job(self, url: str, body: dict[str, Any]) -> str:
         return self.post(url, json={"jobId": str(uuid.uuid4()), **body}).raise_for_status().json()["id"]
 
-    def open_event_socket(self) -> ClientConnection:
+    @contextmanager
+    def open_event_socket(self) -> Iterator[ClientConnection]:
         url = self.base_url.copy_with(scheme="ws", path="/events")
-        event_socket = connect(str(url), proxy=None, open_timeout=TIMEOUT_SECONDS, max_queue=None)
-        event_socket.send(json.dumps({"token": self.access_token}))
-        event_socket.recv(TIMEOUT_SECONDS)
-        return event_socket
+        with connect(str(url), proxy=None, open_timeout=TIMEOUT_SECONDS, max_queue=None) as event_socket:
+            event_socket.send(json.dumps({"token": self.access_token}))
+            receive_event(event_socket)
+            yield event_socket
 
 
-def receive_job_event(event_socket: ClientConnection) -> dict[str, Any]:
-    """Returns the job of the next event that has one."""
-    while "job" not in (event := json.loads(event_socket.recv(TIMEOUT_SECONDS))):
-        pass
-    return event["job"]
+def receive_event(event_socket: ClientConnection, *, timeout_seconds: float = TIMEOUT_SECONDS) -> dict[str, Any]:
+    return json.loads(event_socket.recv(timeout_seconds))

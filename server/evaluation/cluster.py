@@ -90,6 +90,9 @@ class Cluster:
         arguments = f"-m celery --app config worker --queues {queue} --hostname {queue} --without-mingle {options}"
         self.start_process(queue, [sys.executable, *arguments.split()])
 
+    def read_log(self, name: str) -> str:
+        return (self.directory / f"{name}.log").read_text()
+
     def kill_process(self, name: str) -> None:
         process = self.processes.pop(name)
         os.killpg(process.pid, signal.SIGKILL)
@@ -139,5 +142,9 @@ def open_temporary_cluster() -> Iterator[Cluster]:
         tempfile.TemporaryDirectory() as directory,
         closing(Cluster(Path(directory), database_url=database_url)) as cluster,
     ):
-        cluster.start_redis()
-        yield cluster
+        try:
+            cluster.start_redis()
+            yield cluster
+        except Exception:
+            sys.stderr.writelines(map(cluster.read_log, cluster.processes))
+            raise

@@ -11,7 +11,7 @@ from speech.chunks import SAMPLE_RATE, FloatArray
 
 BLOCK_SAMPLE_COUNT = 300 * SAMPLE_RATE
 # The codec and sample rate of each file type. AAC is the phone's; three hours of this WAV are just under 500 MiB.
-ENCODINGS = {"aac": ("aac", 44_100), "wav": ("pcm_s16le", 24_000)}
+ENCODINGS = {"aac": ("aac", 22_050), "wav": ("pcm_s16le", 24_000)}
 AAC_BIT_RATE = 48_000
 
 
