@@ -41,3 +41,17 @@ test('both fonts that the Xcode project references are installed', () => {
 
   expect(fontPaths.filter(fs.existsSync)).toHaveLength(2);
 });
+
+test('a transfer to a new Android phone leaves out the file of the Keychain library', () => {
+  const [storeName] = findMatches(
+    'node_modules/react-native-keychain/android/src/main/java/com/oblador/keychain/PrefsStorageBase.kt',
+    /KEYCHAIN_DATA = "(.+?)"/g,
+  );
+
+  const excludedPaths = findMatches(
+    'android/app/src/main/res/xml/data_extraction_rules.xml',
+    /<exclude domain="file" path="(.+?)"/g,
+  );
+
+  expect(excludedPaths).toEqual([`datastore/${storeName}.preferences_pb`]);
+});

@@ -1,4 +1,5 @@
 import {keepLocalCopy, pick} from '@react-native-documents/picker';
+import {Platform} from 'react-native';
 import {pickFile} from '../../src/services/file_picker';
 import * as fs from '../../test/native_mocks/file_system';
 
@@ -11,8 +12,18 @@ jest.mock('@react-native-documents/picker', () => ({
   keepLocalCopy: jest.fn(),
   pick: jest.fn(),
 }));
+jest.mock('../../src/services/picker_presentation', () => ({
+  presentPicker: openPicker => openPicker(),
+}));
+
+function mockIosPick() {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  fs.contents.set('/inbox/Team call.m4a', 'audio');
+  pick.mockResolvedValue([{uri: 'file:///inbox/Team%20call.m4a'}]);
+}
 
 beforeEach(() => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   fs.resetFileSystem();
   pick.mockResolvedValue([
     {uri: 'content://documents/1', name: 'Call.m4a', size: 5},
@@ -26,8 +37,7 @@ test('cancelling returns null', async () => {
 });
 
 test('the date is read from a percent-encoded file URI', async () => {
-  fs.contents.set('/inbox/Team call.m4a', 'audio');
-  pick.mockResolvedValue([{uri: 'file:///inbox/Team%20call.m4a'}]);
+  mockIosPick();
 
   expect(await pickFile('audio')).toMatchObject({
     modifiedAt: '2027-03-03T10:00:00.000Z',
@@ -59,4 +69,24 @@ test('a copy that resolves with an error status rejects', async () => {
   const file = await pickFile('audio');
 
   await expect(file.keepCopy('a.m4a')).rejects.toThrow('ENOSPC');
+});
+
+test('a file can be kept after iOS has deleted its temporary copy', async () => {
+  mockIosPick();
+  const file = await pickFile('audio');
+  await fs.unlink('/inbox');
+
+  await file.keepCopy('a.m4a');
+
+  expect([...fs.contents.keys()]).toEqual(['/documents/media/a.m4a']);
+});
+
+test('on iOS a pick replaces an earlier file that was not kept', async () => {
+  mockIosPick();
+  await pickFile('audio');
+  mockIosPick();
+
+  await pickFile('audio');
+
+  expect(fs.contents.size).toBe(1);
 });

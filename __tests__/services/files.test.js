@@ -1,6 +1,6 @@
 // eslint-disable-next-line @react-native/no-deep-imports -- pins the body format that readChunk relies on
 import convertRequestBody from 'react-native/Libraries/Network/convertRequestBody';
-import {files} from '../../src/services/files';
+import {files, prepareFilePath} from '../../src/services/files';
 import * as fs from '../../test/native_mocks/file_system';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
@@ -76,4 +76,12 @@ test('a download that iOS only reports as resumable rejects', async () => {
   mockDownload((resolve, {resumable}) => resumable());
 
   await expect(files.downloadFile(DOWNLOAD)).rejects.toThrow('interrupted');
+});
+
+test('the media directory is excluded from iCloud backups', async () => {
+  await prepareFilePath('a.aac');
+
+  expect(fs.mkdir).toHaveBeenLastCalledWith('/documents/media', {
+    NSURLIsExcludedFromBackupKey: true,
+  });
 });

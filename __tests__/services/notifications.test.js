@@ -1,5 +1,10 @@
+import {Platform} from 'react-native';
 import notifee, {TriggerType} from 'react-native-notify-kit';
-import {notifications} from '../../src/services/notifications';
+import {
+  notifications,
+  registerNotificationHandlers,
+  stopMicrophoneService,
+} from '../../src/services/notifications';
 
 jest.mock('react-native-notify-kit', () =>
   require('react-native-notify-kit/jest-mock'),
@@ -33,4 +38,29 @@ test('a scheduled notification is triggered at its timestamp', async () => {
       timestamp: 1900000000000,
     },
   );
+});
+
+test.each([
+  ['android', 'Fix the &lt;header&gt; tag'],
+  ['ios', 'Fix the <header> tag'],
+])('markup in a title stays text on %s', async (platform, expectedTitle) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  await notifications.showNotification({
+    ...CONTENT,
+    title: 'Fix the <header> tag',
+  });
+
+  expect(notifee.displayNotification.mock.lastCall[0].title).toBe(
+    expectedTitle,
+  );
+});
+
+test('stopping the microphone service ends its task', async () => {
+  registerNotificationHandlers();
+  const serviceTask = notifee.registerForegroundService.mock.lastCall[0]();
+
+  await stopMicrophoneService();
+
+  await expect(serviceTask).resolves.toBeUndefined();
 });

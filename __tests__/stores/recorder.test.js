@@ -1,3 +1,4 @@
+import {reaction} from 'mobx';
 import {MAX_RECORDING_MS} from '../../src/utils/limits';
 import {flushPromises, restartStore, startStore} from '../../test/store_setup';
 
@@ -125,4 +126,29 @@ test('a paused recording is never resumed automatically', async () => {
   await jest.advanceTimersByTimeAsync(30000);
 
   expect(store.services.recorder.resumeRecording).not.toHaveBeenCalled();
+});
+
+test('a recorder that only stopped its progress events is never shown as interrupted', async () => {
+  const store = await startRecording();
+  const {recorder} = store.services;
+  const onStatusChange = jest.fn();
+  reaction(() => store.recorder.status, onStatusChange);
+  recorder.resumeRecording.mockImplementation(async () =>
+    recorder.emitProgress({durationMs: 100}),
+  );
+
+  await jest.advanceTimersByTimeAsync(30000);
+
+  expect(onStatusChange).not.toHaveBeenCalled();
+});
+
+test('a recording whose file cannot be finished is kept as a draft', async () => {
+  const store = await startRecording();
+  store.services.recorder.finalizeFile = () =>
+    Promise.reject(new Error('ENOSPC'));
+
+  await store.recorder.stopRecording();
+
+  expect(store.recorder.status).toBe('storageFull');
+  expect(store.recorder.recoveredDrafts).toHaveLength(1);
 });

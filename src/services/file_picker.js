@@ -1,4 +1,4 @@
-import {moveFile, stat} from '@dr.pogodin/react-native-fs';
+import {CachesDirectoryPath, moveFile, stat} from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   keepLocalCopy,
@@ -6,7 +6,10 @@ import {
   types,
 } from '@react-native-documents/picker';
 import {Platform} from 'react-native';
-import {prepareFilePath} from './files';
+import {deletePath, prepareFilePath} from './files';
+import {presentPicker} from './picker_presentation';
+
+const PICKED_FILE_PATH = `${CachesDirectoryPath}/picked_file`;
 
 const FILE_TYPES = {
   // Both systems class WebM as video.
@@ -25,7 +28,7 @@ function readModifiedAt(uri) {
   );
 }
 
-async function keepCopy(uri, fileName) {
+async function copyContentUri(uri, fileName) {
   const [copy] = await keepLocalCopy({
     files: [{uri, fileName}],
     destination: 'cachesDirectory',
@@ -40,14 +43,28 @@ async function keepCopy(uri, fileName) {
   );
 }
 
+/** Returns `keepCopy(fileName)`, which puts the file at `uri` in the media directory. */
+async function retainPickedFile(uri) {
+  if (Platform.OS === 'android') {
+    return fileName => copyContentUri(uri, fileName);
+  }
+  // iOS deletes its temporary copy after about a minute, even while the user is setting the date.
+  await deletePath(PICKED_FILE_PATH);
+  await moveFile(decodeURIComponent(uri), PICKED_FILE_PATH);
+  return async fileName =>
+    moveFile(PICKED_FILE_PATH, await prepareFilePath(fileName));
+}
+
 export async function pickFile(kind) {
   try {
-    const [{uri, name, size}] = await pick({type: FILE_TYPES[kind]});
+    const [{uri, name, size}] = await presentPicker(() =>
+      pick({type: FILE_TYPES[kind]}),
+    );
     return {
       name: name ?? '',
       size,
       modifiedAt: await readModifiedAt(uri),
-      keepCopy: fileName => keepCopy(uri, fileName),
+      keepCopy: await retainPickedFile(uri),
     };
   } catch (error) {
     if (error.code === errorCodes.OPERATION_CANCELED) {

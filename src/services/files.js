@@ -10,10 +10,20 @@ export function getFilePath(fileName) {
   return `${MEDIA_DIRECTORY}/${fileName}`;
 }
 
+/** Holds the parts of an iOS recording that are not joined to `fileName` yet. */
+export function getPartsDirectory(fileName) {
+  return `${getFilePath(fileName)}.parts`;
+}
+
 /** Returns the path of `fileName` once its directory exists. */
 export async function prepareFilePath(fileName) {
-  await fs.mkdir(MEDIA_DIRECTORY);
+  // The records are not in iCloud backups, so restored audio would belong to no brief.
+  await fs.mkdir(MEDIA_DIRECTORY, {NSURLIsExcludedFromBackupKey: true});
   return getFilePath(fileName);
+}
+
+export async function getPathSize(path) {
+  return (await fs.exists(path)) ? (await fs.stat(path)).size : null;
 }
 
 export async function deletePath(path) {
@@ -44,12 +54,12 @@ function downloadToPath(path, {url, headers, onProgress}) {
 }
 
 export const files = {
-  async getSize(fileName) {
-    const path = getFilePath(fileName);
-    return (await fs.exists(path)) ? (await fs.stat(path)).size : null;
-  },
+  getSize: fileName => getPathSize(getFilePath(fileName)),
 
-  deleteFile: fileName => deletePath(getFilePath(fileName)),
+  async deleteFile(fileName) {
+    await deletePath(getPartsDirectory(fileName));
+    await deletePath(getFilePath(fileName));
+  },
 
   listFiles: async () =>
     (await fs.exists(MEDIA_DIRECTORY)) ? fs.readdir(MEDIA_DIRECTORY) : [],

@@ -1,4 +1,3 @@
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {Platform} from 'react-native';
 import {unavailableBilling} from '../utils/unavailable_billing';
 import {appState} from './app_state';
@@ -16,6 +15,7 @@ import {pickPhotos} from './photo_picker';
 import {createPlayer} from './player';
 import {createRecorder} from './recorder';
 import {sharing} from './sharing';
+import {createStorage} from './storage';
 import SystemIcon from './system_icon';
 import {textRecognizer} from './text_recognizer';
 
@@ -24,7 +24,7 @@ export function createNativeServices({apiUrl}) {
     apiUrl: apiUrl.replace(/\/$/, ''),
     fetch,
     WebSocket,
-    storage: createAsyncStorage('afterword'),
+    storage: createStorage(),
     keychain,
     network,
     appState,

@@ -1,3 +1,5 @@
+import escapeHtml from 'escape-html';
+import {Platform} from 'react-native';
 import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
@@ -17,7 +19,14 @@ const CHANNEL_IMPORTANCE = {
   recording: AndroidImportance.LOW,
 };
 
-async function buildNotification(content, channelId, androidOptions) {
+let finishServiceTask = null;
+
+/** On Android, the library parses a notification's text as HTML. */
+function escapeText(text) {
+  return Platform.OS === 'android' ? escapeHtml(text) : text;
+}
+
+async function buildNotification({id, title, body}, channelId, androidOptions) {
   // Creating an existing channel only renames it, to the current language.
   await notifee.createChannel({
     id: channelId,
@@ -26,7 +35,9 @@ async function buildNotification(content, channelId, androidOptions) {
     sound: 'default',
   });
   return {
-    ...content,
+    id,
+    title: escapeText(title),
+    body: escapeText(body),
     android: {
       channelId,
       smallIcon: ANDROID_ICON.name,
@@ -40,7 +51,12 @@ async function buildNotification(content, channelId, androidOptions) {
 /** The library requires both handlers to be set outside any component. */
 export function registerNotificationHandlers() {
   // Android runs JS timers in the background only while such a task is pending.
-  notifee.registerForegroundService(() => new Promise(() => {}));
+  notifee.registerForegroundService(
+    () =>
+      new Promise(resolve => {
+        finishServiceTask = resolve;
+      }),
+  );
   // A tap opens the app by itself.
   notifee.onBackgroundEvent(async () => {});
 }
@@ -58,8 +74,10 @@ export async function startMicrophoneService(content) {
   );
 }
 
-export function stopMicrophoneService() {
-  return notifee.stopForegroundService();
+export async function stopMicrophoneService() {
+  await notifee.stopForegroundService();
+  // A pending task would keep the app polling in the background.
+  finishServiceTask?.();
 }
 
 export const notifications = {

@@ -104,6 +104,16 @@ export const Recorder = BaseStore.named('Recorder')
       return recorder.stopRecording().catch(() => {});
     }
 
+    /** Returns the size of the finished file. Only a recorder that writes parts has `finalizeFile`. */
+    async function finalizeFile(fileName) {
+      try {
+        await recorder.finalizeFile?.(fileName);
+      } catch (error) {
+        throw new AppError('device_storage_full', {detail: error.message});
+      }
+      return files.getSize(fileName);
+    }
+
     async function stopIfStorageIsFull() {
       if ((await files.getFreeBytes()) < MIN_FREE_BYTES) {
         await self.stopRecording('storageFull');
@@ -189,7 +199,14 @@ export const Recorder = BaseStore.named('Recorder')
         }
         updateActiveDraft({durationMs: self.durationMs});
         yield closeMicrophone();
-        const runId = yield self.submitDraft(self.activeDraft);
+        let runId;
+        try {
+          runId = yield self.submitDraft(self.activeDraft);
+        } catch {
+          // The draft stays, and is offered as a recovered recording.
+          Object.assign(self, {activeDraftId: null, status: 'storageFull'});
+          return null;
+        }
         if (!runId) {
           self.status = 'failed';
           return null;
@@ -217,11 +234,14 @@ export const Recorder = BaseStore.named('Recorder')
         yield Promise.all(self.recoveredDrafts.map(self.discardDraft));
       }),
 
-      /** Moves a draft to the run queue, and returns the run's id, or null if its file is empty. */
+      /**
+       * Moves a draft to the run queue, and returns the run's id, or null if its file is empty.
+       * Rejects with `device_storage_full`, and keeps the draft, if the file cannot be finished.
+       */
       submitDraft: flow(function* (draft) {
         const {id, fileType, durationMs, ...source} = draft;
         const fileName = getMediaFileName(draft);
-        const sizeBytes = yield files.getSize(fileName);
+        const sizeBytes = yield finalizeFile(fileName);
         const isAlreadySubmitted = !self.drafts.some(other => other.id === id);
         removeDraft(id);
         if (!sizeBytes || isAlreadySubmitted) {

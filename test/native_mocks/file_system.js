@@ -11,6 +11,7 @@ const directories = new Set();
 export function resetFileSystem() {
   contents.clear();
   directories.clear();
+  directories.add(CachesDirectoryPath);
 }
 
 function toPath(uri) {
@@ -28,7 +29,7 @@ function listPaths(directory) {
   return [...contents.keys()].filter(key => path.dirname(key) === directory);
 }
 
-export const mkdir = async directory => directories.add(directory);
+export const mkdir = jest.fn(async directory => directories.add(directory));
 
 export const exists = async target =>
   contents.has(target) || directories.has(target);
@@ -45,6 +46,15 @@ export const read = async (uri, length, position, encoding) =>
   Buffer.from(readContent(uri).slice(position, position + length)).toString(
     encoding,
   );
+
+export const write = jest.fn(async (target, data, position, encoding) => {
+  const content = contents.get(target) ?? '';
+  const text = Buffer.from(data, encoding).toString();
+  contents.set(
+    target,
+    content.slice(0, position) + text + content.slice(position + text.length),
+  );
+});
 
 export async function unlink(target) {
   [target, ...listPaths(target)].forEach(key => contents.delete(key));

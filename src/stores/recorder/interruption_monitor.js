@@ -17,12 +17,19 @@ export function createInterruptionMonitor(
   let intervalId = null;
   let missedCheckCount = 0;
 
+  async function attemptResume() {
+    // This rejects for as long as the call holds the microphone.
+    await recorder.resumeRecording().catch(() => {});
+    // A recorder that was capturing all along has reported progress by now.
+    if (missedCheckCount >= CHECKS_UNTIL_INTERRUPTED) {
+      onInterruption();
+    }
+  }
+
   function checkProgress() {
     missedCheckCount += 1;
     if (missedCheckCount >= CHECKS_UNTIL_INTERRUPTED) {
-      onInterruption();
-      // This rejects for as long as the call holds the microphone.
-      recorder.resumeRecording().catch(() => {});
+      attemptResume();
     }
     if (missedCheckCount === CHECKS_UNTIL_NOTIFICATION) {
       notifications.showNotification({
