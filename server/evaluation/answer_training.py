@@ -1,51 +1,79 @@
 """Fits the ranking and support models of `analysis.answers`."""
 
 import random
-from collections import defaultdict
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
+
+import numpy as np
 
 from analysis.answers import Content
 from analysis.answers.models import ModelName, Models
 from analysis.answers.questions import parse_question
-from analysis.answers.ranking import build_ranking_features, find_topic_sentences, rank_sentences, select_ranking_model
-from analysis.answers.search import Search
+from analysis.answers.ranking import find_candidates, rank_sentences, select_ranking_model
+from analysis.answers.search import Array, Search
 from analysis.answers.sentence_index import SourceSentence
 from analysis.answers.support import build_support_features
 from analysis.answers.terms import extract_terms
 from analysis.linear_model import LinearModel
 from evaluation.answers import Label, LabelledSource
-from evaluation.training import fit_linear_model
+from evaluation.training import WEIGHT_DECIMALS, fit_linear_model
 
-PAIRS_PER_QUESTION = 100
-PAIR_WEIGHT = 0.05
+SHARED_FEATURE_NAMES = ("sentence_coverage", "context_coverage", "nearby_density", "is_question")
+RANKING_FEATURE_NAMES = {
+    ModelName.DIRECT_RANKING: (
+        *SHARED_FEATURE_NAMES,
+        "subject_coverage",
+        "has_term_pair",
+        "fact_strength",
+        "segment_coverage",
+    ),
+    ModelName.DISCUSSION_RANKING: (
+        *SHARED_FEATURE_NAMES,
+        "earlier_density",
+        "agenda_item_density",
+        "named_speaker_share",
+        "sentence_length",
+    ),
+}
+ITERATION_COUNT = 300
+LEARNING_RATE = 2.0
+RANKING_REGULARIZATION = 0.005
 MIN_SHARED_TERM_COUNT = 2
 UNRELATED_QUESTIONS_PER_SOURCE = 60
 SUPPORT_REGULARIZATION = 0.3
 
 
 @dataclass(frozen=True)
-class Example:
-    features: dict[str, float]
-    label: bool
+class RankingExample:
+    """One question. Both arrays have a row for each candidate sentence."""
+
+    features: Array
+    is_right: Array
 
 
 def train_answer_models(sources: Iterable[LabelledSource]) -> Models:
     sources = list(sources)
-    examples = defaultdict(list)
-    for source in sources:
-        for label in source.labels:
-            if label["is_answerable"] and (search := build_search(label["question"], source.content)):
-                examples[select_ranking_model(search)].extend(build_ranking_examples(search, label))
-    ranking_names = (ModelName.DIRECT_RANKING, ModelName.DISCUSSION_RANKING)
-    models = {name: fit_examples(examples[name], regularization=1 / PAIR_WEIGHT) for name in ranking_names}
-    support_examples = [example for source in sources for example in build_support_examples(source, models)]
-    return models | {ModelName.SUPPORT: fit_examples(support_examples, regularization=SUPPORT_REGULARIZATION)}
+    models = {
+        name: fit_ranking_model(list(build_ranking_examples(sources, name)), feature_names)
+        for name, feature_names in RANKING_FEATURE_NAMES.items()
+    }
+    feature_rows, labels = zip(*(row for source in sources for row in build_support_rows(source, models)), strict=True)
+    return models | {ModelName.SUPPORT: fit_linear_model(feature_rows, labels, regularization=SUPPORT_REGULARIZATION)}
 
 
-def fit_examples(examples: list[Example], *, regularization: float) -> LinearModel:
-    feature_rows, labels = [example.features for example in examples], [example.label for example in examples]
-    return fit_linear_model(feature_rows, labels, regularization=regularization)
+def fit_ranking_model(examples: Sequence[RankingExample], feature_names: Sequence[str]) -> LinearModel:
+    """Maximizes the softmax probability of picking any right sentence, by gradient ascent."""
+    weights = np.zeros(len(feature_names))
+    for _ in range(ITERATION_COUNT):
+        gradient = np.mean([compute_gradient(example, weights) for example in examples], axis=0)
+        weights += LEARNING_RATE * (gradient - RANKING_REGULARIZATION * weights)
+    return LinearModel(dict(zip(feature_names, weights.round(WEIGHT_DECIMALS).tolist(), strict=True)), bias=0)
+
+
+def compute_gradient(example: RankingExample, weights: Array) -> Array:
+    odds = np.exp(example.features @ weights)
+    right_odds = odds * example.is_right
+    return (right_odds / right_odds.sum() - odds / odds.sum()) @ example.features
 
 
 def build_search(text: str, content: Content) -> Search | None:
@@ -53,44 +81,35 @@ def build_search(text: str, content: Content) -> Search | None:
     return Search(question, content.index) if question.terms else None
 
 
-def build_ranking_examples(search: Search, label: Label) -> Iterator[Example]:
-    """Each example is the difference between the features of a right and a wrong sentence, in both orders."""
-    sentences, is_on_topic = search.index.sentences, find_topic_sentences(search)
-    labelled_segments = set(label["segment_indexes"])
-    labelled_indexes = [
-        index for index, sentence in enumerate(sentences) if sentence.segment_index in labelled_segments
-    ]
-    right_indexes = [
-        index for index in labelled_indexes if any(text in sentences[index].text for text in label["answers"])
-    ]
-    # A labelled answer that is a summary, and not a quotation, leaves no sentence of its span certainly wrong.
-    excluded_indexes = set(right_indexes or labelled_indexes)
-    right_indexes = right_indexes or [index for index in labelled_indexes if is_summarized(sentences[index], label)]
-    wrong_indexes = [index for index in range(len(sentences)) if is_on_topic[index] and index not in excluded_indexes]
-    if not right_indexes or not wrong_indexes:
-        return
-    features = build_ranking_features(search)
-    generator = random.Random(label["question"])
-    for _ in range(PAIRS_PER_QUESTION):
-        right_index, wrong_index = generator.choice(right_indexes), generator.choice(wrong_indexes)
-        yield Example({name: values[right_index] - values[wrong_index] for name, values in features.items()}, True)
-        yield Example({name: values[wrong_index] - values[right_index] for name, values in features.items()}, False)
+def build_ranking_examples(sources: Sequence[LabelledSource], model_name: ModelName) -> Iterator[RankingExample]:
+    for source in sources:
+        for label in source.labels:
+            search = build_search(label["question"], source.content)
+            if not search or select_ranking_model(search) != model_name:
+                continue
+            indexes, features = find_candidates(search)
+            is_right = mark_right_sentences([search.index.sentences[index] for index in indexes], label)
+            if any(is_right):
+                columns = [features[name] for name in RANKING_FEATURE_NAMES[model_name]]
+                yield RankingExample(np.column_stack(columns), np.array(is_right, float))
 
 
-def is_summarized(sentence: SourceSentence, label: Label) -> bool:
-    return len(set(sentence.terms).intersection(extract_terms(" ".join(label["answers"])))) >= MIN_SHARED_TERM_COUNT
+def mark_right_sentences(sentences: Sequence[SourceSentence], label: Label) -> list[bool]:
+    """A right sentence has the labelled answer in it or, when that answer is a summary, some of its terms."""
+    has_answer = [any(answer in sentence.text for answer in label["answers"]) for sentence in sentences]
+    if not any(has_answer):
+        answer_terms = set(extract_terms(" ".join(label["answers"])))
+        has_answer = [len(answer_terms.intersection(sentence.terms)) >= MIN_SHARED_TERM_COUNT for sentence in sentences]
+    segment_indexes = set(label["segment_indexes"])
+    return [has_answer[index] and sentence.segment_index in segment_indexes for index, sentence in enumerate(sentences)]
 
 
-def build_support_examples(source: LabelledSource, ranking_models: Models) -> Iterator[Example]:
+def build_support_rows(source: LabelledSource, ranking_models: Models) -> Iterator[tuple[dict[str, float], bool]]:
     """The source's own unanswerable questions are left out: SQuAD's differ from answerable ones by one word."""
+    generator = random.Random(len(source.content.index.sentences))
     sample_size = min(UNRELATED_QUESTIONS_PER_SOURCE, len(source.unrelated_questions))
-    unrelated_questions = random.Random(len(source.content.index.sentences)).sample(
-        source.unrelated_questions, sample_size
-    )
-    answerable_questions = [label["question"] for label in source.labels if label["is_answerable"]]
-    for question in [*answerable_questions, *unrelated_questions]:
+    own_questions = [label["question"] for label in source.labels if label["is_answerable"]]
+    for question in [*own_questions, *generator.sample(source.unrelated_questions, sample_size)]:
         search = build_search(question, source.content)
         if search and (candidates := rank_sentences(search, ranking_models)):
-            yield Example(
-                build_support_features(search, candidates[0].sentence_index), question in answerable_questions
-            )
+            yield build_support_features(search, candidates[0].sentence_index), question in own_questions

@@ -5,11 +5,13 @@ from dataclasses import dataclass, field, replace
 from datetime import date
 
 from analysis.action_items import identify_speaker_names
+from analysis.document_briefs import analyze_document
 from analysis.meetings import analyze_meeting
 from analysis.types import BriefDraft
 from briefs.lines import SECTION_NAMES
 from processing.languages.alignment import align_action_items, align_names
 from processing.languages.source_text import SourceText
+from processing.writer import get_writer
 
 
 @dataclass(frozen=True)
@@ -31,10 +33,17 @@ class SessionDraft:
 
 def draft_meeting(source: SourceText, *, reference_date: date, known_names: Collection[str] = ()) -> SessionDraft:
     brief = analyze_meeting(source.english_segments, reference_date=reference_date, known_names=known_names)
+    brief = get_writer().revise_summary(brief, source.english_segments)
     english_names = identify_speaker_names(source.english_segments, known_names=known_names)
     source_names = align_names(english_names.values(), source)
     speaker_names = {label: source_names.get(name, name) for label, name in english_names.items()}
     return SessionDraft(source, align_brief(brief, source), speaker_names)
+
+
+def draft_document(source: SourceText, *, reference_date: date) -> SessionDraft:
+    brief = analyze_document(source.english_segments, reference_date=reference_date)
+    brief = get_writer().revise_summary(brief, source.english_segments)
+    return SessionDraft(source, align_brief(brief, source))
 
 
 def align_brief(brief: BriefDraft, source: SourceText) -> BriefDraft:

@@ -1,13 +1,13 @@
 """Answers from the brief's own lines and tasks, which hold the user's edits and what later sessions changed."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import replace
 
 from analysis.answers.content import Content
 from analysis.answers.facts import FactType, find_fact_type
 from analysis.answers.matching import has_topic
-from analysis.answers.questions import Question, extract_people, parse_question
+from analysis.answers.questions import Question, list_name_words, parse_question
 from analysis.answers.terms import build_alternation, split_words
 from analysis.dates import format_date
 from analysis.types import ActionItem, Answer, BriefLine
@@ -25,8 +25,10 @@ def answer_from_brief(text: str, content: Content) -> Answer | None:
     """Return None when the question is not about the brief, or the brief has nothing on it."""
     owners = {name for task in content.brief.action_items for name in list_owners(task)} - {EVERYONE}
     people = owners | content.speakers
-    subject, topic_text = extract_subject(text)
-    question = replace(parse_question(topic_text, people), fact_type=find_fact_type(text))
+    exact_owners, other_text = extract_exact_names(text, owners)
+    subject, topic_text = extract_subject(other_text)
+    question = parse_question(topic_text, people)
+    question = replace(question, speakers=question.speakers | exact_owners, fact_type=find_fact_type(text))
     if subject in ("tasks", "deadlines"):
         lines = list_requested_tasks(subject, question, content, is_own=is_first_person(text))
     elif subject:
@@ -35,6 +37,16 @@ def answer_from_brief(text: str, content: Content) -> Answer | None:
         lines = []
     lines = lines or find_fact_lines(parse_question(text, people), content)
     return join_lines(lines) if lines else None
+
+
+def extract_exact_names(text: str, names: Collection[str]) -> tuple[set[str], str]:
+    """Only their capitals tell owners such as "Will", "IT" and "Risk" from the question's own words."""
+    found_names = set()
+    for name in sorted(names, key=len, reverse=True):
+        text, count = re.subn(rf"(?<= ){re.escape(name)}(?:['’]s)?(?!\w)", "", text)
+        if count:
+            found_names.add(name)
+    return found_names, text
 
 
 def extract_subject(text: str) -> tuple[str | None, str]:
@@ -67,7 +79,7 @@ def list_requested_tasks(subject: str, question: Question, content: Content, *, 
         task
         for task in content.brief.action_items
         if has_topic(task.text, question)
-        and (not people or is_owned_by(task, list(people)))
+        and (not people or is_owned_by(task, people))
         and (task.due_date or subject == "tasks")
         and (task.owner or question.fact_type != FactType.PERSON)
     ]
@@ -88,7 +100,9 @@ def find_fact_lines(question: Question, content: Content) -> list[BriefLine]:
 
 def select_fact_lines(lines: Sequence[BriefLine], question: Question) -> list[BriefLine]:
     described_lines = map(describe_line, lines)
-    return [line for line in described_lines if has_topic(line.text, question) and question.is_fact_stated(line.text)]
+    return [
+        line for line in described_lines if has_topic(line.text, question) and question.measure_fact_strength(line.text)
+    ]
 
 
 def is_task_fact(task: ActionItem, question: Question) -> bool:
@@ -99,16 +113,18 @@ def is_task_fact(task: ActionItem, question: Question) -> bool:
     verb = task.text.partition(" ")[0]
     single_terms = (replace(question, terms=(replace(term, is_required=True),)) for term in question.terms)
     has_action = any(has_topic(verb, single_term) for single_term in single_terms)
-    return has_action and (not question.speakers or is_owned_by(task, list(question.speakers)))
+    return has_action and (not question.speakers or is_owned_by(task, question.speakers))
 
 
 def list_owners(task: ActionItem) -> list[str]:
     return OWNER_SEPARATOR_PATTERN.split(task.owner) if task.owner else []
 
 
-def is_owned_by(task: ActionItem, people: Sequence[str]) -> bool:
-    named_owners, _ = extract_people(split_words(" and ".join(people)), list_owners(task))
-    return bool(named_owners) or task.owner == EVERYONE
+def is_owned_by(task: ActionItem, people: Collection[str]) -> bool:
+    """Take "Priya" and "Priya Nair" for one person, and "Priya Nair" and "Priya Shah" for two."""
+    names = [set(list_name_words(person)) for person in people]
+    owner_names = [set(list_name_words(owner)) for owner in list_owners(task)]
+    return task.owner == EVERYONE or any(name <= owner or owner <= name for name in names for owner in owner_names)
 
 
 def describe_task(task: ActionItem) -> BriefLine:

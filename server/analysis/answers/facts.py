@@ -36,8 +36,9 @@ CLOCK_TIME = (
 SPOKEN_TIME = rf"\b(?:at|by|until|till|from|half|past) {NUMBER}"
 DAY_OF_MONTH = rf"{MONTH}\.? \d\d?\b|\b\d\d? {MONTH}|\b\d{{1,4}}[/.-]\d\d?[/.-]\d{{1,4}}\b|\b\d\d?/\d\d?\b"
 PHRASE_END = rf"(?=\s*(?:[^\w\s,.-]|[,.](?!\d)|$)| {build_alternation('phrase_boundary')})"
-DURATION = rf"(?:{NUMBER}\)?|\ban?|\bfew|\bseveral|\bcouple of)[ -](?:\w+ )?{build_alternation('time_unit')}"
-RELATIVE_DATE = rf"\b(?:next|last|this|every|each|end of(?: the)?|start of(?: the)?) {build_alternation('time_unit')}"
+TIME_UNIT = build_alternation("time_unit")
+DURATION = rf"(?:{NUMBER}\)?|\ban?|\bfew|\bseveral|\bcouple of)[ -](?:\w+ )?{TIME_UNIT}"
+RELATIVE_DATE = rf"\b(?:next|last|this|every|each|end of(?: the)?|start of(?: the)?) {TIME_UNIT}"
 DATE = "|".join(
     [
         DAY_OF_MONTH,
@@ -45,32 +46,41 @@ DATE = "|".join(
         YEAR,
         CLOCK_TIME,
         RELATIVE_DATE,
-        rf"(?<=[e ][ -]){ORDINAL}{PHRASE_END}",
+        rf"\b(?:the|twenty|thirty)[ -]{ORDINAL}{PHRASE_END}",
         build_alternation("day"),
     ]
 )
 PERCENTAGE = r"%|\bper ?cent|\b(?:half|thirds?|quarters?|fifths?)\b"
 MONEY = rf"[$£€¥₹]|{build_alternation('currency')}|{build_alternation('no_charge')}"
+PLACE_PREPOSITION = rf"{build_alternation('place_preposition')}(?! (?:the )?(?:{DATE}))"
 
 TIME_EXPRESSION_PATTERN = re.compile(DATE, re.IGNORECASE)
 REFERENCE_NUMBER_PATTERN = re.compile(rf"^[\d.]+[.)] |{build_alternation('numbered_item')} {NUMBER}", re.IGNORECASE)
 NAME_PATTERN = re.compile(r"\b[^\W\d_a-z][^\W\d_]+")
-STATEMENT_PATTERNS = {
-    fact_type: re.compile(pattern, re.IGNORECASE)
-    for fact_type, pattern in {
-        FactType.OBLIGATION: build_alternation("obligation"),
-        FactType.PHONE: r"\d(?:[ ().-]{0,2}\d){6}",
-        FactType.EMAIL: r"\w@\w|\bat \w+ dot \w",
-        FactType.PERCENTAGE: PERCENTAGE,
-        FactType.DURATION: rf"{DURATION}|\b(?:until|till|through|since|to|and|ends? on) (?:the )?(?:{DATE})",
-        FactType.FREQUENCY: rf"{build_alternation('frequency')}|\b(?:an?|per) {build_alternation('time_unit')}",
-        FactType.PRICE: rf"{MONEY}|{PERCENTAGE}|(?!one\b){NUMBER}[km]?{PHRASE_END}|{DURATION}['’]s? \w",
-        FactType.QUANTITY: rf"{NUMBER}|{build_alternation('quantity')}",
-        FactType.TIME: rf"{CLOCK_TIME}|{SPOKEN_TIME}|\b(?:morning|afternoon|evening|night)\b",
-        FactType.DATE: rf"{DATE}|{DURATION}|{SPOKEN_TIME}{PHRASE_END}|{build_alternation('time_clause')}",
-        FactType.LOCATION: rf"{build_alternation('location_word')}(?! (?:the )?(?:{DATE}))",
-    }.items()
+# A sentence states a fact outright ("$40", "on Friday") or loosely ("two months' rent", "after the audit").
+EXPLICIT_PATTERNS = {
+    FactType.OBLIGATION: build_alternation("obligation"),
+    FactType.PHONE: r"\d(?:[ ().-]{0,2}\d){6}",
+    FactType.EMAIL: r"\w@\w|\bat \w+ dot \w",
+    FactType.PERCENTAGE: PERCENTAGE,
+    FactType.DURATION: DURATION,
+    FactType.FREQUENCY: rf"{build_alternation('frequency')}|\b(?:an?|per) {TIME_UNIT}",
+    FactType.PRICE: MONEY,
+    FactType.QUANTITY: NUMBER,
+    FactType.TIME: CLOCK_TIME,
+    FactType.DATE: rf"{DATE}|\b(?:in|within|after) (?:about )?{DURATION}|{DURATION} (?:ago|later|after|before|from)",
+    FactType.LOCATION: rf"{PLACE_PREPOSITION} (?:the |our |\d+ )?(?-i:[A-Z])|{build_alternation('place')}",
 }
+LOOSE_PATTERNS = {
+    FactType.DURATION: rf"\b(?:until|till|through|since|to|and|ends? on) (?:the )?(?:{DATE})",
+    FactType.PRICE: rf"{PERCENTAGE}|(?!one\b){NUMBER}[km]?{PHRASE_END}|{DURATION}['’]s? (?:rent|salary|pay|fee)",
+    FactType.QUANTITY: build_alternation("quantity"),
+    FactType.TIME: rf"{SPOKEN_TIME}|\b(?:morning|afternoon|evening|night)\b",
+    FactType.DATE: rf"{SPOKEN_TIME}{PHRASE_END}|{build_alternation('time_clause')}",
+    FactType.LOCATION: PLACE_PREPOSITION,
+}
+EXPLICIT_STRENGTH = 1.0
+LOOSE_STRENGTH = 0.1
 QUESTION_PATTERNS = {fact_type: re.compile(build_alternation(f"{fact_type}_question")) for fact_type in FactType}
 QUESTION_WORD_PATTERN = re.compile(build_alternation("question_word"))
 NOUN_QUESTION_PATTERN = re.compile(r"what (?:(?:is|are|was|were) )?(?:the|my|our|their|his|her|its) (.+)")
@@ -98,21 +108,26 @@ def find_noun_fact_type(text: str) -> FactType | None:
     return next((fact_type for fact_type in FactType if head in WORDS.get(f"{fact_type}_noun", ())), None)
 
 
-def has_fact(text: str, fact_type: FactType, *, question_terms: Collection[str]) -> bool:
+def measure_fact_strength(text: str, fact_type: FactType, *, question_terms: Collection[str]) -> float:
+    """Return EXPLICIT_STRENGTH, LOOSE_STRENGTH, or 0 when `text` states no fact of that type."""
     if fact_type == FactType.PERSON:
-        return has_person(text, question_terms)
+        return measure_person_strength(text, question_terms)
     if fact_type in (FactType.PRICE, FactType.QUANTITY):
         text = TIME_EXPRESSION_PATTERN.sub("date", REFERENCE_NUMBER_PATTERN.sub("", text))
-    return bool(STATEMENT_PATTERNS[fact_type].search(text))
+    for strength, patterns in ((EXPLICIT_STRENGTH, EXPLICIT_PATTERNS), (LOOSE_STRENGTH, LOOSE_PATTERNS)):
+        if fact_type in patterns and re.search(patterns[fact_type], text, re.IGNORECASE):
+            return strength
+    return 0
 
 
-def has_person(text: str, question_terms: Collection[str]) -> bool:
-    """Match a name, a role or a speaker's "I" that the question does not itself contain."""
-    names = [match[0] for match in NAME_PATTERN.finditer(text) if is_name(match)]
+def measure_person_strength(text: str, question_terms: Collection[str]) -> float:
+    """Match a name, a speaker's "I" or a role that the question does not itself contain."""
+    names = " ".join(match[0] for match in NAME_PATTERN.finditer(text) if is_name(match))
     words = split_words(text)
+    if set(extract_terms(names)).difference(question_terms) or not WORDS["first_person"].isdisjoint(words):
+        return EXPLICIT_STRENGTH
     roles = [word for word in words if get_lemma(word, "NOUN") in WORDS["role"] or word.endswith(("ists", "ians"))]
-    terms = {*extract_terms(" ".join(names)), *map(get_term, roles)}
-    return bool(terms.difference(question_terms)) or not WORDS["first_person"].isdisjoint(words)
+    return LOOSE_STRENGTH if set(map(get_term, roles)).difference(question_terms) else 0
 
 
 def is_name(match: re.Match[str]) -> bool:

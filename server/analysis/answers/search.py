@@ -14,6 +14,7 @@ Array = NDArray[np.float64]
 
 MIN_RARITY = 0.15
 BACKGROUND_WEIGHT = 0.5
+TITLE_STRENGTH = 0.9
 # Distances are counted in terms, of which speech has about 50 a minute.
 NEARBY_DISTANCE = 40
 
@@ -25,23 +26,26 @@ class Search:
         self.question = question
         self.index = index
         self.rarities = np.array([max(get_rarity(term.word), MIN_RARITY) for term in question.terms])
+        self.matching_terms = [find_matching_terms(term, index.postings) for term in question.terms]
+        self.is_named_speaker = np.array([sentence.speaker in question.speakers for sentence in index.sentences])
         self.is_required = np.array([term.is_required for term in question.terms])
 
     @cached_property
     def sentence_matches(self) -> Array:
         matches = np.zeros((len(self.index.sentences), len(self.question.terms)))
-        for column, term in enumerate(self.question.terms):
-            for source_term, strength in find_matching_terms(term, self.index.postings).items():
+        for column, strengths in enumerate(self.matching_terms):
+            for source_term, strength in strengths.items():
                 rows = self.index.postings[source_term]
                 matches[rows, column] = np.maximum(matches[rows, column], strength)
         return matches
 
     @cached_property
     def context_matches(self) -> Array:
-        """Adds the terms of a sentence's heading and of the two sentences that it continues."""
+        """Adds the terms of the title, of a sentence's heading and of the two sentences that it continues."""
         antecedents = self.index.antecedent_indexes
         contexts = (slice(None), antecedents, antecedents[antecedents], self.index.heading_indexes)
-        return np.maximum.reduce([self.sentence_matches[rows] for rows in contexts])
+        matches = np.maximum.reduce([self.sentence_matches[rows] for rows in contexts])
+        return np.maximum(matches, self.sentence_matches[0] * TITLE_STRENGTH * self.index.has_title)
 
     @cached_property
     def segment_matches(self) -> Array:
@@ -52,7 +56,8 @@ class Search:
 
     @cached_property
     def nearby_matches(self) -> Array:
-        return np.maximum(self.segment_matches, np.minimum(self.count_matches(NEARBY_DISTANCE), self.source_matches))
+        counts = self.sum_within(self.sentence_matches, before=NEARBY_DISTANCE, after=NEARBY_DISTANCE)
+        return np.maximum(self.segment_matches, np.minimum(counts, self.source_matches))
 
     @cached_property
     def source_matches(self) -> Array:
@@ -68,9 +73,6 @@ class Search:
         weights = inverse_frequencies * np.sqrt(self.rarities) * np.where(is_secondary, BACKGROUND_WEIGHT, 1)
         weights *= sentence_counts > 0
         return weights / (weights.sum() or 1)
-
-    def count_matches(self, distance: int) -> Array:
-        return self.sum_within(self.sentence_matches, before=distance, after=distance)
 
     def sum_within(self, values: Array, *, before: int, after: int) -> Array:
         """Add up the rows of `values` from `before` terms before each sentence to `after` terms after it."""

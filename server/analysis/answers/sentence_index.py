@@ -4,6 +4,7 @@ import re
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import groupby
 
 import numpy as np
 
@@ -14,6 +15,7 @@ SENTENCE_GAP_PATTERN = re.compile(r"(?:(?<=[.?!])|(?<=[.?!][\"”)]))\s+(?![a-z]
 INITIALS_PATTERN = re.compile(r"\(?(?:[A-Z]\.)+|(?:[a-z]\.){2,}")
 LIST_NUMBER_PATTERN = re.compile(r"[\d.]+")
 MAX_LABEL_WORD_COUNT = 4
+MAX_TITLE_TERM_COUNT = 8
 MAX_FRAGMENT_TERM_COUNT = 3
 # A pronoun further into a sentence usually refers to something in that sentence.
 MAX_ANAPHOR_INDEX = 5
@@ -47,6 +49,7 @@ class SentenceIndex:
         self.term_counts = np.array([len(sentence.terms) for sentence in self.sentences])
         self.antecedent_indexes = np.array(find_antecedents(self.sentences))
         self.heading_indexes = np.array(find_headings(self.sentences))
+        self.has_title = bool(self.sentences) and is_title(self.sentences[0])
 
 
 def build_sentences(segment: Segment, segment_index: int) -> list[SourceSentence]:
@@ -59,6 +62,10 @@ def build_sentences(segment: Segment, segment_index: int) -> list[SourceSentence
         )
         for index, text in enumerate(texts)
     ]
+
+
+def is_title(sentence: SourceSentence) -> bool:
+    return not sentence.speaker and len(sentence.terms) <= MAX_TITLE_TERM_COUNT and sentence.text[-1].isalnum()
 
 
 def is_label(text: str, *, is_alone: bool) -> bool:
@@ -109,10 +116,14 @@ def is_continuation(sentence: SourceSentence, previous: SourceSentence) -> bool:
 
 
 def find_headings(sentences: Sequence[SourceSentence]) -> list[int]:
-    heading_indexes = []
-    heading_index = None
-    for index, sentence in enumerate(sentences):
-        if sentence.is_heading:
-            heading_index = index
-        heading_indexes.append(index if heading_index is None else heading_index)
+    """A heading that opens a passage covers only that passage."""
+    heading_indexes: list[int] = []
+    section_heading_index = None
+    for _, group in groupby(range(len(sentences)), key=lambda index: sentences[index].segment_index):
+        indexes = list(group)
+        has_heading = sentences[indexes[0]].is_heading
+        heading_index = indexes[0] if has_heading else section_heading_index
+        heading_indexes += indexes if heading_index is None else [heading_index] * len(indexes)
+        if has_heading:
+            section_heading_index = indexes[-1] if sentences[indexes[-1]].is_heading else None
     return heading_indexes

@@ -17,7 +17,7 @@ MAX_CITATION_COUNT = 3
 MAX_QUOTE_COUNT = 2
 # How far below the best score a sentence of a direct answer is still quoted, and its segment still cited.
 QUOTE_SCORE_MARGIN = 0.5
-CITATION_SCORE_MARGIN = 2.0
+CITATION_SCORE_MARGIN = 2.5
 # The citations of a discussion are at least this many terms apart, so that each opens another part of it.
 MIN_CITATION_DISTANCE = 60
 
@@ -62,7 +62,9 @@ def select_direct_sentences(search: Search, candidates: Sequence[Candidate]) -> 
     if sentences[best_index].is_question and best_index + 1 < len(sentences):
         return [best_index, best_index + 1]
     antecedent_index = int(search.index.antecedent_indexes[best_index])
-    if any(search.sentence_matches[antecedent_index] > search.sentence_matches[best_index]):
+    lacks_term = any(search.sentence_matches[antecedent_index] > search.sentence_matches[best_index])
+    is_dependent = not sentences[best_index].speaker and antecedent_index != best_index
+    if lacks_term or is_dependent:
         return [best_index, antecedent_index]
     return list_close_sentences(candidates, QUOTE_SCORE_MARGIN)[:MAX_QUOTE_COUNT]
 

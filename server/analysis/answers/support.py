@@ -2,10 +2,12 @@
 
 import numpy as np
 
+from analysis.answers.features import find_term_pairs
 from analysis.answers.models import ModelName, Models
 from analysis.answers.search import Search
 
-MIN_SUPPORT_PROBABILITY = 0.5
+# Below one half, since unrelated questions outnumber answerable ones in training.
+MIN_SUPPORT_PROBABILITY = 0.15
 
 
 def is_supported(search: Search, sentence_index: int, models: Models) -> bool:
@@ -14,11 +16,12 @@ def is_supported(search: Search, sentence_index: int, models: Models) -> bool:
 
 
 def build_support_features(search: Search, sentence_index: int) -> dict[str, float]:
-    rarities = search.rarities * search.is_required
+    is_name = np.array([term.is_name for term in search.question.terms])
     return {
         "best_context_coverage": float(search.measure_coverage(search.context_matches).max()),
         "nearby_coverage": float(search.measure_coverage(search.nearby_matches[sentence_index])),
-        "source_coverage": float(search.measure_coverage(search.source_matches)),
+        "best_nearby_coverage": float(search.measure_coverage(search.nearby_matches).max()),
+        "has_term_pair": float(find_term_pairs(search).max()),
         "matched_rarity": float(np.log1p((search.context_matches @ search.rarities).max())),
-        "missing_rarity": float((rarities * (search.source_matches == 0)).max()),
+        "has_missing_name": float(any(is_name & (search.source_matches == 0))),
     }

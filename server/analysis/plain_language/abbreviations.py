@@ -44,7 +44,7 @@ def spell_out_abbreviations(text: str, definitions: Mapping[str, str], name_word
 def is_part_of_name(span: Span) -> bool:
     """Match "ROI Partners", "Acme CRM" and a clause in capitals."""
     previous_span = Span(span.source, span.start - len(span.previous_word) - 1, span.start)
-    follows_name = span.previous_word.istitle() and not previous_span.starts_sentence
+    follows_name = span.previous_word.istitle() and span.previous_word.isalpha() and not previous_span.starts_sentence
     return follows_name or span.next_word.istitle() or (span.source.isupper() and " " in span.source)
 
 

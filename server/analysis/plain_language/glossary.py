@@ -36,7 +36,9 @@ def iterate_entries() -> Iterator[tuple[str, str, str]]:
     for verb, replacement in load_word_map(DATA_DIRECTORY / "verbs.txt").items():
         yield verb, "VB", replacement
         for tag in INFLECTED_VERB_TAGS:
-            yield inflect_phrase(verb, tag), tag, inflect_phrase(replacement, tag)
+            # "Was deprioritized" cannot become "was given lower priority to".
+            is_awkward = tag == "VBN" and replacement.split()[-1] in WORDS["preposition"] and " " not in verb
+            yield inflect_phrase(verb, tag), tag, inflect_phrase(verb if is_awkward else replacement, tag)
 
 
 def select_noun_form(entry: str, *, is_plural: bool) -> str:

@@ -5,7 +5,7 @@ from collections.abc import Collection, Iterator, Mapping
 
 from analysis.plain_language.editing import Span, apply_replacements
 from analysis.plain_language.glossary import FIXED_TAG, NOUN_TAG, WORDS, load_glossary
-from analysis.text import STOP_WORDS, get_lemma, is_noun
+from analysis.text import STOP_WORDS, get_lemma, is_noun, tokenize
 
 WORD_PATTERN = re.compile(r"\w+(?:[-/]\w+)*")
 SHALL_PATTERN = re.compile(r"\bshall(?= (?:not |also |\w+ly )*(?:be )?(\w+))")
@@ -19,7 +19,7 @@ def replace_jargon(text: str, name_words: Collection[str]) -> str:
 
 
 def replace_shall(text: str) -> str:
-    """ "The tenant shall pay" states a duty, and "the lease shall renew" only what will happen."""
+    """Use "must" for a duty ("the tenant shall pay"), and otherwise "will" ("the lease shall renew")."""
     replacements = []
     for match in SHALL_PATTERN.finditer(text):
         span = Span(text, *match.span())
@@ -44,35 +44,50 @@ def is_name(span: Span, name_words: Collection[str]) -> bool:
     """Match "Synergy Partners" and "Project Runway", but not a contract's "the Lessee"."""
     if span.text.islower():
         return False
-    if span.text in name_words or span.text[1:] != span.text[1:].lower():
+    if span.text.lower() in WORDS["defined_term"]:
+        return span.next_word.istitle()
+    if span.text in name_words or span.text[1:] != span.text[1:].lower() or not span.starts_sentence:
         return True
-    if span.starts_sentence:
-        return span.next_word.istitle() and NOUN_TAG in load_glossary()[span.text.lower()]
-    return span.text.lower() not in WORDS["defined_term"] or span.next_word.istitle()
+    return span.next_word.istitle() and NOUN_TAG in load_glossary()[span.text.lower()]
 
 
 def build_replacement(span: Span) -> tuple[Span, str] | None:
     replacements = load_glossary()[span.text.lower()]
-    replacement = replacements.get(select_tag(span, replacements))
-    if replacement is None:
+    replacement = replacements.get(select_tag(span, replacements) or "")
+    if replacement is None or (span.text.lower() in WORDS["clause_opener"] and span.previous_word):
         return None
-    if OBJECT_SLOT in replacement and span.next_word in WORDS["object_pronoun"]:
-        span_with_object = Span(span.source, span.start, span.end + len(span.next_word) + 1)
+    span_with_object = Span(span.source, span.start, span.end + len(span.next_word) + 1)
+    is_demonstrative = span.next_word in WORDS["demonstrative"] and span_with_object.next_word in {
+        "",
+        *WORDS["preposition"],
+    }
+    if OBJECT_SLOT in replacement and (span.next_word in WORDS["object_pronoun"] or is_demonstrative):
         return span_with_object, replacement.replace(OBJECT_SLOT, f" {span.next_word}")
-    return span, replacement.replace(OBJECT_SLOT, "")
+    # Contracts write "Lessee pays" without an article.
+    is_bare_party = span.text.istitle() and span.text.lower() in WORDS["defined_term"] and " " not in span.text
+    article = "the " if is_bare_party and span.previous_word.lower() not in WORDS["determiner"] else ""
+    return span, article + replacement.replace(OBJECT_SLOT, "")
 
 
-def select_tag(span: Span, replacements: Mapping[str, str]) -> str:
+def select_tag(span: Span, replacements: Mapping[str, str]) -> str | None:
     if FIXED_TAG in replacements:
         return FIXED_TAG
     verb_tags = replacements.keys() - {NOUN_TAG}
-    if not verb_tags:
-        return "VB" if get_governing_word(span) in WORDS["verb_introducer"] - {"to"} else NOUN_TAG
-    if not is_verb(span, verb_tags, can_be_noun=NOUN_TAG in replacements or is_noun(span.text.lower())):
-        return NOUN_TAG
+    if not verb_tags or not is_verb(
+        span, verb_tags, can_be_noun=NOUN_TAG in replacements or is_noun(span.text.lower())
+    ):
+        return NOUN_TAG if can_replace_noun(span, replacements.get(NOUN_TAG, "")) else None
     if {"VBD", "VBN"} == verb_tags:
         return "VBN" if is_participle(span) else "VBD"
     return min(verb_tags)
+
+
+def can_replace_noun(span: Span, replacement: str) -> bool:
+    """A phrase such as "list of waiting work" fits neither "the backlog review" nor "a backlog of tickets"."""
+    if get_governing_word(span) in WORDS["verb_introducer"] - {"to"}:
+        return False
+    is_followed_by_noun = any(token.tag.startswith("NN") for token in tokenize(span.next_word))
+    return STOP_WORDS.isdisjoint(replacement.split()[1:-1]) or not (is_followed_by_noun or span.next_word == "of")
 
 
 def is_verb(span: Span, tags: Collection[str], *, can_be_noun: bool) -> bool:
@@ -88,7 +103,7 @@ def is_verb(span: Span, tags: Collection[str], *, can_be_noun: bool) -> bool:
 
 
 def is_participle(span: Span) -> bool:
-    """Match "was furnished" and "the data furnished by the client"."""
+    """Match "was revoked" and "a licence revoked by the owner"."""
     governing_word = get_governing_word(span)
     is_followed_by_phrase = not span.next_word or span.next_word in WORDS["preposition"]
     return governing_word in WORDS["auxiliary"] or (

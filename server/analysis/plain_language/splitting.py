@@ -23,6 +23,7 @@ CLAUSE_LINKS = {
     ", although ": "But ",
     ", whereas ": "But ",
 }
+LIST_ITEM_PATTERN = re.compile(r", \S+(?: \S+){0,2}$")
 REASON_PATTERN = re.compile(r",? because ")
 RESULT_PATTERN = re.compile(r", which (?=(?:will |would |could |may )?(?:means?|meant|makes?|leaves?|puts?|causes?)\b)")
 CONDITION_PATTERN = re.compile(r", (as long as|unless) ")
@@ -49,10 +50,10 @@ def split_sentence(sentence: str) -> str:
 
 
 def split_clauses(sentence: str) -> Iterator[Split]:
-    """Example: "Sales rose in March, but the margin fell." """
+    """Example: "Sales rose in March, but the margin fell"."""
     for link, opening in CLAUSE_LINKS.items():
         for match in re.finditer(link, sentence):
-            if starts_with_clause(sentence[match.end() :]):
+            if starts_with_clause(sentence[match.end() :]) and not LIST_ITEM_PATTERN.search(sentence[: match.start()]):
                 yield sentence[: match.start()].rstrip(","), opening + sentence[match.end() :]
 
 
@@ -64,20 +65,20 @@ def split_reason(sentence: str) -> Iterator[Split]:
 
 
 def split_result(sentence: str) -> Iterator[Split]:
-    """Example: "The parts are late, which means that the launch moves." """
+    """Example: "The parts are late, which means that the launch moves"."""
     for match in RESULT_PATTERN.finditer(sentence):
         yield sentence[: match.start()], f"This {sentence[match.end() :]}"
 
 
 def split_condition(sentence: str) -> Iterator[Split]:
-    """Example: "The lease renews each year, unless the tenant gives notice." """
+    """Example: "The lease renews each year, unless the tenant gives notice"."""
     for match in CONDITION_PATTERN.finditer(sentence):
         if ", " not in sentence[match.end() :]:
             yield sentence[: match.start()], f"This applies {match[1]} {sentence[match.end() :]}"
 
 
 def split_predicates(sentence: str) -> Iterator[Split]:
-    """Example: "The tenant must pay the rent and must insure the property." """
+    """Example: "The tenant must pay the rent and must insure the property"."""
     subject = SUBJECT_PATTERN.match(sentence)
     for match in SECOND_MODAL_PATTERN.finditer(sentence):
         if subject and count_finite_verbs(sentence[: match.start()]) == 1:
@@ -86,7 +87,7 @@ def split_predicates(sentence: str) -> Iterator[Split]:
 
 
 def split_decisions(sentence: str) -> Iterator[Split]:
-    """Example: "The team decided to move the launch and to hire a tester." """
+    """Example: "The team decided to move the launch and to hire a tester"."""
     if (match := DECISION_PATTERN.fullmatch(sentence)) and is_base_verb(match[4]):
         subject, verb, first_action, second_verb, rest = match.groups()
         yield f"{subject}{verb} to {first_action}", f"{subject}also {verb} to {second_verb}{rest}"

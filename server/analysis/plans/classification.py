@@ -12,7 +12,7 @@ def select_work_kind(phrases: TaskPhrases) -> WorkKind:
         return next((kind for kind in kinds.values() if nouns.intersection(kind.implied_by)), kinds["goal"])
     if is_causative(phrases):
         return kinds["have_done"]
-    verb = "send" if is_sending(phrases) else phrases.verb
+    verb = get_intended_verb(phrases)
     candidates = [kind for kind in kinds.values() if verb in kind.verbs]
     candidates = candidates or [kind for kind in kinds.values() if verb.removesuffix(" up") in kind.verbs]
     matching_kinds = [
@@ -30,10 +30,16 @@ def is_causative(phrases: TaskPhrases) -> bool:
     return phrases.verb in ("get", "have") and last_word.endswith("ed") and get_lemma(last_word, "VERB") != last_word
 
 
-def is_sending(phrases: TaskPhrases) -> bool:
-    """Example: "Email Ana the report", but not "Email Ana about the report"."""
-    return phrases.verb in ("email", "text", "message", "give", "get") and bool(phrases.object and phrases.recipient)
+def get_intended_verb(phrases: TaskPhrases) -> str:
+    """Return "send" for "Email Ana the report", and "tell" for "Email Ana about the report"."""
+    if phrases.recipient and phrases.verb in ("email", "text", "message", "give", "get", "update"):
+        is_recipient_first = not phrases.object or phrases.recipient[0].start < phrases.object[0].start
+        if is_recipient_first or phrases.verb == "give":
+            return "send" if phrases.object else "tell"
+    return phrases.verb
 
 
 def is_about_software(phrases: TaskPhrases) -> bool:
-    return any(get_lemma(token.word, "NOUN") in WORDS["software"] for token in phrases.tokens[1:])
+    """Example: "Fix the sorting on the dashboard", but not "Write an announcement about the dashboard"."""
+    has_software_noun = any(get_lemma(token.word, "NOUN") in WORDS["software"] for token in phrases.tokens[1:])
+    return has_software_noun and get_head_noun(phrases.object) not in WORDS["document"]

@@ -19,7 +19,9 @@ def draft_plan(request: PlanRequest) -> list[str]:
     fields = {"task": format_task(phrases, kind) or request.task.text, **build_phrase_fields(phrases)}
     steps = [fill_template(template, fields) for template in kind.steps]
     if constraints := find_constraints(request):
-        steps.insert(0, f"Plan around this: {' '.join(f'“{constraint}”' for constraint in constraints)}")
+        steps.insert(1, f"Keep in mind: {' '.join(f'“{constraint}”' for constraint in constraints)}")
+    if " and " in (request.task.owner or "") and not constraints:
+        steps.insert(0, f"Agree how {request.task.owner} will divide the work.")
     requester = find_requester(request)
     if requester and requester not in request.task.text:
         steps.append(f"Let {requester} know that it is done.")

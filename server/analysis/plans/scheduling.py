@@ -12,6 +12,7 @@ from analysis.plans.source_context import find_requester
 MIN_STEP_COUNT = 3
 # An overdue task gets one step more.
 MAX_STEP_COUNT = 6
+MIN_MIDPOINT_DAY_COUNT = 7
 
 
 def schedule_steps(steps: Sequence[str], request: PlanRequest) -> list[str]:
@@ -22,13 +23,19 @@ def schedule_steps(steps: Sequence[str], request: PlanRequest) -> list[str]:
     if due_date < request.today:
         requester = find_requester(request)
         action = f"Agree a new date with {requester}" if requester else "Set a new date and tell anyone who is waiting"
-        return [f"This was due on {format_date(due_date)}. {action}.", *steps]
-    days = [get_step_date(request.today, due_date, (index + 1) / len(steps)) for index in range(len(steps))]
-    next_days = [*days[1:], None]
-    return [
-        step if day == next_day else f"{step} {'Finish' if day == due_date else 'Do this'} by {format_date(day)}."
-        for step, day, next_day in zip(steps, days, next_days, strict=True)
-    ]
+        return [f"This was due on {format_date(due_date, today=request.today)}. {action}.", *steps]
+    dated_steps = list(steps)
+    for day, index in select_checkpoints(len(steps), today=request.today, due_date=due_date).items():
+        action = "Finish" if day == due_date else "Aim to do this"
+        dated_steps[index] += f" {action} by {format_date(day, today=request.today)}."
+    return dated_steps
+
+
+def select_checkpoints(step_count: int, *, today: date, due_date: date) -> dict[date, int]:
+    """Map up to three days to the index of the last step to be done by each."""
+    has_midpoint = (due_date - today).days >= MIN_MIDPOINT_DAY_COUNT
+    indexes = (0, step_count // 2 if has_midpoint else 0, step_count - 1)
+    return {get_step_date(today, due_date, (index + 1) / step_count): index for index in indexes}
 
 
 def get_step_date(today: date, due_date: date, progress: float) -> date:

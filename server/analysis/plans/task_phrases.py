@@ -30,15 +30,21 @@ def parse_task(text: str) -> TaskPhrases:
     verb, rest = " ".join(token.word for token in tokens[:verb_length]), tokens[verb_length:]
     if len(rest) > 1 and rest[0].word == "and":
         rest = rest[1 + measure_verb(rest[1:]) :]
-    first_phrase = take_noun_phrase(rest)
+    object_phrase, recipient = split_objects(verb, rest)
     topic = find_prepositional_object(rest, ("about", "regarding", "re"))
-    if verb in WORDS["addressing_verb"] and is_party(first_phrase, allow_unknown=verb not in WORDS["giving_verb"]):
-        second_phrase = () if first_phrase[-1].punctuation else take_noun_phrase(rest[len(first_phrase) :])
-        return TaskPhrases(tokens, verb, second_phrase, first_phrase, topic)
-    recipient = find_prepositional_object(
-        rest, ("to", "with", "from") if verb in WORDS["getting_verb"] else ("to", "with")
-    )
-    return TaskPhrases(tokens, verb, first_phrase, recipient if is_party(recipient) else (), topic)
+    return TaskPhrases(tokens, verb.removeprefix("re-"), object_phrase, recipient, topic)
+
+
+def split_objects(verb: str, tokens: Phrase) -> tuple[Phrase, Phrase]:
+    """Return "the report" and "Ana" for both "Ana the report" and "the report to Ana"."""
+    first_phrase = take_noun_phrase(tokens)
+    if first_phrase and verb in WORDS["addressing_verb"]:
+        second_phrase = () if first_phrase[-1].punctuation else take_noun_phrase(tokens[len(first_phrase) :])
+        allow_unknown = bool(second_phrase) or verb not in WORDS["giving_verb"]
+        if is_party(first_phrase, allow_unknown=allow_unknown) and (second_phrase or verb != "get"):
+            return second_phrase, first_phrase
+    recipient = find_prepositional_object(tokens, ("from",) if verb in WORDS["getting_verb"] else ("to", "with"))
+    return first_phrase, recipient if is_party(recipient, allow_unknown=verb in ("send", "email", "forward")) else ()
 
 
 def measure_verb(tokens: Phrase) -> int:
@@ -50,7 +56,7 @@ def measure_verb(tokens: Phrase) -> int:
     if " ".join(words) in known_verbs or (is_base_verb(words[0]) and words[1] in WORDS["particle"]):
         return 2
     is_other_verb = words[1] in WORDS["determiner"] or (is_base_verb(words[0]) and tokens[0].tag.startswith("VB"))
-    return int(words[1] != "'s" and (words[0] in known_verbs or is_other_verb))
+    return int(words[1] != "'s" and (words[0].removeprefix("re-") in known_verbs or is_other_verb))
 
 
 def take_noun_phrase(tokens: Phrase) -> Phrase:
@@ -60,9 +66,8 @@ def take_noun_phrase(tokens: Phrase) -> Phrase:
             index and token.word in WORDS["determiner"] and tokens[index - 1].word not in ("of", "all", "and")
         )
         is_next_action = token.word == "and" and measure_verb(tokens[index + 1 :])
-        if token.word in WORDS["phrase_boundary"] | WORDS["particle"] or is_next_phrase or is_next_action:
-            return tokens[:index]
-        if token.opening_punctuation == "(":
+        is_boundary = token.word in WORDS["phrase_boundary"] | WORDS["particle"] and token.text != "Will"
+        if is_boundary or is_next_phrase or is_next_action or token.opening_punctuation == "(":
             return tokens[:index]
         if token.punctuation.strip("'’\"”") and token.word not in WORDS["title"] and token.tag not in ("JJ", "VBN"):
             return tokens[: index + 1]

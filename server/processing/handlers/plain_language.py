@@ -1,11 +1,9 @@
 """The plain version of a brief. It is stored beside the original, so that switching between them needs no job."""
 
-from collections.abc import Mapping
-
 from django.utils import timezone
 
 from billing.services.ledger import release_run
-from briefs.lines import Line, iterate_lines
+from briefs.lines import iterate_lines
 from briefs.services.records import replace_content, save_records
 from common.errors import ApiError, ErrorCode
 from processing.brief_reader import BriefReader
@@ -13,6 +11,7 @@ from processing.jobs.steps import complete_job
 from processing.languages.output import OutputTranslator
 from processing.models import Step
 from processing.results.lines import list_source_texts, map_lines, translate_sections
+from processing.results.plain_lines import simplify_line, write_plain_texts
 from processing.selectors import get_job_brief
 from processing.writer import get_writer
 
@@ -20,10 +19,8 @@ from processing.writer import get_writer
 def simplify_brief(step: Step) -> None:
     brief, content = get_job_brief(step.job)
     reader = BriefReader(brief)
-    lines = list(iterate_lines(content.sections))
-    texts = list(dict.fromkeys(map(get_wording, lines)))
-    results = get_writer().simplify_texts(texts, segments=reader.segments, names=reader.names)
-    plain_texts = dict(zip(texts, results, strict=True))
+    plain_texts = write_plain_texts(content.sections, get_writer(), segments=reader.segments, names=reader.names)
+    lines = iterate_lines(content.sections)
     generated_lines = [line for line in lines if line["id"] not in brief.line_edits and reader.is_current_line(line)]
     if all(simplify_line(line, plain_texts) == line for line in generated_lines):
         raise ApiError(ErrorCode.NOTHING_TO_SIMPLIFY, f"brief_id={brief.id} has no line that would change")
@@ -47,14 +44,3 @@ def simplify_brief(step: Step) -> None:
         brief.accept_write("shows_original", written_at=timezone.now())
         brief.shows_original = False
         save_records(brief)
-
-
-def get_wording(line: Line) -> str:
-    """Of a key number only the label is rewritten, never the value."""
-    return line["source_label"] or line["source_text"]
-
-
-def simplify_line(line: Line, plain_texts: Mapping[str, str]) -> Line:
-    """A line of a session that was merged while the job ran has no plain text, and stays as it is."""
-    text = plain_texts.get(get_wording(line), get_wording(line))
-    return {**line, "source_label": text} if line["source_label"] else {**line, "source_text": text}
