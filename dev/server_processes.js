@@ -49,6 +49,7 @@ function listServerProcesses({host, port, env}) {
       env,
     ),
     defineWorker('speech'),
+    defineWorker('meetings', '--concurrency 1'),
     defineWorker('documents', '--concurrency 2'),
     defineWorker('interactive', '--beat --concurrency 2'),
   ];

@@ -1,9 +1,19 @@
+from collections.abc import Callable
 from typing import Any
 
 from django.conf import settings
+from django.http import HttpRequest, HttpResponse
+from django.utils.decorators import sync_and_async_middleware
+from django.views.decorators.cache import cache_control
 
 from common.error_handlers import build_error_response
 from common.errors import ApiError, ErrorCode
+
+
+@sync_and_async_middleware
+def forbid_caching(get_response: Callable[[HttpRequest], HttpResponse]) -> Callable[[HttpRequest], HttpResponse]:
+    """A phone's HTTP cache would keep transcripts on disk after a sign-out."""
+    return cache_control(no_store=True)(get_response)
 
 
 class BodyTooLargeError(Exception):

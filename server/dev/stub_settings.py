@@ -5,4 +5,4 @@ from dev.settings import *
 DOWNLOAD_MODELS = False
 STAGE_HANDLERS = "dev.stub_pipeline.HANDLERS"
 TRANSLATOR_FACTORY = "dev.translator.TaggingTranslator"
-WORKER_WARM_UP = None
+WARM_UP_WORKERS = False

@@ -3,12 +3,12 @@ from typing import Any
 from celery import current_app, shared_task
 from celery.signals import worker_process_init
 from django.conf import settings
-from django.utils.module_loading import import_string
 
 from processing.jobs.chunk_storage import delete_unused_chunks
 from processing.jobs.execution import run_next_step
 from processing.jobs.guests import purge_idle_guests
 from processing.jobs.recovery import recover_steps
+from processing.warm_up import load_models
 
 # Ends a step that hangs while its lease is still being renewed. The longest normal step is the OCR of a scanned PDF.
 STEP_TIME_LIMIT_SECONDS = 45 * 60
@@ -36,6 +36,5 @@ def purge_guest_records() -> None:
 
 @worker_process_init.connect
 def warm_up_worker_process(**kwargs: Any) -> None:
-    """The function is imported by name, since the API imports this module too and needs no models."""
-    if settings.WORKER_WARM_UP:
-        import_string(settings.WORKER_WARM_UP)(current_app.amqp.queues.consume_from.keys())
+    if settings.WARM_UP_WORKERS:
+        load_models(current_app.amqp.queues.consume_from.keys())

@@ -22,7 +22,7 @@ def build_audio_response(upload: Upload, *, range_header: str) -> StreamingHttpR
         stream_range(upload, start=start, end=end),
         status=206 if byte_range else 200,
         content_type=AUDIO_CONTENT_TYPES[upload.file_type],
-        headers={"Accept-Ranges": "bytes", "Content-Length": str(end - start), "Cache-Control": "no-store"},
+        headers={"Accept-Ranges": "bytes", "Content-Length": str(end - start)},
     )
     if byte_range:
         response["Content-Range"] = f"bytes {start}-{end - 1}/{upload.length}"

@@ -28,7 +28,7 @@ def describe_header(name: str, value_type: type, **options: Any) -> OpenApiParam
 class TusView(APIView):
     @property
     def default_response_headers(self) -> dict[str, str]:
-        return {**super().default_response_headers, "Tus-Resumable": TUS_VERSION, "Cache-Control": "no-store"}
+        return {**super().default_response_headers, "Tus-Resumable": TUS_VERSION}
 
     def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
         super().initial(request, *args, **kwargs)

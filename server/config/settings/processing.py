@@ -15,6 +15,6 @@ LANGUAGE_MODEL_NAME = env.str("LANGUAGE_MODEL_NAME", default="llama3.1")
 
 STAGE_HANDLERS = "processing.handlers.HANDLERS"
 TRANSLATOR_FACTORY = "processing.languages.translator.create_neural_translator"
-WORKER_WARM_UP: str | None = "processing.warm_up.load_models"
+WARM_UP_WORKERS = True
 # A step whose worker has been silent for this long is given to another worker.
 STEP_LEASE_SECONDS = 20

@@ -1,18 +1,21 @@
 """The steps of `speech`, with one Celery task per audio chunk."""
 
 import json
-from collections import defaultdict
+from collections.abc import Sequence
 from functools import partial
+from itertools import groupby
+from operator import itemgetter
 
 from django.conf import settings
 
 import speech
 from common.errors import ApiError, ErrorCode
 from processing.jobs.chunk_storage import read_chunk, save_chunk
-from processing.jobs.scheduling import enqueue_steps
+from processing.jobs.scheduling import ArgumentsByChunk, enqueue_steps
 from processing.jobs.stages import Stage
 from processing.jobs.steps import complete_step, load_outputs, lock_step
 from processing.models import Job, Step
+from speech.recognizers import ENGLISH, has_multilingual_model
 from uploads.models import Upload
 from uploads.storage import download_upload
 
@@ -52,20 +55,42 @@ def extract_features(step: Step) -> None:
 def assign_speakers(step: Step) -> None:
     outputs = load_outputs(step.job, Stage.EXTRACT_FEATURES)
     spans = speech.plan_spans([speech.ChunkFeatures.from_bytes(output) for output in outputs])
-    language = speech.resolve_language(
-        spans,
-        load_chunk=partial(load_chunk, step.job),
-        requested_language=step.job.parameters["source_language"],
-        model_directory=settings.MODEL_DIRECTORY,
+    requested_language = step.job.parameters["source_language"]
+    # With only an English model, detection can refuse but not choose, so the transcription need not wait for it.
+    assumes_english = requested_language == speech.AUTO_LANGUAGE and not has_multilingual_model(
+        settings.MODEL_DIRECTORY
     )
-    spans_by_chunk = defaultdict(list)
-    for span in spans:
-        spans_by_chunk[span["chunk_index"]].append(span)
+    language = ENGLISH if assumes_english else resolve_language(step.job, spans, requested_language)
     with lock_step(step) as job:
         job.parameters["source_language"] = language
         job.save()
-        enqueue_steps(job, Stage.TRANSCRIBE_SPEECH, {index: {"spans": item} for index, item in spans_by_chunk.items()})
+        if assumes_english:
+            enqueue_steps(job, Stage.CONFIRM_ENGLISH, {0: {"spans": spans}})
+        enqueue_steps(job, Stage.TRANSCRIBE_SPEECH, group_spans_by_chunk(spans))
         complete_step(step)
+
+
+def resolve_language(job: Job, spans: Sequence[speech.Span], requested_language: str) -> str:
+    return speech.resolve_language(
+        spans,
+        load_chunk=partial(load_chunk, job),
+        requested_language=requested_language,
+        model_directory=settings.MODEL_DIRECTORY,
+    )
+
+
+def group_spans_by_chunk(spans: Sequence[speech.Span]) -> ArgumentsByChunk:
+    """The chunks with the most speech go first, so that the workers finish together."""
+    groups = [list(group) for _, group in groupby(spans, key=itemgetter("chunk_index"))]
+    groups.sort(key=lambda group: sum(span["end"] - span["start"] for span in group), reverse=True)
+    return {group[0]["chunk_index"]: {"spans": group} for group in groups}
+
+
+def confirm_english(step: Step) -> None:
+    language = resolve_language(step.job, step.arguments["spans"], speech.AUTO_LANGUAGE)
+    if language != ENGLISH:
+        raise ApiError(ErrorCode.LANGUAGE_UNAVAILABLE, f"{language=} needs the multilingual model on every worker")
+    complete_step(step)
 
 
 def transcribe_speech(step: Step) -> None:

@@ -29,7 +29,7 @@ def enqueue_stage(job: Job, stage: Stage) -> None:
 
 
 def enqueue_steps(job: Job, stage: Stage, arguments_by_chunk: ArgumentsByChunk) -> None:
-    """A step that an earlier attempt has already added is left as it is."""
+    """The steps start in the mapping's order. One that an earlier attempt has already added is left as it is."""
     queue = get_stage_options(stage).queue.value
     steps = [
         Step(
@@ -37,10 +37,10 @@ def enqueue_steps(job: Job, stage: Stage, arguments_by_chunk: ArgumentsByChunk) 
             stage=stage,
             chunk_index=chunk_index,
             queue=queue,
-            priority_time=timezone.now() + chunk_index * PRIORITY_DELAY_PER_CHUNK,
+            priority_time=timezone.now() + rank * PRIORITY_DELAY_PER_CHUNK,
             arguments=arguments,
         )
-        for chunk_index, arguments in arguments_by_chunk.items()
+        for rank, (chunk_index, arguments) in enumerate(arguments_by_chunk.items(), min(arguments_by_chunk, default=0))
     ]
     Step.objects.bulk_create(steps, ignore_conflicts=True)
     transaction.on_commit(lambda: notify_workers(queue, step_count=len(steps)), robust=True)

@@ -10,6 +10,7 @@ class Queue(StrEnum):
     """Each has its own workers, so that a question waits for neither a transcription nor OCR."""
 
     SPEECH = auto()
+    MEETINGS = auto()
     DOCUMENTS = auto()
     INTERACTIVE = auto()
 
@@ -18,6 +19,7 @@ class Stage(StrEnum):
     DECODE_AUDIO = auto()
     EXTRACT_FEATURES = auto()
     ASSIGN_SPEAKERS = auto()
+    CONFIRM_ENGLISH = auto()
     TRANSCRIBE_SPEECH = auto()
     WRITE_MEETING_BRIEF = auto()
     EXTRACT_TEXT = auto()
@@ -45,8 +47,9 @@ PIPELINE_OPTIONS = {
     Stage.DECODE_AUDIO: StageOptions(Queue.SPEECH, JobStatus.TRANSCRIBING, Stage.ASSIGN_SPEAKERS, (0, 0.03)),
     Stage.EXTRACT_FEATURES: StageOptions(Queue.SPEECH, JobStatus.TRANSCRIBING, Stage.ASSIGN_SPEAKERS, (0.03, 0.22)),
     Stage.ASSIGN_SPEAKERS: StageOptions(Queue.SPEECH, JobStatus.TRANSCRIBING, Stage.WRITE_MEETING_BRIEF, (0.22, 0.25)),
+    Stage.CONFIRM_ENGLISH: StageOptions(Queue.SPEECH, JobStatus.TRANSCRIBING, Stage.WRITE_MEETING_BRIEF, (0.25, 0.26)),
     Stage.TRANSCRIBE_SPEECH: StageOptions(Queue.SPEECH, JobStatus.TRANSCRIBING, Stage.WRITE_MEETING_BRIEF, (0.25, 1)),
-    Stage.WRITE_MEETING_BRIEF: StageOptions(Queue.SPEECH),
+    Stage.WRITE_MEETING_BRIEF: StageOptions(Queue.MEETINGS),
     Stage.EXTRACT_TEXT: StageOptions(Queue.DOCUMENTS, JobStatus.TRANSCRIBING, Stage.WRITE_DOCUMENT_BRIEF),
     Stage.WRITE_DOCUMENT_BRIEF: StageOptions(Queue.DOCUMENTS),
 }

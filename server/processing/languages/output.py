@@ -17,16 +17,16 @@ class OutputTranslator:
         self._translations: dict[str, str] = {"": ""}
 
     def preload_texts(self, english_texts: Iterable[str]) -> None:
-        """Raises TranslationUnavailableError."""
-        texts = sorted(set(english_texts) - self._translations.keys())
-        if texts:
-            names = self._names.union(*map(find_english_names, texts))
-            translations = translate_from_english(texts, language=self.language, names=names)
-            self._translations.update(zip(texts, translations, strict=True))
+        """Translates line by line, which keeps the shape of a list. Raises TranslationUnavailableError."""
+        lines = sorted({line for text in english_texts for line in text.splitlines()} - self._translations.keys())
+        if lines:
+            names = self._names.union(*map(find_english_names, lines))
+            translations = translate_from_english(lines, language=self.language, names=names)
+            self._translations.update(zip(lines, translations, strict=True))
 
     def translate_texts(self, english_texts: Sequence[str]) -> list[str]:
         self.preload_texts(english_texts)
-        return [self._translations[text] for text in english_texts]
+        return ["\n".join(self._translations[line] for line in text.splitlines()) for text in english_texts]
 
     def translate_text(self, english_text: str) -> str:
         return self.translate_texts([english_text])[0]

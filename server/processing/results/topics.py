@@ -8,9 +8,8 @@ from django.utils import timezone
 from accounts.models import User
 from analysis.topics import propose_topic_key
 from analysis.types import Segment
-from briefs.models import Brief, BriefKind
+from briefs.models import Brief, BriefKind, TranscriptSegment
 from processing.languages.source_text import SourceText
-from processing.results.sessions import convert_to_english_segments, load_segments
 
 MERGE_WINDOW = timedelta(days=30)
 # A daily stand-up is represented by its latest sessions, which bounds the time under the lock.
@@ -31,4 +30,7 @@ def match_topic(user: User, source: SourceText) -> tuple[str, Brief | None]:
 
 
 def load_latest_segments(brief: Brief) -> list[Segment]:
-    return convert_to_english_segments(load_segments(brief.sessions.reverse()[:MAX_COMPARED_SESSION_COUNT]))
+    """Builds no model instances, since a busy user's month has tens of thousands of segments."""
+    segments = TranscriptSegment.objects.filter(session__in=brief.sessions.reverse()[:MAX_COMPARED_SESSION_COUNT])
+    rows = segments.order_by("session__recorded_at", "index").values_list("english_text", "text", "speaker__name")
+    return [Segment(english_text or text, speaker=name) for english_text, text, name in rows]

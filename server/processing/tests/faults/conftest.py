@@ -33,6 +33,7 @@ def cluster(database_proxy, tmp_path_factory):
         }
         cluster.start_redis()
         cluster.start_worker("speech", "--concurrency 1")
+        cluster.start_worker("meetings", "--concurrency 1")
         cluster.start_worker("interactive", "--concurrency 1 --beat")
         cluster.start_api()
         yield cluster

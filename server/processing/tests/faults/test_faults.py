@@ -196,7 +196,7 @@ def test_logs_hold_no_transcript_text_code_or_token(cluster, client, set_flag):
     with client.open_event_socket(), set_flag("raise_once"):
         assert_processed_once(client, start_recording(client))
 
-    logs = "".join(map(cluster.read_log, ["api", "speech", "interactive"]))
+    logs = "".join(map(cluster.read_log, ["api", "speech", "meetings", "interactive"]))
     assert "POST /auth/verify" in logs
     assert "ValueError" in logs
     assert not re.search(rf"the report|\b{cluster.read_latest_code()}\b|{re.escape(client.access_token)}", logs)
