@@ -55,3 +55,17 @@ test('a transfer to a new Android phone leaves out the file of the Keychain libr
 
   expect(excludedPaths).toEqual([`datastore/${storeName}.preferences_pb`]);
 });
+
+test('the Xcode project compiles the scene delegate that Info.plist names', () => {
+  const [className] = findMatches(
+    'ios/Afterword/Info.plist',
+    /UISceneDelegateClassName<\/key>\s*<string>.+\.(\w+)</g,
+  );
+
+  const sourceNames = findMatches(
+    'ios/Afterword.xcodeproj/project.pbxproj',
+    /(\w+)\.swift in Sources \*\/,/g,
+  );
+
+  expect(sourceNames).toContain(className);
+});
