@@ -3,6 +3,8 @@
 import re
 import string
 
+from documents.wrapping import is_function_word
+
 # OCR noise consists of short runs of Latin letters and marks, so any text in a script from Hebrew onwards counts.
 WELL_FORMED_PATTERN = re.compile(r"[^\W\d_]{4,}|\d[\d.,/:-]{2,}|[\u0590-\u1fff\u3040-\ud7af]")
 REPEATED_LETTER_PATTERN = re.compile(r"([a-z])\1\1", re.IGNORECASE)
@@ -19,4 +21,5 @@ def is_legible(text: str) -> bool:
 
 
 def is_well_formed(token: str) -> bool:
-    return bool(WELL_FORMED_PATTERN.search(token)) and not REPEATED_LETTER_PATTERN.search(token)
+    is_short_word = len(token) > 1 and token.isalpha() and (is_function_word(token) or not token.isascii())
+    return is_short_word or (bool(WELL_FORMED_PATTERN.search(token)) and not REPEATED_LETTER_PATTERN.search(token))

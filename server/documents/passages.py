@@ -15,7 +15,7 @@ from documents.wrapping import is_continuation, join_lines
 
 TARGET_PASSAGE_LENGTH = 700
 MAX_PASSAGE_LENGTH = 2000
-MIN_REMAINDER_LENGTH = 200
+MIN_PART_LENGTH = 150
 MIN_INTERRUPTED_LENGTH = 30
 MIN_PROSE_LENGTH = 70
 
@@ -65,7 +65,10 @@ def split_paragraph(text: str) -> Iterator[str]:
     passage_start = 0
     if len(text) > TARGET_PASSAGE_LENGTH:
         for start, end in find_sentence_ranges(text)[1:]:
-            if end - passage_start > TARGET_PASSAGE_LENGTH and len(text) - start >= MIN_REMAINDER_LENGTH:
+            if (
+                end - passage_start > TARGET_PASSAGE_LENGTH
+                and min(start - passage_start, len(text) - start) >= MIN_PART_LENGTH
+            ):
                 yield from split_long_sentence(text[passage_start:start].rstrip())
                 passage_start = start
     yield from split_long_sentence(text[passage_start:])

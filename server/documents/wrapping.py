@@ -36,8 +36,11 @@ def is_unfinished(line: str) -> bool:
     last_word = line.rpartition(" ")[2]
     if BROKEN_WORD_PATTERN.search(last_word[-2:]):
         return True
-    is_word = last_word.isalpha() and not last_word.isupper()
-    return is_word and zipf_frequency(last_word, "en") >= FUNCTION_WORD_FREQUENCY
+    return is_function_word(last_word) and not last_word.isupper()
+
+
+def is_function_word(word: str) -> bool:
+    return word.isalpha() and zipf_frequency(word, "en") >= FUNCTION_WORD_FREQUENCY
 
 
 def join_lines(lines: Sequence[str]) -> str:

@@ -139,8 +139,8 @@ def get_row_subject(row: Statement) -> str:
 def write_concern(concern: Concern) -> BriefLine:
     statement, previous = concern.statement, concern.previous
     text, indexes = statement.text, [statement.segment_index]
-    if statement.is_row:
-        text = get_row_subject(statement) if get_section_kind(statement) else "; ".join(statement.cells)
+    if statement.is_row and get_section_kind(statement):
+        text = get_row_subject(statement)
     elif statement.lead_in and text[0].islower():
         text = f"{statement.lead_in.text.rstrip(':')} {text}"
         indexes.append(statement.lead_in.segment_index)

@@ -4,13 +4,13 @@ import math
 from collections import Counter
 from collections.abc import Collection, Sequence
 
-from analysis.document_briefs.bills import find_total
+from analysis.document_briefs.introductions import introduce_document
 from analysis.document_briefs.key_numbers import KeyNumber
 from analysis.document_briefs.profile import Profile
 from analysis.document_briefs.quantities import DATE_PATTERN
 from analysis.document_briefs.statements import Statement
 from analysis.document_briefs.vocabulary import WORDS, get_class_pattern, has_phrase
-from analysis.document_briefs.wording import MAX_LINE_LENGTH, convert_to_sentence_case, lower_first, write_line
+from analysis.document_briefs.wording import MAX_LINE_LENGTH, write_line
 from analysis.passages import has_final_mark
 from analysis.text import get_content_stems
 from analysis.types import BriefLine
@@ -24,29 +24,27 @@ MIN_WORD_COUNT = 5
 MAX_SHARED_STEM_FRACTION = 0.6
 # A long document is summarized from its opening and from sections such as "Conclusions".
 MAX_CANDIDATE_COUNT = 150
-MAX_LISTED_ITEM_COUNT = 3
 
 
 def write_gist(
     profile: Profile, statements: Sequence[Statement], numbers: Sequence[KeyNumber], concerns: Collection[Statement]
 ) -> list[BriefLine]:
-    introduction = introduce_contract(profile) or introduce_bill(profile, numbers)
-    lines = [introduction] if introduction else []
-    if introduction and not profile.has_type("contract_type"):
-        lines += describe_items(numbers)
-    candidates = [
-        statement for statement in list_candidates(statements) if not (introduction and is_preamble(statement, profile))
-    ]
+    candidates = list_candidates(statements)
+    lines = introduce_document(profile, numbers, has_prose=len(candidates) >= MIN_SENTENCE_COUNT)
+    if lines:
+        candidates = [statement for statement in candidates if not is_preamble(statement, profile)]
     lines += map(quote_statement, select_sentences(score_sentences(candidates, numbers, concerns), lines))
-    if len(lines) < MIN_SENTENCE_COUNT and not introduction and profile.caption and profile.issuer:
-        lines[:0] = (
-            [build_introduction(profile.caption, {"from": profile.issuer})] if profile.has_type("document_type") else []
-        )
-    fields = [number for number in sorted(numbers, key=lambda number: -number.score) if number.statement.fields]
-    unused_fields = (number for number in fields if not any(number.value in line.text for line in lines))
-    while len(lines) < MIN_SENTENCE_COUNT and (number := next(unused_fields, None)):
-        lines.append(BriefLine(f"{number.label}: {number.value}.", (number.statement.segment_index,)))
+    lines += quote_fields(numbers, lines)[: max(0, MIN_SENTENCE_COUNT - len(lines))]
     return lines or list(map(quote_statement, statements[:MIN_SENTENCE_COUNT]))
+
+
+def quote_fields(numbers: Sequence[KeyNumber], written_lines: Sequence[BriefLine]) -> list[BriefLine]:
+    """A form has fields in place of sentences."""
+    return [
+        BriefLine(f"{number.label}: {number.value}.", (number.statement.segment_index,))
+        for number in sorted(numbers, key=lambda number: -number.score)
+        if number.statement.fields and not any(number.value in line.text for line in written_lines)
+    ]
 
 
 def is_preamble(statement: Statement, profile: Profile) -> bool:
@@ -62,48 +60,6 @@ def is_boilerplate(statement: Statement) -> bool:
 
 def quote_statement(statement: Statement) -> BriefLine:
     return BriefLine(write_line(statement.text), (statement.segment_index,))
-
-
-def introduce_contract(profile: Profile) -> BriefLine | None:
-    if not (profile.caption and profile.parties and profile.has_type("contract_type")):
-        return None
-    first, second = profile.parties
-    return build_introduction(profile.caption, {"between": first, "and": second})
-
-
-def introduce_bill(profile: Profile, numbers: Sequence[KeyNumber]) -> BriefLine | None:
-    total = find_total(numbers)
-    if not (profile.caption and total and (profile.has_type("bill_type") or profile.has_type("price_type"))):
-        return None
-    amount = BriefLine(total.value, (total.statement.segment_index,))
-    return build_introduction(profile.caption, {"for": amount, "from": profile.issuer, "to": profile.recipient})
-
-
-def build_introduction(caption: BriefLine, parts_by_preposition: dict[str, BriefLine | None]) -> BriefLine:
-    """Example: "This is an invoice for $900 from Acme Ltd."."""
-    *_, last_type = get_class_pattern("document_type").finditer(caption.text)
-    name = lower_first(convert_to_sentence_case(caption.text[: last_type.end()])).removeprefix("your ")
-    opening = "These are the" if name.endswith("s") else "This is an" if name[0] in "aeio" else "This is a"
-    parts = {preposition: part for preposition, part in parts_by_preposition.items() if part}
-    text = " ".join([opening, name, *(f"{preposition} {part.text}" for preposition, part in parts.items())])
-    return BriefLine(write_line(text), tuple(dict.fromkeys(part.segment_indexes[0] for part in parts.values())))
-
-
-def describe_items(numbers: Sequence[KeyNumber]) -> list[BriefLine]:
-    """Names the first items of an invoice or a quote."""
-    items = [
-        number
-        for number in numbers
-        if number.kind == "money"
-        and (number.statement.fields or number.statement.is_row)
-        and not has_final_mark(number.statement.text)
-        and not has_phrase(number.label, "summary_label")
-    ]
-    if len(items) < 2:
-        return []
-    *names, last_name = [f"{lower_first(item.label)} ({item.value})" for item in items[:MAX_LISTED_ITEM_COUNT]]
-    text = f"Items include: {', '.join(names)} and {last_name}."
-    return [BriefLine(text, tuple(item.statement.segment_index for item in items[:MAX_LISTED_ITEM_COUNT]))]
 
 
 def list_candidates(statements: Sequence[Statement]) -> list[Statement]:

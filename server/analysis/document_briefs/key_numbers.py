@@ -10,7 +10,7 @@ from analysis.document_briefs.labels import find_label, is_informative
 from analysis.document_briefs.quantities import Quantity, QuantityKind, find_quantities
 from analysis.document_briefs.statements import Statement
 from analysis.document_briefs.vocabulary import WORDS, has_phrase
-from analysis.document_briefs.wording import convert_to_sentence_case, truncate_text
+from analysis.document_briefs.wording import convert_to_sentence_case, lower_first, truncate_text
 
 MAX_KEY_NUMBER_COUNT = 8
 MAX_LABEL_LENGTH = 48
@@ -20,7 +20,9 @@ SCORES_BY_KIND = {"money": 3, "percentage": 2.5, "duration": 2.5, "date": 2.5, "
 SCORES_BY_LABEL_CLASS = {"minor_label": -1.5, "principal_label": 3, "notable_label": 1.5}
 ADJECTIVES_BY_PERIOD = {"month": "monthly", "year": "annual", "annum": "annual", "week": "weekly", "hour": "hourly"}
 # In a field or a cell, the label supplies the unit. A long run of digits is an identifier.
-BARE_NUMBER_PATTERN = re.compile(r"-?(?:[1-9]\d{0,2}(?:,\d{3})*(?:\.\d+)?|\d+\.\d+)")
+_BARE_NUMBER = r"(?:[1-9]\d{0,2}(?:,\d{3})*(?:\.\d+)?|\d+\.\d+)"
+BARE_NUMBER_PATTERN = re.compile(rf"-?{_BARE_NUMBER}(?: [–-] {_BARE_NUMBER})?")
+VALUE_PREFIXES = WORDS["bound"] | WORDS["approximation"] | WORDS["weekday"] | {"net"}
 DESCRIPTION_TAIL_PATTERN = re.compile(r",| \(| [–—-] | (?:including|with|for|at|to|from) ")
 
 
@@ -93,28 +95,28 @@ def read_prose_quantity(statement: Statement, quantity: Quantity) -> KeyNumber |
 
 
 def read_field(label: str, value: str, statement: Statement) -> KeyNumber | None:
-    """Examples: "Deposit: $900", "Guests: 4"."""
+    """Example: "Deposit: $900". The value must start with the quantity."""
     value = value.rstrip(". ")
     quantity = next(iter(find_quantities(value)), None)
     if not is_informative(label) and label.lower() not in ("amount", "terms"):
         return None
     if quantity is None or quantity.kind == "count":
-        is_identifier = has_phrase(label, "identifier") or label.lower().endswith(
-            ("number", "#", *WORDS["numbered_item"])
-        )
-        if is_identifier or not BARE_NUMBER_PATTERN.fullmatch(value):
-            return None
-        return KeyNumber(format_label(label), value, "money" if re.search(r"\.\d\d$", value) else "count", statement)
-    if value[: quantity.start].strip().lower() not in {
-        "",
-        "net",
-        *WORDS["bound"],
-        *WORDS["approximation"],
-        *WORDS["weekday"],
-    }:
+        return read_bare_number(label, value, statement)
+    prefix = value[: quantity.start]
+    if prefix and prefix.strip(" ,").lower() not in VALUE_PREFIXES:
         return None
-    text = value if len(value) <= MAX_FIELD_VALUE_LENGTH else value[: quantity.start] + quantity.value + quantity.rate
+    text = value if len(value) <= MAX_FIELD_VALUE_LENGTH else prefix + quantity.value + quantity.rate
     return KeyNumber(format_label(label), text, quantity.kind, statement)
+
+
+def read_bare_number(label: str, value: str, statement: Statement) -> KeyNumber | None:
+    """Examples: "Guests: 4" and "Total: 20.57", but not "Room: 204"."""
+    is_identifier = has_phrase(label, "identifier") or label.lower().split()[-1] in WORDS["numbered_item"]
+    if is_identifier or "#" in label or "=" in label or not BARE_NUMBER_PATTERN.fullmatch(value):
+        return None
+    if statement.heading.lower().endswith(("contents", "index")):
+        return None
+    return KeyNumber(format_label(label), value, "money" if re.search(r"\.\d\d$", value) else "count", statement)
 
 
 def read_row(row: Statement) -> Iterator[KeyNumber]:
@@ -132,7 +134,7 @@ def read_row(row: Statement) -> Iterator[KeyNumber]:
         return
     column, number = max(numbers if numbers[0][0] else numbers[::-1], key=lambda pair: rank_column(*pair))
     is_implied = column.lower() in ("", "amount", "total", "line total", "value", "price", "cost")
-    label = number.label if is_implied else f"{number.label} ({column})"
+    label = number.label if is_implied else f"{number.label}, {lower_first(column)}"
     yield KeyNumber(label, number.value, number.kind, row)
 
 

@@ -1,4 +1,4 @@
-"""Splits passages into statements: sentences, fields and table rows, each with its place in the document."""
+"""Splits passages into statements: sentences, fields and table rows, each with its position and heading."""
 
 import re
 from collections.abc import Iterator, Sequence
@@ -13,9 +13,11 @@ from analysis.types import EvidenceSpan, Segment, SpanKind
 
 FIELD_PATTERN = re.compile(r"(?P<label>[^\W_][^:]{0,70}): +(?P<value>.+)")
 FINAL_AMOUNT_PATTERN = re.compile(
-    r"(?P<label>[^\W_][^:$£€]{1,60}?)[ .–—-]* (?P<value>-?[$£€]\s?[\d,.]*\d|[\d,]+\.\d\d)"
+    r"(?P<label>[^\W_][^:$£€]{1,60}?(?<!\.\d\d))[ .–—-]* (?P<value>-?[$£€]\s?[\d,.]*\d|[\d,]+\.\d\d)"
 )
 FOOTNOTE_MARK_PATTERN = re.compile(rf"(?<!\bm)(?<!\b[kc]m)[{SUPERSCRIPT_DIGITS}]")
+PAGE_REFERENCE_PATTERN = re.compile(r" (\d{1,3})$")
+MIN_CONTENTS_LENGTH = 3
 MAX_LABEL_WORD_COUNT = 8
 MAX_RUN_IN_WORD_COUNT = 5
 
@@ -76,7 +78,10 @@ def split_field(text: str) -> tuple[str, str] | None:
 def build_statements(segments: Sequence[Segment]) -> list[Statement]:
     statements: list[Statement] = []
     heading, lead_in = "", None
+    contents_indexes = find_contents_entries(segments)
     for index, segment in enumerate(segments):
+        if index in contents_indexes:
+            continue
         if segment.is_heading:
             heading, lead_in = segment.text[get_marker_length(segment.text) :].rstrip(".:"), None
             # Bold type also sets off a demand such as "Please pay by 31 March".
@@ -91,6 +96,26 @@ def build_statements(segments: Sequence[Segment]) -> list[Statement]:
         if sentences and segment.text.endswith(":"):
             lead_in = statements[-1]
     return statements
+
+
+def find_contents_entries(segments: Sequence[Segment]) -> set[int]:
+    """Returns the indexes of a table of contents: consecutive passages that end in rising page numbers."""
+    runs: list[list[int]] = [[]]
+    previous_page, last_page = 0, segments[-1].page or 1
+    for index, segment in enumerate(segments):
+        match = PAGE_REFERENCE_PATTERN.search(segment.text[-5:])
+        page = int(match[1]) if match else 0
+        if page == 0 or page < previous_page:
+            runs.append([])
+        if page:
+            runs[-1].append(index)
+        previous_page = page
+    return {
+        index
+        for run in runs
+        if len(run) >= MIN_CONTENTS_LENGTH and (last_page > 2 or "contents" in segments[run[0] - 1].text.lower())
+        for index in run
+    }
 
 
 def split_sentences(text: str) -> Iterator[tuple[int, str]]:

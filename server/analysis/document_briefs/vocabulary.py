@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterable
 from functools import cache
+from itertools import groupby
 from pathlib import Path
 
 from analysis.action_items.vocabulary import WORDS as MEETING_WORDS
@@ -24,8 +25,14 @@ WORDS["function_word"] = frozenset().union(
 
 
 def build_alternation(phrases: Iterable[str]) -> str:
-    longest_first = sorted(phrases, key=lambda phrase: (-len(phrase), phrase))
-    return f"(?i:{'|'.join(map(re.escape, longest_first))})"
+    """Matches the longest phrase in any case. `re` tries alternatives one by one, so they are grouped by initial."""
+    groups = groupby(
+        sorted(phrases, key=lambda phrase: (phrase[0], -len(phrase), phrase)), key=lambda phrase: phrase[0]
+    )
+    branches = (
+        f"{re.escape(initial)}(?:{'|'.join(re.escape(phrase[1:]) for phrase in group)})" for initial, group in groups
+    )
+    return f"(?i:{'|'.join(branches)})"
 
 
 def compile_phrases(phrases: Iterable[str]) -> re.Pattern[str]:

@@ -3,6 +3,7 @@
 import re
 
 from analysis.document_briefs.vocabulary import WORDS, build_alternation
+from analysis.passages import CELL_SEPARATOR
 from analysis.text import capitalize_first, is_common_word
 
 _NUMBER_WORD = build_alternation(WORDS["number_word"])
@@ -28,7 +29,7 @@ def simplify_text(text: str) -> str:
 
 def write_line(text: str) -> str:
     """Returns a sentence that can stand alone. An ellipsis shows that the source goes on."""
-    text = simplify_text(convert_to_sentence_case(text) if text.isupper() else text)
+    text = simplify_text(convert_to_sentence_case(text) if text.isupper() else text).replace(CELL_SEPARATOR, "; ")
     if connective := CONNECTIVE_PATTERN.match(text):
         text = text[connective.end() :]
     text = capitalize_first(re.sub(r"(?:[;,] (?:and|or)|[;,:])$", "", text))

@@ -4,7 +4,7 @@ from collections.abc import Iterator, Sequence
 from itertools import pairwise
 from statistics import median_low
 
-from analysis.passages import LIST_MARKER_PATTERN
+from analysis.passages import LIST_MARKER_PATTERN, has_final_mark
 from documents.characters import is_numeric, normalize_text
 from documents.layout.boxes import TextBox, is_same_line, merge_boxes
 from documents.layout.direction import convert_to_logical_order
@@ -23,7 +23,7 @@ CURRENCY_SIGNS = ("$", "£", "€", "¥")
 
 def build_fragments(words: Sequence[TextBox]) -> list[TextBox]:
     """`words` are in drawing order, and the characters of each from left to right."""
-    lines = split_drawn_lines(words)
+    lines = split_drawn_lines([word for word in words if not is_leader(word)])
     groups = (
         group
         for index, line in enumerate(lines)
@@ -33,6 +33,11 @@ def build_fragments(words: Sequence[TextBox]) -> list[TextBox]:
     for index, fragment in enumerate(fragments):
         fragment.index = index
     return fragments
+
+
+def is_leader(word: TextBox) -> bool:
+    """Matches the dots between a label and its number."""
+    return not word.text.strip(".") and (word.has_space if len(word.text) == 1 else len(word.text) > len("..."))
 
 
 def is_justified(lines: Sequence[Sequence[TextBox]], index: int) -> bool:
@@ -62,11 +67,18 @@ def split_at_gaps(line: Sequence[TextBox]) -> Iterator[list[TextBox]]:
     min_cell_gap = compute_min_cell_gap(gaps)
     group = [line[0]]
     for gap, word in zip(gaps, line[1:], strict=True):
-        if gap > min_cell_gap and not (len(group) == 1 and is_prefix(group[0], word, is_first=group[0] is line[0])):
+        follows_prefix = len(group) == 1 and is_prefix(group[0], word, is_first=group[0] is line[0])
+        if gap > min_cell_gap and not follows_prefix and not is_sentence_gap(group[-1], word):
             yield group
             group = []
         group.append(word)
     yield group
+
+
+def is_sentence_gap(previous: TextBox, word: TextBox) -> bool:
+    """Typists and typesetters leave more space after a sentence, and justification widens it."""
+    is_boundary = has_final_mark(previous.text) and word.text[0].isalpha() and len(previous.text) > len("Ref.")
+    return is_boundary and measure_gap(previous, word) < MAX_JUSTIFIED_SPACE_WIDTH
 
 
 def measure_gap(previous: TextBox, word: TextBox) -> float:

@@ -1,5 +1,7 @@
+import io
 import zipfile
 import zlib
+from contextlib import closing
 from pathlib import Path
 
 from docx2python.bullets_and_numbering import BulletGenerator
@@ -8,7 +10,14 @@ from lxml import etree
 
 from documents.blocks import DocumentText
 from documents.errors import DocumentError
-from documents.limits import MAX_PAGE_COUNT, MAX_UNPACKED_SIZE, MAX_XML_SIZE, check_limit
+from documents.limits import (
+    MAX_CHARACTER_COUNT,
+    MAX_PAGE_COUNT,
+    MAX_PARAGRAPH_COUNT,
+    MAX_UNPACKED_SIZE,
+    MAX_XML_SIZE,
+    check_limit,
+)
 from documents.word.body import BodyReader
 from documents.word.elements import Element, get_attribute, get_name, get_property
 from documents.word.runs import RunReader
@@ -28,7 +37,8 @@ PACKAGE_ERRORS = (
 
 def read_docx(path: Path) -> DocumentText:
     try:
-        with DocxReader(path) as package:
+        # The reader's own context manager suppresses exceptions.
+        with closing(DocxReader(io.BytesIO(path.read_bytes()))) as package:
             check_archive(package.zipf)
             document = read_package(package)
     except PACKAGE_ERRORS as error:
@@ -52,6 +62,8 @@ def read_package(package: DocxReader) -> DocumentText:
     [root] = parse_parts(package, "officeDocument")
     if get_name(root) != "document":
         raise DocumentError("corrupt_file", f"root_element={get_name(root)} is not that of a Word document")
+    check_limit("paragraph_count", sum(1 for _ in root.iter("{*}p")), MAX_PARAGRAPH_COUNT)
+    check_limit("character_count", sum(len(element.text or "") for element in root.iter("{*}t")), MAX_CHARACTER_COUNT)
     notes = {
         (get_name(note), get_attribute(note, "id")): note
         for part in [*parse_parts(package, "footnotes"), *parse_parts(package, "endnotes")]

@@ -7,8 +7,7 @@ from dataclasses import asdict
 from django.conf import settings
 
 import documents
-from analysis.document_briefs import analyze_document
-from processing.drafting import SessionDraft, align_brief
+from processing.drafting import draft_document
 from processing.handlers.creation import build_session, get_reserved_brief, read_source
 from processing.handlers.transcription import get_job_upload
 from processing.jobs.scheduling import enqueue_steps
@@ -68,8 +67,7 @@ def write_document_brief(step: Step) -> None:
     source = read_source(step.job, documents.build_passages(document))
     session = build_session(step.job)
     session.page_count = document.page_count
-    brief = analyze_document(source.english_segments, reference_date=get_session_date(session))
-    draft = SessionDraft(source, align_brief(brief, source))
+    draft = draft_document(source, reference_date=get_session_date(session))
     translator = translate_draft(draft, language)
 
     with complete_job(step) as job:
