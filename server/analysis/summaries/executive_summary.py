@@ -8,11 +8,13 @@ from analysis.summaries.statements.grammar import is_whole_imperative
 from analysis.summaries.statements.phrases import Phrase, parse_imperative
 from analysis.summaries.statements.references import has_dangling_reference
 from analysis.summaries.transcript import Transcript
+from analysis.summaries.vocabulary import contains_phrase
 from analysis.text import capitalize_first, inflect_verb
 from analysis.types import ActionItem, BriefLine
 
 MAX_TOPIC_COUNT = 3
 MAX_NAMED_OUTCOME_COUNT = 2
+MAX_DECISION_WORD_COUNT = 20
 MAX_TASK_WORD_COUNT = 12
 MIN_LISTED_POINT_COUNT = 2
 CLOSING_SHARE = 0.15
@@ -62,15 +64,25 @@ def _describe_topics(key_phrases: Sequence[KeyPhrase], transcript: Transcript) -
 
 
 def _describe_decisions(decisions: Sequence[Line], transcript: Transcript) -> list[BriefLine]:
-    """Name the top decisions of one grammatical form. A line such as "We want large buttons" is quoted as it is."""
+    """Name the top decisions of one grammatical form. Only one that someone confirmed is reported as agreed."""
+    decisions = [line for line in decisions if not line.is_inferred] or decisions[:MAX_NAMED_OUTCOME_COUNT]
     imperatives = [line for line in decisions if line.is_imperative]
-    statements = [line for line in decisions if line.phrase.words[0] != "we"]
-    named = sort_by_time((imperatives or statements)[:MAX_NAMED_OUTCOME_COUNT])
+    statements = [
+        line for line in decisions if line.phrase.words[0] != "we" and not (line.is_inferred or _is_verdict(line))
+    ]
+    named = (imperatives or statements)[:MAX_NAMED_OUTCOME_COUNT]
     if not named:
         return list(write_lines(decisions[:1]))
-    opening = "The decision was" if transcript.is_memo else "It was agreed"
-    text = f"{opening} {_join_list([_write_complement(line) for line in named])}"
-    return [_build_sentence(text, [line.segment_indexes[0] for line in named])]
+    if sum(len(line.phrase) for line in named) > MAX_DECISION_WORD_COUNT:
+        named = named[:1]
+    opening = "The plan is" if named[0].is_inferred else "The decision was" if transcript.is_memo else "It was agreed"
+    text = f"{opening} {_join_list([_write_complement(line) for line in sort_by_time(named)])}"
+    return [_build_sentence(text, sorted(line.segment_indexes[0] for line in named))]
+
+
+def _is_verdict(decision: Line) -> bool:
+    """Match "The board approved the budget", which reports its own decision."""
+    return contains_phrase(decision.phrase.words, "decided") or contains_phrase(decision.phrase.words, "verdict")
 
 
 def _write_complement(decision: Line) -> str:
@@ -131,7 +143,8 @@ def _is_clear_assignment(item: ActionItem, phrase: Phrase, transcript: Transcrip
     if not phrase.subject_stems or transcript.has_misheard_word(phrase):
         return False
     is_at_end = item.segment_indexes[0] >= (1 - CLOSING_SHARE) * transcript.clauses[-1].segment_indexes[0]
-    return not transcript.is_long or (len(phrase.subject_stems) > 1 and (is_at_end or item.due_date is not None))
+    is_firm = item.due_date is not None or (is_at_end and item.owner is not None)
+    return not transcript.is_long or (is_firm and len(phrase.subject_stems) > 1)
 
 
 def _has_named_owner(item: ActionItem) -> bool:

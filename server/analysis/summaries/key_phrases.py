@@ -16,7 +16,9 @@ from analysis.text import STOP_WORDS, get_lemma, stem_word
 
 MAX_PHRASE_LENGTH = 3
 MAX_KEY_PHRASE_COUNT = 5
-MIN_MENTION_COUNT = 3
+MIN_MENTION_COUNT = 2
+MINOR_ROLE_SHARE = 0.5
+ICEBREAKER_RADIUS = 20
 MIN_RELATIVE_SCORE = 0.2
 ANNOUNCEMENT_WEIGHT = 2.0
 OPENING_WEIGHT = 3.0
@@ -64,7 +66,7 @@ def rank_key_phrases(
             verbs[segment_index].update(line.phrase.words[:1])
     mentions: dict[StemSequence, list[Mention]] = defaultdict(list)
     spoken_stem_count = 0
-    for clause in transcript.clauses:
+    for clause in _skip_icebreakers(transcript):
         excluded_words = name_words | verbs[clause.segment_indexes[0]]
         for mention in _find_mentions(clause, transcript, excluded_words, spoken_stem_count <= OPENING_STEM_COUNT):
             mentions[tuple(map(stem_word, mention.phrase.words))].append(mention)
@@ -80,6 +82,17 @@ def rank_key_phrases(
         if len(selected) == MAX_KEY_PHRASE_COUNT:
             break
     return selected
+
+
+def _skip_icebreakers(transcript: Transcript) -> Sequence[Clause]:
+    """A round of "What's your favourite animal?" in a long meeting repeats its nouns as often as a real topic."""
+    indexes = [
+        clause.index
+        for clause in transcript.clauses
+        if transcript.is_long and not WORD_CLASSES["icebreaker_word"].isdisjoint(clause.body.words)
+    ]
+    skipped = {index + offset for index in indexes for offset in range(-ICEBREAKER_RADIUS, ICEBREAKER_RADIUS)}
+    return [clause for clause in transcript.clauses if clause.index not in skipped] or transcript.clauses
 
 
 def _find_mentions(
@@ -138,10 +151,10 @@ def _build_key_phrase(
 ) -> KeyPhrase:
     spellings = Counter(mention.phrase.text for mention in mentions)
     phrase = max((mention.phrase for mention in mentions), key=lambda phrase: spellings[phrase.text])
-    line_weight = max((weight for weight, line in weighted_lines if phrase.stems <= line.phrase.stems), default=0)
+    line_weight = max((weight * _get_share(phrase, line) for weight, line in weighted_lines), default=0)
     is_announced = any(mention.is_announced for mention in mentions)
     is_stated_subject = mentions[0].is_announced and mentions[0].is_in_opening
-    recurrence_count = max(transcript.stem_counts[stem] for stem in phrase.stems)
+    recurrence_count = transcript.stem_counts[stem_word(phrase.words[-1])]
     prominence = (
         math.log2(1 + len(mentions))
         + line_weight
@@ -150,21 +163,27 @@ def _build_key_phrase(
         + RECURRENCE_WEIGHT * (recurrence_count > 1)
     )
     score = prominence * math.sqrt(transcript.sum_weights(phrase.stems)) * (COMPOUND_WEIGHT if len(phrase) > 1 else 1)
-    is_passing = not is_announced and (recurrence_count < 2 if len(phrase) > 1 else len(mentions) < MIN_MENTION_COUNT)
+    is_passing = not is_announced and (recurrence_count if len(phrase) > 1 else len(mentions)) < MIN_MENTION_COUNT
     is_aside = not line_weight and (is_passing or not phrase.stems.isdisjoint(transcript.small_talk_stems))
     is_topic = not is_aside and _can_name_topic(phrase, transcript)
     return KeyPhrase(phrase, score * is_topic, len(mentions), _takes_article(phrase, mentions), is_stated_subject)
 
 
+def _get_share(phrase: Phrase, line: Line) -> float:
+    """The line "Post the old strings to the string maker" is about the strings more than about the string maker."""
+    if not phrase.stems <= line.phrase.stems:
+        return 0.0
+    return 1.0 if stem_word(phrase.words[-1]) in line.claim.subject else MINOR_ROLE_SHARE * (len(phrase) > 1)
+
+
 def _can_name_topic(phrase: Phrase, transcript: Transcript) -> bool:
-    """Reject a role ("the owner"), a bare attribute ("the colour"), an icebreaker and a misheard word."""
+    """Reject a role ("the owner"), a bare attribute ("the colour") and a misheard word."""
     head = get_lemma(phrase.words[-1], "NOUN")
     is_vague = len(phrase) == 1 and any(
         head in WORD_CLASSES[name] for name in ("person_noun", "attribute_noun", "procedure_noun", "meeting_noun")
     )
     is_role = transcript.is_long and head in WORD_CLASSES["person_noun"]
-    is_icebreaker = not WORD_CLASSES["icebreaker_word"].isdisjoint(phrase.words)
-    return not (is_vague or is_role or is_icebreaker or transcript.has_misheard_word(phrase))
+    return not (is_vague or is_role or transcript.has_misheard_word(phrase))
 
 
 def _takes_article(phrase: Phrase, mentions: Sequence[Mention]) -> bool:

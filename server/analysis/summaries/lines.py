@@ -2,10 +2,11 @@
 
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
+from functools import cached_property
 
 from analysis.summaries.statements.clauses import Clause
 from analysis.summaries.statements.phrases import Phrase, parse_imperative, write_sentence
-from analysis.summaries.supersession import is_superseded, parse_claim
+from analysis.summaries.supersession import Claim, is_superseded, parse_claim
 from analysis.text import get_lemma
 from analysis.types import ActionItem, BriefLine
 
@@ -15,7 +16,10 @@ MIN_REPEATED_SHARE_IN_SEGMENT = 0.6
 
 @dataclass(frozen=True)
 class Line:
-    """`clause` is where the line was said. A task has none. `is_explicit` marks a decision announced as one."""
+    """`clause` is where the line was said. A task has none, and may have an `owner`.
+
+    `is_explicit` marks a decision that was announced as one, and `is_inferred` one that only the passage model found.
+    """
 
     phrase: Phrase
     segment_indexes: tuple[int, ...]
@@ -23,7 +27,12 @@ class Line:
     is_imperative: bool = False
     is_question: bool = False
     is_explicit: bool = False
+    is_inferred: bool = False
     owner: str | None = None
+
+    @cached_property
+    def claim(self) -> Claim:
+        return parse_claim(self.phrase)
 
 
 def convert_action_item(item: ActionItem) -> Line:
@@ -43,10 +52,9 @@ def select_distinct(ranked_lines: Iterable[Line], *, shown_lines: Sequence[Line]
 
 def remove_outdated(lines: Iterable[Line], later_lines: Sequence[Line]) -> Iterator[Line]:
     """Yield the `lines` that no line of `later_lines` which was said after them reverses or settles."""
-    claims = [(_get_position(other), parse_claim(other.phrase)) for other in later_lines]
     for line in lines:
-        claim = parse_claim(line.phrase)
-        if not any(position > _get_position(line) and is_superseded(claim, other) for position, other in claims):
+        later_claims = (other.claim for other in later_lines if _get_position(other) > _get_position(line))
+        if not any(is_superseded(line.claim, claim) for claim in later_claims):
             yield line
 
 
@@ -76,7 +84,7 @@ def _is_repeat(line: Line, other: Line) -> bool:
     if line.segment_indexes[0] in other.segment_indexes[: 1 if other.clause else None] and line.is_imperative:
         return shared_count >= max(MIN_REPEATED_SHARE_IN_SEGMENT * min(len(stems), len(other_stems)), 1)
     if other.clause and line.phrase.subject_stems and line.phrase.subject_stems <= other.phrase.subject_stems:
-        return parse_claim(line.phrase).amounts <= other_stems and parse_claim(line.phrase).subject <= other_stems
+        return line.claim.amounts <= other_stems and line.claim.subject <= other_stems
     # "The venue holds ninety" adds to the task "Book the venue", so the share is that of the new line.
     is_covered = shared_count >= MIN_REPEATED_SHARE * len(stems)
     return is_covered or (other.clause is not None and len(other_stems) > 1 and other_stems <= stems)

@@ -85,6 +85,12 @@ def list_value_kinds(phrase: Phrase) -> list[ValueKind | None]:
     return [_get_value_kind(word, letter) for word, letter in zip(phrase.words, phrase.shape, strict=True)]
 
 
+def has_figure(phrase: Phrase) -> bool:
+    """Find an amount or a date. "One", "first" and "second" are more often part of a turn of phrase."""
+    pairs = zip(list_value_kinds(phrase), phrase.words, strict=True)
+    return any(kind and word not in {"one", "first", "second", "third"} for kind, word in pairs)
+
+
 def _get_value_kind(word: str, letter: str) -> ValueKind | None:
     if letter == "N" and word in WORD_CLASSES["month"]:
         return "month"

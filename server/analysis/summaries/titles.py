@@ -6,7 +6,7 @@ from analysis.summaries.key_phrases import KeyPhrase
 from analysis.summaries.lines import Line
 from analysis.summaries.statements.phrases import Phrase
 from analysis.summaries.transcript import Transcript
-from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern
+from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, get_class_stems
 from analysis.text import capitalize_first
 
 DEFAULT_TITLE = "Meeting notes"
@@ -40,7 +40,11 @@ def _find_meeting_name(transcript: Transcript) -> Phrase | None:
     for clause in transcript.clauses[:OPENING_CLAUSE_COUNT]:
         if match := MEETING_NAME.search(clause.body.words):
             name = clause.body[match.groups["name"]]
-            if set(name.shape[:-1]) <= set("JNEG") and "," not in name.text and name[:-1].subject_stems:
+            if (
+                set(name.shape[:-1]) <= set("JNEG")
+                and "," not in name.text
+                and name[:-1].subject_stems - get_class_stems("ordinal")
+            ):
                 return name
     return None
 

@@ -1,6 +1,8 @@
 """A meeting as the summary rules see it: clauses, speaker names and the weight of each word."""
 
+import heapq
 import math
+import re
 from collections import Counter
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
@@ -16,8 +18,12 @@ from analysis.types import Segment
 
 LONG_MEETING_WORD_COUNT = 1200
 MIN_ZIPF_FREQUENCY = 1.5
+MAX_TEAM_SIZE = 7
+TOP_STEM_COUNT = 40
 MIN_TOPIC_COUNT = 3
 WORDS_PER_TOPIC_MENTION = 150
+SUPPOSITION_CLAUSE_COUNT = 3
+SUPPOSITION = compile_pattern("if | what if | suppose | imagine | assuming | let us (say | assume | imagine)")
 ADDRESS = compile_pattern("let us | (can | could | will | would) you | we (decided | agreed) | everyone | welcome")
 
 
@@ -42,6 +48,15 @@ class Transcript:
         return has_one_speaker and not any(ADDRESS.search(clause.spoken.words) for clause in self.clauses)
 
     @cached_property
+    def has_several_teams(self) -> bool:
+        """On a call of many voices, a reader cannot tell who "we" is."""
+        return len({clause.speaker for clause in self.clauses}) > MAX_TEAM_SIZE
+
+    @cached_property
+    def top_stems(self) -> frozenset[str]:
+        return frozenset(heapq.nlargest(TOP_STEM_COUNT, sorted(self.stem_weights), key=self.stem_weights.__getitem__))
+
+    @cached_property
     def small_talk_stems(self) -> frozenset[str]:
         """Coffee is small talk, except in a meeting that keeps returning to it."""
         min_topic_count = max(MIN_TOPIC_COUNT, self.word_count // WORDS_PER_TOPIC_MENTION)
@@ -52,10 +67,17 @@ class Transcript:
     def has_misheard_word(self, phrase: Phrase) -> bool:
         """Find a word that English writing hardly has, and that was said only once: "snurged"."""
         return any(
-            self.stem_counts[stem_word(word)] == 1
+            self.stem_counts[stem_word(word)] <= 1
             and zipf_frequency(word, "en") < MIN_ZIPF_FREQUENCY
             and not is_common_word(word)
-            for word in (token.word for token in phrase.tokens if token.text.isalpha() and token.text.islower())
+            for word in re.findall(r"\b[a-z]+\b", phrase.text)
+        )
+
+    def is_hypothetical(self, clause: Clause) -> bool:
+        """Match the second sentence of "Suppose the disk fills up. The backup fails."."""
+        return any(
+            other.speaker == clause.speaker and SUPPOSITION.match(other.body.words)
+            for other in self.get_preceding_clauses(clause, SUPPOSITION_CLAUSE_COUNT if self.is_long else 1)
         )
 
     def sum_weights(self, stems: Iterable[str]) -> float:

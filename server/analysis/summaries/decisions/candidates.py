@@ -14,9 +14,11 @@ from analysis.summaries.statements.references import has_dangling_reference
 from analysis.summaries.statements.trimming import list_prefixes
 from analysis.summaries.supersession import list_value_kinds
 from analysis.summaries.transcript import Transcript
-from analysis.summaries.vocabulary import WORD_CLASSES, contains_phrase
+from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase
 
 ASKING_CONSTRUCTIONS = frozenset({"proposal", "question", "poll"})
+# "The first one is that ...", "We must keep in mind that ..."
+LEAD_IN = compile_pattern("(is | are | was | in mind | clear | worked out | the fact | remember) that $")
 
 
 @dataclass(frozen=True)
@@ -28,6 +30,7 @@ class Candidate:
     cue_score: int
     score: float = 0.0
     sources: tuple[Clause, ...] = ()
+    is_inferred: bool = False
 
 
 def find_candidates(transcript: Transcript) -> list[Candidate]:
@@ -45,7 +48,6 @@ def _build_candidate(clause: Clause, transcript: Transcript) -> Candidate | None
             if _is_presentable(shortened := replace(wording, phrase=prefix)):
                 cue_score = score_cues(shortened, clause, transcript)
                 is_open = wording.construction in ASKING_CONSTRUCTIONS and cue_score < MIN_CUE_SCORE
-                is_open = is_open or (wording.construction == "option" and cue_score == 0)
                 is_past = contains_phrase(clause.spoken.words, "past_marker")
                 return None if is_open or is_past else Candidate(clause, shortened, cue_score)
     return None
@@ -62,6 +64,8 @@ def _list_wordings(body: Phrase) -> Iterator[Wording]:
             wording = find_wording(body[index:])
             if wording.commitment == Commitment.EXPLICIT or body.shape[index - 1] not in "NH":
                 yield wording
+        if LEAD_IN.search(body.words[max(index - 3, 0) : index]):
+            yield find_wording(body[index:])
 
 
 def _is_presentable(wording: Wording) -> bool:

@@ -103,7 +103,8 @@ _PERFECT = "<adverb>* (have | has | are | is)? <adverb>*"
 _HAS_DECIDED = f"(({_GROUP} {_PERFECT} | it (is | was | has been) <adverb>*) <decided> | decided | agreed)"
 _DECISION_IS = "((the | our | my) _? <decision_noun> (is | was (?! to)) | (final)? decision)"
 _WE_WILL = "we <adverb>* (will | shall | are (?= <adverb>* not? <adverb>* going to))"
-_WE_SHOULD = "we <adverb>* (should | must | (have | need | ought | want | plan | would like) to | would better)"
+_MEAN_TO = "(have | need | ought | want | plan | intend | would like | are (planning | looking)?) to (be able to)?"
+_WE_SHOULD = f"we <adverb>* (should | must | {_MEAN_TO} | would better)"
 _PROPOSAL = (
     "(i would? (propose | move | suggest | recommend | vote | say) that? we | (why do not | how about) we | motion to)"
 )
@@ -172,14 +173,17 @@ CONSTRUCTIONS = (
     # "It's better to include a battery."
     Construction("suggestion", Commitment.NONE, _rewrite_verb_phrase, f"({_IS_BEST}) (?= not? to) {_REST}"),
     # "We can keep the wheel."
-    Construction("option", Commitment.NONE, _rewrite_verb_phrase, f"we <adverb>* (can | could) (?! not) {_REST}"),
+    Construction("option", Commitment.NONE, _rewrite_verb_phrase, f"we <adverb>* can (?! not) {_REST}"),
     # "The client wants us to use their colours."
     Construction(
         "mandate", Commitment.NONE, Wording, "(?P<rest> (the | our)? <authority> <adverb>* <mandate_verb> _+)"
     ),
     # "We want large buttons." "We should have a display."
     Construction(
-        "wish", Commitment.NONE, Wording, "(?P<rest> we <adverb>* (do not <adverb>*)? (want | need | should have) _+)"
+        "wish",
+        Commitment.NONE,
+        Wording,
+        "(?P<rest> we <adverb>* (do not <adverb>*)? (want | need | should have | are looking for) _+)",
     ),
     # "We're switching to iced tea."
     Construction("progressive", Commitment.INTENDED, _rewrite_progressive, f"we <adverb>* are {_REST}"),

@@ -1,35 +1,28 @@
 """Chooses the decisions of a brief, and the passages that each one cites."""
 
+import heapq
 import math
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import replace
 
 from analysis.summaries.decisions.candidates import Candidate, find_candidates
 from analysis.summaries.decisions.constructions import Commitment
 from analysis.summaries.decisions.cues import MIN_CUE_SCORE
 from analysis.summaries.decisions.passage_model import predict_probabilities
+from analysis.summaries.decisions.plausibility import is_plausible_decision
 from analysis.summaries.decisions.revisions import apply_revisions
 from analysis.summaries.lines import Line
 from analysis.summaries.statements.clauses import Clause
-from analysis.summaries.supersession import list_value_kinds
 from analysis.summaries.transcript import Transcript
-from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase, get_class_stems
 
 SHORTLIST_LENGTH = 30
 MAX_PASSAGE_COUNT = 5
 MIN_PASSAGE_GAP = 3
 LIKELY_CLAUSE_COUNT = 200
-MAX_SUBJECT_SHARE = 0.1
 MIN_MODEL_SCORE = 0.08
-STATEMENT_WEIGHT = 0.7
+MIN_OWN_SCORE = 0.03
+LIKELY_PROBABILITY = 0.1
 CUE_WEIGHT = 2.0
-SPECIFICATION = compile_pattern("(the | our) _{1,3} (is | are | has | have) (?! that | been)")
-_WILL = "(will | shall | going to) (<adverb> | not)*"
-REQUIREMENT = compile_pattern(f"(?! we | people) _+ ({_WILL} <specification_verb> | should | must | (?! going) _ to)")
-# "Let's move to the budget." "We'll do speech."
-PASSING_REMARK = compile_pattern(
-    "(do not)? (do (?! not) | move to | go (?! with | for | in for | ahead | live | without))"
-)
 
 
 def rank_decisions(transcript: Transcript) -> list[Line]:
@@ -47,56 +40,46 @@ def rank_decisions(transcript: Transcript) -> list[Line]:
 def _accept_with_model(candidates: Sequence[Candidate], transcript: Transcript) -> Iterator[Candidate]:
     """In a long meeting most intentions are passing ideas, so only an explicit decision needs no model score."""
     probabilities = predict_probabilities(transcript)
-    likely_clauses = sorted(transcript.clauses, key=lambda clause: -probabilities[clause.index])[:LIKELY_CLAUSE_COUNT]
-    for candidate in filter(_can_be_implicit_decision, candidates):
+    top_clauses = heapq.nlargest(
+        LIKELY_CLAUSE_COUNT, transcript.clauses, key=lambda clause: probabilities[clause.index]
+    )
+    likely_clauses = {clause: probabilities[clause.index] for clause in top_clauses}
+    for candidate in candidates:
+        probability = probabilities[candidate.clause.index]
+        if not is_plausible_decision(candidate, transcript, is_likely=probability >= LIKELY_PROBABILITY):
+            continue
         sources = _find_related_passages(candidate, likely_clauses, transcript)
-        own_score = probabilities[candidate.clause.index] * _get_wording_weight(candidate)
+        own_score = probability * (CUE_WEIGHT if candidate.cue_score >= MIN_CUE_SCORE else 1)
         subject_score = 1 - math.prod(1 - probabilities[clause.index] for clause in (candidate.clause, *sources))
         score = math.sqrt(own_score * subject_score)
-        if score >= MIN_MODEL_SCORE or candidate.cue_score >= Commitment.EXPLICIT:
-            yield replace(candidate, score=score, sources=sources)
-
-
-def _can_be_implicit_decision(candidate: Candidate) -> bool:
-    """Without a cue, accept no opinion, no forecast, and no plain statement but one such as "The case is rubber"."""
-    wording, phrase = candidate.wording, candidate.wording.phrase
-    if not (phrase.subject_stems - get_class_stems("attribute_noun") or any(list_value_kinds(phrase))):
-        return False
-    if wording.commitment == Commitment.EXPLICIT:
-        return not contains_phrase(phrase.words, "procedure_noun")
-    if not WORD_CLASSES["evaluative_word"].isdisjoint(phrase.words) or PASSING_REMARK.match(phrase.words):
-        return False
-    if wording.construction == "statement":
-        return SPECIFICATION.match(phrase.words) is not None
-    return wording.construction != "requirement" or REQUIREMENT.match(phrase.words) is not None
-
-
-def _get_wording_weight(candidate: Candidate) -> float:
-    if candidate.cue_score >= MIN_CUE_SCORE:
-        return CUE_WEIGHT
-    return STATEMENT_WEIGHT if candidate.wording.construction in {"statement", "present"} else 1.0
+        is_inferred = candidate.cue_score < Commitment.EXPLICIT
+        if not is_inferred or (score >= MIN_MODEL_SCORE and own_score >= MIN_OWN_SCORE):
+            yield replace(candidate, score=score, sources=sources, is_inferred=is_inferred)
 
 
 def _find_related_passages(
-    candidate: Candidate, likely_clauses: Sequence[Clause], transcript: Transcript
+    candidate: Candidate, likely_clauses: Mapping[Clause, float], transcript: Transcript
 ) -> tuple[Clause, ...]:
     """Return one clause of each other passage in which the same subject is proposed, agreed or recapped."""
-    stems = candidate.wording.phrase.subject_stems
-    # A word that runs through the whole meeting, such as the product's name, links unrelated passages.
-    max_count = MAX_SUBJECT_SHARE * len(transcript.clauses)
-    stems = frozenset(stem for stem in stems if transcript.stem_counts[stem] <= max_count) or stems
+    phrase = candidate.wording.phrase
+    scores = {
+        clause: probability * math.sqrt(transcript.sum_weights(phrase.stems & clause.body.stems))
+        for clause, probability in likely_clauses.items()
+        if not clause.body.stems.isdisjoint(phrase.subject_stems or phrase.stems)
+    }
     passages = [candidate.clause]
-    for clause in likely_clauses:
-        if len(passages) < MAX_PASSAGE_COUNT and not stems.isdisjoint(clause.body.stems):
-            gap = min(abs(clause.segment_indexes[0] - other.segment_indexes[0]) for other in passages)
-            if gap >= MIN_PASSAGE_GAP:
-                passages.append(clause)
+    for clause in sorted(scores, key=scores.__getitem__, reverse=True):
+        gap = min(abs(clause.segment_indexes[0] - other.segment_indexes[0]) for other in passages)
+        if gap >= MIN_PASSAGE_GAP and len(passages) < MAX_PASSAGE_COUNT:
+            passages.append(clause)
     return tuple(passages[1:])
 
 
 def _sort_by_score(candidates: Sequence[Candidate]) -> list[Candidate]:
-    """Of two equal candidates the later comes first, since a recap is the fuller and final form."""
-    return sorted(candidates, key=lambda item: (-item.score, -item.clause.index))
+    """A "we decided" comes first. Of two equal candidates the later does, since a recap is the final form."""
+    return sorted(
+        candidates, key=lambda item: (item.wording.construction != "decided", -item.score, -item.clause.index)
+    )
 
 
 def _build_line(decision: Candidate) -> Line:
@@ -108,4 +91,5 @@ def _build_line(decision: Candidate) -> Line:
         decision.clause,
         is_imperative=decision.wording.is_imperative,
         is_explicit=decision.wording.commitment == Commitment.EXPLICIT,
+        is_inferred=decision.is_inferred,
     )

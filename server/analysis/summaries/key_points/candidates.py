@@ -9,13 +9,13 @@ from analysis.summaries.statements.grammar import find_clause_start, is_whole_st
 from analysis.summaries.statements.phrases import Phrase
 from analysis.summaries.statements.references import has_dangling_reference, replace_first_person
 from analysis.summaries.statements.trimming import list_prefixes
-from analysis.summaries.supersession import list_value_kinds
+from analysis.summaries.supersession import has_figure, list_value_kinds
 from analysis.summaries.transcript import Transcript
 from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase
 from analysis.text import get_lemma
 
 MIN_WORD_COUNT = 4
-MIN_LONG_MEETING_STEM_COUNT = 4
+MIN_LONG_MEETING_STEM_COUNT = 3
 MAX_PLAN_LENGTH = 6
 RETRACTION_CLAUSE_COUNT = 2
 
@@ -28,6 +28,7 @@ PROGRESS_REPORT_PATTERN = re.compile(r"N?PA?R*E[IT]?[DCN]|D")
 SELF_EXPLANATORY_SUBJECT = compile_pattern(
     "we all? | there | nobody | everyone | everybody | _* (people | team | work)"
 )
+RELATIVE_REFERENCE = compile_pattern("another | previous | different | enough | ^ the <attribute_noun> <auxiliary>")
 MAIN_VERB_PATTERN = re.compile(r"[MAR]*(?:[VGE]?T|E(?=G))?[VZEG]")
 
 
@@ -44,7 +45,10 @@ def _build_line(clause: Clause, transcript: Transcript) -> Line | None:
         phrase = replace_first_person(prefix, name)
         has_content = len(prefix.stems) >= min_stem_count or (not transcript.is_long and prefix.words[-1:] == ("done",))
         if has_content and (prefix.subject_stems or re.search("C.*[^C]C", prefix.shape)) and _is_presentable(phrase):
-            return None if transcript.has_misheard_word(phrase) else Line(phrase, clause.segment_indexes, clause)
+            is_unclear = transcript.has_misheard_word(phrase) or (
+                transcript.is_long and _needs_context(phrase, transcript)
+            )
+            return None if is_unclear else Line(phrase, clause.segment_indexes, clause)
     return None
 
 
@@ -53,6 +57,7 @@ def _is_asserted(clause: Clause, transcript: Transcript) -> bool:
     following = transcript.get_following_clauses(clause, RETRACTION_CLAUSE_COUNT)
     return not (
         clause.is_question
+        or transcript.is_hypothetical(clause)
         or PLAN.search(clause.body.words[:MAX_PLAN_LENGTH])
         or {"example", "instance", "or"}.intersection(clause.opening)
         or any(contains_phrase(other.spoken.words, "reversal") for other in following)
@@ -67,6 +72,20 @@ def _is_presentable(phrase: Phrase) -> bool:
         and not has_dangling_reference(phrase)
         and is_whole_statement(phrase)
         and not _is_about_conversation(phrase)
+    )
+
+
+def _needs_context(phrase: Phrase, transcript: Transcript) -> bool:
+    """A long meeting has too many subjects for "The risk is lower" or "There was another release" to be clear."""
+    is_open_comparison = "than" not in phrase.words and any(token.tag in {"JJR", "RBR"} for token in phrase.tokens)
+    has_unknown_team = transcript.has_several_teams and not {"we", "our", "us"}.isdisjoint(phrase.words)
+    is_bare_existence = phrase.words[0] == "there" and not has_figure(phrase)
+    return (
+        is_open_comparison
+        or has_unknown_team
+        or is_bare_existence
+        or RELATIVE_REFERENCE.search(phrase.words) is not None
+        or transcript.top_stems.isdisjoint(phrase.stems)
     )
 
 

@@ -9,17 +9,18 @@ from analysis.summaries.key_points.candidates import find_statements
 from analysis.summaries.lines import Line
 from analysis.summaries.statements.clauses import Clause
 from analysis.summaries.statements.phrases import Phrase
-from analysis.summaries.supersession import list_value_kinds
+from analysis.summaries.supersession import has_figure, list_value_kinds
 from analysis.summaries.transcript import Transcript
 from analysis.summaries.vocabulary import contains_phrase, get_class_stems
 
 SHORTLIST_LENGTH = 40
 MIN_SCORE = 0.7
-MIN_LONG_MEETING_SCORE = 2.0
+MIN_LONG_MEETING_SCORE = 2.4
 MIN_RELEVANCE = 0.5
 FIGURE_BONUS = 0.5
 REPORT_WORD_BONUS = 0.6
 OUTCOME_BONUS = 0.5
+TOP_STEM_BONUS = 0.25
 ANSWER_BONUS = 0.3
 LEAD_IN_BONUS = 0.3
 RECURRENCE_BONUS = 0.2
@@ -58,7 +59,9 @@ def _score_line(line: Line, outcome_stems: frozenset[str], is_lead_in: bool, tra
     if clause is None or _is_quip(phrase, clause, transcript):
         return 0.0
     relevance = _score_content(phrase)
-    if not transcript.is_long:
+    if transcript.is_long:
+        relevance += TOP_STEM_BONUS * min(len(phrase.subject_stems & transcript.top_stems), 2)
+    else:
         relevance += (
             OUTCOME_BONUS * (not outcome_stems.isdisjoint(phrase.subject_stems))
             + LEAD_IN_BONUS * is_lead_in
@@ -75,8 +78,8 @@ def _score_line(line: Line, outcome_stems: frozenset[str], is_lead_in: bool, tra
 
 
 def _score_content(phrase: Phrase) -> float:
-    has_figure = any(kind and word != "one" for kind, word in zip(list_value_kinds(phrase), phrase.words, strict=True))
-    return FIGURE_BONUS * has_figure + REPORT_WORD_BONUS * min(len(phrase.stems & get_class_stems("report_word")), 2)
+    report_word_count = len(phrase.stems & get_class_stems("report_word"))
+    return FIGURE_BONUS * has_figure(phrase) + REPORT_WORD_BONUS * min(report_word_count, 2)
 
 
 def _is_quip(phrase: Phrase, clause: Clause, transcript: Transcript) -> bool:

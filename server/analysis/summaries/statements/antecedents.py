@@ -11,32 +11,39 @@ from analysis.text import get_lemma
 
 ANTECEDENT_CLAUSE_COUNT = 4
 POINTING_DETERMINERS = frozenset({"this", "that", "these", "those", "their", "your"})
+WHOLE_NOUNS = frozenset({"product", "project"})
 PRONOUN_PATTERN = re.compile(r"^Y(?=R*[MAZE])|(?<=[VZEG])[YOH](?![NJ]*N|[MAVZPD])")
 NOUN_PHRASE_PATTERN = re.compile(r"[DQ]?[JCNp]*N")
 # The pronouns of "It is tragic", "It is the new flour", "It takes two" and "We'll keep it simple" stand for no noun.
 EMPTY_SUBJECT_SHAPE = re.compile(r"Y[RM]*[AV]R*[DNCQSWHI]|YR*AR*J|Y\w*J(?:I\w+)?[THSPG]")
+# What is sold is the product, whichever of its parts was mentioned last.
+PRODUCT_PRONOUN = compile_pattern("(sell | selling | market) it | ^ it _{1,4} be sold")
 EMPTY_PRONOUN = compile_pattern("^ it (<adverb> | <modal> | <auxiliary> | not)* <impersonal_verb> | <pronoun_idiom>")
 
 
 def resolve_references(phrase: Phrase, clause: Clause, transcript: Transcript) -> Phrase:
     """Return `phrase` unchanged unless the clauses just before it leave exactly one thing that its pronoun can mean."""
-    phrase = phrase if transcript.is_long else _replace_determiner(phrase)
+    phrase = _replace_determiner(phrase, transcript)
     index = _find_pronoun_index(phrase)
     if index is None:
         return phrase
     antecedent = _find_antecedent(phrase.words[index], clause, transcript, is_subject=index == 0)
+    if antecedent is None and transcript.is_long and PRODUCT_PRONOUN.search(phrase.words):
+        antecedent = parse_phrase("the product")
     if antecedent is None or not antecedent.stems.isdisjoint(phrase.stems):
         return phrase
     return phrase[:index] + antecedent + phrase[index + 1 :]
 
 
-def _replace_determiner(phrase: Phrase) -> Phrase:
-    """Turn "that freezer" or "their freezer" into "the freezer". A short meeting seldom has two of them."""
+def _replace_determiner(phrase: Phrase, transcript: Transcript) -> Phrase:
+    """Turn "that freezer" or "their freezer" into "the freezer". A long meeting needs more than one word to be sure."""
     for match in re.finditer(r"(?:^|(?<=[VZEGIT]))[DQH]J*N+", phrase.shape):
         start, end = match.span()
         is_clause_link = start > 0 and re.search(r"[MAVZE]", phrase.shape[end:]) is not None
         head_stems = phrase[end - 1 : end].subject_stems
-        is_specific = head_stems - get_class_stems("attribute_noun") - get_class_stems("person_noun")
+        is_specific = bool(head_stems - get_class_stems("attribute_noun") - get_class_stems("person_noun"))
+        if transcript.is_long:
+            is_specific = phrase.words[start] == "this" and (end - start > 2 or phrase.words[end - 1] in WHOLE_NOUNS)
         if phrase.words[start] in POINTING_DETERMINERS and is_specific and not is_clause_link:
             return phrase[:start] + parse_phrase("the") + phrase[start + 1 :]
     return phrase

@@ -21,6 +21,7 @@ FRONTED_TIME = compile_pattern(
     "(on | in | by | from | since) (last | next | this)? (<weekday> | <month> | <time_noun>)"
 )
 REDUCED_RELATIVE = compile_pattern("_ by | based | gone | given | taken | done | known | made (of | from) | compared")
+WRONG_ARTICLE_PATTERN = re.compile(r"\b(?:a (?!eu)[aei]|an [bcdfgj-np-tv-z][aeiou])")
 FINITE_GROUP_PATTERN = re.compile(r"[PYXH]Q?R*[MAVZE]|(?<=[NC])R*[MAZ]")
 VERBLESS_CLAUSE_PATTERN = re.compile(r"[SW][^MAVZET]*$")
 BROKEN_SEQUENCE_PATTERN = re.compile(
@@ -45,8 +46,8 @@ def is_whole_statement(phrase: Phrase) -> bool:
     if start is None or (start.end() == len(phrase) and phrase.words[-1] not in WORD_CLASSES["intransitive_verb"]):
         return False
     subject = phrase[start.start() : start.end("subject")]
-    is_subordinate = not WORD_CLASSES["clause_preposition"].isdisjoint(subject.words)
-    has_wrong_agreement = start["verb"] == "V" and subject.tokens[-1].tag == "NN" and len(subject.stems) == 1
+    is_subordinate = not (WORD_CLASSES["clause_preposition"] | {"so", "but"}).isdisjoint(subject.words)
+    has_wrong_agreement = _has_wrong_agreement(subject, verb=phrase[start.start("verb") : start.end()])
     # "The costs estimated by finance" is a noun phrase.
     predicate = phrase[start.start("verb") :]
     is_participle = start["verb"] == "E" and REDUCED_RELATIVE.match(predicate.words) and "C" not in predicate.shape
@@ -66,7 +67,7 @@ def find_clause_start(phrase: Phrase) -> re.Match[str] | None:
     fronted_time = FRONTED_TIME.match(phrase.words)
     index = max(fronted.end() if fronted else 0, fronted_time.end if fronted_time else 0)
     match = CLAUSE_START_PATTERN.match(phrase.shape[:MAX_WORD_COUNT], index)
-    if match and any(token.punctuation for token in phrase.tokens[match.start() : match.end()]):
+    if match and any(token.punctuation for token in phrase.tokens[match.start() : min(match.end(), len(phrase) - 1)]):
         return None
     return match
 
@@ -84,11 +85,24 @@ def is_fluent(phrase: Phrase, *, clause_count: int) -> bool:
         and not _has_stray_comma(phrase)
         and not _has_restart(phrase)
         and not _has_word_fragment(phrase)
+        and not any("_" in token.text or token.opening_punctuation in {"(", "["} for token in phrase.tokens)
         and WORD_CLASSES["profanity"].isdisjoint(phrase.words)
     )
 
 
+def _has_wrong_agreement(subject: Phrase, *, verb: Phrase) -> bool:
+    """Find "the button stick", "the button are" and "the buttons is"."""
+    if not re.fullmatch(r"D?[JN]*N", subject.shape) or subject.words[-1] in WORD_CLASSES["collective_noun"]:
+        return False
+    if subject.tokens[-1].tag == "NNS":
+        return subject.shape[0] == "D" and verb.words[0] in {"is", "was"}
+    is_plural_verb = verb.shape == "V" and len(subject.stems) == 1
+    return subject.tokens[-1].tag == "NN" and (is_plural_verb or verb.words[0] in {"are", "were"})
+
+
 def _has_complete_ending(phrase: Phrase) -> bool:
+    if phrase.shape == "VIJ" and phrase.subject_stems:
+        return phrase.words[:2] in {("go", "with"), ("go", "for"), ("stick", "with")}
     if phrase.words[-1] in WORD_CLASSES["incomplete_ending"] or re.search(r"[DI]R*J+$|DR$", phrase.shape):
         return phrase.words[-1].endswith(("th", "first", "second", "third", "usual", "good", "free"))
     if VERBLESS_CLAUSE_PATTERN.search(phrase.shape):
@@ -107,13 +121,17 @@ def _is_run_on(phrase: Phrase, clause_count: int) -> bool:
 
 
 def _has_broken_verb_group(phrase: Phrase) -> bool:
-    """Find "are want", "want need" and "want to small"."""
+    """Find "are want", "want need", "want to small" and "are deployed the fix"."""
     for index, word in enumerate(phrase.words):
         following = phrase.shape[index + 1 : index + 3]
         if word in BE_FORMS and following.startswith("V"):
             return True
-        if word in {"want", "need"} and re.match(r"[VS]|T[JDC]|I[PY]", following):
+        if word in {"want", "need"} and re.match(r"[VSA]|T[JDC]|I[PY]", following):
             return True
+        if word in {"want", "need"} and phrase.words[index + 1 : index + 2] in {("need",), ("give",), ("make",)}:
+            return True
+        if word in {"are", "is"} and following == "ED" and phrase.words[index + 2] == "the":
+            return get_lemma(phrase.words[index + 1], "VERB") not in WORD_CLASSES["ditransitive_verb"]
     return False
 
 
@@ -130,10 +148,7 @@ def _has_stray_preposition(phrase: Phrase) -> bool:
 
 def _has_stray_article(phrase: Phrase) -> bool:
     """Find "a extra", and the restart in "change the case the cover", but not "twice a week"."""
-    if any(
-        word == "a" and following[0] in "aei" and not following.startswith("eu")
-        for word, following in pairwise(phrase.words)
-    ):
+    if WRONG_ARTICLE_PATTERN.search(phrase.text):
         return True
     if any(get_lemma(word, "VERB") in WORD_CLASSES["ditransitive_verb"] for word in phrase.words):
         return False
@@ -148,6 +163,7 @@ def _has_stray_comma(phrase: Phrase) -> bool:
     """Find the break in "we need the, a case", a list without its "and", and any inner dash, colon or quotation."""
     return any(
         phrase.shape[index] in "DPMATKSpH"
+        or token.word == "be"
         or bool(token.punctuation.strip(",.'’"))
         or phrase.words[index + 1] in {"so", "say", "then", "like"}
         or (

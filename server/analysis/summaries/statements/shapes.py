@@ -102,7 +102,7 @@ MODIFIER_CONTEXT = re.compile(r"[DJp][EG][NJ]|DRN|IEN")
 
 def _correct_letter(word: str, context: str) -> str:
     """Tell "we lease" from "the lease", and "the venue costs ten" from "the costs are high"."""
-    if word == "may" and context[2] in "VA" and context[0] not in "ITD":
+    if word == "may" and context[2] in "VAR" and context[0] not in "ITD":
         return "M"
     if context[:2] == "AV" and word in WORD_CLASSES["unmarked_participle"] and context[2] not in "DYO":
         return "E"
@@ -116,6 +116,6 @@ def _correct_letter(word: str, context: str) -> str:
         return "G"
     if UNKNOWN_NOUN_CONTEXT.match(context) and not is_common_word(word):
         return "N"
-    if context in {"^JM", "^JZ"} and word not in STOP_WORDS:
+    if context in {"^JM", "^JZ", "DJA", "DJM"} and word not in STOP_WORDS:
         return "N"
     return "J" if MODIFIER_CONTEXT.match(context) else context[1]

@@ -10,6 +10,7 @@ FRAME = compile_pattern("(the | my | one | another) _{0,2} <frame_noun> (is | wa
 CLOSING_FILLER = compile_pattern("(<closing_filler> | <ratification>) $")
 CLOSING_RESPONSE = compile_pattern("(<closing_response> | (<auxiliary> | <modal>) not? (it | we | you | they)) $")
 INNER_FILLER = compile_pattern("<inner_filler> | you know | (sort | kind) of | like | got | do (?= have | need | want)")
+COMMENT = compile_pattern("which (is | was | means)")
 MAX_OPENING_LENGTH = 10
 MAX_CLOSING_LENGTH = 4
 MAX_PREFIX_LENGTH = 26
@@ -46,7 +47,8 @@ def list_prefixes(phrase: Phrase) -> list[Phrase]:
     if not WORD_CLASSES["conditional"].isdisjoint(phrase.words):
         return [phrase]
     ends = [index for index in range(2, min(len(phrase), MAX_PREFIX_LENGTH)) if _starts_afterthought(phrase, index)]
-    return [phrase, *(trim_ending(phrase[:end]) for end in reversed(ends))]
+    prefixes = [phrase, *(trim_ending(phrase[:end]) for end in reversed(ends))]
+    return [prefix for prefix in prefixes if not COMMENT.search(prefix.words)]
 
 
 def _starts_afterthought(phrase: Phrase, index: int) -> bool:

@@ -19,7 +19,7 @@ def find_key_points(text, speaker_names=None):
         ("We've got forty overdue invoices, haven't we?", "We have forty overdue invoices."),
         ("That supplier missed two deliveries.", "The supplier missed two deliveries."),
         ("Their contract ends on June 30th.", "The contract ends on June 30th."),
-        ("The certificate for the gateway expired.", "The certificate for the gateway expired."),
+        ("Oh, the gateway certificate expired.", "The gateway certificate expired."),
         ("The water bill's doubled.", "The water bill has doubled."),
         ("The invoice for th for the ro roof is overdue.", "The invoice for the roof is overdue."),
         ("Now, the van. It failed the inspection twice.", "The van failed the inspection twice."),
