@@ -1,12 +1,11 @@
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+const NON_ASCII = /[^ -~]/;
 
 /** Folds case and accents, so that "cafe" matches "Café". */
 export function normalizeSearchText(text) {
-  return text
-    .normalize('NFD')
-    .replace(COMBINING_ACCENTS, '')
-    .toLowerCase()
-    .trim();
+  // Hermes normalizes through a call to the platform, which is slow on Android.
+  const decomposedText = NON_ASCII.test(text) ? text.normalize('NFD') : text;
+  return decomposedText.replace(COMBINING_ACCENTS, '').toLowerCase().trim();
 }
 
 function normalizeCharacters(text) {

@@ -2,7 +2,7 @@ import {AppError} from '../../utils/errors';
 import {createMutex} from '../../utils/mutex';
 
 /**
- * Writes all the values that changed in one turn of the event loop in one transaction. Values of a
+ * Writes all the values that changed in one turn of the event loop in one call. Values of a
  * failed write stay queued for the next flush. `onResult(hasFailed)` follows each write.
  */
 export function createWriteQueue(storage, onResult) {
@@ -31,7 +31,10 @@ export function createWriteQueue(storage, onResult) {
         await storage.removeMany(deletedKeys);
       }
     } catch (error) {
-      queuedValues = new Map([...entries, ...queuedValues]);
+      const unchangedEntries = entries.filter(
+        ([key]) => !queuedValues.has(key),
+      );
+      queuedValues = new Map([...unchangedEntries, ...queuedValues]);
       onResult(true);
       throw new AppError('device_storage_full', {detail: error.message});
     }
@@ -54,6 +57,8 @@ export function createWriteQueue(storage, onResult) {
 
     /** Queues `value` for `key`; null deletes the key. */
     enqueueWrite(key, value) {
+      // A large write is split in order, so the sync cursor must follow the records that it covers.
+      queuedValues.delete(key);
       queuedValues.set(key, value);
       scheduleFlush();
     },
