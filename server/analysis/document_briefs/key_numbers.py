@@ -20,7 +20,7 @@ SCORES_BY_KIND = {"money": 3, "percentage": 2.5, "duration": 2.5, "date": 2.5, "
 SCORES_BY_LABEL_CLASS = {"minor_label": -1.5, "principal_label": 3, "notable_label": 1.5}
 ADJECTIVES_BY_PERIOD = {"month": "monthly", "year": "annual", "annum": "annual", "week": "weekly", "hour": "hourly"}
 # In a field or a cell, the label supplies the unit. A long run of digits is an identifier.
-_BARE_NUMBER = r"(?:[1-9]\d{0,2}(?:,\d{3})*(?:\.\d+)?|\d+\.\d+)"
+_BARE_NUMBER = r"(?:\d+(?:[.,]\d{3})*[.,]\d+|[1-9]\d{0,2})"
 BARE_NUMBER_PATTERN = re.compile(rf"-?{_BARE_NUMBER}(?: [–-] {_BARE_NUMBER})?")
 VALUE_PREFIXES = WORDS["bound"] | WORDS["approximation"] | WORDS["weekday"] | {"net"}
 DESCRIPTION_TAIL_PATTERN = re.compile(r",| \(| [–—-] | (?:including|with|for|at|to|from) ")
@@ -116,7 +116,7 @@ def read_bare_number(label: str, value: str, statement: Statement) -> KeyNumber 
         return None
     if statement.heading.lower().endswith(("contents", "index")):
         return None
-    return KeyNumber(format_label(label), value, "money" if re.search(r"\.\d\d$", value) else "count", statement)
+    return KeyNumber(format_label(label), value, "money" if re.search(r"[.,]\d\d$", value) else "count", statement)
 
 
 def read_row(row: Statement) -> Iterator[KeyNumber]:

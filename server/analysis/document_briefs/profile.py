@@ -163,5 +163,5 @@ def find_parties(statements: Sequence[Statement]) -> list[BriefLine]:
 
 
 def build_party(name: str, statement: Statement) -> BriefLine:
-    name = name if name.endswith(("Inc.", "Co.", "Corp.", "L.P.")) else name.rstrip(".")
+    name = name if re.search(r"(?:Inc|Co|Corp|\.[A-Z])\.$", name) else name.rstrip(".")
     return BriefLine(convert_to_name_case(name), (statement.segment_index,))

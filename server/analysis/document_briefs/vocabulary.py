@@ -18,6 +18,7 @@ WORDS = {
 GIVEN_NAMES = MEETING_WORDS["given_name"] | MEETING_WORDS["ambiguous_name"]
 LABELS_BY_VERB = load_word_map(DATA_DIRECTORY / "verb_labels.txt")
 WORDS["labelling_verb"] = frozenset(LABELS_BY_VERB)
+WORDS["bill_due_label"] = WORDS["due_label"] | WORDS["expiry_label"]
 WORDS["document_type"] = WORDS["contract_type"] | WORDS["bill_type"] | WORDS["price_type"] | WORDS["other_type"]
 WORDS["function_word"] = frozenset().union(
     *(WORDS[name] for name in ("determiner", "preposition", "conjunction", "pronoun", "auxiliary", "adverb"))

@@ -21,11 +21,13 @@ def read_bill_payment(
 ) -> Iterator[ActionItem]:
     """Example: "Total due: $900" and "Due date: 31 March 2027"."""
     total = find_total(numbers)
+    # Translations turn "fecha de vencimiento" into "expiry date".
+    label_class = "bill_due_label" if profile.has_type("bill_type") else "due_label"
     fields = (statement for statement in statements if ": " in statement.cells[0])
-    statement = next((field for field in fields if DATE_PATTERN.search(field.find_field("due_label") or "")), None)
+    statement = next((field for field in fields if DATE_PATTERN.search(field.find_field(label_class) or "")), None)
     if total is None or statement is None:
         return
-    expression = statement.find_field("due_label") or ""
+    expression = statement.find_field(label_class) or ""
     yield ActionItem(
         text=f"Pay {total.value} to {profile.issuer.text}" if profile.issuer else f"Pay {total.value}",
         segment_indexes=tuple(dict.fromkeys([statement.segment_index, total.statement.segment_index])),
