@@ -16,6 +16,19 @@ test('a storage failure at launch can be retried without losing briefs', async (
   expect(screen.getByText('Spring launch plan')).toBeOnTheScreen();
 });
 
+test('a render error is explained and leaves the store running', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+
+  const {store} = await renderApp({
+    path: '/briefs/brief-1',
+    briefs: [buildBrief({content: null})],
+  });
+
+  consoleError.mockRestore();
+  expect(screen.getByText(/This screen could not be shown/)).toBeOnTheScreen();
+  expect(store.isReady).toBe(true);
+});
+
 test('a failed write is shown', async () => {
   await renderApp({
     prepare: ({services}) =>

@@ -18,6 +18,17 @@ function renderRun(runFields, state) {
   });
 }
 
+test('a damaged file offers to choose another', async () => {
+  const {services} = await renderRun({
+    status: 'failed',
+    errorCode: 'corrupt_file',
+  });
+
+  await pressControl('Choose another');
+
+  expect(services.pickers.pickFile).toHaveBeenCalledWith('audio');
+});
+
 test('progress follows the events of the job', async () => {
   const {api} = await renderRun();
 

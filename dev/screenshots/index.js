@@ -9,7 +9,7 @@ import {createBrowserServices} from '../../web/services';
 import {emulateFontScale} from './font_scale';
 import {SCENARIOS} from './scenarios';
 
-/** capture.js calls this, and provides `pressControl` and `fillField` on the window. */
+/** scenario_page.js provides `pressControl` and `fillField` on the window. */
 window.showScenario = async (name, {fontScale}) => {
   const {
     path = '/',
@@ -24,7 +24,9 @@ window.showScenario = async (name, {fontScale}) => {
   prepare?.({services, api});
 
   const store = createRootStore(services, api);
-  emulateFontScale(fontScale);
+  if (fontScale !== 1) {
+    emulateFontScale(fontScale);
+  }
   window.history.replaceState(null, '', path);
   mountApp({services, linking, isCompanion, createStore: () => store});
 

@@ -1,6 +1,9 @@
+import {addDays} from 'date-fns/addDays';
+import {lightFormat} from 'date-fns/lightFormat';
 import {
   buildAccount,
   buildBrief,
+  buildSegment,
   buildSession,
   buildTask,
 } from '../../test/records';
@@ -70,6 +73,8 @@ export const SAMPLE_LIST = {
 };
 
 const HOUR_MS = 3600000;
+const TASKS_PER_STAND_UP = 5;
+const OWNER_NAMES = ['Ana', 'Marcus', 'Priya', 'Tom'];
 const STAND_UPS = Array.from({length: 2000}, (_, index) =>
   buildListedBrief(`stand-up-${index}`, `Stand-up ${2000 - index}`, 'meeting', {
     recordedAt: new Date(Date.now() - index * 8 * HOUR_MS).toISOString(),
@@ -77,10 +82,41 @@ const STAND_UPS = Array.from({length: 2000}, (_, index) =>
   }),
 );
 
-/** 2,000 briefs and 10,000 tasks. */
+function buildStandUpTask(briefId, index) {
+  return buildTask({
+    id: `task-${index}`,
+    briefId,
+    text: `Close ticket ${index + 1}`,
+    owner: OWNER_NAMES[index % OWNER_NAMES.length],
+    dueDate: lightFormat(addDays(Date.now(), (index * 7) % 90), 'yyyy-MM-dd'),
+    done: index % TASKS_PER_STAND_UP < 3,
+  });
+}
+
+function buildStandUpSegment(index) {
+  return buildSegment({
+    id: `segment-${index}`,
+    speakerId: `speaker-${(index % 2) + 1}`,
+    startMs: index * 3600,
+    endMs: (index + 1) * 3600,
+    text: `Ticket ${index + 1} is in review, and the fix should go out with the next release.`,
+  });
+}
+
+/** 2,000 briefs and 10,000 tasks. The latest brief has 3,000 segments. */
 export const LARGE_LIST = {
   briefs: STAND_UPS,
-  tasks: STAND_UPS.flatMap(({id}) =>
-    buildListedTasks(id, [true, true, true, false, false]),
+  tasks: Array.from(
+    {length: STAND_UPS.length * TASKS_PER_STAND_UP},
+    (_, index) =>
+      buildStandUpTask(
+        STAND_UPS[Math.floor(index / TASKS_PER_STAND_UP)].id,
+        index,
+      ),
   ),
+  segmentsBySessionId: {
+    [STAND_UPS[0].sessions[0].id]: Array.from({length: 3000}, (_, index) =>
+      buildStandUpSegment(index),
+    ),
+  },
 };

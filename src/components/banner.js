@@ -46,7 +46,9 @@ export default function Banner({
       <View style={styles.controls}>
         {actionLabel && (
           <Touchable onPress={() => onAction()} style={styles.action}>
-            <Text variant="calloutStrong" color={foreground}>
+            <Text
+              variant="calloutStrong"
+              color={tone === 'neutral' ? 'accent' : foreground}>
               {actionLabel}
             </Text>
           </Touchable>

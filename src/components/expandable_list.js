@@ -2,15 +2,15 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from './button';
 
-const COLLAPSED_ITEM_COUNT = 2;
-
-/** Renders the first few of `items`, and a button that reveals the rest. */
-export default function ExpandableList({items, renderItem}) {
+/** Renders the first `collapsedCount` of `items`, and a button that reveals the rest. */
+export default function ExpandableList({
+  items,
+  collapsedCount = 2,
+  renderItem,
+}) {
   const {t} = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleItems = isExpanded
-    ? items
-    : items.slice(0, COLLAPSED_ITEM_COUNT);
+  const visibleItems = isExpanded ? items : items.slice(0, collapsedCount);
   return (
     <>
       {visibleItems.map(renderItem)}

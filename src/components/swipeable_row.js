@@ -1,12 +1,11 @@
 import {useEffect, useRef, useState} from 'react';
 import {I18nManager, StyleSheet, View} from 'react-native';
-import {Pressable} from 'react-native-gesture-handler';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {useLayoutDirection} from '../i18n/direction';
 import {spacing, useTheme} from '../theme';
 import Icon from './icon';
 import Text from './text';
-import Touchable, {PressableContext} from './touchable';
+import Touchable, {IsSwipedContext} from './touchable';
 
 const ACTION_WIDTH = 92;
 
@@ -71,21 +70,19 @@ export default function SwipeableRow({itemId, actions, children}) {
   );
 
   return (
-    <PressableContext value={Pressable}>
-      <ReanimatedSwipeable
-        ref={swipeableRef}
-        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-        onSwipeableWillOpen={() => setIsSwiped(true)}
-        onSwipeableClose={() => setIsSwiped(false)}
-        overshootLeft={false}
-        overshootRight={false}
-        renderLeftActions={isRightToLeft ? renderActions : undefined}
-        renderRightActions={isRightToLeft ? undefined : renderActions}
-        containerStyle={{direction: SWIPEABLE_DIRECTION}}
-        childrenContainerStyle={{direction, backgroundColor: colors.surface}}>
-        {children}
-      </ReanimatedSwipeable>
-    </PressableContext>
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableWillOpen={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
+      overshootLeft={false}
+      overshootRight={false}
+      renderLeftActions={isRightToLeft ? renderActions : undefined}
+      renderRightActions={isRightToLeft ? undefined : renderActions}
+      containerStyle={{direction: SWIPEABLE_DIRECTION}}
+      childrenContainerStyle={{direction, backgroundColor: colors.surface}}>
+      <IsSwipedContext value={isSwiped}>{children}</IsSwipedContext>
+    </ReanimatedSwipeable>
   );
 }
 

@@ -1,5 +1,5 @@
 import {Children} from 'react';
-import {Text as NativeText, StyleSheet} from 'react-native';
+import {Text as NativeText, Platform, StyleSheet} from 'react-native';
 import {getTypeStyle, useTheme} from '../theme';
 
 // Titles grow less than body text, as they do in the system's own type scales.
@@ -33,6 +33,7 @@ export default function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
+        styles.text,
         {color: colors[color], fontFamily: bodyFontFamily},
         typeStyle,
         isCentered && styles.centered,
@@ -46,6 +47,8 @@ export default function Text({
 }
 
 const styles = StyleSheet.create({
+  // iOS mirrors only an explicit alignment in a right-to-left layout.
+  text: {textAlign: Platform.select({ios: 'left'})},
   centered: {textAlign: 'center'},
   tabular: {fontVariant: ['tabular-nums']},
 });

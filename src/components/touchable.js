@@ -1,21 +1,23 @@
 import {createContext, useContext} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 
-/** Lets a swipeable row substitute gesture-handler's Pressable, which a swipe cancels. */
-export const PressableContext = createContext(Pressable);
+/** True inside a swiped row, whose release a browser would otherwise report as a press. */
+export const IsSwipedContext = createContext(false);
 
 /** A Pressable with the button role and the app's pressed and disabled states. */
 export default function Touchable({
   style,
   pressedStyle = styles.pressed,
   disabled,
+  onPress,
   ...pressableProps
 }) {
-  const PressableComponent = useContext(PressableContext);
+  const isSwiped = useContext(IsSwipedContext);
   return (
-    <PressableComponent
+    <Pressable
       role="button"
       disabled={disabled}
+      onPress={isSwiped ? undefined : onPress}
       style={({pressed}) => [
         style,
         pressed && pressedStyle,

@@ -59,12 +59,16 @@ function Window({children}) {
   );
 }
 
-/** `linking` enables URLs. `createStore(services)` builds the root store. */
+/**
+ * `linking` enables URLs. `createStore(services)` builds the root store. With `keepsStoreRunning`,
+ * the store outlives this component, as Android's process outlives its activity.
+ */
 export default function App({
   services,
   linking,
   isCompanion = false,
   createStore = createRootStore,
+  keepsStoreRunning = false,
 }) {
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [store] = useState(() => createStore(services));
@@ -79,9 +83,11 @@ export default function App({
   );
 
   useEffect(() => {
-    store.start();
-    return () => store.stop();
-  }, [store]);
+    if (!(keepsStoreRunning && store.isReady)) {
+      store.start();
+    }
+    return keepsStoreRunning ? undefined : () => store.stop();
+  }, [store, keepsStoreRunning]);
 
   return (
     <GestureHandlerRootView>

@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
+import {compareStructural, computed} from 'mobx';
 import {observer} from 'mobx-react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatDuration, joinDetails} from '../../i18n/formatters';
 import {getLatestSession} from '../../stores/models/brief_record';
@@ -18,14 +20,29 @@ function describeSource(t, brief) {
     : formatDuration(session.durationSec);
 }
 
-function buildTaskBadge(t, tasks) {
-  if (tasks.length === 0) {
+/** The counts are compared by value, so that a tick renders only its own brief's row. */
+function useTaskCounts(briefId) {
+  const {tasks} = useStore();
+  return useMemo(
+    () =>
+      computed(
+        () => {
+          const briefTasks = tasks.getBriefTasks(briefId);
+          return {
+            done: briefTasks.filter(task => task.done).length,
+            total: briefTasks.length,
+          };
+        },
+        {equals: compareStructural},
+      ),
+    [tasks, briefId],
+  ).get();
+}
+
+function buildTaskBadge(t, counts) {
+  if (counts.total === 0) {
     return null;
   }
-  const counts = {
-    done: tasks.filter(task => task.done).length,
-    total: tasks.length,
-  };
   return {
     icon: 'checkCircle',
     label: t('briefs.taskProgress', counts),
@@ -36,7 +53,7 @@ function buildTaskBadge(t, tasks) {
 export default observer(function BriefCell({brief, dateLabel, isSelected}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {tasks} = useStore();
+  const taskCounts = useTaskCounts(brief.id);
   const {renameBrief, deleteBrief} = useBriefActions();
   return (
     <SourceCell
@@ -44,7 +61,7 @@ export default observer(function BriefCell({brief, dateLabel, isSelected}) {
       sourceType={getLatestSession(brief).sourceType}
       title={brief.title}
       details={joinDetails([dateLabel, describeSource(t, brief)])}
-      badge={buildTaskBadge(t, tasks.getBriefTasks(brief.id))}
+      badge={buildTaskBadge(t, taskCounts)}
       actions={[
         {
           name: 'rename',

@@ -123,7 +123,7 @@ export default observer(function TaskCell({task, showsBrief}) {
                 <Touchable
                   aria-hidden
                   tabIndex={-1}
-                  style={styles.details}
+                  style={[styles.details, styles.overlapping]}
                   {...pressProps}>
                   {owner && <OwnerTag owner={owner} />}
                   {dueLabel && <Badge label={dueLabel} tone={dueTone} />}
@@ -131,6 +131,7 @@ export default observer(function TaskCell({task, showsBrief}) {
                 {brief && (
                   <BriefLink
                     title={brief.title}
+                    style={styles.overlapping}
                     onLongPress={ignoreLongPress}
                     onPress={() =>
                       navigation.navigate('Brief', {briefId: brief.id})
@@ -157,7 +158,15 @@ const useStyles = createThemedStyles(colors => ({
     paddingEnd: spacing.lg,
   },
   done: {textDecorationLine: 'line-through'},
-  footer: {flexDirection: 'row', flexWrap: 'wrap', marginTop: -spacing.lg},
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.xxs,
+    marginTop: -spacing.lg,
+    paddingVertical: 10,
+  },
+  // The touch targets are taller than their lines, so a link that wraps stays close.
+  overlapping: {marginVertical: -10},
   details: {
     flexShrink: 1,
     flexDirection: 'row',

@@ -1,30 +1,35 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {Platform, useWindowDimensions, View} from 'react-native';
 import ActionSheet, {
   getSheetStack,
-  ScrollView,
   SheetManager,
+  useScrollHandlers,
   useSheetRef,
 } from 'react-native-actions-sheet';
+import {LegacyScrollView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, radii, sizes, spacing} from '../../theme';
 import Text from '../text';
 
 // Leaves enough of the backdrop uncovered to be pressed.
 const MIN_TOP_GAP = 64;
+const MODAL_DISMISSAL_DELAY_MS = 80;
 
 /** Opens a registered sheet. Resolves with its result, or undefined when it is dismissed. */
 export async function openSheet(name, props = {}) {
   const response = await SheetManager.show(name, {payload: props});
+  // The library resolves before its modal is dismissed, and iOS would dismiss the next picker or sheet with it.
+  if (Platform.OS === 'ios') {
+    await new Promise(resolve => setTimeout(resolve, MODAL_DISMISSAL_DELAY_MS));
+  }
   return response?.result;
 }
 
-export function closeAllSheets() {
-  // Closing the first sheet also unmounts those opened from it.
-  const [firstSheet] = getSheetStack();
-  if (firstSheet) {
-    SheetManager.hide(firstSheet.id, {context: firstSheet.context});
+export async function closeAllSheets() {
+  // iOS dismisses only one of two nested modals that unmount together.
+  for (const {id, context} of getSheetStack().reverse()) {
+    await SheetManager.hide(id, {context});
   }
 }
 
@@ -33,6 +38,13 @@ export function useCloseSheet() {
   const sheetRef = useSheetRef();
   // The library discards falsy return values, so the result is wrapped.
   return result => sheetRef.current?.hide({result});
+}
+
+// The sheet's own ScrollView loses every drag to the sheet: only the legacy view reads `simultaneousHandlers`.
+function SheetScrollView(props) {
+  return (
+    <LegacyScrollView {...useScrollHandlers()} bounces={false} {...props} />
+  );
 }
 
 /** The frame of every sheet. `header` and `footer` stay in view while `children` scroll. */
@@ -66,7 +78,7 @@ export default function Sheet({
         pointerEvents={isClosing ? 'none' : 'auto'}
         style={[styles.body, isFullHeight ? {height: maxHeight} : {maxHeight}]}>
         {header && <View style={styles.header}>{header}</View>}
-        <ScrollView
+        <SheetScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}>
           {title && (
@@ -78,7 +90,7 @@ export default function Sheet({
             </View>
           )}
           {children}
-        </ScrollView>
+        </SheetScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </ActionSheet>

@@ -8,6 +8,7 @@ import Button from '../button';
 import Checkbox from '../checkbox';
 import EmptyState from '../empty_state';
 import ExpandableList from '../expandable_list';
+import Icon from '../icon';
 import SectionLabel from '../section_label';
 import MentionCard from '../tasks/mention_card';
 import TaskFields from '../tasks/task_fields';
@@ -64,7 +65,15 @@ function TaskDetail({task}) {
           accessibilityHint={t('tasks.edit')}
           onPress={pickText}
           style={styles.title}>
-          <Text variant="subtitle">{task.text}</Text>
+          <Text variant="subtitle" style={styles.titleText}>
+            {task.text}
+          </Text>
+          <Icon
+            name="edit"
+            size={16}
+            color="textSecondary"
+            style={styles.editIcon}
+          />
         </Touchable>
       </View>
       <TaskFields task={task} onChange={editTask} />
@@ -107,10 +116,14 @@ const styles = StyleSheet.create({
   heading: {flexDirection: 'row', marginStart: -11},
   title: {
     flex: 1,
-    alignItems: 'flex-start',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
     minHeight: sizes.touchTarget,
     paddingTop: 9,
   },
+  titleText: {flexShrink: 1},
+  editIcon: {marginTop: 5},
   label: {paddingTop: spacing.sm, paddingBottom: 0, marginBottom: -spacing.xs},
   actions: {gap: spacing.xs, marginTop: spacing.sm},
 });

@@ -5,12 +5,12 @@ import Text from '../text';
 import Touchable from '../touchable';
 
 /** Fills the rest of a wrapping row, and takes its own line when too little is left. */
-export default function BriefLink({title, ...touchableProps}) {
+export default function BriefLink({title, style, ...touchableProps}) {
   const isLargeText = useIsLargeText();
   return (
     <Touchable
       role="link"
-      style={[styles.link, isLargeText && styles.fullWidth]}
+      style={[styles.link, isLargeText && styles.fullWidth, style]}
       {...touchableProps}>
       <Text
         variant="caption"

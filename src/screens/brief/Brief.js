@@ -21,7 +21,7 @@ function MissingBrief({onLeave}) {
         message: t('briefs.loadingMessage'),
       }
     : {
-        icon: 'trash',
+        icon: 'searchOff',
         title: t('brief.missingTitle'),
         message: t('brief.missingMessage'),
       };

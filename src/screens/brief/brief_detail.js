@@ -104,6 +104,7 @@ export default observer(function BriefDetail({
         <OverviewTab
           brief={brief}
           selectedSession={selectedSession}
+          tasks={tasks}
           scrollOffsetRef={overviewOffsetRef}
           onShowAllSessions={() => onSelectSession(null)}
         />

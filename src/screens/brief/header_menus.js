@@ -50,7 +50,7 @@ function useRunActions(brief, selectedSession) {
       name: 'date',
       icon: 'calendar',
       label: t('brief.changeDate'),
-      onPress: () => changeDate(session),
+      onPress: () => changeDate(selectedSession),
     },
     brief.sessions.length > 1 && {
       name: 'split',

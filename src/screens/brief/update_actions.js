@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from '../../components/app_context';
 import {openSheet} from '../../components/sheets/sheet';
 import {useToast} from '../../components/toast';
-import {getSessionNumber} from '../../stores/models/brief_record';
+import {findSession, getSessionNumber} from '../../stores/models/brief_record';
 
 /** Actions that ask the user, and then start a run that changes `brief`. */
 export function useUpdateActions(brief) {
@@ -29,7 +29,18 @@ export function useUpdateActions(brief) {
     }
   }
 
-  async function changeDate(session) {
+  async function pickSession() {
+    return brief.sessions.length === 1
+      ? brief.sessions[0]
+      : findSession(brief, await openSheet('sessionPicker', {brief}));
+  }
+
+  async function changeDate(selectedSession) {
+    const session = selectedSession ?? (await pickSession());
+    if (!session) {
+      return;
+    }
+
     const date = await openSheet('dateTime', {
       title: t('add.meetingDateTitle'),
       message: t('brief.changeDateMessage'),

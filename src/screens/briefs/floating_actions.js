@@ -49,6 +49,7 @@ export default function FloatingActions({onLayout}) {
     <View
       onLayout={onLayout}
       style={[styles.overlay, {paddingBottom: bottomInset + spacing.md}]}>
+      <View style={styles.mask} />
       <View style={styles.bar}>
         <SideAction
           icon="upload"
@@ -87,6 +88,15 @@ const useStyles = createThemedStyles(colors => ({
     end: spacing.lg,
     bottom: 0,
     pointerEvents: 'box-none',
+  },
+  // Rows scroll out of view behind the bar, and do not reappear beneath it.
+  mask: {
+    position: 'absolute',
+    top: 33,
+    bottom: 0,
+    start: 0,
+    end: 0,
+    backgroundColor: colors.background,
   },
   bar: {
     flexDirection: 'row',

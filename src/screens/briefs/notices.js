@@ -13,6 +13,7 @@ import IconTile from '../../components/icon_tile';
 import SessionExpiredBanner from '../../components/session_expired_banner';
 import Text from '../../components/text';
 import {useToast} from '../../components/toast';
+import {getErrorMessage} from '../../i18n/errors';
 import {
   formatDate,
   formatDuration,
@@ -20,6 +21,7 @@ import {
   joinDetails,
 } from '../../i18n/formatters';
 import {spacing} from '../../theme';
+import {getErrorCode} from '../../utils/errors';
 
 function RecoveredRecording({draft}) {
   const {t} = useTranslation();
@@ -28,11 +30,15 @@ function RecoveredRecording({draft}) {
   const showToast = useToast();
 
   async function submitDraft() {
-    const runId = await recorder.submitDraft(draft);
-    if (runId) {
-      navigation.navigate('Processing', {runId});
-    } else {
-      showToast({message: t('briefs.recovered.empty')});
+    try {
+      const runId = await recorder.submitDraft(draft);
+      if (runId) {
+        navigation.navigate('Processing', {runId});
+      } else {
+        showToast({message: t('briefs.recovered.empty')});
+      }
+    } catch (error) {
+      showToast({message: getErrorMessage(getErrorCode(error))});
     }
   }
 

@@ -12,12 +12,28 @@ import ScrollScreen from '../../components/scroll_screen';
 import Text from '../../components/text';
 import {getErrorMessage} from '../../i18n/errors';
 import {formatDuration, joinDetails} from '../../i18n/formatters';
+import {useAddActions} from '../add/add_actions';
 
 const ERROR_ICONS = {
   no_speech: 'microphoneOff',
   no_text: 'scan',
   language_unavailable: 'languages',
 };
+
+// The fault is in the file or photo, so another one helps more than Retry.
+const SOURCE_ERROR_CODES = [
+  'audio_too_long',
+  'corrupt_file',
+  'document_too_long',
+  'file_missing',
+  'file_too_large',
+  'legacy_format',
+  'no_speech',
+  'no_text',
+  'password_protected',
+  'too_many_pages',
+  'unsupported_type',
+];
 
 function StoppedRun({run, children, ...stateProps}) {
   const {t} = useTranslation();
@@ -59,6 +75,10 @@ function StoppedRun({run, children, ...stateProps}) {
 export function FailedRun({run}) {
   const {t} = useTranslation();
   const {runs} = useStore();
+  const {uploadAudio, addDocument} = useAddActions();
+  const needsOtherSource =
+    SOURCE_ERROR_CODES.includes(run.errorCode) &&
+    run.request.sourceType !== 'recording';
   const mayBeEnglish =
     run.errorCode === 'language_unavailable' &&
     run.request.sourceLanguage !== 'en';
@@ -72,8 +92,15 @@ export function FailedRun({run}) {
       <Text variant="caption" color="textSecondary" isCentered>
         {t('processing.notCharged')}
       </Text>
+      {needsOtherSource && (
+        <Button
+          title={t('add.chooseAnother')}
+          onPress={run.request.kind === 'meeting' ? uploadAudio : addDocument}
+        />
+      )}
       <Button
         icon="refresh"
+        variant={needsOtherSource ? 'secondary' : 'primary'}
         title={t('common.retry')}
         onPress={() => runs.retryRun(run.id)}
       />

@@ -10,7 +10,7 @@ import SourceLink from './source_link';
 // A longer value would wrap in a card of half the width.
 const MAX_HALF_WIDTH_LENGTH = 11;
 
-export default function KeyNumbers({brief, lines, onEdit}) {
+export default function KeyNumbers({brief, leadSession, lines, onEdit}) {
   const {t} = useTranslation();
   const isLargeText = useIsLargeText();
   return (
@@ -33,7 +33,12 @@ export default function KeyNumbers({brief, lines, onEdit}) {
               {joinDetails([line.label, line.isEdited && t('brief.edited')])}
             </Text>
           </Touchable>
-          <SourceLink brief={brief} line={line} style={styles.source} />
+          <SourceLink
+            brief={brief}
+            leadSession={leadSession}
+            line={line}
+            style={styles.source}
+          />
         </Card>
       ))}
     </View>

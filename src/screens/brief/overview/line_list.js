@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
+import ExpandableList from '../../../components/expandable_list';
 import Icon from '../../../components/icon';
 import Text from '../../../components/text';
 import Touchable from '../../../components/touchable';
@@ -17,6 +18,8 @@ const MARKER_ICONS = {
   concerns: {name: 'warning', color: 'textSecondary'},
 };
 const MARKER_SIZE = 18;
+// A daily stand-up collects hundreds of lines.
+const COLLAPSED_LINE_COUNT = 12;
 
 function Marker({sectionName}) {
   const styles = useStyles();
@@ -33,10 +36,16 @@ function Marker({sectionName}) {
   );
 }
 
-export default function LineList({brief, sectionName, lines, onEdit}) {
+export default function LineList({
+  brief,
+  leadSession,
+  sectionName,
+  lines,
+  onEdit,
+}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  return lines.map(line => (
+  const renderLine = line => (
     <View key={line.id} style={styles.row}>
       <Touchable
         accessibilityHint={t('brief.editLine')}
@@ -52,12 +61,27 @@ export default function LineList({brief, sectionName, lines, onEdit}) {
           )}
         </Text>
       </Touchable>
-      <SourceLink brief={brief} line={line} style={styles.source} />
+      <SourceLink
+        brief={brief}
+        leadSession={leadSession}
+        line={line}
+        style={styles.source}
+      />
     </View>
-  ));
+  );
+  return (
+    <View style={styles.list}>
+      <ExpandableList
+        items={lines}
+        collapsedCount={COLLAPSED_LINE_COUNT}
+        renderItem={renderLine}
+      />
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  list: {paddingBottom: 6},
   // The touch targets overlap a little, which keeps a list as close-set as a printed one.
   row: {flexDirection: 'row', gap: spacing.xs, marginBottom: -6},
   line: {

@@ -7,8 +7,16 @@ import {
 } from '../../../stores/models/brief_record';
 import {describeBrief, getSectionTitle} from '../labels';
 
+/** "Me" would mean nothing to a recipient, so the user's speaker gets their `displayName`. */
+function getExportedOwner({name, speaker}, displayName) {
+  return getOwnerLabel({
+    name: name ?? (speaker.isCurrentUser ? displayName : null),
+    speaker,
+  });
+}
+
 /** Returns what the shared text and the PDF both contain, as plain strings. */
-export function buildExportDocument({tasks}, brief, selectedSession) {
+export function buildExportDocument({settings, tasks}, brief, selectedSession) {
   const sessionId = selectedSession?.id;
   const taskGroups = tasks.groupTasks(
     tasks.getSessionTasks(brief.id, sessionId),
@@ -35,7 +43,7 @@ export function buildExportDocument({tasks}, brief, selectedSession) {
         return {
           text: task.text,
           done: task.done,
-          owner: owner && getOwnerLabel(owner),
+          owner: owner && getExportedOwner(owner, settings.displayName),
           due: getDueLabel(task),
         };
       }),

@@ -3,8 +3,8 @@ import {useReducedMotion} from 'react-native-reanimated';
 
 // The list is left alone for this long after it last moved.
 const SCROLL_IDLE_MS = 1200;
-// Leaves the end of the previous segment in view above the current one.
-export const CONTEXT_OFFSET = -56;
+// Leaves a previous segment of two lines in view above the current one.
+export const CONTEXT_OFFSET = -92;
 
 /**
  * Whether to scroll when playback moves from `previousIndex` to `activeIndex`: only while the user

@@ -38,7 +38,8 @@ export default function SeekBar({positionMs, durationMs, onSeek}) {
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives role="slider" no trait, so VoiceOver could not move it.
+      accessibilityRole="adjustable"
       aria-label={t('player.position')}
       aria-valuemin={0}
       aria-valuemax={Math.round(durationMs)}

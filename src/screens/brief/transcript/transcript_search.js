@@ -1,7 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useDeferredValue, useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Button from '../../../components/button';
 import SegmentCell from '../../../components/cells/segment_cell';
@@ -10,6 +10,8 @@ import SearchField from '../../../components/search_field';
 import SectionLabel from '../../../components/section_label';
 import {spacing} from '../../../theme';
 import {findMatchRanges, normalizeSearchText} from '../../../utils/search_text';
+
+const SCROLL_ANCHORING = {disabled: true};
 
 function useMatchingSegments(segments, query) {
   const searchTexts = useMemo(
@@ -34,6 +36,11 @@ export default function TranscriptSearch({
   const [value, setValue] = useState('');
   const query = useDeferredValue(value.trim());
   const matches = useMatchingSegments(segments, query);
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollToTop({animated: false});
+  }, [query]);
   return (
     <>
       <View style={styles.bar}>
@@ -52,7 +59,7 @@ export default function TranscriptSearch({
         />
       </View>
       <FlashList
-        key={query}
+        ref={listRef}
         data={matches}
         keyExtractor={segment => segment.id}
         renderItem={({item}) => (
@@ -63,7 +70,8 @@ export default function TranscriptSearch({
             onPress={onSelect}
           />
         )}
-        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{paddingBottom: insets.bottom + spacing.gutter}}
         ListHeaderComponent={
