@@ -12,6 +12,8 @@ from documents.characters import UNSPACED_PATTERN
 FIELD_PATTERN = re.compile(r"[^\W\d_a-z][\w/#.'’()-]*(?: [\w/#.'’()%&-]+){0,3}(?::\s|：)")
 ADDRESS_PATTERN = re.compile(r"\S+@|www\.|https?:")
 BROKEN_WORD_PATTERN = re.compile(r"(\w+)[-‐\xad]$")
+_MONTH = "(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]*"
+NUMBER_CONTEXT_PATTERN = re.compile(rf"\b(?:{_MONTH}|(?i:section|clause|article|page)|of|to|than|is)$")
 FIRST_WORD_PATTERN = re.compile(r"\w*")
 MIN_WRAPPED_LENGTH = 18
 # Zipf frequencies: the base-10 logarithm of a word's occurrences per billion words.
@@ -22,13 +24,20 @@ SOLID_COMPOUND_FREQUENCY = 2.6
 
 def is_continuation(previous_line: str, line: str, *, is_previous_full: bool) -> bool:
     """`is_previous_full` tells whether `previous_line` reaches the margin, so that its break can be a wrap."""
+    if get_marker_length(line):
+        return is_previous_full and is_wrapped_number(previous_line, line)
     if is_unfinished(previous_line):
-        return not get_marker_length(line) or (is_previous_full and line[0].isdigit() and ";" not in previous_line[-6:])
-    if get_marker_length(line) or FIELD_PATTERN.match(line):
+        return True
+    if FIELD_PATTERN.match(line):
         return False
     if line[0].islower() and not has_final_mark(previous_line) and not ADDRESS_PATTERN.match(line):
         return is_previous_full or len(previous_line) >= MIN_WRAPPED_LENGTH
     return is_previous_full and (line.isupper() or not previous_line.isupper())
+
+
+def is_wrapped_number(previous_line: str, line: str) -> bool:
+    """Example: "31. The keys" below "leave by March" is no numbered clause."""
+    return line[0].isdigit() and bool(NUMBER_CONTEXT_PATTERN.search(previous_line[-12:]))
 
 
 def is_unfinished(line: str) -> bool:

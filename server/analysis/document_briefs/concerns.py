@@ -101,8 +101,10 @@ def has_conditional_charge(statement: Statement) -> bool:
 
 
 def is_substantive(statement: Statement, *, is_listed: bool) -> bool:
-    """Rejects lead-ins, questions, definitions, header rows and fields such as "Penalty: none"."""
+    """Rejects lead-ins, questions, definitions, subject lines, header rows and fields such as "Penalty: none"."""
     if statement.text.endswith((":", "?")) or re.search(r"[\"”] (?:means|shall mean)", statement.text):
+        return False
+    if statement.find_field("subject_label"):
         return False
     if statement.is_row:
         return bool(statement.fields) and len(get_row_subject(statement).split()) >= MIN_WORD_COUNT - 2 * is_listed

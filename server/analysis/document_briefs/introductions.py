@@ -30,7 +30,8 @@ def introduce_document(profile: Profile, numbers: Sequence[KeyNumber], *, has_pr
 def build_introduction(caption: BriefLine, parts_by_preposition: dict[str, BriefLine | None]) -> BriefLine:
     """Example: "This is an invoice for $900 from Acme Ltd."."""
     *_, last_type = get_class_pattern("document_type").finditer(caption.text)
-    name = lower_first(convert_to_sentence_case(caption.text[: last_type.end()])).removeprefix("your ")
+    end = None if caption.text.startswith(" of ", last_type.end()) else last_type.end()
+    name = lower_first(convert_to_sentence_case(caption.text[:end])).removeprefix("your ")
     opening = "These are the" if name.endswith("s") else "This is an" if name[0] in "aeio" else "This is a"
     parts = {preposition: part for preposition, part in parts_by_preposition.items() if part}
     text = " ".join([opening, name, *(f"{preposition} {part.text}" for preposition, part in parts.items())])

@@ -144,7 +144,7 @@ def is_row_name(cell: str) -> bool:
 
 
 def rank_column(column: str, number: KeyNumber) -> tuple[bool, bool, float]:
-    is_total = column.lower().endswith(("total", "amount"))
+    is_total = column.lower().endswith(("total", "amount", "value"))
     return is_total, column.lower() in WORDS["principal_column"], SCORES_BY_KIND[number.kind]
 
 

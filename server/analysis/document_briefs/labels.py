@@ -32,7 +32,7 @@ PURPOSES_BY_KIND = {
     "money": compile_pattern("(as | for | towards) <determiner>? | in"),
     "percentage": compile_pattern("as <determiner>?"),
 }
-CONTENT = compile_pattern("of")
+CONTENT = compile_pattern("of | (is | are) (a | an)")
 NON_PURPOSES = (WORDS["time_unit"] | WORDS["month"] | WORDS["vague_label"]) - {"time"}
 GENERAL_PURPOSE = compile_pattern(
     "(<auxiliary>* (applies | apply | charged | payable) (to | for | on) | for) <determiner>?"

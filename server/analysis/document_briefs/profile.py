@@ -51,11 +51,12 @@ def build_profile(segments: Sequence[Segment], statements: Sequence[Statement]) 
     statements = [statement for statement in statements if statement.segment_index < OPENING_SEGMENT_COUNT]
     header_lines = list(iterate_header_lines(segments))
     caption = find_caption(header_lines, segments)
+    recipient = find_field(statements, "recipient_label") or find_addressee(segments)
     return Profile(
         caption=caption,
         subject=find_field(statements, "subject_label") or find_letter_subject(segments),
-        issuer=find_field(statements, "issuer_label") or find_letterhead(header_lines, caption),
-        recipient=find_field(statements, "recipient_label") or find_addressee(segments),
+        issuer=find_issuer(statements, [line for line in header_lines if line != recipient], caption),
+        recipient=recipient,
         issue_date=find_field(statements, "issue_date_label") or find_date_line(header_lines),
         premises=find_premises(statements),
         parties=find_parties(statements),
@@ -104,6 +105,15 @@ def is_organization(text: str) -> bool:
     return (words[0] if words[1:2] == ["of"] else words[-1]) in WORDS["organization_word"] | WORDS["trade_word"]
 
 
+def find_issuer(
+    statements: Sequence[Statement], header_lines: Sequence[BriefLine], caption: BriefLine | None
+) -> BriefLine | None:
+    is_order = caption is not None and "purchase order" in caption.text.lower()
+    return find_field(statements, "buyer_label" if is_order else "issuer_label") or find_letterhead(
+        header_lines, caption
+    )
+
+
 def find_letterhead(header_lines: Sequence[BriefLine], caption: BriefLine | None) -> BriefLine | None:
     lines = [line for line in header_lines[:LETTERHEAD_SEGMENT_COUNT] if line != caption]
     names = [BriefLine(re.split(r", (?!Inc|LLC|Ltd)| [–—·•-] ", line.text)[0], line.segment_indexes) for line in lines]
@@ -114,7 +124,7 @@ def find_letterhead(header_lines: Sequence[BriefLine], caption: BriefLine | None
 def find_field(statements: Sequence[Statement], class_name: str) -> BriefLine | None:
     for statement in statements:
         if value := statement.find_field(class_name):
-            is_name = class_name in ("issuer_label", "recipient_label")
+            is_name = class_name in ("issuer_label", "buyer_label", "recipient_label")
             text = re.split(r", (?!Inc|LLC|Ltd)| [(<]", value)[0] if is_name else value
             return BriefLine(convert_to_name_case(text), (statement.segment_index,))
     return None

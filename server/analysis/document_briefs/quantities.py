@@ -9,7 +9,7 @@ from analysis.document_briefs.wording import SPELLED_NUMBER, simplify_text
 
 QuantityKind = Literal["date", "money", "percentage", "duration", "measure", "count"]
 
-_MONTH = rf"(?=[A-Z]){build_alternation(WORDS['month'])}\b\.?"
+_MONTH = rf"(?=[A-Z]){build_alternation(WORDS['month'])}\b(?:\.(?= \d))?"
 _DAY = r"\d{1,2}(?:st|nd|rd|th)?"
 _YEAR = r"(?:,? (?:19|20)\d\d)"
 _NUMERIC_DATE = r"\d{1,2}[/.-](?:\d{1,2}|[A-Z][a-z]{2})[/.-](?:19|20)\d\d|\d{1,2}/\d{1,2}/\d\d|\d{4}-\d\d-\d\d"

@@ -42,6 +42,7 @@ def write_topic_title(profile: Profile, statements: Sequence[Statement]) -> str:
         for index, sentence in reversed(list(enumerate(sentences)))
         for phrase in list_noun_phrases(sentence.tokens)
         if len(phrase) > 1
+        and phrase[-1].word in sentences[0].words
         and phrase[0].text not in issuer
         and CALENDAR_WORDS.isdisjoint(token.word for token in phrase)
     }

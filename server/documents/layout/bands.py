@@ -14,6 +14,7 @@ Stack = list[TextBox]
 # The cells of a row in reading order, or a single line.
 Band = list[TextBox]
 
+MIN_TITLE_SIZE_RATIO = 1.4
 # Distances are in ems.
 MAX_LINE_GAP = 0.8
 MAX_WRAPPED_LINE_GAP = 0.45
@@ -93,7 +94,10 @@ def group_stacks(stacks: Sequence[Stack]) -> list[list[Stack]]:
 
 
 def are_separate_blocks(stacks: Sequence[Stack], adjacent_groups: Sequence[Sequence[Stack]]) -> bool:
-    """Example: the sender's address beside the recipient's."""
+    """Examples: the sender's address beside the recipient's, or beside a large title."""
+    first, last = stacks[0][0], stacks[-1][0]
+    if max(first.font_size, last.font_size) > MIN_TITLE_SIZE_RATIO * min(first.font_size, last.font_size):
+        return last.text[0].isalpha()
     return all(len(stack) > 1 for stack in stacks) and all(len(group) != len(stacks) for group in adjacent_groups)
 
 

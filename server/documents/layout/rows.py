@@ -27,7 +27,9 @@ def format_rows(bands: Sequence[Band]) -> dict[int, str]:
         elif subheading and len(band) >= len(header):
             cells[0] = f"{subheading}, {cells[0]}"
         if len(band) > 1:
-            texts[index] = format_row(cells, () if band is header else match_labels(band, header))
+            is_only_row = bands[index - 1] is header and not continues_table(bands, index + 1)
+            labels = [] if band is header else match_labels(band, header)
+            texts[index] = format_row(cells, labels, is_only_row=is_only_row)
     return texts
 
 
@@ -35,12 +37,17 @@ def starts_table(bands: Sequence[Band], index: int, *, has_header: bool) -> bool
     """Tells whether `bands[index]` is a header row."""
     band = bands[index]
     is_bold = all(cell.is_bold for cell in band)
-    follows_row = index > 0 and len(bands[index - 1]) == len(band) and not is_apart(bands[index - 1], band)
-    if len(band) == 1 or follows_row or (has_header and not is_bold):
+    if len(band) == 1 or continues_table(bands, index) or (has_header and not is_bold):
         return False
     next_row = next((other for other in bands[index + 1 : index + 3] if len(other) > 1), [])
     is_aligned = bool(match_labels(next_row, band))
     return is_aligned and is_header_row(list_texts(band), list_texts(next_row), is_styled=is_bold)
+
+
+def continues_table(bands: Sequence[Band], index: int) -> bool:
+    if not 0 < index < len(bands):
+        return False
+    return len(bands[index - 1]) == len(bands[index]) and not is_apart(bands[index - 1], bands[index])
 
 
 def list_texts(band: Band) -> list[str]:
@@ -60,11 +67,12 @@ def is_apart(upper: Band, lower: Band) -> bool:
 
 
 def match_labels(row: Band, header: Band) -> list[str]:
-    """Returns no label when the cells do not fall under distinct header cells. The first cell names the row."""
+    """Returns no label when the cells do not fall under distinct header cells."""
     if not header or not row:
         return []
     header_cells = [find_header_cell(cell, header) for cell in row[1:]]
-    return ["", *list_texts(header_cells)] if len(set(header_cells)) == len(header_cells) else []
+    first_label = header[0].text if len(row) == len(header) else ""
+    return [first_label, *list_texts(header_cells)] if len(set(header_cells)) == len(header_cells) else []
 
 
 def find_header_cell(cell: TextBox, header: Band) -> TextBox:

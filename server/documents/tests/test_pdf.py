@@ -88,6 +88,12 @@ def test_line_end_hyphen_stays_only_in_a_compound(read_texts, prefix, suffix, ex
     assert read_texts(build_pdf(content), "pdf") == [f"Both sides accept the {expected} terms."]
 
 
+def test_wide_space_after_a_sentence_starts_no_cell(read_texts):
+    content = draw_text("Pay the rent.", 72, 200) + draw_text("Keep the flat clean.", 142, 200)
+
+    assert read_texts(build_pdf(content), "pdf") == ["Pay the rent. Keep the flat clean."]
+
+
 def test_footnote_mark_does_not_join_the_number(read_texts):
     content = "BT /Regular 10 Tf 72 500 Td (The fee is $40) Tj /Regular 6 Tf 3 Ts (1) Tj ET"
 

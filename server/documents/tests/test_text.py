@@ -53,6 +53,12 @@ def test_typed_table_keeps_its_column_labels(read_texts, gap):
     assert read_texts(text.encode(), "txt")[1] == "Design | Hours: 12 | Amount: $960"
 
 
+def test_wrapped_day_of_a_date_starts_no_numbered_clause(read_texts):
+    lines = ["The Tenant must return the signed lease by March", "12. Keys follow."]
+
+    assert read_texts("\n".join(lines).encode(), "txt") == [" ".join(lines)]
+
+
 def test_long_paragraph_is_split_between_sentences(read_texts):
     paragraph = " ".join(["Mr. Osei of Acme Inc. (the seller) pays $1.50 a day."] * 40)
 

@@ -28,7 +28,8 @@ DUE = compile_pattern(
 ACTIVE = compile_pattern("(?P<modal> <obligation>) <adverb>*")
 REQUEST = compile_pattern("<request>+ <adverb>*")
 RESPONSIBILITY = compile_pattern("(is | are | (shall | will) be) responsible for (?P<verb> _)")
-OPTION = compile_pattern("(may | can | (has | have) (the (right | option))? to) (?P<verb> <option_verb>)")
+OPTION = compile_pattern("(may | can) <option_verb> | (has | have) the (right | option) to _")
+RECEIPT = compile_pattern("we (must | need to) (receive | have)")
 ULTIMATUM = compile_pattern(
     "(unless (?P<subject> _{1,6}) (is | are) | if (?P<object> _{1,6}) (is | are) not) (?P<verb> _)"
 )
@@ -52,6 +53,7 @@ class Obligation:
 def parse_obligation(tokens: Sequence[Token]) -> Obligation | None:
     rules = (
         parse_annotated_task,
+        parse_expected_receipt,
         parse_active,
         parse_responsibility,
         parse_option,
@@ -84,6 +86,15 @@ def parse_responsibility(tokens: Sequence[Token]) -> Obligation | None:
         return None
     owner = read_owner(read_subject(tokens[: match.start]))
     return Obligation(tokens[match.end :], owner, get_lemma(tokens[match.end - 1].word, "VERB")) if owner else None
+
+
+def parse_expected_receipt(tokens: Sequence[Token]) -> Obligation | None:
+    """Example: "We must receive your payment", which is the reader's task."""
+    match = RECEIPT.search(list_words(tokens))
+    subject = tokens[match.end :] if match else []
+    return (
+        Obligation([], verb=convert_passive_verb("receive", subject), subject=subject) if is_object(subject) else None
+    )
 
 
 def parse_option(tokens: Sequence[Token]) -> Obligation | None:

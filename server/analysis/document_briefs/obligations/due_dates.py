@@ -7,7 +7,7 @@ from datetime import date
 
 from analysis.deadlines import Deadline, find_deadlines, resolve_due_date
 from analysis.document_briefs.profile import Profile
-from analysis.document_briefs.quantities import DATE_PATTERN
+from analysis.document_briefs.quantities import DATE, DATE_PATTERN
 from analysis.document_briefs.statements import Statement
 from analysis.document_briefs.vocabulary import WORDS, build_alternation, has_phrase
 
@@ -22,6 +22,7 @@ RECURRING_PATTERN = re.compile(
     r"(?:month|quarter|year)",
     re.IGNORECASE,
 )
+WRITTEN_PATTERN = re.compile(rf"\b(?i:by|on or before|before|not? later than) (?:{DATE})|(?<=, )(?:{DATE})(?=\))")
 NUMERIC_DATE_PATTERN = re.compile(r"\b(\d{1,2})[/.-](\d{1,2})[/.-]((?:20)?\d\d)\b")
 NON_DEADLINE_PATTERN = re.compile(
     r"(?:from|until|through|after|since|for|effective|starting|beginning|as of)\b", re.IGNORECASE
@@ -41,16 +42,24 @@ class Calendar:
     issue_date: date | None
     is_day_first: bool | None
     is_contract: bool
+    is_bill: bool
 
     def find_deadlines(self, text: str) -> list[Deadline]:
-        recurring = [Deadline(*match.span(), match.group(), None) for match in RECURRING_PATTERN.finditer(text)]
-        deadlines = [
-            adjust_bounds(replace(deadline, due_date=self._get_due_date(deadline, text)), text)
-            for deadline in find_deadlines(text, reference_date=self.reference_date)
-            if is_definite(deadline)
-            and all(other.end <= deadline.start or deadline.end <= other.start for other in recurring)
+        """In speech, "made by June" can name a person. In writing, a full date after "by" is always a deadline."""
+        found = filter(is_definite, find_deadlines(text, reference_date=self.reference_date))
+        candidates = [
+            *(Deadline(*match.span(), match[0], None) for match in RECURRING_PATTERN.finditer(text)),
+            *(adjust_bounds(replace(other, due_date=self._get_due_date(other, text)), text) for other in found),
+            *(
+                Deadline(*match.span(), match[0], self.resolve_date(match[0]))
+                for match in WRITTEN_PATTERN.finditer(text)
+            ),
         ]
-        return sorted([*recurring, *deadlines], key=lambda deadline: deadline.start)
+        deadlines: list[Deadline] = []
+        for candidate in candidates:
+            if all(other.end <= candidate.start or candidate.end <= other.start for other in deadlines):
+                deadlines.append(candidate)
+        return sorted(deadlines, key=lambda deadline: deadline.start)
 
     def resolve_date(self, expression: str) -> date | None:
         return resolve_due_date(
@@ -68,8 +77,12 @@ class Calendar:
             return deadline.due_date if re.search(r"\d{4}", expression) else None
         if (anchor := ISSUE_DATE_ANCHOR_PATTERN.search(expression)) and self.issue_date:
             return resolve_due_date(expression[: anchor.start()], reference_date=self.issue_date)
-        is_conditional = PERIOD_PATTERN.search(expression) and has_phrase(text, "condition")
-        return None if is_conditional else deadline.due_date
+        if not PERIOD_PATTERN.search(expression) or deadline.due_date is None:
+            return deadline.due_date
+        if has_phrase(text, "condition"):
+            return None
+        start_date = self.issue_date if self.is_bill and self.issue_date else self.reference_date
+        return resolve_due_date(expression, reference_date=start_date)
 
     def _spell_date(self, match: re.Match[str]) -> str:
         if self.is_day_first is None:
@@ -98,8 +111,9 @@ def build_calendar(profile: Profile, statements: Sequence[Statement], reference_
     dates = (match for statement in statements for match in NUMERIC_DATE_PATTERN.finditer(statement.text))
     pairs = [(int(match[1]), int(match[2])) for match in dates if DATE_PATTERN.fullmatch(match.group())]
     orders = {first > MONTH_COUNT for first, second in pairs if (first > MONTH_COUNT) != (second > MONTH_COUNT)}
+    is_day_first = orders.pop() if len(orders) == 1 else None
     calendar = Calendar(
-        reference_date, None, orders.pop() if len(orders) == 1 else None, profile.has_type("contract_type")
+        reference_date, None, is_day_first, profile.has_type("contract_type"), profile.has_type("bill_type")
     )
     if profile.issue_date and re.search(r"\d{4}|/\d\d$", profile.issue_date.text):
         return replace(calendar, issue_date=calendar.resolve_date(profile.issue_date.text))

@@ -1,6 +1,8 @@
 """Reads the obligations that a document states without a sentence."""
 
+import re
 from collections.abc import Iterator, Sequence
+from datetime import date, timedelta
 
 from analysis.document_briefs.bills import find_total
 from analysis.document_briefs.key_numbers import KeyNumber, is_row_name
@@ -14,27 +16,43 @@ from analysis.text import capitalize_first
 from analysis.types import ActionItem, EvidenceSpan, SpanKind
 
 MAX_TASK_LENGTH = 120
+NET_TERMS_PATTERN = re.compile(r"(?<=terms: )(?:net ?)?(\d{1,3})(?: days|$|(?= \|))", re.IGNORECASE)
+POSITIVE_AMOUNT_PATTERN = re.compile(r"[^−-]*[1-9]")
 
 
 def read_bill_payment(
     profile: Profile, statements: Sequence[Statement], numbers: Sequence[KeyNumber], calendar: Calendar
 ) -> Iterator[ActionItem]:
-    """Example: "Total due: $900" and "Due date: 31 March 2027"."""
+    """Example: "Total due: $900" with "Due date: 31 March 2027", or with "Terms: Net 30"."""
     total = find_total(numbers)
-    # Translations turn "fecha de vencimiento" into "expiry date".
-    label_class = "bill_due_label" if profile.has_type("bill_type") else "due_label"
-    fields = (statement for statement in statements if ": " in statement.cells[0])
-    statement = next((field for field in fields if DATE_PATTERN.search(field.find_field(label_class) or "")), None)
-    if total is None or statement is None:
+    fields = [statement for statement in statements if ": " in statement.cells[0]]
+    deadline = find_due_field(fields, calendar) or find_payment_terms(fields, calendar)
+    if total is None or deadline is None or not POSITIVE_AMOUNT_PATTERN.match(total.value):
         return
-    expression = statement.find_field(label_class) or ""
+    statement, expression, due_date = deadline
     yield ActionItem(
         text=f"Pay {total.value} to {profile.issuer.text}" if profile.issuer else f"Pay {total.value}",
         segment_indexes=tuple(dict.fromkeys([statement.segment_index, total.statement.segment_index])),
-        due_date=calendar.resolve_date(expression),
+        due_date=due_date,
         deadline_expression=expression,
         spans=(locate_value(statement, "deadline", expression),),
     )
+
+
+def find_due_field(fields: Sequence[Statement], calendar: Calendar) -> tuple[Statement, str, date | None] | None:
+    # Translation turns a bill's "fecha de vencimiento" into "expiry date".
+    label_class = "bill_due_label" if calendar.is_bill else "due_label"
+    for field in fields:
+        if DATE_PATTERN.search(expression := field.find_field(label_class) or ""):
+            return field, expression, calendar.resolve_date(expression)
+    return None
+
+
+def find_payment_terms(fields: Sequence[Statement], calendar: Calendar) -> tuple[Statement, str, date | None] | None:
+    for field in fields if calendar.is_bill else ():
+        if match := NET_TERMS_PATTERN.search(field.text):
+            return field, match[0], calendar.issue_date + timedelta(int(match[1])) if calendar.issue_date else None
+    return None
 
 
 def read_task_row(row: Statement, calendar: Calendar) -> Iterator[ActionItem]:

@@ -24,9 +24,11 @@ def list_tasks(*texts):
         ("Retrain the operators (Owner: Luis Ortega, due 15 March).", "Retrain the operators", "Luis Ortega"),
         ("Order scanners | Owner: Tom Berg | Due: 15 March 2027", "Order scanners", "Tom Berg"),
         ("To accept, please sign this letter by March 15.", "Sign this letter", None),
-        ("Please let us know by 15 March 2027 whether you accept.", "Let us know whether you accept", None),
+        ("Please let us know by 15 March whether you accept.", "Let us know whether you accept", None),
         ("Consent forms must be returned to the office by 15 March.", "Return consent forms to the office", None),
         ("The first premium is due on 15 March 2027.", "Pay the first premium", None),
+        ("We must receive your payment by 15 March.", "Make your payment", None),
+        ("Book the webinar (Devon, March 15)", "Book the webinar", "Devon"),
         ("Unless payment is received by 15 March, we will sue.", "Make payment", None),
     ],
 )
@@ -90,6 +92,17 @@ def test_another_date_shows_the_order_of_day_and_month(issue_date, expected_date
     texts = ["Acme Ltd", "# Invoice", f"Date: {issue_date}", "Due date: 04/03/2027", "Total: £501.00"]
 
     assert list_tasks(*texts) == [("Pay £501.00 to Acme Ltd", None, expected_date)]
+
+
+@pytest.mark.parametrize("terms", ["Terms: Net 14", "Payment is due within 14 days."])
+def test_payment_terms_count_from_the_date_of_the_invoice(terms):
+    [(_, _, due_date)] = list_tasks("# Invoice", "Date: 1 March 2027", "Total: £501.00", terms)
+
+    assert due_date == MARCH_15
+
+
+def test_settled_invoice_gives_no_task():
+    assert list_tasks("# Invoice", "Due date: 15 March 2027", "Total: £501.00", "Balance due: £0.00") == []
 
 
 def test_spans_point_into_the_passage():
