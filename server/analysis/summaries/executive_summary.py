@@ -1,5 +1,6 @@
 """Writes two to four sentences: what the meeting was about, the main news, what was decided and what happens next."""
 
+import re
 from collections.abc import Sequence
 
 from analysis.summaries.key_phrases import KeyPhrase
@@ -72,11 +73,15 @@ def _describe_decisions(decisions: Sequence[Line], transcript: Transcript) -> li
     ]
     named = (imperatives or statements)[:MAX_NAMED_OUTCOME_COUNT]
     if not named:
-        return list(write_lines(decisions[:1]))
+        return [
+            _build_sentence(f"One outcome is {_write_complement(line)}", line.segment_indexes) for line in decisions[:1]
+        ]
     if sum(len(line.phrase) for line in named) > MAX_DECISION_WORD_COUNT:
         named = named[:1]
     opening = "The plan is" if named[0].is_inferred else "The decision was" if transcript.is_memo else "It was agreed"
     text = f"{opening} {_join_list([_write_complement(line) for line in sort_by_time(named)])}"
+    # "to go with oak and to go with brass" becomes "to go with oak and brass".
+    text = re.sub(r"(?<!not) (to go (?:with|for)|to use) (.+) and \1 ", r" \1 \2 and ", text)
     return [_build_sentence(text, sorted(line.segment_indexes[0] for line in named))]
 
 
@@ -124,7 +129,7 @@ def _select_main_tasks(action_items: Sequence[ActionItem], transcript: Transcrip
         is_simple = (
             len(phrase) <= MAX_TASK_WORD_COUNT
             and {"and", "not", "our"}.isdisjoint(phrase.words)
-            and "," not in item.text
+            and {",", ")"}.isdisjoint(item.text)
         )
         if (
             is_simple

@@ -8,16 +8,13 @@ from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from functools import cached_property
 
-from wordfreq import zipf_frequency
-
 from analysis.summaries.statements.clauses import Clause, build_clauses
 from analysis.summaries.statements.phrases import Phrase
-from analysis.summaries.vocabulary import compile_pattern, get_class_stems
-from analysis.text import STOP_WORDS, build_sentences, get_rarity, is_common_word, stem_word
+from analysis.summaries.vocabulary import compile_pattern, get_class_stems, is_unknown_word
+from analysis.text import STOP_WORDS, build_sentences, get_rarity, stem_word
 from analysis.types import Segment
 
 LONG_MEETING_WORD_COUNT = 1200
-MIN_ZIPF_FREQUENCY = 1.5
 MAX_TEAM_SIZE = 7
 TOP_STEM_COUNT = 40
 MIN_TOPIC_COUNT = 3
@@ -65,13 +62,9 @@ class Transcript:
         )
 
     def has_misheard_word(self, phrase: Phrase) -> bool:
-        """Find a word that English writing hardly has, and that was said only once: "snurged"."""
-        return any(
-            self.stem_counts[stem_word(word)] <= 1
-            and zipf_frequency(word, "en") < MIN_ZIPF_FREQUENCY
-            and not is_common_word(word)
-            for word in re.findall(r"\b[a-z]+\b", phrase.text)
-        )
+        """Find an unknown word that is no name and was said only once: "snurged"."""
+        words = re.findall(r"\b[a-z]+\b", phrase.text)
+        return any(self.stem_counts[stem_word(word)] <= 1 and is_unknown_word(word) for word in words)
 
     def is_hypothetical(self, clause: Clause) -> bool:
         """Match the second sentence of "Suppose the disk fills up. The backup fails."."""

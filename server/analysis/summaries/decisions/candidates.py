@@ -4,8 +4,9 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
 
-from analysis.summaries.decisions.constructions import Commitment, Wording, find_wording
-from analysis.summaries.decisions.cues import MIN_CUE_SCORE, is_contested, score_cues
+from analysis.summaries.decisions.constructions import find_wording
+from analysis.summaries.decisions.cues import ASKING_CONSTRUCTIONS, MIN_CUE_SCORE, is_contested, score_cues
+from analysis.summaries.decisions.wordings import Commitment, Wording
 from analysis.summaries.statements.antecedents import resolve_references
 from analysis.summaries.statements.clauses import Clause
 from analysis.summaries.statements.grammar import is_whole_imperative, is_whole_statement
@@ -16,7 +17,6 @@ from analysis.summaries.supersession import list_value_kinds
 from analysis.summaries.transcript import Transcript
 from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase
 
-ASKING_CONSTRUCTIONS = frozenset({"proposal", "question", "poll"})
 # "The first one is that ...", "We must keep in mind that ..."
 LEAD_IN = compile_pattern("(is | are | was | in mind | clear | worked out | the fact | remember) that $")
 

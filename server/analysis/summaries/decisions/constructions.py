@@ -1,32 +1,21 @@
-"""The constructions that can state a decision, and the written form of each."""
+"""The constructions that can state a decision."""
 
-import re
 from collections.abc import Callable
 from dataclasses import dataclass, replace
-from enum import IntEnum
 
-from analysis.summaries.statements.phrases import Phrase, parse_imperative, parse_phrase
-from analysis.summaries.statements.shapes import NOUN_PHRASE
-from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern
-from analysis.text import get_lemma, is_base_verb
-
-
-class Commitment(IntEnum):
-    """How firmly the wording alone settles a matter. The value is the start of the cue score."""
-
-    NONE = 0
-    INTENDED = 1
-    EXPLICIT = 4
-
-
-@dataclass(frozen=True)
-class Wording:
-    """`phrase` is a verb phrase when `is_imperative`, and else a statement with a subject."""
-
-    phrase: Phrase
-    construction: str = "statement"
-    commitment: Commitment = Commitment.NONE
-    is_imperative: bool = False
+from analysis.summaries.decisions.wordings import (
+    Commitment,
+    Wording,
+    rewrite_option,
+    rewrite_order,
+    rewrite_present,
+    rewrite_progressive,
+    rewrite_prohibition,
+    rewrite_rejection,
+    rewrite_verb_phrase,
+)
+from analysis.summaries.statements.phrases import Phrase
+from analysis.summaries.vocabulary import compile_pattern
 
 
 @dataclass(frozen=True)
@@ -48,55 +37,6 @@ def find_wording(body: Phrase) -> Wording:
     return Wording(body)
 
 
-def _rewrite_verb_phrase(phrase: Phrase) -> Wording | None:
-    """Turn "moving the launch" into "move the launch", and "not discounting kegs" into "do not discount kegs"."""
-    lead = compile_pattern("(<adverb> | not | never | going to | to | be (?! able))*").match(phrase.words)
-    index = lead.end if lead else 0
-    if index == len(phrase) or not is_base_verb(lemma := get_lemma(phrase.words[index], "VERB")):
-        return None
-    if "be" in phrase.words[:index] and phrase.shape[index] != "G":
-        return None
-    verb_phrase = Phrase((phrase.tokens[index]._replace(text=lemma, word=lemma),), "V") + phrase[index + 1 :]
-    is_negated = not WORD_CLASSES["negation"].isdisjoint(phrase.words[:index])
-    if lemma == "have" and phrase.words[index + 1 : index + 2] == ("to",):
-        return None if is_negated else _rewrite_verb_phrase(phrase[index + 1 :])
-    if lemma == "do" and is_negated and phrase.shape[index + 1 : index + 2] in {"D", "N", "J"}:
-        verb_phrase = parse_imperative("go ahead with") + phrase[index + 1 :]
-    if lemma == "have":
-        return Wording(parse_phrase("we will not" if is_negated else "we will") + verb_phrase)
-    return Wording(parse_phrase("do not") + verb_phrase if is_negated else verb_phrase, is_imperative=True)
-
-
-def _rewrite_progressive(phrase: Phrase) -> Wording | None:
-    return _rewrite_verb_phrase(phrase) if re.match(r"[RQ]*G", phrase.shape) else None
-
-
-def _rewrite_present(phrase: Phrase) -> Wording | None:
-    return _rewrite_verb_phrase(phrase) if re.match(r"[RQ]*V", phrase.shape) else None
-
-
-def _rewrite_prohibition(phrase: Phrase) -> Wording | None:
-    """Turn "no deliveries before seven" into "there will be no deliveries before seven"."""
-    is_noun_phrase = re.fullmatch(rf"Q[JRN]*N(?:I{NOUN_PHRASE}|QN)?", phrase.shape)
-    return Wording(parse_phrase("there will be") + phrase.lower_first_word()) if is_noun_phrase else None
-
-
-def _rewrite_rejection(phrase: Phrase) -> Wording | None:
-    """Turn "the rebrand" into "do not go ahead with the rebrand", and "hiring a temp" into "do not hire a temp"."""
-    if phrase.shape[0] == "G":
-        return _rewrite_verb_phrase(parse_phrase("not") + phrase)
-    return Wording(parse_phrase("do not go ahead with") + phrase, is_imperative=True)
-
-
-def _rewrite_option(phrase: Phrase) -> Wording | None:
-    """Turn "dark blue" into "go with dark blue"."""
-    if phrase.shape[0] == "G":
-        return _rewrite_verb_phrase(phrase)
-    if not re.fullmatch(rf"(?:{NOUN_PHRASE}|D?J+|N+G)(?:[IKT][^MAVZ]*)?", phrase.shape):
-        return None
-    return Wording(parse_imperative("go with") + phrase.lower_first_word(), is_imperative=True)
-
-
 _REST = "(?P<rest> _+)"
 _GROUP = "(we | i | everyone | everybody | the team | the group)"
 _PERFECT = "<adverb>* (have | has | are | is)? <adverb>*"
@@ -116,30 +56,30 @@ _REQUIRED = "(will | shall | should | must | (is | are) <adverb>* not? going to 
 CONSTRUCTIONS = (
     # "We decided to move the launch to March." "The decision is to lease."
     Construction(
-        "decided", Commitment.EXPLICIT, _rewrite_verb_phrase, f"({_HAS_DECIDED} | {_DECISION_IS}) (?= not? to) {_REST}"
+        "decided", Commitment.EXPLICIT, rewrite_verb_phrase, f"({_HAS_DECIDED} | {_DECISION_IS}) (?= not? to) {_REST}"
     ),
     # "We settled on the blue logo." "We chose Lisbon."
     Construction(
-        "decided", Commitment.EXPLICIT, _rewrite_option, f"({_HAS_DECIDED} (on | upon | for) | we chose) {_REST}"
+        "decided", Commitment.EXPLICIT, rewrite_option, f"({_HAS_DECIDED} (on | upon | for) | we chose) {_REST}"
     ),
     # "We agreed that the budget stays at ten thousand."
     Construction(
         "decided", Commitment.EXPLICIT, find_wording, f"(?! i agree) ({_HAS_DECIDED} | {_DECISION_IS}) that? {_REST}"
     ),
     # "We have consensus on dropping the opcode." "We're in agreement that the fee stays."
-    Construction("decided", Commitment.EXPLICIT, _rewrite_verb_phrase, f"{_HAS_CONSENSUS} (on | (?= not? to)) {_REST}"),
+    Construction("decided", Commitment.EXPLICIT, rewrite_verb_phrase, f"{_HAS_CONSENSUS} (on | (?= not? to)) {_REST}"),
     Construction("decided", Commitment.EXPLICIT, find_wording, f"({_HAS_CONSENSUS} that | let us agree that?) {_REST}"),
     # "We decided against the rebrand."
-    Construction("decided", Commitment.EXPLICIT, _rewrite_rejection, f"{_HAS_DECIDED} against {_REST}"),
+    Construction("decided", Commitment.EXPLICIT, rewrite_rejection, f"{_HAS_DECIDED} against {_REST}"),
     # "Two sides it is."
-    Construction("choice", Commitment.EXPLICIT, _rewrite_option, "(?P<rest> _{1,5}) it is $"),
+    Construction("choice", Commitment.EXPLICIT, rewrite_option, "(?P<rest> _{1,5}) it is $"),
     # "Let's go with dahlias."
     Construction(
-        "choice", Commitment.EXPLICIT, _rewrite_verb_phrase, f"({_WE_WILL} | let us | we) (?= <choice_verb>) {_REST}"
+        "choice", Commitment.EXPLICIT, rewrite_verb_phrase, f"({_WE_WILL} | let us | we) (?= <choice_verb>) {_REST}"
     ),
     # "We went for the rubber case." "We've gone with oak."
     Construction(
-        "recap", Commitment.INTENDED, _rewrite_option, f"we <adverb>* (went | have <adverb>* gone) (for | with) {_REST}"
+        "recap", Commitment.INTENDED, rewrite_option, f"we <adverb>* (went | have <adverb>* gone) (for | with) {_REST}"
     ),
     # "The landlord has agreed to freeze the rent." "The board approved the budget."
     Construction(
@@ -156,24 +96,24 @@ CONSTRUCTIONS = (
         "(?P<rest> _{1,6} (is | are | has been | have been) <adverb>* <verdict> _*)",
     ),
     # "I propose we lease the van."
-    Construction("proposal", Commitment.NONE, _rewrite_verb_phrase, f"{_PROPOSAL} (should | will)? {_REST}"),
+    Construction("proposal", Commitment.NONE, rewrite_verb_phrase, f"{_PROPOSAL} (should | will)? {_REST}"),
     # "Shall we drop the late fines?"
-    Construction("question", Commitment.NONE, _rewrite_verb_phrase, f"(shall | should | can) we {_REST}"),
+    Construction("question", Commitment.NONE, rewrite_verb_phrase, f"(shall | should | can) we {_REST}"),
     # "Are we all happy with the dark blue?"
     Construction(
         "poll",
         Commitment.INTENDED,
-        _rewrite_option,
+        rewrite_option,
         f"(are we all? | is? everyone) (happy | okay | agreed) (with | on) {_REST}",
     ),
     # "We'll split the episode." "Let's not print the scorecards."
-    Construction("intention", Commitment.INTENDED, _rewrite_verb_phrase, f"({_WE_WILL} | let us) {_REST}"),
+    Construction("intention", Commitment.INTENDED, rewrite_verb_phrase, f"({_WE_WILL} | let us) {_REST}"),
     # "We should drop the display."
-    Construction("suggestion", Commitment.NONE, _rewrite_verb_phrase, f"{_WE_SHOULD} (?! have) {_REST}"),
+    Construction("suggestion", Commitment.NONE, rewrite_verb_phrase, f"{_WE_SHOULD} (?! have) {_REST}"),
     # "It's better to include a battery."
-    Construction("suggestion", Commitment.NONE, _rewrite_verb_phrase, f"({_IS_BEST}) (?= not? to) {_REST}"),
+    Construction("suggestion", Commitment.NONE, rewrite_verb_phrase, f"({_IS_BEST}) (?= not? to) {_REST}"),
     # "We can keep the wheel."
-    Construction("option", Commitment.NONE, _rewrite_verb_phrase, f"we <adverb>* can (?! not) {_REST}"),
+    Construction("option", Commitment.NONE, rewrite_verb_phrase, f"we <adverb>* can (?! not) {_REST}"),
     # "The client wants us to use their colours."
     Construction(
         "mandate", Commitment.NONE, Wording, "(?P<rest> (the | our)? <authority> <adverb>* <mandate_verb> _+)"
@@ -186,13 +126,17 @@ CONSTRUCTIONS = (
         "(?P<rest> we <adverb>* (do not <adverb>*)? (want | need | should have | are looking for) _+)",
     ),
     # "We're switching to iced tea."
-    Construction("progressive", Commitment.INTENDED, _rewrite_progressive, f"we <adverb>* are {_REST}"),
+    Construction("progressive", Commitment.INTENDED, rewrite_progressive, f"we <adverb>* are {_REST}"),
     # "We stay with the confocal." "We don't give two board seats."
     Construction(
-        "present", Commitment.INTENDED, _rewrite_present, f"we (do (?= not))? (?! <auxiliary> | <modal>) {_REST}"
+        "present", Commitment.INTENDED, rewrite_present, f"we (do (?= not))? (?! <auxiliary> | <modal>) {_REST}"
     ),
+    # "Cut the swamp level."
+    Construction("order", Commitment.NONE, rewrite_order, f"(?= <policy_verb> | <choice_verb>) {_REST}"),
+    # "The budget stays at ten thousand."
+    Construction("retention", Commitment.INTENDED, Wording, "(?P<rest> (the | our) _{1,3} (stays | will stay) _+)"),
     # "No deliveries before seven."
-    Construction("prohibition", Commitment.NONE, _rewrite_prohibition, "(?P<rest> no _+)"),
+    Construction("prohibition", Commitment.NONE, rewrite_prohibition, "(?P<rest> no _+)"),
     # "The case will be rubber."
     Construction("requirement", Commitment.NONE, Wording, f"(?P<rest> (?! i) _{{1,7}} {_REQUIRED} _+)"),
 )

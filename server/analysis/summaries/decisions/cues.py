@@ -1,6 +1,6 @@
 """Scores the signs around a clause that it settles a matter. A score of `MIN_CUE_SCORE` makes a decision."""
 
-from analysis.summaries.decisions.constructions import Wording
+from analysis.summaries.decisions.wordings import Wording
 from analysis.summaries.statements.clauses import Clause
 from analysis.summaries.transcript import Transcript
 from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase
@@ -18,22 +18,26 @@ CHOICE_QUESTION = compile_pattern(
 CHOICE_VERB = compile_pattern("(do not)? <choice_verb>")
 AGREEMENT = compile_pattern("<agreement>")
 CONFIRMATION_TAGS = frozenset({"okay", "ok", "agreed", "alright", "deal"})
-# The constructions that need a listener's "yes", and what that adds to their score.
-ACCEPTANCE_SCORES = {"proposal": 2, "question": 2, "poll": 2, "suggestion": 1, "option": 0}
+ENDORSEMENT = compile_pattern("<agreement>? that? <endorsement>")
+ASKING_CONSTRUCTIONS = frozenset({"proposal", "question", "poll"})
 
 
 def score_cues(wording: Wording, clause: Clause, transcript: Transcript) -> int:
+    score = wording.commitment + _score_verb(wording)
     if _is_ratified(clause, transcript):
-        return MIN_CUE_SCORE + wording.commitment + _score_verb(wording)
-    if wording.construction in ACCEPTANCE_SCORES:
-        acceptance_score = ACCEPTANCE_SCORES[wording.construction]
-        return wording.commitment + _score_verb(wording) + acceptance_score if _is_accepted(clause, transcript) else 0
+        return score + MIN_CUE_SCORE
+    acceptance_score = _score_acceptance(clause, transcript)
+    if wording.construction in ASKING_CONSTRUCTIONS:
+        return score + 2 if acceptance_score else 0
+    if wording.construction in {"suggestion", "option"}:
+        return score + acceptance_score - (wording.construction == "option") if acceptance_score else 0
+    if wording.construction == "order":
+        return score + 2 if _answers_choice_question(wording, clause, transcript) else 0
     return (
-        wording.commitment
-        + _score_verb(wording)
+        score
         + min(_count_conclusion_markers(clause, transcript), 1 + wording.is_imperative)
-        + 2 * _is_confirmed(clause, transcript)
-        + (wording.construction == "intention" and not transcript.is_long and _is_accepted(clause, transcript))
+        + acceptance_score * (wording.construction == "intention" and not transcript.is_long)
+        + 2 * (acceptance_score > 0 and _asks_for_confirmation(clause))
         + 2 * contains_phrase(clause.spoken.words, "policy_marker")
         + 2 * _answers_choice_question(wording, clause, transcript)
     )
@@ -48,7 +52,7 @@ def is_contested(clause: Clause, transcript: Transcript) -> bool:
 
 def _score_verb(wording: Wording) -> int:
     if not wording.is_imperative:
-        return 0
+        return 2 * (wording.construction == "retention")
     verb = wording.phrase.words[wording.phrase.shape.index("V")]
     if CHOICE_VERB.match(wording.phrase.words):
         return 2
@@ -68,10 +72,10 @@ def _count_conclusion_markers(clause: Clause, transcript: Transcript) -> int:
     return len(WORD_CLASSES["conclusion_marker"] & words)
 
 
-def _is_confirmed(clause: Clause, transcript: Transcript) -> bool:
-    """Match "So the piano goes to the church, okay?" "Okay."."""
+def _asks_for_confirmation(clause: Clause) -> bool:
+    """Match "So the piano goes to the church, okay?"."""
     last = clause.spoken.tokens[-1]
-    return last.word in CONFIRMATION_TAGS and "?" in last.punctuation and _is_accepted(clause, transcript)
+    return last.word in CONFIRMATION_TAGS and "?" in last.punctuation
 
 
 def _is_ratified(clause: Clause, transcript: Transcript) -> bool:
@@ -94,11 +98,12 @@ def _has_own_subject(clause: Clause) -> bool:
     return clause.body.words[:1] in {("they",), ("he",), ("she",)}
 
 
-def _is_accepted(clause: Clause, transcript: Transcript) -> bool:
+def _score_acceptance(clause: Clause, transcript: Transcript) -> int:
+    """Return 2 for a reply of "Good idea", and 1 for "Yeah", which may only show attention."""
     reply = _find_reply(clause, transcript)
     if reply is None or not WORD_CLASSES["objection"].isdisjoint(reply.spoken.words):
-        return False
-    return AGREEMENT.match(reply.spoken.words) is not None
+        return 0
+    return 2 if ENDORSEMENT.match(reply.spoken.words) else int(AGREEMENT.match(reply.spoken.words) is not None)
 
 
 def _find_reply(clause: Clause, transcript: Transcript) -> Clause | None:

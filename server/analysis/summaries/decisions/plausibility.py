@@ -3,7 +3,7 @@
 import re
 
 from analysis.summaries.decisions.candidates import Candidate
-from analysis.summaries.decisions.constructions import Commitment, Wording
+from analysis.summaries.decisions.wordings import Commitment, Wording
 from analysis.summaries.statements.phrases import Phrase
 from analysis.summaries.supersession import has_figure
 from analysis.summaries.transcript import Transcript

@@ -6,11 +6,11 @@ from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import replace
 
 from analysis.summaries.decisions.candidates import Candidate, find_candidates
-from analysis.summaries.decisions.constructions import Commitment
 from analysis.summaries.decisions.cues import MIN_CUE_SCORE
 from analysis.summaries.decisions.passage_model import predict_probabilities
 from analysis.summaries.decisions.plausibility import is_plausible_decision
 from analysis.summaries.decisions.revisions import apply_revisions
+from analysis.summaries.decisions.wordings import Commitment
 from analysis.summaries.lines import Line
 from analysis.summaries.statements.clauses import Clause
 from analysis.summaries.transcript import Transcript

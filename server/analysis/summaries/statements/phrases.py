@@ -79,6 +79,9 @@ def write_sentence(phrase: Phrase, end_mark: str = ".") -> str:
 def _write_token(token: Token, letter: str) -> str:
     is_calendar_name = letter == "N" and (token.word in WORD_CLASSES["weekday"] or token.word in WORD_CLASSES["month"])
     text = capitalize_first(token.text) if is_calendar_name else token.text
+    if token.word.startswith("to-") and token.word in TIME_WORDS:
+        # The recogniser's spelling of "today" and "tomorrow".
+        text = text.replace("-", "")
     if token.punctuation.startswith(("'", "’")) and text.endswith("s"):
         text += "'"
     return text + "," if "," in token.punctuation else text
