@@ -3,17 +3,32 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 
-from analysis.action_items.constructions import CONSTRUCTIONS, IMPERATIVE, Construction, SpeechAct, VerbForm
+from analysis.action_items.constructions import (
+    CONSTRUCTIONS,
+    DATED_WORK,
+    IMPERATIVE,
+    OWN_DATED_WORK,
+    Construction,
+    SpeechAct,
+    VerbForm,
+)
+from analysis.action_items.dated_verbs import find_dated_verb
 from analysis.action_items.noun_phrases import find_noun_phrases
 from analysis.action_items.utterances import Utterance
-from analysis.action_items.verb_forms import find_verb_index, get_infinitive, has_verb_form
-from analysis.action_items.verb_phrases import find_coordinated_verb, find_phrase_end, is_imperative_verb
+from analysis.action_items.verb_forms import find_verb_index, get_infinitive, has_verb_form, is_work_verb
+from analysis.action_items.verb_phrases import (
+    find_coordinated_verb,
+    find_phrase_end,
+    starts_command,
+)
 from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
 from analysis.action_items.vocatives import is_object
 from analysis.text import TokenMatch
 
 DIRECT_OBJECT_TAGS = frozenset({"DT", "PRP", "PRP$", "CD", "NN", "NNS", "JJ", NAME})
-UNMARKED_IMPERATIVE = compile_pattern("<frequent_task_verb> (the | a | an | NAME) _{0,10} DATE")
+UNMARKED_IMPERATIVE = compile_pattern(
+    "<frequent_task_verb> <particle>? (the | a | an | NAME | him | them) _{0,10} DATE"
+)
 DEPENDENT_STEP = compile_pattern(
     """_ <particle>? <preposition>? (it | them | that | those | him | her | one)
     (<particle> | <preposition> | DATE | $) | let _{1,2} know | (get | come | report | circle) back | see | find out
@@ -55,6 +70,11 @@ class Candidate:
         ]
 
     @property
+    def states_work(self) -> bool:
+        """A verb that is only rare, rather than listed, needs an object: "flameproof the dresses"."""
+        return self.verb in WORDS["work_verb"] or (is_work_verb(self.verb) and self.has_direct_object)
+
+    @property
     def subject_symbols(self) -> tuple[str, ...]:
         return self.utterance.symbols[self.subject.start : self.subject.stop]
 
@@ -66,7 +86,9 @@ def find_candidates(utterance: Utterance) -> list[Candidate]:
     candidates = [
         candidate for head, limit in zip(heads, limits, strict=False) for candidate in _read_phrases(head, limit)
     ]
-    return sorted([*candidates, *_find_imperatives(utterance, candidates)], key=lambda candidate: candidate.verb_index)
+    candidates += list(_find_imperatives(utterance, candidates))
+    candidates += list(_find_dated_work(utterance, candidates))
+    return sorted(candidates, key=lambda candidate: candidate.verb_index)
 
 
 def _find_heads(utterance: Utterance) -> list[Candidate]:
@@ -115,7 +137,7 @@ def _attach_passive_subject(head: Candidate) -> Candidate | None:
         return None
     phrases = [phrase for phrase in find_noun_phrases(utterance) if phrase.head_index < head.start]
     adjacent = [phrase for phrase in phrases if phrase.indexes.stop >= head.start]
-    if not adjacent and previous_symbol in {"that", "which"}:
+    if not adjacent and previous_symbol in {"that", "which"} and not head.construction.implied_verb:
         adjacent = phrases[-1:]
     if adjacent:
         indexes = range(adjacent[0].indexes.start, min(adjacent[0].indexes.stop, head.start))
@@ -165,13 +187,13 @@ def _is_same_task(first: Sequence[str], second: Sequence[str]) -> bool:
 
 def _find_imperatives(utterance: Utterance, candidates: Sequence[Candidate]) -> Iterator[Candidate]:
     """Match "Email the contract today" at each clause start that no other candidate covers."""
-    covered = {index for candidate in candidates for index in range(candidate.start, candidate.end)}
+    covered = _get_covered_indexes(candidates)
     for start in range(len(utterance.tokens)):
         if start in covered or not _can_start_imperative(utterance, start):
             continue
         match = IMPERATIVE.pattern.match(utterance.symbols, start)
         head = _build_head(utterance, IMPERATIVE, match) if match else None
-        if head and head.verb_index not in covered and is_imperative_verb(utterance, head.verb_index):
+        if head and head.verb_index not in covered and starts_command(utterance, head.verb_index):
             limit = min((index for index in covered if index > head.verb_index), default=len(utterance.tokens))
             for candidate in _read_phrases(head, limit):
                 covered.update(range(start, candidate.end))
@@ -179,16 +201,38 @@ def _find_imperatives(utterance: Utterance, candidates: Sequence[Candidate]) -> 
 
 
 def _can_start_imperative(utterance: Utterance, index: int) -> bool:
-    """ "And" inside a sentence is left out: in "they come in and check the stock" the verb has a subject."""
-    if (
-        index == 0
-        or utterance.symbols[index] == "so"
-        or (
-            UNMARKED_IMPERATIVE.match(utterance.symbols, index)
-            and utterance.get_tag(index - 1) in {"NN", "JJ", "VBN", "UH", DATE}
-        )
-    ):
+    """An "and" inside a sentence starts none: in "they come in and check the stock" the verb has a subject."""
+    if index == 0 or utterance.symbols[index] in {"so", "anyway", "okay"} or _is_unmarked_imperative(utterance, index):
         return True
     if utterance.symbols[index] == NAME:
         return not is_object(utterance, index)
     return bool(utterance.tokens[index - 1].punctuation) and utterance.symbols[index] not in {"and", "then", "but"}
+
+
+def _is_unmarked_imperative(utterance: Utterance, index: int) -> bool:
+    """Match "it's my own fault invoice the brewery today", where the punctuation before the verb is lost."""
+    can_end_clause = utterance.get_tag(index - 1) in {"NN", "JJ", "VBN", "UH", DATE}
+    return can_end_clause and UNMARKED_IMPERATIVE.match(utterance.symbols, index) is not None
+
+
+def _find_dated_work(utterance: Utterance, candidates: Sequence[Candidate]) -> Iterator[Candidate]:
+    """Match a verb of work, its object and a deadline, whatever stands before them."""
+    covered = _get_covered_indexes([candidate for candidate in candidates if is_work_verb(candidate.verb)])
+    for deadline in utterance.deadlines:
+        verb_index = find_dated_verb(utterance, deadline) if deadline.due_date else None
+        if verb_index is None or not covered.isdisjoint(range(verb_index, deadline.indexes.stop)):
+            continue
+        match = OWN_DATED_WORK.pattern.search(utterance.symbols[:verb_index])
+        construction, start = (OWN_DATED_WORK, match.start) if match else (DATED_WORK, verb_index)
+        subject = range(start, start + bool(match))
+        head = Candidate(
+            utterance, construction, start, subject, verb_index, get_infinitive(utterance.symbols[verb_index])
+        )
+        phrases = list(_read_phrases(head, deadline.indexes.stop))
+        if phrases[-1].end > deadline.indexes.start:
+            covered.update(range(start, deadline.indexes.stop))
+            yield from phrases
+
+
+def _get_covered_indexes(candidates: Sequence[Candidate]) -> set[int]:
+    return {index for candidate in candidates for index in range(candidate.start, candidate.end)}

@@ -27,7 +27,9 @@ WHEN_QUESTION = compile_pattern(
     | when (do | can | could | will | would) (you | he | she | they | we) | (what | which) (day | date)
     | (the | a | your) (deadline | timeline | timeframe | eta) | when (is | does) (it | that)"""
 )
-INNER_QUESTION = compile_pattern("(do | did | have) you (want | need | got) | (shall | should) (i | we)")
+INNER_QUESTION = compile_pattern(
+    "(do | did | have) (you | i | we) (want | need | got | get) | (shall | should) (i | we)"
+)
 PRO_VERB_PHRASE = compile_pattern(
     """<generic_verb> <preposition>? (all of?)? <object_pronoun>?
     (done | sorted | finished | ready | a _ | <particle> | <tail> | <preposition> _+)*"""
@@ -62,9 +64,17 @@ def is_aside(task: Task) -> bool:
 def is_deadline_of_task(meeting: Meeting, task: Task, utterance: Utterance, deadline: DeadlineMention) -> bool:
     """Tell whether a date outside any task's phrase belongs to the task in focus."""
     between = meeting.utterances[task.utterances[-1].index + 1 : utterance.index]
+    mention = task.mentions[-1]
+    if mention.utterance is utterance and mention.deadline and mention.deadline.due_date:
+        return has_correction_marker(utterance) and (
+            is_bare_date(utterance, deadline) or is_deadline_statement(utterance, deadline)
+        )
     if any(map(is_when_question, get_preceding(meeting.utterances, utterance, 2))) and not task.deadline:
         return True
-    if _is_date_disputed(task, between) and is_bare_date(utterance, deadline):
+    is_afterthought = len(between) <= 1 and all(
+        other.speaker == utterance.speaker for other in (task.utterances[-1], *between)
+    )
+    if (is_afterthought or _is_date_disputed(task, between)) and is_bare_date(utterance, deadline):
         return True
     if is_deadline_statement(utterance, deadline):
         return (
@@ -149,7 +159,7 @@ def is_confirmed(meeting: Meeting, task: Task, mention: Mention) -> bool:
     if mention.deadline:
         return candidate.act is not SpeechAct.PLAN or len(candidate.symbols) > 1
     is_definite = not candidate.construction.is_tentative and not _awaits_acceptance(meeting, mention)
-    return is_work_verb(candidate.verb) and (is_definite or _is_addressed(meeting, mention))
+    return candidate.states_work and (is_definite or _is_addressed(meeting, mention))
 
 
 def _awaits_acceptance(meeting: Meeting, mention: Mention) -> bool:

@@ -5,9 +5,10 @@ from collections.abc import Sequence
 from analysis.action_items.candidates import Candidate
 from analysis.action_items.matching import get_term_stems
 from analysis.action_items.utterances import DeadlineMention, Utterance, get_preceding
-from analysis.action_items.vocabulary import DATE, compile_pattern
+from analysis.action_items.vocabulary import compile_pattern
 
 MAX_EARLIER_DISTANCE = 3
+MAX_BARE_LEAD_LENGTH = 6
 
 PRONOUN = "(it | that | them | those | they | this | one | both)"
 DELIVERED = """(done | ready | finished | sorted | sent | there | <particle> | (in | on) (your | my) (inbox | desk)
@@ -17,6 +18,7 @@ APPROXIMATELY = (
 )
 
 FRONTED_GAP = compile_pattern("(<opener> | NAME | <padding>)*")
+BARE_DATE_OPENER = compile_pattern("so | but | okay | yeah | yes | sorry | actually | wait")
 BARE_DATE_LEAD = compile_pattern(f"(<opener> | <agreement> | <commitment> | {APPROXIMATELY} | NAME | both | i think)*")
 BARE_DATE_TAIL = compile_pattern(
     "$ | <tail> | <commitment> | please | if | i (think | hope | promise | will) | yeah | okay"
@@ -166,11 +168,10 @@ def _find_fronted_deadline(candidate: Candidate, siblings: Sequence[Candidate]) 
 def is_bare_date(utterance: Utterance, deadline: DeadlineMention) -> bool:
     """Example: "By Thursday.", "Yeah, probably early next week.", "I'm away, so Monday."."""
     start, stop = deadline.indexes.start, deadline.indexes.stop
-    clause_starts = (index for index in range(start, max(-1, start - 6), -1) if utterance.is_clause_start(index))
-    has_bare_lead = any(BARE_DATE_LEAD.fullmatch(utterance.symbols[index:start]) for index in clause_starts)
-    is_list_item = utterance.symbols[start - 2 : start] in {(DATE, "and"), (DATE, "or")}
-    return (
-        has_bare_lead
-        and not is_list_item
-        and bool(deadline.tokens[-1].punctuation or BARE_DATE_TAIL.match(utterance.symbols, stop))
+    lead_starts = (
+        index
+        for index in range(start, max(-1, start - MAX_BARE_LEAD_LENGTH), -1)
+        if index == 0 or utterance.tokens[index - 1].punctuation or BARE_DATE_OPENER.match(utterance.symbols, index)
     )
+    has_bare_lead = any(BARE_DATE_LEAD.fullmatch(utterance.symbols[index:start]) for index in lead_starts)
+    return has_bare_lead and bool(deadline.tokens[-1].punctuation or BARE_DATE_TAIL.match(utterance.symbols, stop))

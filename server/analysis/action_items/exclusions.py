@@ -1,6 +1,7 @@
 """Rejects candidates that have the grammar of a task but are no work for after the meeting."""
 
 import re
+from collections.abc import Sequence
 
 from analysis.action_items.candidates import Candidate
 from analysis.action_items.constructions import IMPERATIVE, SpeechAct, VerbForm
@@ -17,11 +18,12 @@ NON_TASK_PHRASE = compile_pattern(
     | _ (it | this | that) (a bit | a little)? (closer | bigger | smaller | louder)"""
 )
 GENERIC_PHRASE = compile_pattern("<generic_verb>")
+AGENT = compile_pattern("<subject_pronoun> | me | myself | mine | you | yours | all | <everyone> | ^ <team> $")
 AGENT_NOUN_PATTERN = re.compile("(er|or|ist|ian|ant|man|men)s?$")
 RESCHEDULING = compile_pattern(
     "(push | move | bring | change | bump) (it | that | this | the (deadline | date)) _? to DATE"
 )
-MEETING_TIME = compile_pattern("<meeting_time>")
+MEETING_TIME = compile_pattern("(?! (for | in) a second (?! <opener> | <subject_pronoun> | $)) <meeting_time>")
 WAIT_REQUEST = compile_pattern("(bear with me | (one | just a | give me a) (moment | second | sec | minute)) _? $")
 HABIT = compile_pattern("<habit_marker>")
 SPECULATION = compile_pattern("<speculation_marker>")
@@ -35,6 +37,7 @@ SUBORDINATOR = compile_pattern(
     "(when | whenever | how | what | why | where | before | until | whether | than | unless | nobody) $"
 )
 PURPOSE = compile_pattern("(?! <opener>) _ so that? _{1,2} (can | could) <padding>* $")
+COORDINATED_DEADLINE = compile_pattern("and <work_verb> _{1,6} DATE")
 ABSENCE = compile_pattern(
     """take (the | a | some)? _? off $ | take (a | some | annual)? (leave | holiday | vacation)
     | (pick up | collect | get | fetch | drop off) (my | the) (kids | son | daughter | children)
@@ -105,6 +108,11 @@ def is_embedded(candidate: Candidate) -> bool:
         and DATE not in utterance.symbols[candidate.start : candidate.end]
     ):
         return True
+    if (
+        utterance.symbols[candidate.start : candidate.start + 2] == ("who", "is")
+        and utterance.get_tag(candidate.start - 2) == "DT"
+    ):
+        return True
     if candidate.act is SpeechAct.ASSIGNMENT and preceding[-1] in {"to", "with", "for", "from", "of", "the", "a", "if"}:
         return True
     is_deadline_question = preceding[-1] == "when" and candidate.act is SpeechAct.REQUEST
@@ -118,7 +126,7 @@ def lacks_required_deadline(candidate: Candidate) -> bool:
         return False
     is_subordinate = candidate.utterance.get_symbol(candidate.start - 1) in {"after", "once", "as", "if", "till"}
     is_work = is_work_verb(candidate.verb) and candidate.has_direct_object and not candidate.utterance.is_question
-    return is_subordinate or not is_work or find_own_deadline(candidate, [candidate]) is None
+    return is_subordinate or not is_work or not _has_deadline(candidate)
 
 
 def is_weak(candidate: Candidate) -> bool:
@@ -139,9 +147,10 @@ def is_prediction(candidate: Candidate) -> bool:
     subject = candidate.subject_symbols
     if candidate.act is not SpeechAct.ASSIGNMENT and subject != ("they",):
         return False
-    if subject[0] in {"the", "our"} and not AGENT_NOUN_PATTERN.search(subject[-1]) and not is_person_noun(subject[-1]):
+    if not _is_agent(subject) and not (candidate.verb in WORDS["deliberate_verb"] and candidate.has_direct_object):
         return True
-    if candidate.verb == "have" and subject == ("they",) and not candidate.utterance.deadlines:
+    is_vague = len(candidate.symbols) == 1 or (candidate.verb == "have" and subject == ("they",))
+    if is_vague and not candidate.utterance.deadlines and NAME not in subject:
         return True
     return not {"probably", "likely", "only"}.isdisjoint(
         candidate.utterance.symbols[candidate.start : candidate.verb_index]
@@ -170,6 +179,16 @@ def is_statement(candidate: Candidate) -> bool:
     if utterance.get_tag(candidate.verb_index + 1) in {"DT", "PRP", "PRP$", NAME}:
         return False
     return any(utterance.get_tag(index) in {"VBZ", "VBD", "VBP", "MD"} for index in candidate.complement[:3])
+
+
+def _is_agent(subject: Sequence[str]) -> bool:
+    return bool(AGENT.search(subject) or AGENT_NOUN_PATTERN.search(subject[-1]) or is_person_noun(subject[-1]))
+
+
+def _has_deadline(candidate: Candidate) -> bool:
+    """Also accept the shared deadline of "I sign the contract and pay the deposit on Monday"."""
+    following = candidate.utterance.symbols[candidate.end :]
+    return find_own_deadline(candidate, [candidate]) is not None or COORDINATED_DEADLINE.match(following) is not None
 
 
 def _get_clause_words(candidate: Candidate, margin: int = 0) -> list[str]:

@@ -7,6 +7,7 @@ from analysis.action_items.evidence import build_action_item
 from analysis.action_items.meeting import build_meeting
 from analysis.action_items.mentions import Task
 from analysis.action_items.revisions import find_revisions
+from analysis.action_items.selection import select_tasks
 from analysis.action_items.tracking import track_tasks
 from analysis.types import ActionItem, Segment
 
@@ -19,7 +20,7 @@ def extract_action_items(
 ) -> list[ActionItem]:
     """Return the tasks in order of first mention. A name in `known_names` corrects an owner that sounds like it."""
     meeting = build_meeting(segments, reference_date=reference_date, known_names=known_names)
-    return [_convert_task(task) for task in track_tasks(meeting)]
+    return [_convert_task(task) for task in select_tasks(meeting, track_tasks(meeting))]
 
 
 def identify_speaker_names(segments: Sequence[Segment], *, known_names: Collection[str] = ()) -> dict[str, str]:

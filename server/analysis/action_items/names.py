@@ -6,19 +6,18 @@ from collections import Counter
 from collections.abc import Collection, Iterator, Sequence
 
 import jellyfish
-from wordfreq import zipf_frequency
 
+from analysis.action_items.garbling import is_garbled
 from analysis.action_items.vocabulary import WORDS, compile_pattern
-from analysis.text import Sentence, Token, is_attested_word, is_base_verb, is_common_word
+from analysis.text import Sentence, Token, get_zipf_frequency, is_base_verb, is_common_word
 
 MIN_SPELLING_SIMILARITY = 0.75
 NAME_SHAPE_PATTERN = re.compile(r"(?:[od]')?[^\W\d_]{2,}(?:-[^\W\d_]+)?")
 WORD_SUFFIX_PATTERN = re.compile(r"\w{3}(?:ed|(?<![aeiou]{2}[lmpjqy])ing|tion|ment|ness|ly|[^aeiou]s)$")
 # Short, with no cluster of three consonants and a final vowel, as in "Thandeka". Misheard English rarely is.
 UNATTESTED_NAME_PATTERN = re.compile(r"(?=.{4,9}$)(?:[^aeiou]{0,2}[aeiou]{1,2}){2,4}h?")
-# Above this share of words that no English text has, an unknown word is more likely misheard than a name.
-MAX_NON_WORD_SHARE = 0.008
-MIN_ZIPF_FREQUENCY_WHEN_GARBLED = 3.0
+# In a garbled transcript, a rare word is more likely misheard than a name.
+MIN_ZIPF_FREQUENCY_WHEN_GARBLED = 3.3
 NON_NAME_PREDECESSOR_TAGS = frozenset({"DT", "PRP$", "CD"})
 
 AFTER_FIRST_NAME = frozenset({"to", "'s", "is", "has", "said", "says", "i", "we", "and", "the", "think", "if"})
@@ -41,8 +40,7 @@ class NameDetector:
         self._word_counts = Counter(token.word for token in tokens)
         self._lower_case_words = {token.word for token in tokens if token.text.islower()}
         self._has_capitals = any(token.text.istitle() and token.word != "i" for token in tokens)
-        non_word_count = sum(word.isalpha() and not is_attested_word(word) for word in self._lower_case_words)
-        self._is_garbled = self._has_capitals and non_word_count > MAX_NON_WORD_SHARE * len(tokens)
+        self._is_garbled = is_garbled(tokens)
         self._known_words = {word for name in known_names for word in name.lower().split() if word.isalpha()}
         self._known_words -= WORDS["team"] | WORDS["everyone"] | {"and", "speaker", "the", "team"}
 
@@ -86,8 +84,8 @@ class NameDetector:
         if self._word_counts[word] > 1:
             return True
         if self._is_garbled:
-            return zipf_frequency(word, "en") >= MIN_ZIPF_FREQUENCY_WHEN_GARBLED
-        return is_attested_word(remove_accents(word)) or UNATTESTED_NAME_PATTERN.fullmatch(word) is not None
+            return get_zipf_frequency(word) >= MIN_ZIPF_FREQUENCY_WHEN_GARBLED and word.isalpha()
+        return get_zipf_frequency(remove_accents(word)) > 0 or UNATTESTED_NAME_PATTERN.fullmatch(word) is not None
 
     def _find_adjacent_names(self, tokens: Sequence[Token], index: int) -> Iterator[int]:
         """Extend a name to its title ("Dr. Menon"), its first half ("Xiao Ling") or its partner ("Grace and Minh")."""
@@ -186,6 +184,8 @@ def _is_ambiguous_name_position(sentence: Sentence, index: int) -> bool:
         return False
     if not token.punctuation and next_word in {"you", "your", "i", "what", "how", "where", "anything", "do", "be"}:
         return token.tag != "MD" and token.word != "hope" and previous_word not in {"the", "a"}
+    if not token.punctuation and next_word == "the" and is_base_verb(token.word):
+        return False
     is_first = index == 0 or previous_word in WORDS["opener"]
     if not next_word and not is_first:
         return BEFORE_NAME.search(words[max(0, index - 2) : index]) is not None

@@ -8,13 +8,16 @@ from analysis.action_items.noun_phrases import NounPhrase, find_noun_phrases, re
 from analysis.action_items.utterances import Utterance, get_preceding
 from analysis.action_items.vocabulary import NAME, WORDS, compile_pattern
 from analysis.action_items.vocatives import find_vocatives
+from analysis.text import get_rarity
 
 MAX_UTTERANCE_DISTANCE = 8
-DISTANCE_PENALTY = 0.9
+DISTANCE_PENALTY = 1.4
 MISMATCH_PENALTY = 2.5
 MIN_SALIENCE = -2.5
 
 PRONOUN_SUBJECT = compile_pattern("<opener>* (i think)? <finite_auxiliary>? (it | that | they)")
+NEED_LEAD = compile_pattern("need | needs | want | wants | missing")
+WORK_LEAD = compile_pattern("<work_verb> <particle>? $")
 PREDICATE_LEAD = compile_pattern("(it | that | they | one) (is | was | are | 's) (just | only | like | all)? $")
 OBJECT_PREPOSITION_LEAD = compile_pattern(
     """((what | how) about | (looking | asking | asked | ask | waiting | chasing | due) (for | on) | (out | short) of
@@ -74,15 +77,21 @@ def _list_earlier_phrases(utterances: Sequence[Utterance], reference: Reference)
 
 
 def _score_salience(phrase: NounPhrase) -> float:
-    """Prefer what a sentence is about: a definite, specific subject or object, rather than a place or a description."""
+    """Prefer what work is done on: a definite, specific thing that is needed, rather than a place or a description."""
     utterance, start = phrase.utterance, phrase.indexes.start
     is_definite = utterance.symbols[start] in {"the", "those", "that", "these"} or utterance.get_tag(start) == "PRP$"
+    preceding = utterance.symbols[max(0, start - 2) : start]
     return (
-        1.0 * is_sentence_topic(phrase)
-        + 0.7 * is_definite
+        0.8 * (phrase.lemma in WORDS["document_noun"])
+        + 1.2 * bool(NEED_LEAD.search(preceding))
+        + 0.7 * bool(WORK_LEAD.search(preceding))
+        + 0.8 * get_rarity(utterance.tokens[phrase.head_index].word)
+        + 0.5 * is_sentence_topic(phrase)
+        + 0.5 * is_definite
+        + 0.4 * utterance.is_question
         + 0.4 * (len(phrase.indexes) - is_definite > 1)
-        - 1.0 * _is_oblique(phrase)
-        - 1.5 * _is_description(phrase)
+        - 1.1 * _is_oblique(phrase)
+        - 1.2 * _is_description(phrase)
     )
 
 
@@ -123,7 +132,8 @@ def _is_description(phrase: NounPhrase) -> bool:
 def _score_fit(phrase: NounPhrase, reference: Reference) -> float:
     """Penalise the wrong number or a person for "it", and favour a document after "write" or "send"."""
     if reference.referent is Referent.PERSON:
-        return 0 if phrase.is_person else -3 * MISMATCH_PENALTY
+        is_place = phrase.head == NAME and phrase.utterance.get_symbol(phrase.indexes.start - 1) in {"in", "at", "from"}
+        return 0 if phrase.is_person and not is_place else -3 * MISMATCH_PENALTY
     if reference.referent is Referent.PEOPLE:
         return 0 if phrase.is_person and phrase.head != NAME else -0.7 * MISMATCH_PENALTY
     if phrase.head == NAME:
@@ -133,4 +143,4 @@ def _score_fit(phrase: NounPhrase, reference: Reference) -> float:
     is_plural = reference.referent is Referent.THINGS
     has_other_number = reference.referent is not Referent.TOPIC and phrase.is_plural != is_plural
     is_typical_object = reference.verb in WORDS["document_verb"] and phrase.lemma in WORDS["document_noun"]
-    return 1.2 * is_typical_object - MISMATCH_PENALTY * (has_other_number + phrase.is_person)
+    return 0.8 * is_typical_object - MISMATCH_PENALTY * (has_other_number + phrase.is_person)

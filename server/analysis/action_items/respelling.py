@@ -6,9 +6,11 @@ from dataclasses import replace
 import jellyfish
 
 from analysis.action_items.vocabulary import WORDS
-from analysis.text import Sentence, Token, is_common_word
+from analysis.text import Sentence, Token, get_rarity, is_common_word
 
-MIN_SPELLING_SIMILARITY = 0.78
+DATE_NAMES = sorted(WORDS["date_name"])
+MIN_SIMILARITY = 0.72
+SOUND_PENALTY = 0.07
 MIN_MISHEARD_LENGTH = 5
 DEADLINE_PREPOSITIONS = frozenset({"by", "on", "before", "next", "until", "till"})
 
@@ -30,23 +32,26 @@ def _respell_tokens(tokens: Sequence[Token]) -> Iterator[Token]:
 def _find_spelling(tokens: Sequence[Token], start: int, end: int) -> str | None:
     if end > len(tokens) or tokens[start].segment_index != tokens[end - 1].segment_index or tokens[end - 1].is_clitic:
         return None
-    letters = "".join(token.word for token in tokens[start:end]).replace("-", "")
+    words = [token.word for token in tokens[start:end]]
+    letters = "".join(words).replace("-", "")
     next_word = tokens[end].word if end < len(tokens) else ""
     if letters in WORDS["solid_compound"]:
-        return letters if letters != tokens[start].word and next_word != "of" else None
-    is_clause_end = not next_word or bool(tokens[end - 1].punctuation)
-    if start > 0 and tokens[start - 1].word in DEADLINE_PREPOSITIONS and is_clause_end:
-        return _find_date_name(
-            letters, is_word=end - start == 1 and is_common_word(letters) and tokens[start].tag != "JJ"
-        )
-    return None
-
-
-def _find_date_name(letters: str, *, is_word: bool) -> str | None:
-    """Return the weekday or month that "by thirsty" or "on fry day" sounds like. "On sundries" is left alone."""
-    if len(letters) < MIN_MISHEARD_LENGTH or is_word or letters in WORDS["given_name"]:
+        return letters if letters != words[0] and next_word != "of" else None
+    if start == 0 or (next_word and not tokens[end - 1].punctuation) or letters in WORDS["given_name"]:
         return None
-    name = max(sorted(WORDS["date_name"]), key=lambda name: jellyfish.jaro_winkler_similarity(letters, name))
-    is_spelled_alike = jellyfish.jaro_winkler_similarity(letters, name) >= MIN_SPELLING_SIMILARITY
-    sounds_alike = jellyfish.levenshtein_distance(jellyfish.metaphone(letters), jellyfish.metaphone(name)) <= 1
-    return name.title() if is_spelled_alike and sounds_alike and name not in letters else None
+    has_non_word = any(get_rarity(word) == 1 and not is_common_word(word) for word in words)
+    if tokens[start - 1].word in DEADLINE_PREPOSITIONS:
+        is_noun = len(words) == 1 and is_common_word(letters) and tokens[start].tag != "JJ"
+        return None if is_noun else _find_date_name(letters)
+    is_misplaced = words[0] == "to" or (tokens[start].tag == "JJ" and tokens[start - 1].tag in {"NN", "NNS"})
+    return _find_date_name(letters) if has_non_word or is_misplaced else None
+
+
+def _find_date_name(letters: str) -> str | None:
+    """Return the date that "by thirsty", "on fry day" or "to marrow" sounds like. "On sundries" is left alone."""
+    if len(letters) < MIN_MISHEARD_LENGTH:
+        return None
+    name = max(DATE_NAMES, key=lambda name: jellyfish.jaro_winkler_similarity(letters, name))
+    sound_distance = jellyfish.levenshtein_distance(jellyfish.metaphone(letters), jellyfish.metaphone(name))
+    similarity = jellyfish.jaro_winkler_similarity(letters, name) - SOUND_PENALTY * sound_distance
+    return name.title() if similarity >= MIN_SIMILARITY and sound_distance <= 1 and name not in letters else None

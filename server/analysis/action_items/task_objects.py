@@ -18,7 +18,12 @@ RECIPIENT = "(you | me | us | NAME+)"
 PRONOUN_OBJECT = compile_pattern(
     f"""_ (and _)? {RECIPIENT}? (a _? (look | go | word | stab | crack | start | pass))? <particle>? <preposition>?
     (all | both)? of? (?P<pronoun> <object_pronoun> | they) (all | both)?
-    (?= $ | <particle> | <preposition> | and | a | an | the | know | what | if | whether | <subject_pronoun> | _ $)"""
+    (?= $ | <particle> | <preposition> | and | a | an | the | know | what | if | whether | <subject_pronoun>
+    | _ <particle>? $)"""
+)
+SECOND_OBJECT = compile_pattern(
+    """(up | out | over | back)? (a | an | the | our | some | about)
+    (?! _? (call | ring | go | shout | try | nudge | look | bit) $)"""
 )
 OMITTED_OBJECT = compile_pattern("_ (you | me | us)? (a _? (look | go | call | ring | shout))? <particle>? $")
 LATER_PRONOUN = compile_pattern(
@@ -38,6 +43,7 @@ BARE_OBJECT = compile_pattern(
     (?P<noun> _) <particle>? $"""
 )
 DELEGATION = compile_pattern("(get | ask | tell | remind) them to <work_verb>")
+REPRESENTATION = compile_pattern("copy | copies | photo | photos | picture | pictures | sample | draft | version")
 PROBLEM = compile_pattern("<problem_marker>")
 REFERENTS = {
     "it": Referent.THING,
@@ -83,9 +89,7 @@ def find_object_gap(tokens: Sequence[Token]) -> slice | None:
 
 def has_second_object(tokens: Sequence[Token], gap: slice) -> bool:
     """Match "send them the report" and "ask her about the lease", where the pronoun is only the recipient."""
-    following = get_words(tokens[gap.stop :])
-    is_light_object = following[-1:] in (["call"], ["ring"], ["go"], ["shout"], ["try"], ["nudge"], ["look"])
-    return bool(following) and following[0] in {"a", "an", "the", "our", "some", "about"} and not is_light_object
+    return SECOND_OBJECT.match(get_words(tokens), gap.stop) is not None
 
 
 def find_gap_antecedent(
@@ -149,7 +153,8 @@ def add_topic(utterances: Sequence[Utterance], candidate: Candidate, tokens: lis
     since_topic = utterances[topic.utterance.index : candidate.utterance.index + 1]
     if not is_relational and not any(PROBLEM.search(utterance.symbols) for utterance in since_topic):
         return tokens
-    return [*tokens, *tokenize("for" if is_relational else "about"), *_write_definite(topic)]
+    preposition = "about" if not is_relational else "of" if REPRESENTATION.search(words) else "for"
+    return [*tokens, *tokenize(preposition), *_write_definite(topic)]
 
 
 def _write_definite(phrase: NounPhrase) -> list[Token]:

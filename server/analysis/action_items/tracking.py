@@ -32,11 +32,11 @@ MAX_OPEN_TASK_COUNT = 60
 
 
 def track_tasks(meeting: Meeting) -> list[Task]:
-    """Return the tasks that stand at the end of the meeting, in order of first mention."""
+    """Return every task that was raised, with its status at the end of the meeting, in order of first mention."""
     tracker = TaskTracker(meeting)
     for utterance in meeting.utterances:
         tracker.read_utterance(utterance)
-    return [task for task in tracker.tasks if task.status is Status.CONFIRMED and task.main_mention.wording.is_complete]
+    return tracker.tasks
 
 
 class TaskTracker:

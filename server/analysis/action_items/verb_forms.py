@@ -1,5 +1,7 @@
 """Finds the verb that follows a construction, in the form that the construction requires."""
 
+import re
+
 from analysis.action_items.constructions import Construction, SpeechAct, VerbForm
 from analysis.action_items.noun_phrases import find_noun_phrases, read_noun_phrase
 from analysis.action_items.utterances import Utterance
@@ -8,8 +10,11 @@ from analysis.text import get_lemma, get_rarity, is_base_verb, is_common_word
 
 MIN_TRADE_VERB_RARITY = 0.68
 
-PADDING = compile_pattern("(<padding> | DATE | (run | nip | pop | head | go | pass | swing) (<particle> | by) and)*")
-PADDING_WITH_NAME = compile_pattern("NAME* (<padding> | DATE | be (a | an) _ and)*")
+MOTION = "(run | nip | pop | head | go | come | pass | swing | log | hop | jump) (<particle> | by)? and"
+PADDING = compile_pattern(f"(<padding> | DATE | {MOTION})*")
+PADDING_WITH_NAME = compile_pattern(f"NAME* (<padding> | DATE | {MOTION} | be (a | an) _ and)*")
+OBJECT_START = compile_pattern("the | a | an | that | this | those | these | all | both | every | it | them | our | my")
+UNINFLECTED_WORD_PATTERN = re.compile(r"[a-z-]+(?<!ing)(?<!ed)(?<!ly)")
 RESULT_VERBS = {"done": "finish", "ready": "prepare"}
 
 
@@ -34,8 +39,7 @@ def has_verb_form(utterance: Utterance, index: int, verb_form: VerbForm) -> bool
     symbol = utterance.get_symbol(index)
     is_inflected = get_lemma(symbol, "VERB") != symbol
     if verb_form is VerbForm.INFINITIVE:
-        is_jargon = symbol.isalpha() and not is_common_word(symbol) and utterance.get_tag(index + 1) in {"DT", "PRP"}
-        return is_base_verb(symbol) or (is_jargon and symbol.islower() and not symbol.endswith(("ing", "ed")))
+        return (symbol.islower() and is_base_verb(symbol)) or _is_unlisted_verb(utterance, index)
     if verb_form is VerbForm.GERUND or utterance.get_symbol(index - 1) in {"need", "needs", "wants", "with"}:
         return is_inflected and symbol.endswith(("ing",) if verb_form is VerbForm.GERUND else ("ing", "ed"))
     if verb_form is VerbForm.PRESENT:
@@ -56,6 +60,16 @@ def is_work_verb(verb: str) -> bool:
     """Accept a listed verb, and any verb that is rare enough to be a term of some trade: "flameproof"."""
     is_listed = not WORDS["work_verb"].isdisjoint({verb, verb.removeprefix("re").removeprefix("-")})
     return is_listed or get_rarity(verb) >= MIN_TRADE_VERB_RARITY
+
+
+def _is_unlisted_verb(utterance: Utterance, index: int) -> bool:
+    """Match "X-ray the pack" and "will invoice it": a word that the dictionary has as no verb, before an object."""
+    symbol, previous_symbol = utterance.get_symbol(index), utterance.get_symbol(index - 1)
+    if not UNINFLECTED_WORD_PATTERN.fullmatch(symbol) or not OBJECT_START.match(utterance.symbols, index + 1):
+        return False
+    if is_common_word(symbol):
+        return previous_symbol == "will" and utterance.get_tag(index) == "NN"
+    return index > 0 and symbol not in WORDS["non_name"]
 
 
 def _find_verb_after_object(utterance: Utterance, start: int, verb_form: VerbForm) -> int | None:

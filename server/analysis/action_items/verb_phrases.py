@@ -1,16 +1,22 @@
 """Finds where a task's words end, and where a second task starts, without relying on punctuation."""
 
+from analysis.action_items.constructions import VerbForm
 from analysis.action_items.noun_phrases import NOUN_TAGS, read_noun_phrase
 from analysis.action_items.utterances import Utterance
+from analysis.action_items.verb_forms import has_verb_form
 from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
-from analysis.text import is_base_verb, is_noun
+from analysis.text import is_noun
 
 MAX_PHRASE_LENGTH = 40
 MAX_LIST_ITEM_LENGTH = 6
 OBJECT_START_TAGS = frozenset({"DT", "PRP", "PRP$", "CD", NAME})
+FINITE_TAGS = frozenset({"VBZ", "VBD", "VBP", "MD"})
 
 CLAUSE_BREAK = compile_pattern(
     "<clause_break> | <finite_auxiliary> not? (you | i | we | <someone>) | NAME+ (can | could) you"
+)
+VERB_FOLLOWER = compile_pattern(
+    "that | up | out | (down | off | over | back) (the | a | an) | and <work_verb> (the | a | an)"
 )
 CONJUNCTION = compile_pattern("(and | then | plus) <padding>*")
 CONDITION = compile_pattern("if | when | where | which | who | (before | after | as) (<subject_pronoun> | you | it)")
@@ -46,11 +52,15 @@ def find_coordinated_verb(utterance: Utterance, index: int) -> int | None:
 def is_imperative_verb(utterance: Utterance, index: int) -> bool:
     """Tell "book the room" and "order gloves" from the nouns in "book sales are up"."""
     symbol, next_symbol = utterance.get_symbol(index), utterance.get_symbol(index + 1)
-    if not is_base_verb(symbol) or symbol in WORDS["opener"] or symbol in WORDS["particle"] - {"round"}:
+    if (
+        not has_verb_form(utterance, index, VerbForm.INFINITIVE)
+        or symbol in WORDS["opener"]
+        or symbol in WORDS["particle"] - {"round", "back"}
+    ):
         return False
     if utterance.tokens[index].punctuation or next_symbol in WORDS["finite_auxiliary"] | WORDS["subject_pronoun"]:
         return False
-    if utterance.get_tag(index + 1) in OBJECT_START_TAGS - {"CD"} or next_symbol in {"that", "up", "out"}:
+    if utterance.get_tag(index + 1) in OBJECT_START_TAGS - {"CD"} or VERB_FOLLOWER.match(utterance.symbols, index + 1):
         return True
     if (
         symbol in WORDS["work_verb"]
@@ -60,9 +70,26 @@ def is_imperative_verb(utterance: Utterance, index: int) -> bool:
         return True
     if symbol in WORDS["frequent_task_verb"]:
         return next_symbol not in {"", "of", "and"} and not (
-            is_noun(symbol) and next_symbol in {DATE, "for", "to", "from"}
+            is_noun(symbol)
+            and symbol not in {"talk", "write", "reply", "look"}
+            and next_symbol in {DATE, "for", "to", "from"}
         )
     return utterance.get_tag(index) == "VB" and not is_noun(symbol)
+
+
+def starts_command(utterance: Utterance, index: int) -> bool:
+    """At the start of a clause, a deadline also shows a verb: "Issue demand letters by Friday"."""
+    if is_imperative_verb(utterance, index):
+        return True
+    deadline = next((deadline for deadline in utterance.deadlines if deadline.indexes.start > index + 1), None)
+    if not deadline or utterance.symbols[index] not in WORDS["work_verb"] or utterance.tokens[index].punctuation:
+        return False
+    between = utterance.tokens[index + 1 : deadline.indexes.start]
+    has_other_verb = any(token.tag in FINITE_TAGS or token.punctuation for token in between[:-1]) or between[
+        -1
+    ].tag not in NOUN_TAGS | {"CD"}
+    is_addressed = utterance.get_symbol(index - 1) == NAME
+    return not has_other_verb and (is_addressed or (len(between) > 1 and deadline.tokens[0].word == "by"))
 
 
 def starts_clause(utterance: Utterance, index: int) -> bool:
@@ -73,7 +100,9 @@ def starts_clause(utterance: Utterance, index: int) -> bool:
     if utterance.get_tag(index) not in {"DT", "PRP$", NAME} or utterance.get_tag(index - 1) in {"IN", "TO", "VB"}:
         return False
     subject = read_noun_phrase(utterance, index)
-    return subject is not None and utterance.get_symbol(subject.indexes.stop) in WORDS["finite_auxiliary"] - {"'s"}
+    if not subject or utterance.get_tag(subject.indexes.stop) == "NN":
+        return False
+    return utterance.get_symbol(subject.indexes.stop) in WORDS["finite_auxiliary"] - {"'s"}
 
 
 def _opens_embedded_clause(utterance: Utterance, verb_index: int, index: int) -> bool:
@@ -124,6 +153,8 @@ def _continues_after_comma(utterance: Utterance, verb_index: int, index: int) ->
     """Match a misplaced comma ("send, the report", "the report, to Ana") and a list ("cups, plates and forks")."""
     if utterance.tokens[index - 1].punctuation != "," or find_coordinated_verb(utterance, index) is not None:
         return False
+    if index == verb_index + 2 and utterance.symbols[index - 1] in {"you", "me", "us"}:
+        return utterance.symbols[verb_index] not in WORDS["contact_verb"] and utterance.get_tag(index) == "DT"
     if utterance.symbols[index - 1] in WORDS["object_pronoun"] | WORDS["particle"]:
         return False
     if index == verb_index + 1:
@@ -132,7 +163,10 @@ def _continues_after_comma(utterance: Utterance, verb_index: int, index: int) ->
         return True
     if utterance.symbols[index - 1] in {"the", "a", "an"} or utterance.symbols[index] in {"to", "about", "of", "for"}:
         return True
-    if utterance.get_tag(index - 1) == "JJ" and utterance.get_tag(index) in NOUN_TAGS - {NAME} | {"JJ"}:
+    is_after_adjective = utterance.get_tag(index - 1) == "JJ" or (
+        utterance.get_tag(index - 1) == "VBN" and utterance.get_tag(index - 2) == "DT"
+    )
+    if is_after_adjective and utterance.get_tag(index) in NOUN_TAGS - {NAME} | {"JJ", "VBN"}:
         return True
     if _is_split_compound(utterance, verb_index, index):
         return True

@@ -60,7 +60,7 @@ def is_attribute(tokens: Sequence[Token], index: int, *, has_article: bool) -> b
 def is_date_of_object(preceding_tokens: Sequence[Token]) -> bool:
     """Example: "book the room for Friday", "slides for the demo on Friday", but not "have it ready for Friday"."""
     symbols = [token.symbol for token in preceding_tokens]
-    if symbols[-1:] == ["for"]:
+    if symbols[-1:] == ["for"] and len(symbols) > 1:
         is_due = not COMPLETION_WORDS.isdisjoint(symbols[-2:]) or not DELIVERY_VERBS.isdisjoint(symbols)
         return not is_due or not SCHEDULING_VERBS.isdisjoint(symbols)
     return bool(EVENT_OBJECT_PATTERN.search(join_symbols(preceding_tokens))) and "ready" not in symbols

@@ -86,7 +86,7 @@ def parse_anchor(noun: str, first: str = "") -> str | None:
     return noun if FUNCTION_WORDS.isdisjoint((first, noun)) else None
 
 
-@ANCHOR_RULES.register("DATED_WORD", f"noun:WORD (day|up|off|out)? ({LINK}|on|for)? day:DAY")
+@ANCHOR_RULES.register("DATED_WORD", f"noun:WORD (day|up|off|out)? ({LINK}|on|for)? the? day:DAY")
 def parse_dated_word(noun: str, day: date) -> Statement | None:
     """Example: "we aim for discharge on Wednesday". The word is an event only if it is an anchor elsewhere."""
     return None if noun in FUNCTION_WORDS else (noun, day)

@@ -12,7 +12,7 @@ Tokens
     capitalize_first(text)
 Words
     stem_word(word), get_content_stems(text_or_tokens), get_lemma(word, "VERB" | "NOUN"), inflect_verb(lemma, tag)
-    is_base_verb(word), is_noun(word), is_common_word(word), is_attested_word(word), get_rarity(word)
+    is_base_verb(word), is_noun(word), is_common_word(word), get_zipf_frequency(word), get_rarity(word)
 Disfluencies
     remove_disfluencies(tokens)  Drops "um", ", you know,", stutters and repeats
     strip_discourse_markers(tokens)   Drops a leading "Okay, so, yeah"
@@ -27,7 +27,7 @@ Rules
 from analysis.text.disfluencies import clean_text, remove_disfluencies, strip_discourse_markers
 from analysis.text.lexicon import get_lemma, inflect_verb, is_base_verb, is_common_word, is_noun
 from analysis.text.patterns import TokenMatch, TokenPattern
-from analysis.text.rarity import get_rarity, is_attested_word
+from analysis.text.rarity import get_rarity, get_zipf_frequency
 from analysis.text.sentences import Sentence, build_sentences
 from analysis.text.stems import STOP_WORDS, get_content_stems, stem_word
 from analysis.text.tokens import Token, capitalize_first, join_tokens, tokenize
@@ -45,8 +45,8 @@ __all__ = [
     "get_content_stems",
     "get_lemma",
     "get_rarity",
+    "get_zipf_frequency",
     "inflect_verb",
-    "is_attested_word",
     "is_base_verb",
     "is_common_word",
     "is_noun",

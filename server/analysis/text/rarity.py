@@ -19,6 +19,6 @@ def get_rarity(word: str) -> float:
 
 
 @lru_cache(maxsize=WORD_CACHE_SIZE)
-def is_attested_word(word: str) -> bool:
-    """Tell whether English text has the word at all, as it has most names and no misheard word such as "snurged"."""
-    return zipf_frequency(word, "en") > 0
+def get_zipf_frequency(word: str) -> float:
+    """Return 0 for a word that no English text has, such as the misheard "snurged"."""
+    return zipf_frequency(word, "en")

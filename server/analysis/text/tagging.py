@@ -20,6 +20,8 @@ def tag_words(words: Sequence[str]) -> list[str]:
                 tags[index] = "VBP"
         if tags[index] in {"VB", "VBP", "VBZ"} and previous_word in WORD_CLASSES["article"] and is_noun(word):
             tags[index] = "NNS" if tags[index] == "VBZ" else "NN"
+        if word in {"can", "will"} and next_tag == "NNS" and previous_tag in {"DT", "JJ", "VBG", "PRP$"}:
+            tags[index] = "NN"
         if tags[index] != "RB":
             previous_word, previous_tag = word, tags[index]
     return tags

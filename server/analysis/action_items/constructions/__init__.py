@@ -7,7 +7,17 @@ from analysis.action_items.constructions import assignments, commitments, implie
 from analysis.action_items.constructions.fragments import PEOPLE
 from analysis.action_items.constructions.types import Construction, SpeechAct, VerbForm
 
-__all__ = ["CONSTRUCTIONS", "DEFINITIONS", "IMPERATIVE", "PEOPLE", "Construction", "SpeechAct", "VerbForm"]
+__all__ = [
+    "CONSTRUCTIONS",
+    "DATED_WORK",
+    "DEFINITIONS",
+    "IMPERATIVE",
+    "OWN_DATED_WORK",
+    "PEOPLE",
+    "Construction",
+    "SpeechAct",
+    "VerbForm",
+]
 
 # When two constructions lead to the same verb, the earlier one wins.
 DEFINITIONS = (
@@ -25,5 +35,7 @@ def _build_construction(define: Callable[[], Construction]) -> Construction:
 
 
 CONSTRUCTIONS = tuple(map(_build_construction, DEFINITIONS))
-# An imperative has no words before its verb, so it is tried only where no other construction matches.
+# These require no particular words before the verb, so they are tried only where no other construction matches.
 IMPERATIVE = _build_construction(requests.define_imperative)
+OWN_DATED_WORK = _build_construction(commitments.define_own_dated_work)
+DATED_WORK = _build_construction(needs.define_dated_work)

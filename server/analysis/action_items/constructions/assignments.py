@@ -29,7 +29,7 @@ def define_action_label() -> Construction:
 
 def define_third_party_future() -> Construction:
     """Example: "Legal is going to check the terms"."""
-    pattern = f"""{THIRD_PARTY} <padding>* ({FUTURE} | {OBLIGATION} | plans to
+    pattern = f"""{THIRD_PARTY} <padding>* ({FUTURE} | {OBLIGATION} | (plans | going) to
         | (is | are | 's) (coming <particle>? | in)? DATE* to)"""
     return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern))
 
@@ -78,7 +78,7 @@ def define_third_party_option() -> Construction:
 
 def define_third_party_question() -> Construction:
     """Example: "Can Legal check the terms by Friday?"."""
-    pattern = f"(can | could | let) (?P<subject> {TEAM} | {PEOPLE})"
+    pattern = f"(can | could | let) (?P<subject> {TEAM} | {PEOPLE} | he | she)"
     return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern), is_tentative=True)
 
 

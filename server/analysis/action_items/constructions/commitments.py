@@ -7,14 +7,15 @@ from analysis.action_items.vocabulary import compile_pattern
 
 def define_commitment() -> Construction:
     """Example: "I'll send the report"."""
-    pattern = f"""(?P<subject> i) <padding>* ({FUTURE} | (promise | volunteer | commit | agree) to | am about to)
-        (do is (i will)? | take (an | the) action to)? | (count on | leave it (to | with)) me to"""
+    pattern = f"""(?P<subject> i) <padding>* ({FUTURE} | (promise | volunteer | commit | agree) to
+        | (am about | going) to) (do is (i will)? | take (an | the) action to)?
+        | (count on | leave it (to | with)) me to"""
     return Construction(SpeechAct.COMMITMENT, compile_pattern(pattern))
 
 
 def define_own_duty() -> Construction:
     """Example: "I need to organise a pest inspection"."""
-    pattern = f"""(?P<subject> i) do? <padding>* {OBLIGATION} | remind me to
+    pattern = f"""(?P<subject> i) do? <padding>* {OBLIGATION} (do is to?)? | remind me to
         | (note | reminder) to (self | myself) to?
         | my (action | job | task | next step | plan | homework) item? is to | it is my (job | turn) to
         | i? must not forget to"""
@@ -82,6 +83,13 @@ def define_activity_without_subject() -> Construction:
     pattern = "^ <opener>*"
     return Construction(
         SpeechAct.COMMITMENT, compile_pattern(pattern), VerbForm.GERUND, is_tentative=True, needs_deadline=True
+    )
+
+
+def define_own_dated_work() -> Construction:
+    """Example: "I all submitted the report by Friday", whose auxiliary was misheard."""
+    return Construction(
+        SpeechAct.COMMITMENT, compile_pattern("(?P<subject> i) ((?! you | NAME) _){0,3} $"), is_tentative=True
     )
 
 

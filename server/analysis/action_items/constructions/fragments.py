@@ -1,15 +1,17 @@
 """Parts of token patterns that several constructions share."""
 
 PEOPLE = "(me and NAME+ | NAME+ (and NAME+)* (and (i | myself | (his | her) <group_noun>))?)"
-MODIFIER = "((?! <finite_auxiliary> | <preposition> | NAME will | <subject_pronoun> | and | you | it | that | DATE) _)"
+MODIFIER = """((?! <finite_auxiliary> | <preposition> | <subject_pronoun> | NAME will | DATE
+    | and | you | it | that | this | the | a | an) _)"""
 TEAM = f"""((the | our | my | their | your | NAME 's) {MODIFIER}{{0,2}}
     (<group_noun> | <role_noun>) | (night | day | morning | evening) <group_noun> | <team> <group_noun>?)"""
-DESCRIBED_PARTY = f"(the | our) {MODIFIER}{{1,3}}"
+DESCRIBED_PARTY = f"((the | our) {MODIFIER}{{1,3}} | ^ (?! <opener> | <everyone> | who | what | there) {MODIFIER})"
 THIRD_PARTY = f"(?P<subject> {TEAM} | {PEOPLE} | <everyone> | he | she) ((from | in | at) the? {MODIFIER}{{1,2}}?)??"
 BE = "(am | is | are | 's)"
 FUTURE = f"""(will | shall | {BE} <padding>* ((going | heading) <particle>? | planning | aiming | fixing | down) to
     | (plan | intend | intends | aim | aims | undertake | undertakes) to)"""
-OBLIGATION = "(need to | needs to | (have | has) still? to | (have | has | 's | is)? <padding>* got to | must | (had | would) better)"
+OBLIGATION = """(need to | needs to | (have | has) still? to | (have | has | 's | is)? <padding>* got to | must
+    | (had | would) better)"""
 WANT = "(will | (am | are) going to | do)? <padding>* (need | want | would like)"
 YOU = "(you (two | both | and NAME+)? | (the two | both) of you | NAME+ and you)"
 ADDRESSEE = f"(?P<subject> <everyone> (?! right) | {YOU})"

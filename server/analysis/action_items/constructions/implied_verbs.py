@@ -16,7 +16,9 @@ def define_requested_object() -> Construction:
 
 def define_owed_object() -> Construction:
     """Example: "I owe the school a quote by Friday"."""
-    pattern = "(?P<subject> i) <padding>* owe | you will (have | get) (?= _{1,8} DATE)"
+    pattern = (
+        "(?P<subject> i) <padding>* owe | (you will (have | get | receive) | (^ | you can) expect) (?= _{1,8} DATE)"
+    )
     return Construction(
         SpeechAct.COMMITMENT, compile_pattern(pattern), VerbForm.ABSENT, is_tentative=True, implied_verb="send"
     )

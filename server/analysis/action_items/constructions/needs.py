@@ -7,7 +7,7 @@ from analysis.action_items.vocabulary import compile_pattern
 
 def define_shared_need() -> Construction:
     """Example: "We need to raise the threshold"."""
-    pattern = f"""(we | <someone>) (do | will | (are | is | 's) going to)? <padding>* {OBLIGATION}"""
+    pattern = f"""(we | <someone>) (do | will | (are | is | 's) going to)? <padding>* {OBLIGATION} (do is to?)?"""
     return Construction(SpeechAct.NEED, compile_pattern(pattern))
 
 
@@ -66,6 +66,11 @@ def define_needed_result() -> Construction:
     """Example: "We need the gutters cleared"."""
     pattern = f"we {WANT}"
     return Construction(SpeechAct.NEED, compile_pattern(pattern), VerbForm.RESULT)
+
+
+def define_dated_work() -> Construction:
+    """Example: "Pays all to issue the letters by Friday", whose subject was misheard."""
+    return Construction(SpeechAct.NEED, compile_pattern(""), is_tentative=True)
 
 
 DEFINITIONS = (

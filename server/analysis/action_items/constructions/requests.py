@@ -42,6 +42,12 @@ def define_duration_question() -> Construction:
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern), is_tentative=True)
 
 
+def define_intention_question() -> Construction:
+    """Example: "Are you going to check the references by Friday?"."""
+    pattern = f"are {ADDRESSEE} still? (going | planning) to"
+    return Construction(SpeechAct.REQUEST, compile_pattern(pattern), is_tentative=True)
+
+
 def define_mind_request() -> Construction:
     """Example: "Would you mind reviewing the contract?"."""
     pattern = f"""(would | do | are) {ADDRESSEE} (mind | okay with? | be? (up for | open to) | fancy)
@@ -120,6 +126,7 @@ DEFINITIONS = (
     define_willingness_request,
     define_feasibility_question,
     define_duration_question,
+    define_intention_question,
     define_mind_request,
     define_stated_request,
     define_stated_duty,

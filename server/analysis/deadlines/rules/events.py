@@ -70,7 +70,7 @@ def parse_event_modifier(holiday: Holiday | None = None, month: int = 0) -> str:
     f"{DETERMINER} {MODIFIERS} noun:EVENT_NOUN",
     f"{DETERMINER} noun:EVENT_NOUN",
     "first:next second:WORD? noun:EVENT_NOUN",
-    "(we|we're|they|they're|it) (are|will)? noun:(EVENT_VERB|EVENT_NOUN)",
+    "(we|we're|they|they're|it|he|she) (are|will)? noun:(EVENT_VERB|EVENT_NOUN)",
     "the first:WORD (is|are|'s)? noun:EVENT_VERB",
     "the WORD? first:WORD second:WORD noun:EVENT_VERB",
 )
