@@ -112,7 +112,7 @@ def read_field(label: str, value: str, statement: Statement) -> KeyNumber | None
 def read_bare_number(label: str, value: str, statement: Statement) -> KeyNumber | None:
     """Examples: "Guests: 4" and "Total: 20.57", but not "Room: 204"."""
     is_identifier = has_phrase(label, "identifier") or label.lower().split()[-1] in WORDS["numbered_item"]
-    if is_identifier or "#" in label or "=" in label or not BARE_NUMBER_PATTERN.fullmatch(value):
+    if is_identifier or re.search(r"[#=*]", label) or not BARE_NUMBER_PATTERN.fullmatch(value):
         return None
     if statement.heading.lower().endswith(("contents", "index")):
         return None

@@ -44,7 +44,7 @@ def read_phrase_before(tokens: Sequence[Token]) -> Sequence[Token]:
 
 def is_verb_position(tokens: Sequence[Token], index: int) -> bool:
     previous_word = tokens[index - 1].word if index else ""
-    is_infinitive = previous_word == "to" and tokens[index].tag == "VB"
+    is_infinitive = previous_word in ("", "to") and tokens[index].tag == "VB"
     return (
         is_infinitive or previous_word in WORDS["auxiliary"] - {"has", "have"} or previous_word in ("we", "i", "they")
     )

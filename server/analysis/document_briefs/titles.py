@@ -5,7 +5,7 @@ from collections import Counter
 from collections.abc import Sequence
 
 from analysis.document_briefs.phrases import list_noun_phrases, spell_phrase
-from analysis.document_briefs.profile import Profile
+from analysis.document_briefs.profile import Profile, is_organization
 from analysis.document_briefs.statements import Statement
 from analysis.document_briefs.vocabulary import has_phrase
 from analysis.document_briefs.wording import CALENDAR_WORDS, truncate_text
@@ -35,7 +35,11 @@ def write_title(profile: Profile, statements: Sequence[Statement], gist: Sequenc
 def write_topic_title(profile: Profile, statements: Sequence[Statement]) -> str:
     """Example: "Senior Data Engineer: Lumen Analytics", for a letter without a subject line."""
     issuer = LEGAL_FORM_PATTERN.sub("", profile.issuer.text) if profile.issuer else ""
-    sentences = [statement for statement in statements[:TOPIC_STATEMENT_COUNT] if has_final_mark(statement.text)]
+    sentences = [
+        statement
+        for statement in statements[:TOPIC_STATEMENT_COUNT]
+        if has_final_mark(statement.text) and not is_organization(statement.text)
+    ]
     word_counts = Counter(word for sentence in sentences for word in sentence.words)
     scores = {
         spell_phrase(phrase): sum(get_rarity(token.word) * word_counts[token.word] for token in phrase) / (index + 1)

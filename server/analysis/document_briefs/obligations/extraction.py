@@ -35,7 +35,7 @@ def find_obligations(
 ) -> list[ActionItem]:
     calendar = build_calendar(profile, statements, reference_date)
     timed_statements = [statement for statement in statements if TIME_PATTERN.search(statement.text)]
-    items = list(read_bill_payment(profile, timed_statements, numbers, calendar))
+    items = list(read_bill_payment(profile, statements, numbers, calendar))
     for statement in timed_statements:
         candidates = (
             read_task_row(statement, calendar) if statement.is_row else read_sentence(statement, calendar, profile)
