@@ -1,5 +1,6 @@
 import {observable} from 'mobx';
 import {v4 as createUuid} from 'uuid';
+import {memoizeByRecord} from '../utils/memoize';
 import {sortByKey} from '../utils/sorting';
 import {RecordStore} from './models/RecordStore';
 import {
@@ -44,14 +45,23 @@ export const Tasks = RecordStore.named('Tasks')
       return recordsByBriefId;
     },
 
+    /** A function from a task to its owners' filters, cached until a brief or the user's name changes. */
+    get ownerFilterLookup() {
+      const {displayName} = self.root.settings;
+      const briefsById = new Map(self.root.briefs.records);
+      return memoizeByRecord(task => {
+        const brief = briefsById.get(task.briefId);
+        const owner = resolveTaskOwner(task, {brief, displayName});
+        return owner && !owner.isCurrentUser ? getOwnerFilters(owner) : [];
+      });
+    },
+
     /** The other owners of open tasks, as `{key, name, speaker, briefId, taskCount}`, busiest first. */
     get ownerFilters() {
       const filtersByKey = new Map();
-      for (const task of self.visibleTasks) {
-        const owner = task.done ? null : self.getOwner(task);
-        for (const filter of owner && !owner.isCurrentUser
-          ? getOwnerFilters(owner)
-          : []) {
+      const getTaskFilters = self.ownerFilterLookup;
+      for (const task of self.visibleTasks.filter(({done}) => !done)) {
+        for (const filter of getTaskFilters(task)) {
           if (!filtersByKey.has(filter.key)) {
             filtersByKey.set(filter.key, {
               ...filter,

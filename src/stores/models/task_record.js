@@ -1,3 +1,4 @@
+import {memoizeByRecord} from '../../utils/memoize';
 import {sortByKey} from '../../utils/sorting';
 
 /** @typedef {import('../../api/schema').components['schemas']['Task']} Task */
@@ -67,8 +68,11 @@ export function getDueGroupName(dueDate, today) {
   return dueDate < today ? 'overdue' : 'upcoming';
 }
 
-const getSpokenOrderKey = task =>
-  `${task.createdAt}${String(task.mentions[0]?.startMs ?? 0).padStart(9, '0')}`;
+// By due date, and then in the order that the tasks were spoken.
+const getSortKey = memoizeByRecord(({dueDate, createdAt, mentions}) => {
+  const startMs = String(mentions[0]?.startMs ?? 0).padStart(9, '0');
+  return [dueDate, createdAt, startMs].join();
+});
 
 /** Returns the tasks of each group: open ones by due date, and done ones latest first. */
 export function groupTasksByDueDate(
@@ -82,8 +86,7 @@ export function groupTasksByDueDate(
       isListedAsDone(task) ? 'done' : getDueGroupName(task.dueDate, today)
     ].push(task),
   );
-  const sortByDueDate = group =>
-    sortByKey(group, task => `${task.dueDate}${getSpokenOrderKey(task)}`);
+  const sortByDueDate = group => sortByKey(group, getSortKey);
   return {
     overdue: sortByDueDate(groups.overdue),
     today: sortByDueDate(groups.today),
