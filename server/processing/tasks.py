@@ -10,7 +10,7 @@ from processing.jobs.guests import purge_idle_guests
 from processing.jobs.recovery import recover_steps
 from processing.warm_up import load_models
 
-# Ends a step that hangs while its lease is still being renewed. The longest normal step is the OCR of a scanned PDF.
+# Ends a step that hangs while its lease is still being renewed. The longest normal one translates a long document.
 STEP_TIME_LIMIT_SECONDS = 45 * 60
 
 

@@ -63,7 +63,7 @@ def get_error_code(error: Exception) -> ErrorCode | None:
 
 @contextmanager
 def keep_lease(step: Step) -> Iterator[None]:
-    """Renews the lease from a thread, so that it is short and still covers minutes of OCR."""
+    """Renews the lease from a thread, so that it is short and still covers a step of any length."""
     stop_event = threading.Event()
     thread = threading.Thread(target=renew_lease_until, args=(step, stop_event), daemon=True)
     thread.start()

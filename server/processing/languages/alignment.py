@@ -107,11 +107,19 @@ def has_phrase(segments: Sequence[Segment], phrase: str) -> bool:
 def match_phrase(phrase: str, text: str, *, excluded_spans: Sequence[EvidenceSpan] = ()) -> PhraseMatch:
     """Returns the run of whole tokens in `text` that is most similar to `phrase`."""
     matches = (
-        PhraseMatch(fuzz.ratio(phrase, text[start:end], processor=str.casefold), start, end)
+        PhraseMatch(measure_similarity(phrase, text[start:end]), start, end)
         for start, end in iterate_token_ranges(text, phrase)
         if all(end <= span.start or span.end <= start for span in excluded_spans)
     )
     return max(matches, default=PhraseMatch(0, 0, 0))
+
+
+def measure_similarity(phrase: str, candidate: str) -> float:
+    """Two dates can differ in nothing but a number."""
+    numbers, candidate_numbers = ({*map(int, re.findall(r"\d{1,9}", text))} for text in (phrase, candidate))
+    if numbers and candidate_numbers and numbers.isdisjoint(candidate_numbers):
+        return 0
+    return fuzz.ratio(phrase, candidate, processor=str.casefold)
 
 
 def iterate_token_ranges(text: str, phrase: str) -> Iterator[tuple[int, int]]:

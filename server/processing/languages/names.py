@@ -14,6 +14,8 @@ OWNER_SEPARATOR = " and "
 WORD_PATTERN = re.compile(r"[^\W\d_]{2,}")
 INNER_WORD_PATTERN = re.compile(rf"(?<=[\w,] ){WORD_PATTERN.pattern}")
 VOCATIVE_PATTERN = re.compile(rf"(?<=, ){WORD_PATTERN.pattern}(?=[,.?!])")
+# Protected only when they are known to name a speaker or an owner.
+MONTH_GIVEN_NAMES = ("April", "May", "June", "August")
 # Languages in which a capital inside a sentence does not mark a name.
 NOUN_CAPITALIZING_LANGUAGES = ("de",)
 
@@ -47,4 +49,4 @@ def find_source_names(text: str, *, language: str) -> set[str]:
 
 
 def is_given_name(word: str) -> bool:
-    return remove_accents(word.lower()) in WORDS["given_name"]
+    return remove_accents(word.lower()) in WORDS["given_name"] and word not in MONTH_GIVEN_NAMES

@@ -7,6 +7,9 @@ from processing.languages.names import find_english_names, split_owners
 from processing.languages.translator import translate_from_english
 from translation import PIVOT_LANGUAGE, TranslationUnavailableError
 
+# The models drop it.
+BULLET = "• "
+
 
 class OutputTranslator:
     """Caches its results, so that `preload_texts` does the slow work before a transaction takes the user's lock."""
@@ -21,8 +24,10 @@ class OutputTranslator:
         lines = sorted({line for text in english_texts for line in text.splitlines()} - self._translations.keys())
         if lines:
             names = self._names.union(*map(find_english_names, lines))
-            translations = translate_from_english(lines, language=self.language, names=names)
-            self._translations.update(zip(lines, translations, strict=True))
+            texts = [line.removeprefix(BULLET) for line in lines]
+            translations = translate_from_english(texts, language=self.language, names=names)
+            for line, translation in zip(lines, translations, strict=True):
+                self._translations[line] = BULLET + translation if line.startswith(BULLET) else translation
 
     def translate_texts(self, english_texts: Sequence[str]) -> list[str]:
         self.preload_texts(english_texts)

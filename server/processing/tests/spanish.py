@@ -8,6 +8,7 @@ TRANSLATIONS = {
     "Hemos decidido mover el lanzamiento a junio.": "We have decided to move the launch to June.",
     "Ana enviará el informe el viernes.": "Ana will send the report on Friday.",
     "El viernes.": "On Friday.",
+    "equipo legal": "legal team",
     "send the report": "enviar el informe",
     "on Friday": "el viernes",
 }

@@ -41,5 +41,5 @@ def test_spanish_meeting_gives_owners_as_spoken_and_dates(member_client):
     assert [(task["owner"], task["dueDate"]) for task in tasks] == [
         ("Guillermo", "2027-03-05"),
         ("Ángel", "2027-03-12"),
-        ("Equipo legal", "2027-03-04"),
+        ("El equipo legal", "2027-03-04"),
     ]
