@@ -11,12 +11,14 @@ from analysis.summaries.statements.antecedents import resolve_references
 from analysis.summaries.statements.clauses import Clause
 from analysis.summaries.statements.grammar import is_whole_imperative, is_whole_statement
 from analysis.summaries.statements.phrases import Phrase
-from analysis.summaries.statements.references import has_dangling_reference
+from analysis.summaries.statements.references import is_self_contained
 from analysis.summaries.statements.trimming import list_prefixes
 from analysis.summaries.supersession import list_value_kinds
 from analysis.summaries.transcript import Transcript
 from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase
 
+# What follows one of these is not asserted.
+UNASSERTING_WORDS = WORD_CLASSES["conditional"] | WORD_CLASSES["negation"] | WORD_CLASSES["hedge"] | {"before", "until"}
 # "The first one is that ...", "We must keep in mind that ..."
 LEAD_IN = compile_pattern("(is | are | was | in mind | clear | worked out | the fact | remember) that $")
 
@@ -38,47 +40,41 @@ def find_candidates(transcript: Transcript) -> list[Candidate]:
 
 
 def _build_candidate(clause: Clause, transcript: Transcript) -> Candidate | None:
-    if not clause.body.stems or is_contested(clause, transcript):
+    wording = _find_presentable_wording(clause, transcript) if clause.body.stems else None
+    if wording is None or is_contested(clause, transcript) or contains_phrase(clause.spoken.words, "past_marker"):
         return None
+    cue_score = score_cues(wording, clause, transcript)
+    is_unanswered = wording.construction in ASKING_CONSTRUCTIONS and cue_score < MIN_CUE_SCORE
+    return None if is_unanswered else Candidate(clause, wording, cue_score)
+
+
+def _find_presentable_wording(clause: Clause, transcript: Transcript) -> Wording | None:
     for wording in _list_wordings(clause.body):
-        if clause.is_question and wording.construction not in ASKING_CONSTRUCTIONS:
-            continue
-        phrase = resolve_references(wording.phrase, clause, transcript)
-        for prefix in list_prefixes(phrase):
-            if _is_presentable(shortened := replace(wording, phrase=prefix)):
-                cue_score = score_cues(shortened, clause, transcript)
-                is_open = wording.construction in ASKING_CONSTRUCTIONS and cue_score < MIN_CUE_SCORE
-                is_past = contains_phrase(clause.spoken.words, "past_marker")
-                return None if is_open or is_past else Candidate(clause, shortened, cue_score)
+        if not clause.is_question or wording.construction in ASKING_CONSTRUCTIONS:
+            for prefix in list_prefixes(resolve_references(wording.phrase, clause, transcript)):
+                if _is_presentable(shortened := replace(wording, phrase=prefix)):
+                    return shortened
     return None
 
 
 def _list_wordings(body: Phrase) -> Iterator[Wording]:
     """Yield the wording of `body`, then of a decision that starts inside it after a false start or a run-on."""
     yield find_wording(body)
-    blockers = WORD_CLASSES["conditional"] | WORD_CLASSES["negation"] | WORD_CLASSES["hedge"] | {"before", "until"}
     for index in range(1, len(body)):
-        if body.words[index - 1] in blockers or body.shape[index - 1] == "W":
+        if body.words[index - 1] in UNASSERTING_WORDS or body.shape[index - 1] == "W":
             return
         if body.words[index] in {"we", "let"} and body.shape[index - 1] not in "MA":
             wording = find_wording(body[index:])
             if wording.commitment == Commitment.EXPLICIT or body.shape[index - 1] not in "NH":
                 yield wording
-        if LEAD_IN.search(body.words[max(index - 3, 0) : index]):
+        if body.words[index - 1] == "that" and LEAD_IN.search(body.words[max(index - 3, 0) : index]):
             yield find_wording(body[index:])
 
 
 def _is_presentable(wording: Wording) -> bool:
     phrase = wording.phrase
-    is_whole = is_whole_imperative(phrase) if wording.is_imperative else is_whole_statement(phrase)
-    return (
-        is_whole
-        and not has_dangling_reference(phrase)
-        and WORD_CLASSES["hedge"].isdisjoint(phrase.words)
-        and WORD_CLASSES["vague_word"].isdisjoint(phrase.words)
-        and _has_subject_matter(phrase)
-        and not _is_procedure(wording)
-    )
+    is_whole = is_whole_imperative if wording.is_imperative else is_whole_statement
+    return is_self_contained(phrase) and is_whole(phrase) and _has_subject_matter(phrase) and not _is_procedure(wording)
 
 
 def _has_subject_matter(phrase: Phrase) -> bool:

@@ -7,7 +7,7 @@ from analysis.summaries.statements.antecedents import resolve_references
 from analysis.summaries.statements.clauses import Clause
 from analysis.summaries.statements.grammar import find_clause_start, is_whole_statement
 from analysis.summaries.statements.phrases import Phrase
-from analysis.summaries.statements.references import has_dangling_reference, replace_first_person
+from analysis.summaries.statements.references import is_self_contained, replace_first_person
 from analysis.summaries.statements.trimming import list_prefixes
 from analysis.summaries.supersession import has_figure, list_value_kinds
 from analysis.summaries.transcript import Transcript
@@ -15,6 +15,7 @@ from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contain
 from analysis.text import get_lemma
 
 MIN_WORD_COUNT = 4
+MIN_STEM_COUNT = 2
 MIN_LONG_MEETING_STEM_COUNT = 3
 MAX_PLAN_LENGTH = 6
 RETRACTION_CLAUSE_COUNT = 2
@@ -37,19 +38,29 @@ def find_statements(transcript: Transcript) -> list[Line]:
 
 
 def _build_line(clause: Clause, transcript: Transcript) -> Line | None:
-    if len(clause.body) < MIN_WORD_COUNT or not _is_asserted(clause, transcript):
+    phrase = _find_presentable_phrase(clause, transcript) if len(clause.body) >= MIN_WORD_COUNT else None
+    if phrase is None or not _is_asserted(clause, transcript) or transcript.has_misheard_word(phrase):
         return None
-    min_stem_count = MIN_LONG_MEETING_STEM_COUNT if transcript.is_long else 2
+    return (
+        None
+        if transcript.is_long and _needs_context(phrase, transcript)
+        else Line(phrase, clause.segment_indexes, clause)
+    )
+
+
+def _find_presentable_phrase(clause: Clause, transcript: Transcript) -> Phrase | None:
     name = transcript.get_speaker_name(clause) if PROGRESS_REPORT_PATTERN.match(clause.body.shape) else None
-    for prefix in list_prefixes(resolve_references(clause.body, clause, transcript)):
-        phrase = replace_first_person(prefix, name)
-        has_content = len(prefix.stems) >= min_stem_count or (not transcript.is_long and prefix.words[-1:] == ("done",))
-        if has_content and (prefix.subject_stems or re.search("C.*[^C]C", prefix.shape)) and _is_presentable(phrase):
-            is_unclear = transcript.has_misheard_word(phrase) or (
-                transcript.is_long and _needs_context(phrase, transcript)
-            )
-            return None if is_unclear else Line(phrase, clause.segment_indexes, clause)
-    return None
+    prefixes = list_prefixes(resolve_references(clause.body, clause, transcript))
+    phrases = (replace_first_person(prefix, name) for prefix in prefixes if _has_content(prefix, transcript))
+    return next(filter(_is_presentable, phrases), None)
+
+
+def _has_content(phrase: Phrase, transcript: Transcript) -> bool:
+    """Accept "The wireframes are done", and "We spent forty against a plan of fifty", which compares two numbers."""
+    stem_count = len(phrase.stems) + (phrase.words[-1:] == ("done",))
+    if stem_count < (MIN_LONG_MEETING_STEM_COUNT if transcript.is_long else MIN_STEM_COUNT):
+        return False
+    return bool(phrase.subject_stems or re.search("C.*[^C]C", phrase.shape))
 
 
 def _is_asserted(clause: Clause, transcript: Transcript) -> bool:
@@ -67,9 +78,7 @@ def _is_asserted(clause: Clause, transcript: Transcript) -> bool:
 def _is_presentable(phrase: Phrase) -> bool:
     return (
         len(phrase) >= MIN_WORD_COUNT
-        and WORD_CLASSES["hedge"].isdisjoint(phrase.words)
-        and WORD_CLASSES["vague_word"].isdisjoint(phrase.words)
-        and not has_dangling_reference(phrase)
+        and is_self_contained(phrase)
         and is_whole_statement(phrase)
         and not _is_about_conversation(phrase)
     )
@@ -92,7 +101,7 @@ def _needs_context(phrase: Phrase, transcript: Transcript) -> bool:
 def _is_about_conversation(phrase: Phrase) -> bool:
     """Match "We talked about the case", "The next slide is mine" and "The second option is cheaper"."""
     start = find_clause_start(phrase)
-    is_procedure = contains_phrase(phrase.words, "procedure_noun") and not has_date(phrase)
+    is_procedure = contains_phrase(phrase.words, "procedure_noun") and not _has_date(phrase)
     if start is None or is_procedure or contains_phrase(phrase.words, "procedure_phrase"):
         return True
     subject = phrase[start.start() : start.end("subject")]
@@ -104,5 +113,5 @@ def _is_about_conversation(phrase: Phrase) -> bool:
     return lemma in WORD_CLASSES["conversation_verb"] and not (lemma == "say" and subject.words[0] == "the")
 
 
-def has_date(phrase: Phrase) -> bool:
+def _has_date(phrase: Phrase) -> bool:
     return not {"month", "weekday"}.isdisjoint(list_value_kinds(phrase))

@@ -9,6 +9,9 @@ from analysis.summaries.statements.shapes import compute_shape
 from analysis.summaries.vocabulary import TIME_WORDS, WORD_CLASSES, get_class_stems
 from analysis.text import STOP_WORDS, Token, capitalize_first, get_content_stems, is_common_word, stem_word, tokenize
 
+NON_SUBJECT_WORDS = STOP_WORDS | TIME_WORDS
+GENERIC_STEMS = get_class_stems("generic_noun") | get_class_stems("generic_adjective")
+
 
 @dataclass(frozen=True)
 class Phrase:
@@ -38,8 +41,8 @@ class Phrase:
     def subject_stems(self) -> frozenset[str]:
         """The stems of the nouns and adjectives that say what the phrase is about."""
         pairs = zip(self.words, self.shape, strict=True)
-        stems = self.stems & {stem_word(word) for word, letter in pairs if letter in "NJ" and word not in TIME_WORDS}
-        return stems - get_class_stems("generic_noun") - get_class_stems("generic_adjective")
+        stems = frozenset(stem_word(word) for word, letter in pairs if letter in "NJ" and word not in NON_SUBJECT_WORDS)
+        return stems - GENERIC_STEMS
 
     @cached_property
     def text(self) -> str:

@@ -7,7 +7,13 @@ from analysis.summaries.vocabulary import TIME_WORDS, WORD_CLASSES
 from analysis.text import inflect_verb, is_common_word
 
 DEMONSTRATIVES = frozenset({"this", "these", "those"})
+UNCERTAIN_WORDS = WORD_CLASSES["hedge"] | WORD_CLASSES["vague_word"]
 THIRD_PERSON_FORMS = {"am": "is", "have": "has", "do": "does"}
+
+
+def is_self_contained(phrase: Phrase) -> bool:
+    """Tell whether `phrase` is definite, and clear to a reader who has not heard the conversation."""
+    return UNCERTAIN_WORDS.isdisjoint(phrase.words) and not has_dangling_reference(phrase)
 
 
 def has_dangling_reference(phrase: Phrase) -> bool:
