@@ -13,7 +13,17 @@ from analysis.dates import format_date
 from analysis.types import ActionItem, Answer, BriefLine
 
 # In order of precedence. The word class `NAME_request` holds the phrases that ask for each.
-SUBJECTS = ("deadlines", "tasks", "follow_ups", "decisions", "key_numbers", "concerns", "key_points", "summary")
+SUBJECTS = (
+    "participants",
+    "deadlines",
+    "tasks",
+    "follow_ups",
+    "decisions",
+    "key_numbers",
+    "concerns",
+    "key_points",
+    "summary",
+)
 SUBJECT_PATTERNS = {subject: re.compile(build_alternation(f"{subject}_request")) for subject in SUBJECTS}
 SCOPE_PATTERN = re.compile(build_alternation("scope"))
 OWNER_SEPARATOR_PATTERN = re.compile(r",? and |, ")
@@ -31,12 +41,14 @@ def answer_from_brief(text: str, content: Content) -> Answer | None:
     question = replace(question, speakers=question.speakers | exact_owners, fact_type=find_fact_type(text))
     if subject in ("tasks", "deadlines"):
         lines = list_requested_tasks(subject, question, content, is_own=is_first_person(text))
+    elif subject == "participants":
+        lines = list_participants(question, content)
     elif subject:
         lines = list_section_lines(subject, question, content)
     else:
         lines = []
     lines = lines or find_fact_lines(parse_question(text, people), content)
-    return join_lines(lines) if lines else None
+    return join_lines(lines, is_list=len(lines) > 1 and subject != "summary") if lines else None
 
 
 def extract_exact_names(text: str, names: Collection[str]) -> tuple[set[str], str]:
@@ -62,6 +74,12 @@ def is_first_person(text: str) -> bool:
     return not {"i", "my", "mine"}.isdisjoint(split_words(text))
 
 
+def list_participants(question: Question, content: Content) -> list[BriefLine]:
+    speakers = [segment.speaker for segment in content.segments]
+    lines = [BriefLine(speaker, (speakers.index(speaker),)) for speaker in dict.fromkeys(speakers) if speaker]
+    return [] if question.terms else lines
+
+
 def list_section_lines(section_name: str, question: Question, content: Content) -> list[BriefLine]:
     """What one person said, and the discussion of one topic, are left to the source."""
     if question.speakers or question.fact_type or (question.terms and section_name in ("summary", "key_points")):
@@ -72,13 +90,13 @@ def list_section_lines(section_name: str, question: Question, content: Content) 
 
 def list_requested_tasks(subject: str, question: Question, content: Content, *, is_own: bool) -> list[BriefLine]:
     """Answer "What does Ana have to do?" and "When is the report due?". Open tasks come first, by due date."""
-    if question.fact_type not in (None, FactType.OBLIGATION, FactType.DATE, FactType.PERSON):
+    if question.terms and question.fact_type not in (None, FactType.OBLIGATION, FactType.DATE, FactType.PERSON):
         return []
     people = question.speakers or (content.user_names if is_own and content.speakers else ())
     tasks = [
         task
         for task in content.brief.action_items
-        if has_topic(task.text, question)
+        if has_topic(describe_task(task).text, question)
         and (not people or is_owned_by(task, people))
         and (task.due_date or subject == "tasks")
         and (task.owner or question.fact_type != FactType.PERSON)
@@ -128,9 +146,9 @@ def is_owned_by(task: ActionItem, people: Collection[str]) -> bool:
 
 
 def describe_task(task: ActionItem) -> BriefLine:
-    """Example: "Ana: Send the report (due Friday 5 March 2027)"."""
+    """Example: "Ana: Send the report (deadline: Friday 5 March 2027)"."""
     owner = f"{task.owner}: " if task.owner else ""
-    notes = [f"due {format_date(task.due_date)}"] if task.due_date else []
+    notes = [f"deadline: {format_date(task.due_date)}"] if task.due_date else []
     notes += ["already done"] if task.is_done else []
     suffix = f" ({', '.join(notes)})" if notes else ""
     return BriefLine(f"{owner}{task.text.rstrip('.')}{suffix}", task.segment_indexes)
@@ -140,10 +158,10 @@ def describe_line(line: BriefLine) -> BriefLine:
     return BriefLine(f"{line.label}: {line.text}", line.segment_indexes) if line.label else line
 
 
-def join_lines(lines: Sequence[BriefLine]) -> Answer:
+def join_lines(lines: Sequence[BriefLine], *, is_list: bool) -> Answer:
     """Each line has one citation, its first."""
     listed_lines, omitted_count = lines[:MAX_LINE_COUNT], len(lines[MAX_LINE_COUNT:])
-    texts = [f"• {line.text}" if len(lines) > 1 else line.text for line in listed_lines]
+    texts = [f"• {line.text}" if is_list else line.text for line in listed_lines]
     texts += [f"The brief has {omitted_count} more."] if omitted_count else []
     segment_indexes = dict.fromkeys(index for line in listed_lines for index in line.segment_indexes[:1])
-    return Answer("\n".join(texts), tuple(segment_indexes))
+    return Answer(("\n" if is_list else " ").join(texts), tuple(segment_indexes))

@@ -25,7 +25,7 @@ class FactType(StrEnum):
     LOCATION = auto()
 
 
-NUMBER_PART = rf"(?:\b\d+(?:[.,]\d+)*|{build_alternation('number')})"
+NUMBER_PART = rf"(?:\b\d{{1,12}}(?:[.,]\d{{1,6}}){{0,4}}|{build_alternation('number')})"
 NUMBER = rf"{NUMBER_PART}(?:[ -]{NUMBER_PART}){{0,6}}"
 MONTH = rf"(?:{build_alternation('month')}|(?-i:\bMay\b(?! I| we)))"
 ORDINAL = rf"(?:\b\d+(?:st|nd|rd|th)\b|{build_alternation('ordinal')})"
@@ -51,7 +51,9 @@ DATE = "|".join(
     ]
 )
 PERCENTAGE = r"%|\bper ?cent|\b(?:half|thirds?|quarters?|fifths?)\b"
-MONEY = rf"[$£€¥₹]|{build_alternation('currency')}|{build_alternation('no_charge')}"
+MONEY = rf"[$£€¥₹]|{build_alternation('currency')}|{build_alternation('no_charge')}(?! (?:of|from|to)\b(?! charge))"
+# A price without a currency: "4,200", "40k" or "forty thousand", but not "4" or "two".
+BARE_AMOUNT = rf"(?=\d[\d,]{{2}}|\d+(?:\.\d\d|[km])\b|{NUMBER_PART}[ -]{NUMBER_PART}){NUMBER}[km]?{PHRASE_END}"
 PLACE_PREPOSITION = rf"{build_alternation('place_preposition')}(?! (?:the )?(?:{DATE}))"
 
 TIME_EXPRESSION_PATTERN = re.compile(DATE, re.IGNORECASE)
@@ -73,7 +75,7 @@ EXPLICIT_PATTERNS = {
 }
 LOOSE_PATTERNS = {
     FactType.DURATION: rf"\b(?:until|till|through|since|to|and|ends? on) (?:the )?(?:{DATE})",
-    FactType.PRICE: rf"{PERCENTAGE}|(?!one\b){NUMBER}[km]?{PHRASE_END}|{DURATION}['’]s? (?:rent|salary|pay|fee)",
+    FactType.PRICE: rf"{PERCENTAGE}|{BARE_AMOUNT}|{DURATION}['’]s? (?:rent|salary|pay|fee)",
     FactType.QUANTITY: build_alternation("quantity"),
     FactType.TIME: rf"{SPOKEN_TIME}|\b(?:morning|afternoon|evening|night)\b",
     FactType.DATE: rf"{SPOKEN_TIME}{PHRASE_END}|{build_alternation('time_clause')}",
@@ -132,6 +134,6 @@ def measure_person_strength(text: str, question_terms: Collection[str]) -> float
 
 def is_name(match: re.Match[str]) -> bool:
     word = match[0].lower()
-    if word in STOP_WORDS or TIME_EXPRESSION_PATTERN.fullmatch(word):
+    if word in STOP_WORDS or word in WORDS["number"] or TIME_EXPRESSION_PATTERN.fullmatch(word):
         return False
     return match.start() > 0 or not is_common_word(word)

@@ -5,10 +5,11 @@ from dataclasses import dataclass
 import numpy as np
 from numpy.typing import NDArray
 
+from analysis.answers.facts import EXPLICIT_STRENGTH
 from analysis.answers.features import AGENDA_ITEM_DISTANCE, build_ranking_features
 from analysis.answers.models import ModelName, Models
 from analysis.answers.questions import list_name_words
-from analysis.answers.search import NEARBY_DISTANCE, Array, Search
+from analysis.answers.search import NEARBY_DISTANCE, TITLE_STRENGTH, Array, Search
 from analysis.answers.terms import get_term
 
 # About ten minutes of speech. A longer meeting rarely answers an open question in one sentence.
@@ -33,7 +34,7 @@ def rank_sentences(search: Search, models: Models) -> list[Candidate]:
 
 
 def select_ranking_model(search: Search) -> ModelName:
-    is_long_meeting = search.index.sentences[0].speaker and search.index.term_counts.sum() >= MIN_DISCUSSION_TERM_COUNT
+    is_long_meeting = search.index.is_meeting and search.index.term_counts.sum() >= MIN_DISCUSSION_TERM_COUNT
     is_discussion = is_long_meeting and search.question.fact_type is None
     return ModelName.DISCUSSION_RANKING if is_discussion else ModelName.DIRECT_RANKING
 
@@ -61,9 +62,12 @@ def find_topic_sentences(search: Search) -> NDArray[np.bool_]:
     matches = search.segment_matches
     # In "Felix joins as an engineer. He needs a mentor.", the first sentence does not say who mentors Felix.
     if search.is_required.sum() <= MIN_FACT_TERM_COUNT:
-        matches = matches * search.sum_within(search.sentence_matches, before=NEARBY_DISTANCE, after=0)
-    term_counts = np.count_nonzero(matches * search.is_required, axis=1)
-    return (coverage >= MIN_FACT_COVERAGE) | ((coverage > 0) & (term_counts >= MIN_FACT_TERM_COUNT))
+        matches = matches * (search.sum_within(search.sentence_matches, before=NEARBY_DISTANCE, after=0) > 0)
+    has_enough_terms = np.count_nonzero(matches * search.is_required, axis=1) >= MIN_FACT_TERM_COUNT
+    # Speech repeats its few subjects throughout, so two terms of a longer question say less there than in a document.
+    if search.index.is_meeting:
+        has_enough_terms &= search.measure_coverage(matches) >= MIN_FACT_COVERAGE
+    return (coverage >= MIN_FACT_COVERAGE) | ((coverage > 0) & has_enough_terms)
 
 
 def find_speaker_sentences(search: Search) -> NDArray[np.bool_]:
@@ -78,4 +82,7 @@ def find_speaker_sentences(search: Search) -> NDArray[np.bool_]:
 
 def measure_fact_strength(search: Search, sentence_index: int) -> float:
     sentence = search.index.sentences[sentence_index]
-    return 0 if sentence.is_heading else search.question.measure_fact_strength(sentence.text)
+    strength = 0 if sentence.is_heading else search.question.measure_fact_strength(sentence.text)
+    # The title puts every sentence on its topic, but a percentage anywhere in a lease is not the price of the lease.
+    is_title_match = search.index.has_title and search.context_matches[sentence_index].max() == TITLE_STRENGTH
+    return 0 if is_title_match and strength < EXPLICIT_STRENGTH else strength

@@ -49,6 +49,7 @@ class SentenceIndex:
         self.term_counts = np.array([len(sentence.terms) for sentence in self.sentences])
         self.antecedent_indexes = np.array(find_antecedents(self.sentences))
         self.heading_indexes = np.array(find_headings(self.sentences))
+        self.is_meeting = any(segment.speaker for segment in segments)
         self.has_title = bool(self.sentences) and is_title(self.sentences[0])
 
 

@@ -1,5 +1,6 @@
 """Answers by quoting the transcript or the document."""
 
+import re
 from collections.abc import Sequence
 from itertools import groupby
 
@@ -10,16 +11,21 @@ from analysis.answers.ranking import Candidate, rank_sentences, select_ranking_m
 from analysis.answers.search import Search
 from analysis.answers.sentence_index import SourceSentence
 from analysis.answers.support import is_supported
+from analysis.answers.terms import build_alternation, split_words
 from analysis.text import capitalize_first, join_tokens, remove_disfluencies, tokenize
 from analysis.types import Answer
 
 MAX_CITATION_COUNT = 3
 MAX_QUOTE_COUNT = 2
+MIN_QUOTE_COVERAGE = 0.5
 # How far below the best score a sentence of a direct answer is still quoted, and its segment still cited.
 QUOTE_SCORE_MARGIN = 0.5
 CITATION_SCORE_MARGIN = 2.5
 # The citations of a discussion are at least this many terms apart, so that each opens another part of it.
 MIN_CITATION_DISTANCE = 60
+MAX_CORRECTION_DISTANCE = 3
+CORRECTION_PATTERN = re.compile(build_alternation("correction"))
+CLAUSE_NUMBER_PATTERN = re.compile(r"^\d+(?:\.\d+)*\. (?=[A-Z])")
 
 
 def answer_from_source(text: str, content: Content, models: Models) -> Answer | None:
@@ -32,7 +38,9 @@ def answer_from_source(text: str, content: Content, models: Models) -> Answer | 
         return None
     if select_ranking_model(search) == ModelName.DISCUSSION_RANKING:
         cited_indexes = select_discussion_sentences(search, candidates)
-        quoted_indexes = cited_indexes[:MAX_QUOTE_COUNT]
+        coverage = search.measure_coverage(search.sentence_matches)
+        other_indexes = [index for index in cited_indexes[1:MAX_QUOTE_COUNT] if coverage[index] >= MIN_QUOTE_COVERAGE]
+        quoted_indexes = cited_indexes[:1] + other_indexes
     else:
         quoted_indexes = select_direct_sentences(search, candidates)
         cited_indexes = quoted_indexes + list_close_sentences(candidates, CITATION_SCORE_MARGIN)
@@ -57,16 +65,20 @@ def select_discussion_sentences(search: Search, candidates: Sequence[Candidate])
 
 
 def select_direct_sentences(search: Search, candidates: Sequence[Candidate]) -> list[int]:
-    """Return the best sentence, with its reply, the sentence that it depends on, or one that is nearly as good."""
+    """Return the best sentence, with its reply, its correction, its antecedent or one that is nearly as good."""
     sentences, best_index = search.index.sentences, candidates[0].sentence_index
     if sentences[best_index].is_question and best_index + 1 < len(sentences):
         return [best_index, best_index + 1]
+    for candidate in candidates:
+        is_next = 0 < candidate.sentence_index - best_index <= MAX_CORRECTION_DISTANCE
+        if is_next and CORRECTION_PATTERN.search(" ".join(split_words(sentences[candidate.sentence_index].text))):
+            return [candidate.sentence_index, best_index]
     antecedent_index = int(search.index.antecedent_indexes[best_index])
     lacks_term = any(search.sentence_matches[antecedent_index] > search.sentence_matches[best_index])
     is_dependent = not sentences[best_index].speaker and antecedent_index != best_index
     if lacks_term or is_dependent:
         return [best_index, antecedent_index]
-    return list_close_sentences(candidates, QUOTE_SCORE_MARGIN)[:MAX_QUOTE_COUNT]
+    return list_close_sentences(candidates, QUOTE_SCORE_MARGIN)[: 1 if search.question.fact_type else MAX_QUOTE_COUNT]
 
 
 def list_close_sentences(candidates: Sequence[Candidate], margin: float) -> list[int]:
@@ -82,5 +94,5 @@ def build_answer(sentences: Sequence[SourceSentence], quoted_indexes: list[int],
 
 def format_quote(speaker: str | None, text: str) -> str:
     if speaker is None:
-        return text
+        return CLAUSE_NUMBER_PATTERN.sub("", text)
     return f"{speaker}: “{capitalize_first(join_tokens(remove_disfluencies(tokenize(text))))}”"

@@ -32,7 +32,7 @@ def is_causative(phrases: TaskPhrases) -> bool:
 
 def get_intended_verb(phrases: TaskPhrases) -> str:
     """Return "send" for "Email Ana the report", and "tell" for "Email Ana about the report"."""
-    if phrases.recipient and phrases.verb in ("email", "text", "message", "give", "get", "update"):
+    if phrases.recipient and phrases.verb in WORDS["messaging_verb"]:
         is_recipient_first = not phrases.object or phrases.recipient[0].start < phrases.object[0].start
         if is_recipient_first or phrases.verb == "give":
             return "send" if phrases.object else "tell"

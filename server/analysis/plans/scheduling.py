@@ -26,8 +26,8 @@ def schedule_steps(steps: Sequence[str], request: PlanRequest) -> list[str]:
         return [f"This was due on {format_date(due_date, today=request.today)}. {action}.", *steps]
     dated_steps = list(steps)
     for day, index in select_checkpoints(len(steps), today=request.today, due_date=due_date).items():
-        action = "Finish" if day == due_date else "Aim to do this"
-        dated_steps[index] += f" {action} by {format_date(day, today=request.today)}."
+        label = "Deadline" if day == due_date else "Target date"
+        dated_steps[index] += f" {label}: {format_date(day, today=request.today)}."
     return dated_steps
 
 

@@ -41,7 +41,7 @@ def build_qa(question: str, reader: BriefReader) -> QA:
     segments = [reader.stored_segments[index] for index in answer.segment_indexes]
     return QA(
         question=question,
-        answer="\n".join(translator.translate_texts(answer.text.splitlines())),
+        answer=translator.translate_text(answer.text),
         source_answer=answer.text,
         is_answerable=True,
         citations=[{"segment_id": str(segment.id), "session_id": str(segment.session_id)} for segment in segments],

@@ -6,7 +6,7 @@ from analysis.text import is_common_word, tokenize
 from processing.languages.translator import translate_to_english
 from translation import PIVOT_LANGUAGE, detect_language
 
-MIN_ENGLISH_WORD_SHARE = 0.7
+MIN_ENGLISH_WORD_SHARE = 0.8
 
 
 def translate_typed_text(text: str, *, expected_languages: Sequence[str | None], names: Collection[str] = ()) -> str:

@@ -1,7 +1,17 @@
 import pytest
 
 from analysis.language_model.tests.fake_ollama import build_sentence_reply, run_fake_ollama
-from processing.tests.runs import build_brief_request, get_brief, get_outcome, record_meeting, run_brief_job, run_job
+from processing.jobs.recovery import MAX_ATTEMPT_COUNT, requeue_expired_steps
+from processing.tests.runs import (
+    build_brief_request,
+    get_brief,
+    get_outcome,
+    get_result,
+    record_meeting,
+    run_brief_job,
+    run_job,
+    run_waiting_steps,
+)
 
 pytestmark = pytest.mark.usefixtures("text_recognizer")
 
@@ -42,5 +52,8 @@ def test_run_that_the_model_fails_is_free(member_client, ollama):
     ollama.model_name = "another-model"
 
     result = run_brief_job(member_client, meeting, "ask", question="Why June?")
+    for _ in range(MAX_ATTEMPT_COUNT):
+        requeue_expired_steps()
+        run_waiting_steps()
 
-    assert get_outcome(result) == ("processing_failed", 1)
+    assert get_outcome(get_result(member_client, result["job"]["id"])) == ("processing_failed", 1)

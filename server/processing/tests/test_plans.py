@@ -33,7 +33,7 @@ def create_manual_task(client):
 def test_plan_ends_on_the_due_date(member_client):
     result = plan_report(member_client, record_meeting(member_client))
 
-    assert get_task(result, "report")["plan"][-1].endswith("Finish by Friday 5 March.")
+    assert get_task(result, "report")["plan"][-1].endswith("Deadline: Friday 5 March.")
 
 
 def test_repeated_request_is_charged_once(member_client):

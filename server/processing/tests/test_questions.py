@@ -103,7 +103,7 @@ def test_answer_uses_edited_due_date(member_client, meeting):
 
     answer = ask_question(member_client, meeting, "When is the report due?")
 
-    assert answer["answer"] == "Ana: Send the report (due Tuesday 9 March 2027)"
+    assert answer["answer"] == "Ana: Send the report (deadline: Tuesday 9 March 2027)"
 
 
 @pytest.mark.parametrize("question", ["What does Tom have to do?", "What do I have to do?"])
@@ -111,7 +111,10 @@ def test_answer_uses_edited_speaker(member_client, meeting, question):
     speaker = {"id": get_task(meeting, "venue")["ownerSpeakerId"], "name": "Tom", "isCurrentUser": True}
     edit_record(member_client, f"/briefs/{get_brief(meeting)['id']}", speakers=[speaker])
 
-    assert ask_question(member_client, meeting, question)["answer"] == "Tom: Book the venue (due Thursday 4 March 2027)"
+    assert (
+        ask_question(member_client, meeting, question)["answer"]
+        == "Tom: Book the venue (deadline: Thursday 4 March 2027)"
+    )
 
 
 @pytest.mark.usefixtures("tagging_translator")
@@ -120,7 +123,7 @@ def test_answer_is_in_the_brief_language(member_client):
 
     answer = ask_question(member_client, meeting, "What does Ana have to do?")
 
-    assert answer["answer"] == "[fr] Ana: Send the report (due Friday 5 March 2027)"
+    assert answer["answer"] == "[fr] Ana: Send the report (deadline: Friday 5 March 2027)"
 
 
 def test_question_in_another_language_goes_through_english(member_client, meeting, monkeypatch):

@@ -20,8 +20,8 @@ BRIEF = BriefDraft(
         ActionItem("Order the badges", (10,), owner="Speaker 2", is_done=True),
     ),
 )
-REPORT_TEXT = "Ana: Send the report (due Friday 5 March 2027)"
-PARTY_TEXT = "Tom and Priya Nair: Book the party (due Tuesday 9 March 2027)"
+REPORT_TEXT = "Ana: Send the report (deadline: Friday 5 March 2027)"
+PARTY_TEXT = "Tom and Priya Nair: Book the party (deadline: Tuesday 9 March 2027)"
 
 
 def ask_question(question, brief=BRIEF, **fields):
@@ -60,6 +60,8 @@ def test_suggested_question_works_for_any_owner(owner):
         ("What is this meeting about?", "The meeting covered the launch."),
         ("What did we decide about the logo?", "Use the blue logo."),
         ("When is the report due?", REPORT_TEXT),
+        ("Who attended?", "Lee"),
+        ("What is due on Friday?", REPORT_TEXT),
         ("Who is sending the report?", REPORT_TEXT),
         ("What are Priya's tasks?", PARTY_TEXT),
         ("What does Speaker 2 need to do?", "Speaker 2: Order the badges (already done)"),

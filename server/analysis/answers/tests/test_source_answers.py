@@ -28,8 +28,8 @@ def ask_question(question, segments):
     ("question", "expected_text", "expected_index"),
     [
         ("How much is the rent?", "Tenant shall pay $2,150 per month.", 0),
-        ("Can I have a dog?", "2. No pets are permitted.", 1),
-        ("Can I cancel?", "3. Tenant may terminate early by paying two months' rent.", 2),
+        ("Can I have a dog?", "No pets are permitted.", 1),
+        ("Can I cancel?", "Tenant may terminate early by paying two months' rent.", 2),
         ("What is Harbourview?", "The landlord is Harborview Properties.", 0),
     ],
 )
@@ -52,6 +52,7 @@ def test_unrelated_question_is_not_covered(question):
         ("Who is the cleaner?", LEASE),
         ("What is the landlord's phone number?", LEASE),
         ("How much does the venue cost?", MEETING),
+        ("How much is the software?", [Segment("The software is free of defects.")]),
     ],
 )
 def test_topic_without_the_fact_is_not_covered(question, segments):
@@ -69,6 +70,14 @@ def test_pronoun_is_quoted_with_its_antecedent():
     answer = ask_question("How many people does the venue hold?", MEETING)
 
     assert answer.text == "Tom: “The venue is booked. It holds two hundred people.”"
+
+
+def test_correction_is_quoted_with_the_fact():
+    segments = [Segment("The stand costs $400.", "Tom"), Segment("Sorry, make that $450.", "Tom")]
+
+    assert (
+        ask_question("How much is the stand?", segments).text == "Tom: “The stand costs $400. Sorry, make that $450.”"
+    )
 
 
 def test_only_the_named_speaker_is_quoted():

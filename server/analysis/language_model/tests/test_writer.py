@@ -95,7 +95,7 @@ def test_plan_gets_its_dates_from_the_task(ollama, writer):
 
     plan = writer.draft_plan(PlanRequest(TASK, date(2027, 3, 5), SEGMENTS))
 
-    assert plan == ["A.", "B.", "C. Finish by Friday 5 March."]
+    assert plan == ["A.", "B.", "C. Deadline: Friday 5 March."]
 
 
 @pytest.mark.parametrize(

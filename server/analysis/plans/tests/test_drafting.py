@@ -68,7 +68,7 @@ def test_joint_owners_divide_the_work():
 
 
 def test_checkpoint_on_a_weekend_moves_to_friday():
-    assert plan_task("Book the venue", due_date=date(2027, 3, 19))[0].endswith("by Friday 5 March.")
+    assert plan_task("Book the venue", due_date=date(2027, 3, 19))[0].endswith("Target date: Friday 5 March.")
 
 
 def test_task_due_today_has_one_date():
