@@ -9,7 +9,8 @@ from documents.blocks import Block
 PAGE_NUMBER_PATTERN = re.compile(
     r"[-–—\[( ]*(?:(?:page|p\.) ?)?(?:\d{1,3}|[ivx]{1,5})(?: ?(?:of|/) ?\d{1,3})?[-–—\]) ]*", re.IGNORECASE
 )
-INTEGER_PATTERN = re.compile(r"(?<![\d$£€.,])\d{1,4}(?![.,]?\d)")
+INTEGER_PATTERN = re.compile(r"(?<![\d.,])\d{1,4}(?![.,]?\d)")
+CURRENCY_PATTERN = re.compile(r"[$£€¥₹]")
 MIN_REPEAT_COUNT = 3
 
 
@@ -33,7 +34,7 @@ def is_page_number(block: Block) -> bool:
 
 def list_repeat_keys(block: Block) -> list[str]:
     """Two margin blocks share a key when they are equal, or differ in one number that advances with the page."""
-    if block.kind != "margin":
+    if block.kind != "margin" or CURRENCY_PATTERN.search(block.text):
         return []
     return [block.text] + [
         f"{block.text[: match.start()]}<{int(match.group()) - block.page}>{block.text[match.end() :]}"

@@ -104,7 +104,7 @@ def is_substantive(statement: Statement, *, is_listed: bool) -> bool:
     """Rejects lead-ins, questions, definitions, subject lines, header rows and fields such as "Penalty: none"."""
     if statement.text.endswith((":", "?")) or re.search(r"[\"”] (?:means|shall mean)", statement.text):
         return False
-    if statement.find_field("subject_label"):
+    if statement.find_field("subject_label") or (statement.text == statement.heading and statement.segment_index == 0):
         return False
     if statement.is_row:
         return bool(statement.fields) and len(get_row_subject(statement).split()) >= MIN_WORD_COUNT - 2 * is_listed

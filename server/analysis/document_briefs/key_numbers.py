@@ -83,7 +83,9 @@ def read_statement(statement: Statement) -> Iterator[KeyNumber]:
 def read_prose_quantity(statement: Statement, quantity: Quantity) -> KeyNumber | None:
     context = build_context(statement, quantity)
     label = find_label(context)
-    if label is None:
+    if label is None or (
+        quantity.kind == "duration" and statement.is_in_condition(quantity.start) and "notice" not in label
+    ):
         return None
     rate = quantity.rate
     adjective = ADJECTIVES_BY_PERIOD.get(re.split(r"[ /]", rate)[-1].lower())

@@ -16,6 +16,9 @@ FINAL_AMOUNT_PATTERN = re.compile(
     r"(?P<label>[^\W_][^:$£€]{1,60}?(?<!\.\d\d))[ .–—-]* (?P<value>-?[$£€]\s?[\d,.]*\d|[\d,]+\.\d\d)"
 )
 FOOTNOTE_MARK_PATTERN = re.compile(rf"(?<!\bm)(?<!\b[kc]m)[{SUPERSCRIPT_DIGITS}]")
+OPEN_CONDITION_PATTERN = re.compile(
+    r"(?<!know )\b(?:if|unless|when|because)\b(?:(?!\b(?:must|shall|should|please)\b|, ).)*$", re.IGNORECASE
+)
 PAGE_REFERENCE_PATTERN = re.compile(r" (\d{1,3})$")
 MIN_CONTENTS_LENGTH = 3
 MAX_LABEL_WORD_COUNT = 8
@@ -60,6 +63,10 @@ class Statement:
     def find_field(self, class_name: str) -> str | None:
         """Returns the value whose label is in `WORDS[class_name]`."""
         return next((value for label, value in self.fields.items() if label.lower() in WORDS[class_name]), None)
+
+    def is_in_condition(self, offset: int) -> bool:
+        """Example: "within a year" in "If you leave within a year, you must repay it"."""
+        return bool(OPEN_CONDITION_PATTERN.search(self.text[:offset]))
 
     def build_span(self, kind: SpanKind, start: int, end: int) -> EvidenceSpan:
         """`start` and `end` are offsets into `text`."""

@@ -1,13 +1,27 @@
 """Recognizes the verb, the object and the owner of an obligation."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 
 from analysis.document_briefs.phrases import cut_at_preposition, list_words, read_phrase_after, strip_determiners
 from analysis.document_briefs.vocabulary import GIVEN_NAMES, WORDS
-from analysis.text import Token, get_lemma, is_base_verb, is_common_word
+from analysis.text import Token, get_lemma, is_base_verb, is_common_word, is_noun
 
 MAX_OWNER_LENGTH = 5
+AGENT_SUFFIXES = ("er", "or", "ee", "ant", "ist", "ian")
 OWNER_NOUNS = WORDS["party_role"] | WORDS["organization_word"]
+
+
+@dataclass(frozen=True)
+class Obligation:
+    """The task reads `verb`, then `subject`, then `predicate`. Only a passive sentence has the first two."""
+
+    predicate: Sequence[Token]
+    owner: Sequence[Token] = ()
+    verb: str = ""
+    subject: Sequence[Token] = ()
+    # A right or a warning is a task only when its deadline is a known date.
+    needs_date: bool = False
 
 
 def starts_with_action(tokens: Sequence[Token]) -> bool:
@@ -33,10 +47,16 @@ def read_owner(subject: Sequence[Token]) -> Sequence[Token]:
     owner = cut_at_preposition(subject if has_quantifier else strip_determiners(subject))
     if not owner or len(owner) > MAX_OWNER_LENGTH or subject[0].word in WORDS["negation"]:
         return []
-    is_role = owner[-1].word in OWNER_NOUNS
+    is_role = owner[-1].word in OWNER_NOUNS or is_agent_noun(owner[-1].word)
     is_capitalized = all(token.text[0].isupper() or token.word in ("and", "&") for token in owner)
     is_name = is_capitalized and any(not is_common_word(token.word) or token.word in GIVEN_NAMES for token in owner)
     return owner if is_role or is_name or list_words(owner) in (["you"], ["we"], ["i"]) else []
+
+
+def is_agent_noun(word: str) -> bool:
+    """Examples: "sponsor", "occupant" and "organizers", but not "order"."""
+    singular = word.removesuffix("s")
+    return singular.endswith(AGENT_SUFFIXES) and singular not in WORDS["inanimate_noun"] and is_noun(word)
 
 
 def split_agent(predicate: Sequence[Token]) -> tuple[Sequence[Token], Sequence[Token]]:

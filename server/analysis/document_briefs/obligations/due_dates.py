@@ -22,7 +22,8 @@ RECURRING_PATTERN = re.compile(
     r"(?:month|quarter|year)",
     re.IGNORECASE,
 )
-WRITTEN_PATTERN = re.compile(rf"\b(?i:by|on or before|before|not? later than) (?:{DATE})|(?<=, )(?:{DATE})(?=\))")
+_PREPOSITION = "(?i:by|on or before|before|not? later than|(?<=have )until|(?<=has )until)"
+WRITTEN_PATTERN = re.compile(rf"\b{_PREPOSITION} (?:{DATE})|(?<=, )(?:{DATE})(?=\))")
 NUMERIC_DATE_PATTERN = re.compile(r"\b(\d{1,2})[/.-](\d{1,2})[/.-]((?:20)?\d\d)\b")
 NON_DEADLINE_PATTERN = re.compile(
     r"(?:from|until|through|after|since|for|effective|starting|beginning|as of)\b", re.IGNORECASE

@@ -4,30 +4,26 @@ import re
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
 from datetime import date
+from itertools import dropwhile, pairwise
 
 from analysis.deadlines import Deadline
 from analysis.document_briefs.key_numbers import KeyNumber
-from analysis.document_briefs.obligations.clause_parts import starts_with_action
-from analysis.document_briefs.obligations.constructions import (
-    Obligation,
-    parse_obligation,
-    parse_ultimatum,
-)
+from analysis.document_briefs.obligations.clause_parts import Obligation, starts_with_action
+from analysis.document_briefs.obligations.constructions import parse_obligation
 from analysis.document_briefs.obligations.due_dates import TIME_PATTERN, Calendar, build_calendar
 from analysis.document_briefs.obligations.fields import read_bill_payment, read_task_row
+from analysis.document_briefs.obligations.passive_constructions import parse_ultimatum
 from analysis.document_briefs.obligations.task_text import trim_phrase, write_task_text
 from analysis.document_briefs.phrases import spell_phrase
 from analysis.document_briefs.profile import Profile
 from analysis.document_briefs.statements import Statement
+from analysis.document_briefs.vocabulary import WORDS
 from analysis.document_briefs.wording import convert_to_name_case
 from analysis.text import Token, capitalize_first, get_content_stems
 from analysis.types import ActionItem
 
 MAX_DATED_COUNT = 25
 MAX_UNDATED_COUNT = 5
-OPEN_CONDITION_PATTERN = re.compile(
-    r"(?<!know )\b(?:if|unless|when|because)\b(?:(?!\b(?:must|shall|should|please)\b|, ).)*$", re.IGNORECASE
-)
 
 
 def find_obligations(
@@ -64,10 +60,10 @@ def read_sentence(statement: Statement, calendar: Calendar, profile: Profile) ->
     deadlines = calendar.find_deadlines(statement.text)
     obligation = None
     for deadline, tokens in zip(deadlines, split_clauses(statement.tokens, deadlines), strict=True):
-        if is_in_condition(statement, deadline):
+        if statement.is_in_condition(deadline.start):
             obligation = parse_ultimatum(tokens)
-        elif obligation and starts_with_action(tokens):
-            obligation = Obligation(tokens, obligation.owner)
+        elif obligation and starts_with_action(predicate := list(dropwhile(lambda token: token.word == "to", tokens))):
+            obligation = Obligation(predicate, obligation.owner)
         else:
             obligation = parse_obligation(tokens)
         if obligation and (deadline.due_date or not obligation.needs_date):
@@ -75,25 +71,31 @@ def read_sentence(statement: Statement, calendar: Calendar, profile: Profile) ->
 
 
 def split_clauses(tokens: Sequence[Token], deadlines: Sequence[Deadline]) -> Iterator[list[Token]]:
-    """Yields the tokens around each deadline, up to the "and" or semicolon that follows it."""
-    remaining = [token for token in tokens if not any(other.start <= token.start < other.end for other in deadlines)]
+    """Yields the clause of each deadline without the deadline's words. It ends at the next "and" or semicolon."""
+    starts = [
+        token.start
+        for previous, token in pairwise(tokens)
+        if previous.word in ("and", "but") or (";" in previous.punctuation and token.word not in ("and", "but"))
+    ]
+    others = [token for token in tokens if not any(other.start <= token.start < other.end for other in deadlines)]
+    start = 0
     for deadline in deadlines:
-        ends = (
-            index
-            for index, token in enumerate(remaining)
-            if token.start >= deadline.end
-            and (token.word in ("and", "but") or ";" in tokens[tokens.index(token) - 1].punctuation)
-        )
-        end = len(remaining) if deadline is deadlines[-1] else next(ends, len(remaining))
-        yield remaining[:end]
-        remaining = (
-            remaining[end + 1 :] if remaining[end:] and remaining[end].word in ("and", "but") else remaining[end:]
-        )
+        later_starts = [] if deadline is deadlines[-1] else [offset for offset in starts if offset > deadline.end]
+        end = min(later_starts, default=tokens[-1].end)
+        clause = [token for token in others if start <= token.start < end]
+        yield drop_earlier_clauses(clause, [offset for offset in starts if offset < deadline.start])
+        start = end
 
 
-def is_in_condition(statement: Statement, deadline: Deadline) -> bool:
-    """Examples: "shall pay a fee if rent is unpaid on 5 May", "If you leave within a year, you must repay it"."""
-    return bool(OPEN_CONDITION_PATTERN.search(statement.text[: deadline.start]))
+def drop_earlier_clauses(tokens: list[Token], start_offsets: Sequence[int]) -> list[Token]:
+    """Example: "Half is due on signing, and the rest is due" gives "the rest is due"."""
+    for index in range(len(tokens) - 1, 1, -1):
+        is_marked = tokens[index].start in start_offsets and any(
+            token.punctuation for token in tokens[index - 2 : index]
+        )
+        if is_marked and any(token.word in WORDS["auxiliary"] for token in tokens[index + 1 :]):
+            return tokens[index:]
+    return tokens
 
 
 def cut_after_deadline(obligation: Obligation, deadline: Deadline) -> Obligation:

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Sequence
 
-from analysis.document_briefs.obligations.constructions import Obligation
+from analysis.document_briefs.obligations.clause_parts import Obligation
 from analysis.document_briefs.phrases import list_words, spell_phrase
 from analysis.document_briefs.vocabulary import WORDS, compile_pattern
 from analysis.document_briefs.wording import convert_to_sentence_case, lower_first, simplify_text

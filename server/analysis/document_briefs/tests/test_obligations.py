@@ -29,6 +29,12 @@ def list_tasks(*texts):
         ("The first premium is due on 15 March 2027.", "Pay the first premium", None),
         ("We must receive your payment by 15 March.", "Make your payment", None),
         ("Book the webinar (Devon, March 15)", "Book the webinar", "Devon"),
+        ("Half is due on signing, and Sponsor shall pay the rest by 15 March.", "Pay the rest", "Sponsor"),
+        ("Transcripts must reach our office by 15 March.", "Submit transcripts", None),
+        ("We ask that parents return the slip by 15 March.", "Return the slip", "Parents"),
+        ("The Buyer has until March 15, 2027 to obtain financing.", "Obtain financing", "Buyer"),
+        ("Applications close on 15 March 2027.", "Submit applications", None),
+        ("Deadline for entries: 15 March 2027", "Submit entries", None),
         ("Unless payment is received by 15 March, we will sue.", "Make payment", None),
     ],
 )
