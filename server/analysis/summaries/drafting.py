@@ -11,12 +11,13 @@ from analysis.summaries.key_points.ranking import rank_key_points
 from analysis.summaries.lines import Line, convert_action_item, remove_outdated, select_distinct, write_lines
 from analysis.summaries.titles import write_title
 from analysis.summaries.transcript import build_transcript
+from analysis.summaries.vocabulary import WORD_CLASSES
 from analysis.types import ActionItem, BriefDraft, Segment
 
 MAX_DECISION_COUNT = 7
 MAX_FOLLOW_UP_COUNT = 4
-MIN_KEY_POINT_LIMIT = 3
-MAX_KEY_POINT_LIMIT = 7
+MIN_KEY_POINT_LIMIT = 5
+MAX_KEY_POINT_LIMIT = 8
 DECISION_TOPIC_WEIGHT = 2.5
 TASK_TOPIC_WEIGHT = 1.2
 OTHER_TOPIC_WEIGHT = 0.8
@@ -28,7 +29,8 @@ def summarize_meeting(
     """No line of the result repeats another list's line or one of `action_items`."""
     transcript = build_transcript(segments, speaker_names)
     ranked_decisions = rank_decisions(transcript)
-    action_items = [item for item in action_items if not _restates_decision(item, ranked_decisions)]
+    top_decisions = ranked_decisions[:MAX_DECISION_COUNT]
+    action_items = [item for item in action_items if not any(_restates_decision(item, line) for line in top_decisions)]
     tasks = [convert_action_item(item) for item in action_items]
     decisions = select_distinct(ranked_decisions, shown_lines=tasks, max_count=MAX_DECISION_COUNT)
     outcomes = [*tasks, *decisions]
@@ -63,16 +65,14 @@ def summarize_meeting(
     )
 
 
-def _restates_decision(item: ActionItem, ranked_decisions: Sequence[Line]) -> bool:
-    """Match "we should hire two agents" when the meeting went on to decide it, and nobody took it on."""
-    if item.owner or item.deadline_expression:
+def _restates_decision(item: ActionItem, decision: Line) -> bool:
+    """Match a task that nobody took on with "We decided to hire two agents" or "Let's push the release to May"."""
+    if item.owner or decision.is_inferred or not convert_action_item(item).phrase.stems <= decision.phrase.stems:
         return False
-    task = convert_action_item(item)
-    return any(
-        line.is_explicit and task.phrase.stems <= line.phrase.stems for line in ranked_decisions[:MAX_DECISION_COUNT]
-    )
+    sets_date = decision.phrase.words[0] in WORD_CLASSES["scheduling_verb"] and "by" not in decision.phrase.words
+    return sets_date or (decision.is_explicit and not item.deadline_expression)
 
 
 def _compute_key_point_limit(word_count: int) -> int:
-    """Allow one more key point each time that the meeting doubles in length, from 3 at 150 words."""
+    """Allow one more key point each time that the meeting doubles in length, from 5 at 600 words."""
     return min(max(round(math.log2(1 + word_count / 20)), MIN_KEY_POINT_LIMIT), MAX_KEY_POINT_LIMIT)

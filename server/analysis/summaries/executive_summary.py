@@ -76,7 +76,8 @@ def _describe_decisions(decisions: Sequence[Line], transcript: Transcript) -> li
         return [
             _build_sentence(f"One outcome is {_write_complement(line)}", line.segment_indexes) for line in decisions[:1]
         ]
-    if sum(len(line.phrase) for line in named) > MAX_DECISION_WORD_COUNT:
+    words = [word for line in named for word in line.phrase.words]
+    if len(words) > MAX_DECISION_WORD_COUNT or "and" in words:
         named = named[:1]
     opening = "The plan is" if named[0].is_inferred else "The decision was" if transcript.is_memo else "It was agreed"
     text = f"{opening} {_join_list([_write_complement(line) for line in sort_by_time(named)])}"
@@ -145,7 +146,7 @@ def _select_main_tasks(action_items: Sequence[ActionItem], transcript: Transcrip
 
 def _is_clear_assignment(item: ActionItem, phrase: Phrase, transcript: Transcript) -> bool:
     """A long meeting is full of passing promises. Its real tasks have a deadline or are handed out at its end."""
-    if not phrase.subject_stems or transcript.has_misheard_word(phrase):
+    if not phrase.subject_stems or item.owner in item.text.split() or transcript.has_misheard_word(phrase):
         return False
     is_at_end = item.segment_indexes[0] >= (1 - CLOSING_SHARE) * transcript.clauses[-1].segment_indexes[0]
     is_firm = item.due_date is not None or (is_at_end and item.owner is not None)

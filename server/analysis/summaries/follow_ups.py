@@ -3,6 +3,8 @@
 import re
 from typing import NamedTuple
 
+from analysis.summaries.decisions.constructions import find_wording
+from analysis.summaries.decisions.wordings import Commitment
 from analysis.summaries.lines import Line
 from analysis.summaries.statements.antecedents import resolve_references
 from analysis.summaries.statements.clauses import Clause
@@ -13,12 +15,17 @@ from analysis.summaries.statements.trimming import list_prefixes
 from analysis.summaries.transcript import Transcript
 from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase
 
+DEFERRED_CLAUSE_COUNT = 4
+
 _PLAN = (
     "((we | i) <adverb>* (will | can | should | could | shall | are going to)? <adverb>* ((need | have) to)? | let us)"
 )
+_PRONOUN = "(that | this | it)"
 _WH = "(whether | if | who | what | when | where | which | why | how)"
 _MUST_DECIDE = "will? (need | have | have yet) to (decide | figure out | work out) | have not yet? decided"
-_IS_UNKNOWN = "we still? (do not yet? know | are still? not sure) | nobody knows | it is still? (unclear | not clear)"
+_IS_UNSURE = "we still? (do not yet? know | are still? not sure) | (i am)? still not sure | i still do not know"
+_IS_UNKNOWN = f"{_IS_UNSURE} | nobody knows | it is still? (unclear | not clear)"
+_IS_LEFT = "we still? (have not yet? (decided | figured out | worked out) | need to (decide | figure out | work out))"
 
 
 class Rewrite(NamedTuple):
@@ -29,6 +36,8 @@ class Rewrite(NamedTuple):
 
 
 REWRITES = (
+    # "Let's table the permits until April."
+    Rewrite("defer", f"{_PLAN} <defer> (?P<rest> _+ (until | till) _+)"),
     # "Let's come back to annual pricing once the test ends." "Park the rebrand for now."
     Rewrite("revisit", f"({_PLAN}? <revisit> | {_PLAN} <defer>) (?P<rest> _+?) (for now | for today)? $"),
     Rewrite("revisit", "<defer> (?P<rest> _+) for now $"),
@@ -40,11 +49,14 @@ REWRITES = (
     Rewrite("find out", f"({_IS_UNKNOWN}) yet? (?P<rest> {_WH} _+?) yet? $"),
     # "The open question is who pays for shipping."
     Rewrite("work out", f"_? (open | remaining | big)? question (is | remains) (?P<rest> {_WH} _+)"),
+    # "One thing we haven't figured out is who pays for shipping."
+    Rewrite("work out", f"(_{{1,2}} thing that? | what) {_IS_LEFT} yet? is (?P<rest> {_WH} _+)"),
     # "We're still waiting on the permit."
     Rewrite("", "(?P<rest> we (are still? waiting (on | for | to hear) | still? have not heard) _+)"),
     # "The venue is still undecided."
     Rewrite("", "(?P<rest> _{1,8} (is | are | remains) <unresolved> _*)"),
 )
+DEFERRAL = compile_pattern(f"{_PLAN}? ((<revisit> | <defer>) {_PRONOUN} | <discuss> {_PRONOUN} _{{0,3}} <later>)")
 UNKNOWN_REPLY = compile_pattern("<opening_filler>* <unknown>")
 
 
@@ -56,14 +68,37 @@ def rank_follow_ups(transcript: Transcript) -> list[Line]:
 
 def _build_line(clause: Clause, transcript: Transcript) -> Line | None:
     if clause.is_question:
-        is_specific = len(clause.body.subject_stems) >= (2 if transcript.is_long else 1)
-        is_open = is_specific and _is_unanswered(clause, transcript) and _is_whole_question(clause.body)
-        return Line(clause.body, clause.segment_indexes, clause, is_question=True) if is_open else None
+        return _quote_question(clause, transcript) if _is_unanswered(clause, transcript) else None
+    return _rewrite_clause(clause, transcript) or _find_deferred_matter(clause, transcript)
+
+
+def _rewrite_clause(clause: Clause, transcript: Transcript) -> Line | None:
     for verb, pattern in REWRITES:
         if match := compile_pattern(pattern).match(clause.body.words):
             phrase = resolve_references(parse_imperative(verb) + clause.body[match.groups["rest"]], clause, transcript)
             prefix = next(filter(_is_presentable, list_prefixes(phrase)), None)
             return Line(prefix, clause.segment_indexes, clause) if prefix else None
+    return None
+
+
+def _find_deferred_matter(clause: Clause, transcript: Transcript) -> Line | None:
+    """Return the proposal or question that the "that" of "Let's park that" stands for."""
+    if not DEFERRAL.match(clause.body.words):
+        return None
+    for other in reversed(transcript.get_preceding_clauses(clause, DEFERRED_CLAUSE_COUNT)):
+        wording = find_wording(other.body)
+        if wording.is_imperative and wording.commitment == Commitment.NONE and _is_presentable(wording.phrase):
+            segment_indexes = tuple(dict.fromkeys(other.segment_indexes + clause.segment_indexes))
+            return Line(parse_imperative("decide whether to") + wording.phrase, segment_indexes, other)
+        if other.is_question:
+            return _quote_question(other, transcript)
+    return None
+
+
+def _quote_question(clause: Clause, transcript: Transcript) -> Line | None:
+    is_specific = len(clause.body.subject_stems) >= (2 if transcript.is_long else 1)
+    if is_specific and _is_whole_question(clause.body):
+        return Line(clause.body, clause.segment_indexes, clause, is_question=True)
     return None
 
 

@@ -16,10 +16,12 @@ from analysis.text import STOP_WORDS, stem_word
 from analysis.text.lexicon import WORD_CACHE_SIZE
 
 MAX_PHRASE_LENGTH = 3
+ECHO_CLAUSE_COUNT = 4
+MAX_CUE_LENGTH = 7
 ICEBREAKER_RADIUS = 20
 OPENING_STEM_COUNT = 6
 COMPOUND_PATTERN = re.compile(r"J?N+")
-ANNOUNCEMENT = compile_pattern("<topic_cue> <determiner>? <generic_adjective>? $")
+ANNOUNCEMENT = compile_pattern("<topic_cue> (<determiner> | _ 's)? <generic_adjective>? $")
 
 
 @dataclass(frozen=True)
@@ -67,7 +69,7 @@ def _find_mentions(
     for start, end in _find_compounds(body, excluded_words):
         phrase = remove_final_punctuation(body[start:end])
         has_determiner = re.search(r"[DpQH][JCEGN]*$", body.shape[max(start - 3, 0) : start]) is not None
-        is_announced = ANNOUNCEMENT.search(body.words[max(start - 7, 0) : start]) is not None
+        is_announced = ANNOUNCEMENT.search(body.words[max(start - MAX_CUE_LENGTH, 0) : start]) is not None
         # A lone name is more often a person or a misheard word than a topic.
         is_lone_name = len(phrase) == 1 and phrase.tokens[0].text.istitle() and not is_announced
         is_numbered = not has_determiner and len(phrase) == 1 and body.shape[end : end + 1] == "C"
@@ -81,12 +83,15 @@ def _find_mentions(
 
 
 def _is_heading(clause: Clause, transcript: Transcript) -> bool:
-    """Match the chair's "Now, the van.", which answers no question and is followed by more."""
+    """Match the chair's "Now, the van.", which answers no question and names something that comes up again."""
     if clause.speaker != transcript.clauses[0].speaker or not re.fullmatch(r"D?J?N{1,3}", clause.body.shape):
         return False
     is_answer = any(other.is_question for other in transcript.get_preceding_clauses(clause, 1))
-    is_echo = any(other.body.stems & clause.body.stems for other in transcript.get_preceding_clauses(clause, 4))
-    return not (is_answer or is_echo) and len(transcript.get_following_clauses(clause, 3)) == 3
+    is_echo = any(
+        other.body.stems & clause.body.stems for other in transcript.get_preceding_clauses(clause, ECHO_CLAUSE_COUNT)
+    )
+    is_discussed = any(transcript.stem_counts[stem] > 1 for stem in clause.body.stems)
+    return is_discussed and not (is_answer or is_echo)
 
 
 def _find_compounds(body: Phrase, excluded_words: Collection[str]) -> Iterator[tuple[int, int]]:

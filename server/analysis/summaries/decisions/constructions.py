@@ -41,7 +41,9 @@ _REST = "(?P<rest> _+)"
 _GROUP = "(we | i | everyone | everybody | the team | the group)"
 _PERFECT = "<adverb>* (have | has | are | is)? <adverb>*"
 _HAS_DECIDED = f"(({_GROUP} {_PERFECT} | it (is | was | has been) <adverb>*) <decided> | decided | agreed)"
-_DECISION_IS = "((the | our | my) _? <decision_noun> (is | was (?! to)) | (final)? decision)"
+_DECISION_IS = (
+    "((the | a | our | my) _? <decision_noun> ((was | has been) (made | taken) | is | was (?! to)) | (final)? decision)"
+)
 _WE_WILL = "we <adverb>* (will | shall | are (?= <adverb>* not? <adverb>* going to))"
 _MEAN_TO = "(have | need | ought | want | plan | intend | would like | are (planning | looking)?) to (be able to)?"
 _WE_SHOULD = f"we <adverb>* (should | must | {_MEAN_TO} | would better)"
@@ -50,7 +52,7 @@ _PROPOSAL = (
 )
 _IS_BEST = "it (is | will be | would be) <adverb>* (better | best | a good idea) | it makes sense | the best _ is"
 _HAS_CONSENSUS = "(we <adverb>* (have | are | reached | have reached) | there is) (all? in | a | an)? _? <consensus>"
-_HAS_RULED = "((decided | agreed | voted) not? to | (approved | rejected) (the | our | a | an))"
+_HAS_RULED = "((decided | agreed | voted) not? to (?! <determiner>) | (approved | rejected) (the | our | a | an))"
 _REQUIRED = "(will | shall | should | must | (is | are) <adverb>* not? going to | (has | have | needs | need) to)"
 
 CONSTRUCTIONS = (
@@ -62,6 +64,8 @@ CONSTRUCTIONS = (
     Construction(
         "decided", Commitment.EXPLICIT, rewrite_option, f"({_HAS_DECIDED} (on | upon | for) | we chose) {_REST}"
     ),
+    # "We decided against the rebrand."
+    Construction("decided", Commitment.EXPLICIT, rewrite_rejection, f"{_HAS_DECIDED} against {_REST}"),
     # "We agreed that the budget stays at ten thousand."
     Construction(
         "decided", Commitment.EXPLICIT, find_wording, f"(?! i agree) ({_HAS_DECIDED} | {_DECISION_IS}) that? {_REST}"
@@ -69,8 +73,6 @@ CONSTRUCTIONS = (
     # "We have consensus on dropping the opcode." "We're in agreement that the fee stays."
     Construction("decided", Commitment.EXPLICIT, rewrite_verb_phrase, f"{_HAS_CONSENSUS} (on | (?= not? to)) {_REST}"),
     Construction("decided", Commitment.EXPLICIT, find_wording, f"({_HAS_CONSENSUS} that | let us agree that?) {_REST}"),
-    # "We decided against the rebrand."
-    Construction("decided", Commitment.EXPLICIT, rewrite_rejection, f"{_HAS_DECIDED} against {_REST}"),
     # "Two sides it is."
     Construction("choice", Commitment.EXPLICIT, rewrite_option, "(?P<rest> _{1,5}) it is $"),
     # "Let's go with dahlias."

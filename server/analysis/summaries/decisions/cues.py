@@ -2,6 +2,7 @@
 
 from analysis.summaries.decisions.wordings import Wording
 from analysis.summaries.statements.clauses import Clause
+from analysis.summaries.supersession import has_figure
 from analysis.summaries.transcript import Transcript
 from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase
 
@@ -36,9 +37,11 @@ def score_cues(wording: Wording, clause: Clause, transcript: Transcript) -> int:
     return (
         score
         + min(_count_conclusion_markers(clause, transcript), 1 + wording.is_imperative)
-        + acceptance_score * (wording.construction == "intention" and not transcript.is_long)
+        + max(acceptance_score, _names_value(wording))
+        * (wording.construction == "intention" and not transcript.is_long)
         + 2 * (acceptance_score > 0 and _asks_for_confirmation(clause))
         + 2 * contains_phrase(clause.spoken.words, "policy_marker")
+        + MIN_CUE_SCORE * contains_phrase(clause.spoken.words, "rule_marker")
         + 2 * _answers_choice_question(wording, clause, transcript)
     )
 
@@ -61,6 +64,11 @@ def _score_verb(wording: Wording) -> int:
         return 1 if wording.construction == "present" else 2
     is_refusal = wording.phrase.words[:2] == ("do", "not") and wording.construction != "present"
     return (verb in WORD_CLASSES["weak_policy_verb"]) + is_refusal
+
+
+def _names_value(wording: Wording) -> bool:
+    """Match "use Stripe" and "charge ten dollars", which choose between options."""
+    return has_figure(wording.phrase) or any(token.text.istitle() for token in wording.phrase.tokens[1:2])
 
 
 def _count_conclusion_markers(clause: Clause, transcript: Transcript) -> int:

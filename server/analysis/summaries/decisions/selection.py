@@ -33,7 +33,7 @@ def rank_decisions(transcript: Transcript) -> list[Line]:
     else:
         accepted = [replace(item, score=item.cue_score) for item in candidates if item.cue_score >= MIN_CUE_SCORE]
     shortlist = _sort_by_score(accepted)[:SHORTLIST_LENGTH]
-    decisions = apply_revisions(sorted(shortlist, key=lambda item: item.clause.index), transcript)
+    decisions = apply_revisions(sorted(shortlist, key=lambda item: item.clause.index), candidates, transcript)
     return [_build_line(decision) for decision in _sort_by_score(decisions)]
 
 

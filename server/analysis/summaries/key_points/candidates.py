@@ -6,15 +6,16 @@ from analysis.summaries.lines import Line
 from analysis.summaries.statements.antecedents import resolve_references
 from analysis.summaries.statements.clauses import Clause
 from analysis.summaries.statements.grammar import find_clause_start, is_whole_statement
-from analysis.summaries.statements.phrases import Phrase
+from analysis.summaries.statements.phrases import Phrase, parse_phrase
 from analysis.summaries.statements.references import is_self_contained, replace_first_person
-from analysis.summaries.statements.trimming import list_prefixes
+from analysis.summaries.statements.trimming import list_prefixes, remove_final_punctuation
 from analysis.summaries.supersession import has_figure, list_value_kinds
 from analysis.summaries.transcript import Transcript
 from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase
 from analysis.text import get_lemma
 
-MIN_WORD_COUNT = 4
+MIN_WORD_COUNT = 3
+MAX_WORD_COUNT_WITH_REASON = 22
 MIN_STEM_COUNT = 2
 MIN_LONG_MEETING_STEM_COUNT = 3
 MAX_PLAN_LENGTH = 6
@@ -22,7 +23,7 @@ RETRACTION_CLAUSE_COUNT = 2
 
 # Promises and plans are tasks or decisions. Those that were withdrawn must not return as key points.
 PLAN = compile_pattern(
-    "(i | we) <adverb>* (will | shall | should | can (?! not) | (am | are) going to | have? <decided>) | let"
+    "(i | we) <adverb>* (will | shall | should | can (?! not) | (am | are) going to | need to | have? <decided>) | let"
 )
 # "I finished the migration" and "My pull request is waiting" are worth a line with a name. "I am sure" is not.
 PROGRESS_REPORT_PATTERN = re.compile(r"N?PA?R*E[IT]?[DCN]|D")
@@ -39,13 +40,23 @@ def find_statements(transcript: Transcript) -> list[Line]:
 
 def _build_line(clause: Clause, transcript: Transcript) -> Line | None:
     phrase = _find_presentable_phrase(clause, transcript) if len(clause.body) >= MIN_WORD_COUNT else None
-    if phrase is None or not _is_asserted(clause, transcript) or transcript.has_misheard_word(phrase):
+    if phrase is None or not _is_asserted(clause, transcript):
         return None
-    return (
-        None
-        if transcript.is_long and _needs_context(phrase, transcript)
-        else Line(phrase, clause.segment_indexes, clause)
-    )
+    if transcript.is_long and _needs_context(phrase, transcript):
+        return None
+    line = _add_reason(Line(phrase, clause.segment_indexes, clause), clause, transcript)
+    return None if transcript.has_misheard_word(line.phrase) else line
+
+
+def _add_reason(line: Line, clause: Clause, transcript: Transcript) -> Line:
+    """Append "because the panels have not arrived" when it can be read without the conversation too."""
+    for other in transcript.get_following_clauses(clause, 1):
+        is_reason = other.sentence_index == clause.sentence_index and "because" in other.opening
+        is_short = len(line.phrase) + len(other.body) <= MAX_WORD_COUNT_WITH_REASON
+        if is_reason and is_short and line.phrase.words[-1] == clause.body.words[-1] and _is_presentable(other.body):
+            phrase = remove_final_punctuation(line.phrase) + parse_phrase("because") + other.body
+            return Line(phrase, tuple(dict.fromkeys(clause.segment_indexes + other.segment_indexes)), clause)
+    return line
 
 
 def _find_presentable_phrase(clause: Clause, transcript: Transcript) -> Phrase | None:
@@ -56,11 +67,11 @@ def _find_presentable_phrase(clause: Clause, transcript: Transcript) -> Phrase |
 
 
 def _has_content(phrase: Phrase, transcript: Transcript) -> bool:
-    """Accept "The wireframes are done", and "We spent forty against a plan of fifty", which compares two numbers."""
+    """Accept "The wireframes are done", "We finished ten points" and "We spent forty against a plan of fifty"."""
     stem_count = len(phrase.stems) + (phrase.words[-1:] == ("done",))
     if stem_count < (MIN_LONG_MEETING_STEM_COUNT if transcript.is_long else MIN_STEM_COUNT):
         return False
-    return bool(phrase.subject_stems or re.search("C.*[^C]C", phrase.shape))
+    return bool(phrase.subject_stems or re.search("C.*[^C]C|PA?ER?C+N", phrase.shape))
 
 
 def _is_asserted(clause: Clause, transcript: Transcript) -> bool:
@@ -77,7 +88,7 @@ def _is_asserted(clause: Clause, transcript: Transcript) -> bool:
 
 def _is_presentable(phrase: Phrase) -> bool:
     return (
-        len(phrase) >= MIN_WORD_COUNT
+        (len(phrase) > MIN_WORD_COUNT or phrase.shape == "NAE")
         and is_self_contained(phrase)
         and is_whole_statement(phrase)
         and not _is_about_conversation(phrase)

@@ -14,7 +14,7 @@ from analysis.summaries.transcript import Transcript
 from analysis.summaries.vocabulary import contains_phrase, get_class_stems
 
 SHORTLIST_LENGTH = 40
-MIN_SCORE = 0.7
+MIN_SCORE = 0.6
 MIN_LONG_MEETING_SCORE = 2.4
 MIN_RELEVANCE = 0.5
 FIGURE_BONUS = 0.5
@@ -78,13 +78,16 @@ def _score_line(line: Line, outcome_stems: frozenset[str], is_lead_in: bool, tra
 
 
 def _score_content(phrase: Phrase) -> float:
-    report_word_count = len(phrase.stems & get_class_stems("report_word"))
-    return FIGURE_BONUS * has_figure(phrase) + REPORT_WORD_BONUS * min(report_word_count, 2)
+    return FIGURE_BONUS * has_figure(phrase) + REPORT_WORD_BONUS * min(_count_report_words(phrase), 2)
+
+
+def _count_report_words(phrase: Phrase) -> int:
+    return len(phrase.stems & get_class_stems("report_word")) + contains_phrase(phrase.words, "trouble_phrase")
 
 
 def _is_quip(phrase: Phrase, clause: Clause, transcript: Transcript) -> bool:
     """Match a forecast or a one-line comment that reports nothing: "Sultanas will be next"."""
-    if not phrase.stems.isdisjoint(get_class_stems("report_word")):
+    if _count_report_words(phrase):
         return False
     neighbours = (*transcript.get_preceding_clauses(clause, 1), *transcript.get_following_clauses(clause, 1))
     is_comment = len(neighbours) == 2 and all(other.speaker != clause.speaker for other in neighbours)

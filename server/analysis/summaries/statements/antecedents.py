@@ -50,7 +50,10 @@ def _replace_determiner(phrase: Phrase, transcript: Transcript) -> Phrase:
 
 
 def _find_pronoun_index(phrase: Phrase) -> int | None:
-    match = PRONOUN_PATTERN.search(phrase.shape)
+    # The "that" of "discuss that next week" is no determiner.
+    match = PRONOUN_PATTERN.search(
+        phrase.shape[: phrase.words.index("next")] if "next" in phrase.words else phrase.shape
+    )
     if not match or phrase.words[match.start()] not in {"it", "them", "that"}:
         return None
     has_own_antecedent = re.search(r"N.*[KSWHT]", phrase.shape[: match.start()]) and not _is_one_verb_group(
@@ -77,7 +80,8 @@ def _find_antecedent(pronoun: str, clause: Clause, transcript: Transcript, *, is
         fitting = [thing for thing in things if _is_plural(thing) == (pronoun == "them")]
         if fitting != things[:1] or pronoun in other.body.words:
             return None
-        is_salient = not is_subject or _introduces_topic(other, things[0], clause)
+        # "That" often stands for a whole statement.
+        is_salient = not (is_subject or pronoun == "that") or _introduces_topic(other, things[0], clause)
         return _make_definite(things[0], other) if is_salient else None
     return None
 

@@ -9,12 +9,13 @@ from analysis.summaries.statements.phrases import Phrase, build_phrase
 from analysis.summaries.statements.repairs import remove_word_fragments
 from analysis.summaries.statements.shapes import CLAUSE_START_PATTERN
 from analysis.summaries.statements.trimming import measure_opening, remove_inner_fillers, trim_ending
-from analysis.summaries.vocabulary import TIME_WORDS, WORD_CLASSES
+from analysis.summaries.vocabulary import TIME_WORDS, WORD_CLASSES, compile_pattern
 from analysis.text import Sentence, is_common_word
 
 CLAUSE_LINKS = frozenset({"and", "but", "so", "because", "cause", "although", "whereas"})
 QUESTION_SHAPE_PATTERN = re.compile(r"(W[QJRN]*)?[AM]R?[PYX]|W[QJRN]*[AM]")
 FINITE_VERB_PATTERN = re.compile(r"[MAVZE]")
+TIME_PHRASE = compile_pattern("<opening_filler>* (last | next | this) <time_noun>")
 # These bound the work per word, so that a sentence of any length is split in linear time.
 LOOKAHEAD_LENGTH = 12
 MAX_CLAUSE_LENGTH = 60
@@ -39,7 +40,7 @@ class Clause:
 
 def build_clauses(sentences: Sequence[Sentence]) -> list[Clause]:
     clauses: list[Clause] = []
-    for sentence_index, sentence in enumerate(sentences):
+    for sentence_index, sentence in enumerate(_attach_time_phrases(sentences)):
         for spoken in _split_sentence(build_phrase(remove_word_fragments(sentence.tokens))):
             opening_length = measure_opening(spoken)
             body = remove_inner_fillers(trim_ending(spoken[opening_length:]))
@@ -50,6 +51,18 @@ def build_clauses(sentences: Sequence[Sentence]) -> list[Clause]:
                 )
             )
     return clauses
+
+
+def _attach_time_phrases(sentences: Sequence[Sentence]) -> list[Sentence]:
+    """Undo the break in the unpunctuated "last year | we raised four thousand", which would change its meaning."""
+    joined: list[Sentence] = []
+    for sentence in sentences:
+        previous = joined[-1] if joined and joined[-1].speaker == sentence.speaker else None
+        if previous and not previous.tokens[-1].punctuation and TIME_PHRASE.fullmatch(previous.words):
+            joined[-1] = Sentence(sentence.speaker, previous.tokens + sentence.tokens)
+        else:
+            joined.append(sentence)
+    return joined
 
 
 def _is_question(body: Phrase, spoken: Phrase) -> bool:
@@ -88,7 +101,8 @@ def _is_clause_boundary(before: Phrase, after: Phrase) -> bool:
     """A condition stays with its consequence, so that neither is reported as a fact."""
     if before.shape[-1] in "DPKSMTHWp" or before.words[-1] in WORD_CLASSES["reporting_verb"] - {"agreed", "decided"}:
         return False
-    if not _starts_clause(after):
+    is_inside_number = before.words[-1] in {"hundred", "thousand"} and after.shape.startswith(("KC", "KJ"))
+    if is_inside_number or not _starts_clause(after):
         return False
     statement = before[measure_opening(before) :]
     if not FINITE_VERB_PATTERN.search(statement.shape):

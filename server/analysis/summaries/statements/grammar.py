@@ -108,7 +108,8 @@ def _has_complete_ending(phrase: Phrase) -> bool:
     if VERBLESS_CLAUSE_PATTERN.search(phrase.shape):
         # The last word of "once the test ends" looks like a plural noun.
         return get_lemma(phrase.words[-1], "VERB") != phrase.words[-1]
-    return phrase.shape[-1] in "NCJREGVZYO" or phrase.words[-1] in WORD_CLASSES["particle"]
+    is_unit_price = phrase.words[-1] == "each" and "C" in phrase.shape[-3:]
+    return phrase.shape[-1] in "NCJREGVZYO" or is_unit_price or phrase.words[-1] in WORD_CLASSES["particle"]
 
 
 def _is_run_on(phrase: Phrase, clause_count: int) -> bool:
@@ -117,7 +118,8 @@ def _is_run_on(phrase: Phrase, clause_count: int) -> bool:
     first_count, *other_counts = (
         len(FINITE_GROUP_PATTERN.findall(part)) for part in re.split("[SWHK]", "".join(letters))
     )
-    return first_count > clause_count or any(count > 1 for count in other_counts)
+    has_question = any(phrase.words[match.end() - 1] in {"what", "how"} for match in re.finditer("NW", phrase.shape))
+    return has_question or first_count > clause_count or any(count > 1 for count in other_counts)
 
 
 def _has_broken_verb_group(phrase: Phrase) -> bool:

@@ -60,6 +60,9 @@ def _is_dangling(phrase: Phrase, index: int) -> bool:
         return not _is_clause_link(phrase, index)
     if word in {"one", "ones"}:
         return word == "ones" or re.match(r"[DJQN].(?![NJC])", phrase.shape[max(index - 1, 0) :]) is not None
+    if word == "same":
+        # "Keep the same supplier" means the present one.
+        return {"keep", "keeping", "stay", "stays", "stick", "remain", "remains"}.isdisjoint(phrase.words)
     if word == "there":
         return re.match(r"XR*[AM]", phrase.shape[index:]) is None
     if word in WORD_CLASSES["anaphor"]:
@@ -69,7 +72,7 @@ def _is_dangling(phrase: Phrase, index: int) -> bool:
 
 def _is_clause_link(phrase: Phrase, index: int) -> bool:
     """Match "a case that glows" and "found that users agree", but not "raise that threshold"."""
-    if index == 0:
+    if index == 0 or phrase.words[index - 2 : index] == ("there", "is"):
         return False
     if phrase.words[index - 1] in WORD_CLASSES["reporting_verb"] | {"is", "was"}:
         return re.search(r"[MAVZE]", phrase.shape[index:]) is not None

@@ -36,7 +36,7 @@ NOUN_PHRASE = r"Q?D?[QRCJGENp]*[NC]"
 SUBJECT = rf"(?:[PYXH]Q?|(?:{NOUN_PHRASE}|Q)(?:[IK]{NOUN_PHRASE}){{0,2}})"
 CLAUSE_START_PATTERN = re.compile(rf"(?P<subject>{SUBJECT})R*(?P<verb>[MAVZE])")
 VERBLESS_CLAUSE_PATTERN = re.compile(
-    r"(?:^|(?<=K))[DJCNp]{0,4}(?P<subject>N)R?(?P<verb>N)(?=[DCIJR][^MAVZEK]{0,12}(?:K|$))"
+    r"(?:^|(?<=K))[DQJCNp]{0,4}(?P<subject>N)R?(?P<verb>N)(?=[DCIJR][^MAVZEK]{0,12}(?:K|$))"
 )
 
 
@@ -49,6 +49,9 @@ def compute_shape(tokens: Sequence[Token]) -> str:
         if previous + letters[index] == "NV" and tokens[index - 1].tag == "NN" and is_noun(token.word):
             # A base verb does not agree with a singular noun, so "spring launch" is a compound.
             letters[index] = "N"
+        if letters[index - 2 : index + 1] == ["V", "N", "Z"] and following == "$" and is_noun(token.word):
+            # The clause "we issue guest permits" has its verb already.
+            letters[index] = "N"
         if token.punctuation:
             previous = "^"
         elif token.word == "us" and tokens[index - 1].word == "let":
@@ -59,10 +62,10 @@ def compute_shape(tokens: Sequence[Token]) -> str:
 
 
 def _correct_first_word(tokens: Sequence[Token], shape: str) -> str:
-    """Find the subject in "Lift licence is expiring" and "Paid search gets more"."""
+    """Find the subject in "Lift licence is expiring", "Staging has no data" and "Paid search gets more"."""
     if re.match(r"VN+[AM]", shape) and is_noun(tokens[0].word) and tokens[0].word not in STOP_WORDS:
         return "N" + shape[1:]
-    return re.sub(r"^E(?=N[AMZE])", "J", shape)
+    return re.sub(r"^G(?=R?[AMZ])", "N", re.sub(r"^E(?=N[AMZE])", "J", shape))
 
 
 def _find_missing_verbs(tokens: Sequence[Token], shape: str) -> str:
@@ -102,10 +105,8 @@ MODIFIER_CONTEXT = re.compile(r"[DJp][EG][NJ]|DRN|IEN")
 
 def _correct_letter(word: str, context: str) -> str:
     """Tell "we lease" from "the lease", and "the venue costs ten" from "the costs are high"."""
-    if word == "may" and context[2] in "VAR" and context[0] not in "ITD":
-        return "M"
-    if context[:2] == "AV" and word in WORD_CLASSES["unmarked_participle"] and context[2] not in "DYO":
-        return "E"
+    if letter := _correct_special_word(word, context):
+        return letter
     if BASE_VERB_CONTEXT.match(context) and is_base_verb(word):
         return "V"
     if THIRD_PERSON_VERB_CONTEXT.match(context) and word.endswith("s") and get_lemma(word, "VERB") != word:
@@ -119,3 +120,18 @@ def _correct_letter(word: str, context: str) -> str:
     if context in {"^JM", "^JZ", "DJA", "DJM"} and word not in STOP_WORDS:
         return "N"
     return "J" if MODIFIER_CONTEXT.match(context) else context[1]
+
+
+def _correct_special_word(word: str, context: str) -> str | None:
+    """Handle "it may fail", "teams need a lead", "the root cause", "take that offline" and "the demo is cut"."""
+    if word == "may" and context[2] in "VAR" and context[0] not in "ITD":
+        return "M"
+    if word == "need" and context[0] in "NA" and context[2] in "DQCJT":
+        return "V"
+    if word == "cause" and context[0] in "DJN" and context[2] in "AI$":
+        return "N"
+    if word in {"offline", "online"} and context[2] != "N":
+        return "R"
+    if context[:2] == "AV" and word in WORD_CLASSES["unmarked_participle"] and context[2] not in "DYO":
+        return "E"
+    return None

@@ -9,7 +9,9 @@ OPENING_RESPONSE = compile_pattern("<opening_response>")
 FRAME = compile_pattern("(the | my | one | another) _{0,2} <frame_noun> (is | was) that?")
 CLOSING_FILLER = compile_pattern("(<closing_filler> | <ratification>) $")
 CLOSING_RESPONSE = compile_pattern("(<closing_response> | (<auxiliary> | <modal>) not? (it | we | you | they)) $")
-INNER_FILLER = compile_pattern("<inner_filler> | you know | (sort | kind) of | like | got | do (?= have | need | want)")
+INNER_FILLER = compile_pattern(
+    "<inner_filler> | you know | (sort | kind) of | like | got | do (?= have | need | want) | (i | we) (?= expected $)"
+)
 COMMENT = compile_pattern("which (is | was | means)")
 MAX_OPENING_LENGTH = 10
 MAX_CLOSING_LENGTH = 4
@@ -53,7 +55,9 @@ def list_prefixes(phrase: Phrase) -> list[Phrase]:
 
 def _starts_afterthought(phrase: Phrase, index: int) -> bool:
     previous, token = phrase.tokens[index - 1 : index + 1]
-    if previous.punctuation or token.word in {"which", "because", "cause", "so", "but"}:
+    if previous.punctuation or (
+        token.word in {"which", "because", "cause", "so", "but"} and phrase.shape[index] != "N"
+    ):
         return True
     if token.word in {"as", "since", "like", "and"} and phrase.shape[index + 1 : index + 2] in {"P", "Y"}:
         return previous.word not in {"long", "soon", "far"} and phrase.words[index + 2 :] not in {("is",), ("are",)}

@@ -25,6 +25,11 @@ def find_decisions(*turns):
         ("We're switching to monthly billing.", "Switch to monthly billing."),
         ("We're not offering refunds.", "Do not offer refunds."),
         ("So no visitors after nine, that's final.", "There will be no visitors after nine."),
+        ("We decided against the rebrand.", "Do not go ahead with the rebrand."),
+        ("So we're not doing the trade show.", "Do not go ahead with the trade show."),
+        ("We have consensus on dropping the opcode.", "Drop the opcode."),
+        ("The budget stays at ten thousand.", "The budget stays at ten thousand."),
+        ("Going forward, all migrations need a second reviewer.", "All migrations need a second reviewer."),
         ("We'll postpone the audit, which is a relief.", "Postpone the audit."),
     ],
 )
@@ -46,6 +51,8 @@ def test_decision_is_rewritten_as_a_whole_line(text, expected):
         "Let's go ahead and get started.",
         "We'll keep them off it.",
         "Let's go with three.",
+        "The cash agreed to the last dollar.",
+        "We should drop the newsletter.",
     ],
 )
 def test_unsettled_or_unreadable_remark_is_no_decision(text):
@@ -122,3 +129,39 @@ def test_long_meeting_decision_also_cites_where_its_subject_was_discussed():
     brief = summarize_turns("2: Is the van worth buying?", *LONG_DISCUSSION[:180], "1: We decided to lease the van.")
 
     assert brief.decisions[0].segment_indexes == (181, 0)
+
+
+def test_endorsed_suggestion_is_a_decision():
+    assert find_decisions("1: We should offer free training.", "2: Good idea.") == ["Offer free training."]
+
+
+def test_order_that_answers_a_choice_is_a_decision():
+    assert find_decisions("1: Do we keep the swamp map?", "2: Cut it.") == ["Cut the swamp map."]
+
+
+def test_late_correction_changes_only_its_half_of_a_decision():
+    decisions = find_decisions(
+        "1: Let's push the release to the 20th and keep the beta open.",
+        *LONG_DISCUSSION[:20],
+        "1: Let's make the release the 21st.",
+    )
+
+    assert decisions == ["Push the release to the 21st and keep the beta open."]
+
+
+def test_new_date_replaces_a_task_that_nobody_took():
+    task = ActionItem("Postpone the fair", (0,), deadline_expression="until May")
+
+    brief = summarize_turns("1: Let's postpone the fair until May.", action_items=[task])
+
+    assert (get_texts(brief.decisions), brief.action_items) == (["Postpone the fair until May."], ())
+
+
+def test_work_with_a_deadline_stays_a_task():
+    task = ActionItem("Cancel the newsletter", (0,), deadline_expression="by Friday")
+
+    assert summarize_turns("1: We'll cancel the newsletter by Friday.", action_items=[task]).action_items == (task,)
+
+
+def test_long_meeting_drops_a_choice_that_nobody_discussed():
+    assert find_decisions("1: Let's go for a small lunch.", *LONG_DISCUSSION) == []

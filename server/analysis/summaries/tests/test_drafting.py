@@ -16,7 +16,7 @@ SAMPLE_TRANSCRIPTS = [
 ]
 RULE_WORDS = (
     "we I we'll let's it's it that the my a no not so and to on is decided agreed go with keep make revisit what about "
-    "whether launch March two Anna's actually welcome meeting , . ?"
+    "whether launch March two Anna's actually welcome meeting next week th against do have cut because which , . ?"
 )
 
 
@@ -41,6 +41,16 @@ def test_title_prefers_the_announced_name():
     brief = summarize_turns("1: Welcome to the spring launch review.", "2: The venue costs two thousand dollars.")
 
     assert brief.title == "Spring launch review"
+
+
+def test_title_is_the_subject_that_the_opening_states():
+    brief = summarize_turns("1: This is a follow-up on the website redesign.", "2: We decided to drop the hero video.")
+
+    assert brief.title == "Website redesign"
+
+
+def test_greeting_in_another_language_is_no_topic():
+    assert summarize_turns("1: Boa tarde.", "2: We decided to drop the hero video.").title == "Hero video"
 
 
 def test_summary_names_no_speaker_label():

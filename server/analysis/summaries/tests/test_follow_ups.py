@@ -34,3 +34,15 @@ def test_answered_question_is_no_follow_up():
 
 def test_matter_that_is_decided_later_is_no_follow_up():
     assert find_follow_ups("1: Let's come back to the logo.", "2: Fine.", "1: We settled on the blue logo.") == []
+
+
+def test_deferred_proposal_is_a_follow_up():
+    follow_ups = find_follow_ups("1: I propose we issue guest permits.", "2: Hmm.", "3: Let's table that.")
+
+    assert follow_ups == ["Decide whether to issue guest permits."]
+
+
+def test_deferred_question_names_its_subject():
+    follow_ups = find_follow_ups("1: Can we talk about the travel budget?", "2: Let's discuss that next time.")
+
+    assert follow_ups == ["Discuss the travel budget next time."]

@@ -42,6 +42,7 @@ def test_spoken_fact_becomes_a_written_statement(text, expected):
         "If the supplier fails, revenue drops ten percent.",
         "Did revenue fall ten percent?",
         "The kids were sick all weekend.",
+        "Suppose the disk fills up. The backup fails twice.",
         "We talked about the supplier budget.",
     ],
 )
@@ -57,3 +58,19 @@ def test_first_person_becomes_the_speaker_name():
 
 def test_first_person_of_an_unnamed_speaker_is_left_out():
     assert find_key_points("I've signed the supplier contract.") == []
+
+
+def test_statement_keeps_its_reason():
+    text = "The electrician is two weeks behind because the panels have not arrived."
+
+    assert text in find_key_points(text)
+
+
+def test_number_is_not_cut_at_its_conjunction():
+    assert "The scheme is one hundred." not in find_key_points("The scheme is one hundred and two percent funded.")
+
+
+def test_unpunctuated_statement_keeps_its_time():
+    assert find_key_points("last year we raised four thousand dollars") == [
+        "Last year we raised four thousand dollars."
+    ]
