@@ -117,7 +117,7 @@ def build_item(
         owner = profile.issuer.text
     elif owner in ("", "You"):
         owner = find_list_owner(statement)
-    else:
+    elif not obligation.owner[0].start < deadline.start < obligation.owner[-1].end:
         spans.append(statement.build_span("owner", obligation.owner[0].start, obligation.owner[-1].end))
     task_tokens = trim_phrase(obligation.subject or obligation.predicate)
     if not task_tokens:
