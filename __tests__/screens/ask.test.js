@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import i18next from '../../src/i18n';
 import {AppError} from '../../src/utils/errors';
 import {fillField, pressControl} from '../../test/render_app';
 import {buildMeetingRun} from '../../test/samples';
@@ -19,6 +20,17 @@ test('a suggested question is asked with one press', async () => {
   expect(listStartedJobs(api)).toMatchObject([
     {kind: 'ask', question: 'What does Ana have to do?'},
   ]);
+});
+
+test('a suggestion in a language that the server lacks is sent in English', async () => {
+  const {api} = await renderAsk({
+    prepare: ({services}) =>
+      services.locale.getLanguageTags.mockReturnValue(['de-DE']),
+  });
+
+  await pressControl(i18next.t('ask.suggestions.decisions', {lng: 'de'}));
+
+  expect(listStartedJobs(api)).toMatchObject([{question: 'What was decided?'}]);
 });
 
 test('a sent question leaves the field and waits for its answer', async () => {

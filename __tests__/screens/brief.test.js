@@ -49,6 +49,17 @@ test('Show all leads from the first tasks to the rest', async () => {
   expect(screen.getAllByRole('checkbox')).toHaveLength(4);
 });
 
+test('tabs whose labels do not fit stay reachable as icons', async () => {
+  await renderMeeting();
+
+  fireEvent(screen.getByText('Ask'), 'layout', {
+    nativeEvent: {layout: {height: 88}},
+  });
+
+  expect(screen.queryByText('Ask')).toBeNull();
+  expect(screen.getByRole('tab', {name: 'Ask'})).toBeOnTheScreen();
+});
+
 test('each empty section says that nothing was found', async () => {
   await renderMeeting({
     briefs: [buildMeeting({content: buildContent({decisions: []})})],

@@ -25,15 +25,19 @@ test('the quote highlights the deadline', async () => {
 
 test.each([
   [/^Send the report/, 'Said on Wed, Mar 3, so “by Friday” is Mar 5.'],
-  [
-    /^Pay the security/,
-    'Added on Tue, Mar 2, so “by 31 March 2027” is Mar 31.',
-  ],
+
   [/^Update the pricing/, /“as soon as possible” gives no exact day/],
 ])('the date of the task %s is explained', async (name, expected) => {
   await openTask(name);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('a date that is given with its year is not explained', async () => {
+  await openTask(/^Pay the security/);
+
+  expect(screen.getByText('by 31 March 2027')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Added on/)).toBeNull();
 });
 
 test('the moment of the quote is played', async () => {

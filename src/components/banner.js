@@ -21,14 +21,8 @@ export default function Banner({
   const isStacked = useIsLargeText();
   const {background, foreground} = tones[tone];
   return (
-    <View
-      style={[
-        styles.banner,
-        !isStacked && styles.inline,
-        {backgroundColor: colors[background]},
-        style,
-      ]}>
-      <View style={[styles.content, !isStacked && styles.flexible]}>
+    <View style={[styles.banner, {backgroundColor: colors[background]}, style]}>
+      <View style={[styles.content, isStacked && styles.fullWidth]}>
         {isLoading && (
           <ActivityIndicator aria-hidden color={colors[foreground]} />
         )}
@@ -68,16 +62,25 @@ export default function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: {borderRadius: radii.field},
-  inline: {flexDirection: 'row', alignItems: 'center'},
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderRadius: radii.field,
+  },
+  // Controls that would leave the message less than this width wrap beneath it.
   content: {
+    flexGrow: 1,
+    flexBasis: '52%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.md,
   },
+  fullWidth: {flexBasis: '100%'},
   flexible: {flex: 1},
-  controls: {flexDirection: 'row', justifyContent: 'flex-end'},
+  controls: {flexDirection: 'row', maxWidth: '100%'},
   action: {
     flexShrink: 1,
     minHeight: sizes.touchTarget,

@@ -1,6 +1,6 @@
 import {parseISO} from 'date-fns/parseISO';
 import i18next from 'i18next';
-import {DEFAULT_LANGUAGE} from './languages';
+import {DEFAULT_LANGUAGE, isRightToLeft} from './languages';
 
 const DATE_STYLES = {
   short: {day: 'numeric', month: 'short'},
@@ -10,6 +10,8 @@ const DATE_STYLES = {
   full: {weekday: 'long', day: 'numeric', month: 'long', year: 'numeric'},
   month: {month: 'long'},
 };
+
+const RIGHT_TO_LEFT_MARK = '\u200f';
 
 let settings = {locale: DEFAULT_LANGUAGE, uses24HourClock: false};
 
@@ -105,7 +107,15 @@ export function formatFileSize(byteCount) {
     : i18next.t('units.megabytes', {size: byteCount / 1e6});
 }
 
+/** Keeps `text` in a right-to-left interface's order, also when it starts with a Latin name or a number. */
+export function markDirection(text) {
+  return isRightToLeft(i18next.language)
+    ? `${RIGHT_TO_LEFT_MARK}${text}`
+    : text;
+}
+
 /** Joins the non-empty `details` into a line such as "9:30 AM · 2 sessions". */
 export function joinDetails(details) {
-  return details.filter(Boolean).join(' · ');
+  const parts = details.filter(Boolean);
+  return (parts.length > 1 ? parts.map(markDirection) : parts).join(' · ');
 }

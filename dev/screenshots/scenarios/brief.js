@@ -1,4 +1,9 @@
-import {buildBrief, buildContent, buildLine} from '../../../test/records';
+import {
+  buildBrief,
+  buildContent,
+  buildLine,
+  buildTask,
+} from '../../../test/records';
 import {buildMeetingRun, SAMPLE_DEVICE} from '../../../test/samples';
 import {buildCitedLine} from '../../../test/samples/evidence';
 import {buildMeeting, MEETING_SEGMENTS} from '../../../test/samples/meeting';
@@ -43,6 +48,7 @@ export default {
   'brief-document': {...SAMPLE_DEVICE, path: '/briefs/lease'},
   'brief-empty-sections': {
     path: '/briefs/brief-1',
+    tasks: [buildTask()],
     briefs: [
       buildBrief({
         title: 'Quick catch-up',

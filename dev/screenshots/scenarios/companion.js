@@ -15,5 +15,10 @@ export default {
     path: '/briefs/launch',
   },
   'web-tasks': {isCompanion, ...TASK_LIST},
+  'web-task-detail': {
+    isCompanion,
+    ...TASK_LIST,
+    interact: ({pressControl}) => pressControl('Send the report'),
+  },
   'web-me': {isCompanion, ...SAMPLE_LIST, path: '/me'},
 };

@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import {markDirection} from '../../i18n/formatters';
 import {EVERYONE_OWNER, splitOwnerNames} from '../../stores/models/task_owner';
 
 export function getSpeakerLabel({name, number, isCurrentUser}) {
@@ -21,6 +22,8 @@ export function getOwnerLabel({name, speaker}) {
   const names = splitOwnerNames(name);
   const last = names.pop();
   return names.length > 0
-    ? i18next.t('people.pair', {first: names.join(', '), second: last})
+    ? markDirection(
+        i18next.t('people.pair', {first: names.join(', '), second: last}),
+      )
     : last;
 }

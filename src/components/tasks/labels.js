@@ -3,6 +3,8 @@ import {formatDate} from '../../i18n/formatters';
 import {getVagueDeadline} from '../../stores/models/task_record';
 import {formatSessionDate} from '../evidence/labels';
 
+const YEAR = /\d{4}/;
+
 /** Returns the due date, a vague deadline's phrase, or null. Without `today` it is never relative. */
 export function getDueLabel(task, today) {
   if (task.dueDate) {
@@ -14,10 +16,10 @@ export function getDueLabel(task, today) {
   return text ? i18next.t('evidence.quote', {text}) : null;
 }
 
-/** Says how the mention's words became a date, or returns null when it has no deadline. */
+/** Says how the mention's words became a date, or returns null when that needs no explanation. */
 export function explainDueDate(mention, session) {
   const phrase = mention.deadlineExpression;
-  if (!phrase) {
+  if (!phrase || (mention.dueDate && YEAR.test(phrase))) {
     return null;
   }
   if (!mention.dueDate) {

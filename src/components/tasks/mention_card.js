@@ -33,24 +33,36 @@ function Excerpt({session, excerpt: {segment, text, ranges}}) {
   );
 }
 
+function FooterButton({icon, label, onPress}) {
+  return (
+    <Touchable onPress={onPress} style={styles.button}>
+      <Icon name={icon} color="accent" />
+      <Text variant="calloutStrong" color="accent" style={styles.buttonLabel}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 const ClipButton = observer(({session, startMs, endMs}) => {
   const clip = useClipPlayback(session, {startMs, endMs});
   return (
-    <Touchable onPress={clip.togglePlayback} style={styles.play}>
-      <Icon name={clip.icon} color="accent" />
-      <Text variant="calloutStrong" color="accent" style={styles.playLabel}>
-        {clip.message ?? clip.label}
-      </Text>
-    </Touchable>
+    <FooterButton
+      icon={clip.icon}
+      label={clip.message ?? clip.label}
+      onPress={clip.togglePlayback}
+    />
   );
 });
 
 /** The words in which one session states a task, and how its date follows from them. */
 export default observer(function MentionCard({brief, session, mention}) {
+  const {t} = useTranslation();
   const openTranscript = useOpenTranscript(brief.id);
   const {segmentsById} = useTranscript(session.id);
   const excerpts = buildMentionExcerpts(mention, segmentsById);
   const explanation = explainDueDate(mention, session);
+  const showSource = () => openTranscript(session.id, mention.segmentIds[0]);
   return (
     <Card>
       <View style={styles.content}>
@@ -77,10 +89,14 @@ export default observer(function MentionCard({brief, session, mention}) {
             endMs={excerpts.at(-1).segment.endMs}
           />
         )}
-        <BriefLink
-          title={brief.title}
-          onPress={() => openTranscript(session.id, mention.segmentIds[0])}
-        />
+        {brief.kind === 'document' && (
+          <FooterButton
+            icon="document"
+            label={t('evidence.showSource')}
+            onPress={showSource}
+          />
+        )}
+        <BriefLink title={brief.title} onPress={showSource} />
       </View>
     </Card>
   );
@@ -98,7 +114,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     paddingVertical: spacing.xxs,
   },
-  play: {
+  button: {
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
@@ -107,5 +123,5 @@ const styles = StyleSheet.create({
     paddingStart: spacing.lg,
     paddingEnd: spacing.sm,
   },
-  playLabel: {flexShrink: 1},
+  buttonLabel: {flexShrink: 1},
 });

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -15,9 +14,7 @@ import Icon from '../icon';
 import {useSyncRefresh} from '../sync_refresh';
 import Text from '../text';
 import Touchable from '../touchable';
-
-// With it on, the list would follow a ticked task down to the Done group.
-const SCROLL_ANCHORING = {disabled: true};
+import VirtualList from '../virtual_list';
 
 /** Returns each group's header, followed by its task records unless it is collapsed. */
 function buildListItems(groups, collapsedGroups) {
@@ -92,13 +89,13 @@ export default observer(function TaskList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={items}
       keyExtractor={item => item.id}
       getItemType={item => (item.isHeader ? 'header' : 'task')}
       renderItem={renderItem}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+
       contentContainerStyle={[
         styles.content,
         {paddingBottom: insets.bottom + spacing.gutter},

@@ -24,21 +24,23 @@ import UpdateBanners from './update_banners';
 
 function buildTabs(t, brief, taskCount) {
   return [
-    {key: 'brief', label: t('brief.tabs.brief')},
+    {key: 'brief', icon: 'briefs', label: t('brief.tabs.brief')},
     {
       key: 'transcript',
+      icon: brief.kind === 'meeting' ? 'waveform' : 'document',
       label: t(
         brief.kind === 'meeting' ? 'brief.tabs.transcript' : 'brief.tabs.text',
       ),
     },
     {
       key: 'tasks',
+      icon: 'checkCircle',
       label:
         taskCount > 0
           ? `${t('tabs.tasks')} ${formatNumber(taskCount)}`
           : t('tabs.tasks'),
     },
-    {key: 'ask', label: t('brief.tabs.ask')},
+    {key: 'ask', icon: 'question', label: t('brief.tabs.ask')},
   ];
 }
 
@@ -51,7 +53,7 @@ export default observer(function BriefDetail({
   const navigation = useNavigation();
   const {params} = useRoute();
   const insets = useSafeAreaInsets();
-  const isTyping = useKeyboardState(state => state.isVisible);
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   // Only the selected tab is mounted, so these two are kept here.
   const [draftQuestion, setDraftQuestion] = useState('');
   const overviewOffsetRef = useRef(0);
@@ -59,6 +61,7 @@ export default observer(function BriefDetail({
   const tasks = useStore().tasks.getSessionTasks(brief.id, selectedSession?.id);
   const tabs = buildTabs(t, brief, tasks.length);
   const {key: tabKey} = tabs.find(({key}) => key === params.tab) ?? tabs[0];
+  const isTyping = isKeyboardVisible && ['ask', 'transcript'].includes(tabKey);
   const transcriptSession =
     findSession(brief, params.sessionId) ??
     selectedSession ??

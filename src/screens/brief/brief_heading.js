@@ -9,7 +9,7 @@ import {
   getLatestSession,
   listParticipants,
 } from '../../stores/models/brief_record';
-import {sizes, spacing} from '../../theme';
+import {sizes, spacing, useIsCompactLayout} from '../../theme';
 import {describeBrief} from './labels';
 
 const MAX_AVATAR_COUNT = 4;
@@ -29,11 +29,13 @@ function Participants({session}) {
 
 export default function BriefHeading({brief, selectedSession, onPickSession}) {
   const {t} = useTranslation();
+  const isCompact = useIsCompactLayout();
   const details = (
     <>
-      {brief.kind === 'meeting' ? (
+      {brief.kind === 'meeting' && !isCompact && (
         <Participants session={selectedSession ?? getLatestSession(brief)} />
-      ) : (
+      )}
+      {brief.kind === 'document' && (
         <IconTile icon="document" tone="highlight" size={26} />
       )}
       <Text

@@ -1,8 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useStore} from '../../components/app_context';
 import Button from '../../components/button';
 import {CardSegment} from '../../components/card';
@@ -12,14 +11,12 @@ import EmptyState from '../../components/empty_state';
 import {getRunTitle} from '../../components/run_labels';
 import SectionLabel from '../../components/section_label';
 import {useSyncRefresh} from '../../components/sync_refresh';
+import VirtualList from '../../components/virtual_list';
 import {formatDate, formatTime} from '../../i18n/formatters';
 import {spacing} from '../../theme';
 import {normalizeSearchText} from '../../utils/search_text';
 import {buildListItems} from './list_items';
 import Notices from './notices';
-
-// With it on, FlashList keeps a row that is added at the top out of view.
-const SCROLL_ANCHORING = {disabled: true};
 
 const ListItem = memo(
   ({type, record, period, timestamp, isFirst, isLast, isSelected}) => {
@@ -73,7 +70,7 @@ export default observer(function BriefRows({
     today,
   });
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={items}
       keyExtractor={item => item.key}
@@ -81,10 +78,7 @@ export default observer(function BriefRows({
       renderItem={({item: {key, ...itemProps}}) => (
         <ListItem {...itemProps} isSelected={key === selectedId} />
       )}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      // In a browser, keyboardDismissMode would also react when a search scrolls the list.
-      onScrollBeginDrag={Keyboard.dismiss}
-      keyboardShouldPersistTaps="handled"
+
       contentContainerStyle={{
         paddingHorizontal: spacing.gutter,
         paddingBottom: bottomInset + spacing.gutter,

@@ -11,6 +11,19 @@ import {
   EVERYONE_OWNER,
 } from '../../stores/models/task_owner';
 import {spacing} from '../../theme';
+import {normalizeSearchText} from '../../utils/search_text';
+import {sortByKey} from '../../utils/sorting';
+
+/** Names go in alphabetical order, so that a tick moves no chip, and unnamed speakers last. */
+function sortOwnerFilters(filters) {
+  const namedFilters = filters.filter(
+    ({name}) => name && name !== EVERYONE_OWNER,
+  );
+  return [
+    ...sortByKey(namedFilters, ({name}) => normalizeSearchText(name)),
+    ...filters.filter(({name}) => !name),
+  ];
+}
 
 export default observer(function OwnerFilters({selectedFilter, onSelect}) {
   const {t} = useTranslation();
@@ -22,7 +35,7 @@ export default observer(function OwnerFilters({selectedFilter, onSelect}) {
       label: t('tasks.mine'),
       name: settings.displayName,
     },
-    ...tasks.ownerFilters.filter(({name}) => name !== EVERYONE_OWNER),
+    ...sortOwnerFilters(tasks.ownerFilters),
   ];
   // The selected owner stays listed after their last open task is ticked.
   if (!filters.some(({key}) => key === selectedFilter.key)) {

@@ -4,7 +4,7 @@ import Card from '../../../components/card';
 import Text from '../../../components/text';
 import Touchable from '../../../components/touchable';
 import {joinDetails} from '../../../i18n/formatters';
-import {spacing, useIsLargeText} from '../../../theme';
+import {spacing, useIsCompactLayout} from '../../../theme';
 import SourceLink from './source_link';
 
 // A longer value would wrap in a card of half the width.
@@ -12,14 +12,14 @@ const MAX_HALF_WIDTH_LENGTH = 11;
 
 export default function KeyNumbers({brief, leadSession, lines, onEdit}) {
   const {t} = useTranslation();
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.grid}>
       {lines.map(line => (
         <Card
           key={line.id}
           style={
-            isLargeText || line.text.length > MAX_HALF_WIDTH_LENGTH
+            isCompact || line.text.length > MAX_HALF_WIDTH_LENGTH
               ? styles.fullWidth
               : styles.halfWidth
           }>

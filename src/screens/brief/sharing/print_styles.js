@@ -12,7 +12,10 @@ export const PRINT_STYLES = `
   src: local('Newsreader-Medium'), url('/fonts/Newsreader-Medium.ttf'),
     url('file:///android_asset/fonts/Newsreader-Medium.ttf');
 }
-@page { margin: 16mm; }
+@page {
+  margin: 16mm;
+  @bottom-center { content: counter(page); color: ${colors.textSecondary}; font: 8.5pt ${BODY_FONTS}; }
+}
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body {
   color: ${colors.text};
@@ -22,7 +25,8 @@ body {
   print-color-adjust: exact;
 }
 h1 { margin-bottom: 4pt; font: 500 28pt/1.25 ${SERIF_FONTS}; }
-h2 { margin: 20pt 0 5pt; font: 500 16pt/1.35 ${SERIF_FONTS}; break-after: avoid; }
+/* The padding keeps the marks above Arabic and Indic letters off the previous page. */
+h2 { margin: 12pt 0 5pt; padding-top: 8pt; font: 500 16pt/1.35 ${SERIF_FONTS}; break-after: avoid; }
 header p, small, th, footer { color: ${colors.textSecondary}; }
 header::after {
   content: ''; display: block; width: 48pt; height: 5pt; margin-top: 12pt;
@@ -31,13 +35,13 @@ header::after {
 .summary { font-size: 11.5pt; }
 ul { list-style: none; }
 li, tr { break-inside: avoid; }
-li, td:first-child { position: relative; padding-inline-start: 18pt; }
-li { margin-bottom: 4pt; }
-li::before, td:first-child::before { position: absolute; inset-inline-start: 0; width: 10pt; text-align: center; }
+li, td:first-child { padding-inline-start: 18pt; }
+li { padding-block: 2pt; }
+li::before, td:first-child::before { display: inline-block; width: 10pt; margin-inline: -18pt 8pt; text-align: center; }
 li::before { content: '•'; color: ${colors.textSecondary}; }
 .decisions li::before { content: '✓'; color: ${colors.success}; }
 .keyNumbers li {
-  display: inline-block; width: 32%; margin-inline-end: 1.3%; padding: 8pt 10pt;
+  display: inline-block; width: 32%; margin-inline-end: 1.3%; margin-bottom: 6pt; padding: 8pt 10pt;
   border-radius: 8pt; background: ${colors.background};
   font: 500 15pt/1.35 ${SERIF_FONTS}; vertical-align: top;
 }
@@ -51,7 +55,7 @@ th, td {
 th { font-size: 9pt; font-weight: 600; }
 th:first-child { width: 58%; }
 td:first-child::before {
-  content: ''; box-sizing: border-box; top: 9pt; height: 10pt;
+  content: ''; box-sizing: border-box; height: 10pt; vertical-align: middle;
   border: 0.75pt solid ${colors.textSecondary}; border-radius: 3pt; font-size: 7pt; line-height: 8.5pt;
 }
 .done { color: ${colors.textSecondary}; }

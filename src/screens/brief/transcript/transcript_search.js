@@ -1,17 +1,15 @@
-import {FlashList} from '@shopify/flash-list';
 import {useDeferredValue, useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Button from '../../../components/button';
 import SegmentCell from '../../../components/cells/segment_cell';
 import EmptyState from '../../../components/empty_state';
 import SearchField from '../../../components/search_field';
 import SectionLabel from '../../../components/section_label';
+import VirtualList from '../../../components/virtual_list';
 import {spacing} from '../../../theme';
 import {findMatchRanges, normalizeSearchText} from '../../../utils/search_text';
-
-const SCROLL_ANCHORING = {disabled: true};
 
 function useMatchingSegments(segments, query) {
   const searchTexts = useMemo(
@@ -58,7 +56,7 @@ export default function TranscriptSearch({
           onPress={onCancel}
         />
       </View>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={matches}
         keyExtractor={segment => segment.id}
@@ -70,9 +68,7 @@ export default function TranscriptSearch({
             onPress={onSelect}
           />
         )}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        onScrollBeginDrag={Keyboard.dismiss}
-        keyboardShouldPersistTaps="handled"
+
         contentContainerStyle={{paddingBottom: insets.bottom + spacing.gutter}}
         ListHeaderComponent={
           query !== '' && matches.length > 0 ? (
