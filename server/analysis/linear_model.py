@@ -2,7 +2,7 @@
 
 import json
 import math
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
@@ -23,3 +23,9 @@ class LinearModel:
 @cache
 def load_linear_model(path: Path) -> LinearModel:
     return LinearModel(**json.loads(path.read_text(encoding="utf-8")))
+
+
+def build_unit_vector(prefix: str, terms: Iterable[str]) -> dict[str, float]:
+    """Return one feature `prefix=term` for each distinct term, scaled so that the vector has unit length."""
+    names = dict.fromkeys(f"{prefix}={term}" for term in terms)
+    return {name: 1 / math.sqrt(len(names)) for name in names}

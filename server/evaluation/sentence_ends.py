@@ -1,6 +1,6 @@
 """Trains the model that finds sentence ends in text without punctuation."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 
 from analysis.linear_model import LinearModel
 from analysis.text import Token, remove_disfluencies
@@ -12,18 +12,25 @@ from evaluation.training import fit_linear_model
 REGULARIZATION = 4.0
 MIN_FEATURE_COUNT = 4
 MIN_WEIGHT = 0.15
+# Short meetings bring varied vocabulary, which a few long ones would otherwise outweigh.
+MAX_SHORT_MEETING_SEGMENT_COUNT = 100
+SHORT_MEETING_WEIGHT = 4.0
 CLAUSE_START_TAGS = frozenset({"PRP", "EX", "MD"})
 
 
-def train_sentence_end_model(weighted_meetings: Sequence[tuple[Sequence[Segment], float]]) -> LinearModel:
-    """Learn from the punctuation of `(segments, sample weight)` pairs. Small weights are dropped to shrink the file."""
-    examples = [(*example, weight) for segments, weight in weighted_meetings for example in _build_examples(segments)]
+def train_sentence_end_model(meetings: Iterable[Sequence[Segment]]) -> LinearModel:
+    """Learn from the punctuation of `meetings`. Small weights are dropped to shrink the file."""
+    examples = [(*example, _get_weight(segments)) for segments in meetings for example in _build_examples(segments)]
     feature_rows, labels, sample_weights = zip(*examples, strict=True)
     model = fit_linear_model(
         feature_rows, labels, regularization=REGULARIZATION, min_count=MIN_FEATURE_COUNT, sample_weights=sample_weights
     )
     weights = {name: round(weight, 2) for name, weight in model.weights.items() if abs(weight) >= MIN_WEIGHT}
     return LinearModel(weights=weights, bias=model.bias)
+
+
+def _get_weight(segments: Sequence[Segment]) -> float:
+    return SHORT_MEETING_WEIGHT if len(segments) <= MAX_SHORT_MEETING_SEGMENT_COUNT else 1.0
 
 
 def _build_examples(segments: Sequence[Segment]) -> Iterator[tuple[dict[str, float], bool]]:

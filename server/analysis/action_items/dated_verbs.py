@@ -5,7 +5,7 @@ from analysis.action_items.verb_forms import get_infinitive
 from analysis.action_items.vocabulary import NAME, WORDS, compile_pattern
 
 MAX_VERB_DISTANCE = 10
-SPECIFIC_VERBS = WORDS["work_verb"] - WORDS["non_task_verb"] - {"do", "give", "make", "take"}
+SPECIFIC_VERBS = WORDS["work_verb"] - WORDS["non_task_verb"] - WORDS["light_verb"]
 
 OBJECT = compile_pattern("<particle>? (the | a | an | our | your | their | another | some | those | it | them | NAME)")
 NON_TASK_LEAD = compile_pattern(

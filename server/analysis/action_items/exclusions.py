@@ -147,7 +147,9 @@ def is_prediction(candidate: Candidate) -> bool:
     subject = candidate.subject_symbols
     if candidate.act is not SpeechAct.ASSIGNMENT and subject != ("they",):
         return False
-    if not _is_agent(subject) and not (candidate.verb in WORDS["deliberate_verb"] and candidate.has_direct_object):
+    if not _is_agent(subject) and not (
+        candidate.verb in WORDS["deliberate_verb"] and _has_deadline(candidate) and candidate.has_direct_object
+    ):
         return True
     is_vague = len(candidate.symbols) == 1 or (candidate.verb == "have" and subject == ("they",))
     if is_vague and not candidate.utterance.deadlines and NAME not in subject:

@@ -19,8 +19,16 @@ def extract_action_items(
     segments: Sequence[Segment], *, reference_date: date, known_names: Collection[str] = ()
 ) -> list[ActionItem]:
     """Return the tasks in order of first mention. A name in `known_names` corrects an owner that sounds like it."""
+    return extract_items_and_speaker_names(segments, reference_date=reference_date, known_names=known_names)[0]
+
+
+def extract_items_and_speaker_names(
+    segments: Sequence[Segment], *, reference_date: date, known_names: Collection[str] = ()
+) -> tuple[list[ActionItem], dict[str, str]]:
+    """Return the results of `extract_action_items` and `identify_speaker_names` from one pass over `segments`."""
     meeting = build_meeting(segments, reference_date=reference_date, known_names=known_names)
-    return [_convert_task(task) for task in select_tasks(meeting, track_tasks(meeting))]
+    items = [_convert_task(task) for task in select_tasks(meeting, track_tasks(meeting))]
+    return items, dict(meeting.speaker_names)
 
 
 def identify_speaker_names(segments: Sequence[Segment], *, known_names: Collection[str] = ()) -> dict[str, str]:

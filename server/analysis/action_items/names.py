@@ -4,6 +4,7 @@ import re
 import unicodedata
 from collections import Counter
 from collections.abc import Collection, Iterator, Sequence
+from itertools import pairwise
 
 import jellyfish
 
@@ -18,6 +19,8 @@ WORD_SUFFIX_PATTERN = re.compile(r"\w{3}(?:ed|(?<![aeiou]{2}[lmpjqy])ing|tion|me
 UNATTESTED_NAME_PATTERN = re.compile(r"(?=.{4,9}$)(?:[^aeiou]{0,2}[aeiou]{1,2}){2,4}h?")
 # In a garbled transcript, a rare word is more likely misheard than a name.
 MIN_ZIPF_FREQUENCY_WHEN_GARBLED = 3.3
+ACRONYM_PATTERN = re.compile("[A-Z]{2}")
+VOWEL_PATTERN = re.compile("[aeiouyøæ]")
 NON_NAME_PREDECESSOR_TAGS = frozenset({"DT", "PRP$", "CD"})
 
 AFTER_FIRST_NAME = frozenset({"to", "'s", "is", "has", "said", "says", "i", "we", "and", "the", "think", "if"})
@@ -40,6 +43,7 @@ class NameDetector:
         self._word_counts = Counter(token.word for token in tokens)
         self._lower_case_words = {token.word for token in tokens if token.text.islower()}
         self._has_capitals = any(token.text.istitle() and token.word != "i" for token in tokens)
+        self._thing_words = {second.word for first, second in pairwise(tokens) if first.word in {"the", "a", "an"}}
         self._is_garbled = is_garbled(tokens)
         self._known_words = {word for name in known_names for word in name.lower().split() if word.isalpha()}
         self._known_words -= WORDS["team"] | WORDS["everyone"] | {"and", "speaker", "the", "team"}
@@ -75,7 +79,9 @@ class NameDetector:
     def _is_plausible_name(self, token: Token) -> bool:
         """Accept an unlisted name such as "Tendai", and reject a misheard one such as "Alundered"."""
         word = token.word
-        if is_common_word(word) or word in WORDS["non_name"] or word in WORDS["team"] or token.text.isupper():
+        if is_common_word(word) or word in WORDS["non_name"] or word in WORDS["team"] or word in self._thing_words:
+            return False
+        if ACRONYM_PATTERN.search(token.text) or not VOWEL_PATTERN.search(remove_accents(word)):
             return False
         if not NAME_SHAPE_PATTERN.fullmatch(word) or WORD_SUFFIX_PATTERN.search(word):
             return False
@@ -114,6 +120,11 @@ def format_name(tokens: Sequence[Token], known_names: Collection[str] = ()) -> s
     if tokens[0].word in WORDS["title"] and tokens[0].punctuation == ".":
         words[0] += "."
     return correct_name(" ".join(words), known_names)
+
+
+def is_listed_name(name: str) -> bool:
+    first_word = remove_accents(name.lower()).split()[0].rstrip(".")
+    return any(first_word in WORDS[word_class] for word_class in ("given_name", "ambiguous_name", "title"))
 
 
 def correct_name(name: str, known_names: Collection[str]) -> str:

@@ -137,6 +137,6 @@ def _resolve_pronoun(meeting: Meeting, utterance: Utterance, token_index: int) -
 
 def _format_team(tokens: Sequence[Token]) -> str:
     """Write "the design team" as "Design team", and "hr" as "HR"."""
-    words = tokens[1:] if tokens[0].tag in {"DT", "PRP$"} else tokens
+    words = [token for token in tokens if token.tag not in {"DT", "PRP$"}] or tokens
     text = join_tokens(words).strip(",.:;")
     return text.upper() if len(text) <= MAX_ACRONYM_LENGTH else capitalize_first(text)

@@ -60,8 +60,12 @@ class Revision:
     deadline: DeadlineMention | None
 
 
+def can_revise(utterance: Utterance) -> bool:
+    return DATE in utterance.symbols or NAME in utterance.symbols
+
+
 def find_revisions(meeting: Meeting, utterance: Utterance, task_texts: Sequence[str]) -> Iterator[Revision]:
-    if DATE not in utterance.symbols and NAME not in utterance.symbols:
+    if not can_revise(utterance):
         return
     for indexes in _list_references(utterance):
         tokens = utterance.get_tokens(indexes)

@@ -4,8 +4,8 @@ import re
 from collections import Counter
 from collections.abc import Collection, Iterator, Mapping, Sequence
 
-from analysis.action_items.names import format_name, is_homophone
-from analysis.action_items.utterances import Utterance, get_previous_speaker, get_reply
+from analysis.action_items.names import format_name, is_homophone, is_listed_name
+from analysis.action_items.utterances import LONG_MEETING_UTTERANCE_COUNT, Utterance, get_previous_speaker, get_reply
 from analysis.action_items.vocabulary import compile_pattern
 from analysis.action_items.vocatives import find_vocatives
 
@@ -54,7 +54,11 @@ def find_speaker_names(utterances: Sequence[Utterance], known_names: Collection[
     names: dict[str, str] = {}
     # Of two names with equal scores, the one that is talked about less is the likelier to be in the room.
     for (label, name), score in sorted(scores.items(), key=lambda entry: (-entry[1], -totals[entry[0][1]])):
-        if score > 0 and label not in names and not any(is_homophone(name, other) for other in names.values()):
+        if (
+            score >= _get_min_score(name, len(utterances))
+            and label not in names
+            and not any(is_homophone(name, other) for other in names.values())
+        ):
             names[label] = name
     return names
 
@@ -63,6 +67,13 @@ def is_acknowledgement(utterance: Utterance, vocative: range) -> bool:
     """Match "Thanks, Ana", which addresses the previous speaker rather than the next one."""
     is_followed_by_request = "you" in utterance.symbols[vocative.stop : vocative.stop + 2]
     return not is_followed_by_request and ACKNOWLEDGEMENT.search(utterance.symbols[: vocative.start]) is not None
+
+
+def _get_min_score(name: str, utterance_count: int) -> int:
+    """A long meeting has stray votes, so it takes one clear vote for a listed name and two for any other."""
+    if utterance_count < LONG_MEETING_UTTERANCE_COUNT:
+        return GUESS_WEIGHT
+    return REPLY_WEIGHT if is_listed_name(name) else 2 * REPLY_WEIGHT
 
 
 def _collect_votes(

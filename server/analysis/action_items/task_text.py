@@ -21,13 +21,16 @@ from analysis.action_items.utterances import get_previous_speaker
 from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
 from analysis.text import Token, capitalize_first, get_lemma, join_tokens, tokenize
 
+MIN_WORD_COUNT = 3
 MAX_WORD_COUNT = 16
 MIN_SHORTENED_WORD_COUNT = 5
 
 TAIL = compile_pattern("<tail>+ $")
+DANGLING_WORDS = compile_pattern("(for | of | with | about | from | at | as | that | what | which | how | is)+ $")
 HANDOVER_TAIL = compile_pattern("(with | to | on)? (me | you | mine | yours) $")
 GERUND_LEAD = compile_pattern(
-    "(take care of | see (about | to) | handle | take on) (?= _ (the | a | an | our | it | them))"
+    """(take care of | see (about | to) | handle | take on | start)
+    (?= _ (the | a | an | our | their | it | them | about | on))"""
 )
 CAUSATIVE = compile_pattern(
     """have (?! a (look | word | chat | go | think)) (_+ (?= done | ready) | _+?) (?P<state> _) <particle>?
@@ -63,8 +66,13 @@ def write_task_text(meeting: Meeting, candidate: Candidate) -> TaskText:
         tokens = fill_gap(tokens, gap, antecedent)
     tokens = add_topic(meeting.utterances, candidate, resolve_modifier(meeting.utterances, candidate, tokens))
     tokens = _replace_determiners(_replace_participants(meeting, candidate, tokens))
-    text = join_tokens(_shorten(_rewrite_causative(_remove_tail(tokens)))).rstrip(",.;:?!-–—… ")
-    return TaskText(capitalize_first(text), is_anaphoric, not is_anaphoric or antecedent is not None, antecedent)
+    text = join_tokens(_remove_dangling_words(_shorten(_rewrite_causative(_remove_tail(tokens))))).rstrip(",.;:?!-–—… ")
+    return TaskText(
+        capitalize_first(_remove_unpaired_marks(text)),
+        is_anaphoric,
+        not is_anaphoric or antecedent is not None,
+        antecedent,
+    )
 
 
 def _read_phrase(candidate: Candidate) -> list[Token]:
@@ -102,6 +110,19 @@ def _remove_tail(tokens: list[Token]) -> list[Token]:
     return tokens[: tail.start + 1] if tail else tokens
 
 
+def _remove_dangling_words(tokens: list[Token]) -> list[Token]:
+    """Drop the end of "review the options for what", whose speaker broke off."""
+    dangling = DANGLING_WORDS.search(get_words(tokens[MIN_WORD_COUNT:]))
+    return tokens[: MIN_WORD_COUNT + dangling.start] if dangling else tokens
+
+
+def _remove_unpaired_marks(text: str) -> str:
+    """Drop the bracket or quotation mark of a task that starts or ends inside them."""
+    if text.count("(") != text.count(")"):
+        text = text.replace("(", "").replace(")", "")
+    return text.replace('"', "").rstrip(",.") if text.count('"') % 2 else text
+
+
 def _replace_participants(meeting: Meeting, candidate: Candidate, tokens: list[Token]) -> list[Token]:
     """Replace "me" and "you" with names. Without a name, drop a recipient: "send you the quote" needs none."""
     utterance = candidate.utterance
@@ -111,7 +132,12 @@ def _replace_participants(meeting: Meeting, candidate: Candidate, tokens: list[T
     for index, token in enumerate(tokens[1:], start=1):
         next_word = tokens[index + 1].word if index + 1 < len(tokens) else ""
         is_object = index == 1 or tokens[index - 1].word in WORDS["preposition"] | {"let"}
-        if token.word not in labels or not is_object or next_word in {"all", "both", "two", "guys"}:
+        if (
+            token.word not in labels
+            or not is_object
+            or tokens[index - 1].word == "of"
+            or next_word in {"all", "both", "two", "guys"}
+        ):
             replaced.append(token)
         elif name := meeting.speaker_names.get(labels[token.word] or ""):
             replaced.append(token._replace(text=name, word=NAME))

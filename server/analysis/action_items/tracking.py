@@ -23,7 +23,7 @@ from analysis.action_items.responses import (
     find_handover,
     is_completion_report,
 )
-from analysis.action_items.revisions import find_referenced_task, find_revisions
+from analysis.action_items.revisions import can_revise, find_referenced_task, find_revisions
 from analysis.action_items.utterances import DeadlineMention, Utterance, get_reply
 from analysis.action_items.verb_forms import is_work_verb
 
@@ -190,6 +190,8 @@ class TaskTracker:
 
     def _apply_revisions(self, utterance: Utterance, mentions: Sequence[Mention]) -> list[DeadlineMention | None]:
         """Apply "the report slips to Tuesday", and return the deadlines that this used."""
+        if not can_revise(utterance):
+            return []
         tasks = [task for task in self._open_tasks if task.status is Status.CONFIRMED]
         mentioned_tokens = {
             token for mention in mentions for token in utterance.get_tokens(mention.candidate.complement)

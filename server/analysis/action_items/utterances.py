@@ -13,6 +13,8 @@ from analysis.deadlines import find_deadlines, find_event_dates, resolve_due_dat
 from analysis.text import Sentence, Token, build_sentences
 from analysis.types import Segment
 
+# About five minutes of talk.
+LONG_MEETING_UTTERANCE_COUNT = 80
 MAX_REPLY_DISTANCE = 5
 QUESTION_START = compile_pattern(
     """<opener>* NAME* (who | what | when | where | why | how | which | any | anything | anyone | anybody

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from analysis.text.lexicon import WORD_CLASSES, is_common_word
+from analysis.text.lexicon import WORD_CLASSES, is_common_word, is_noun
 from analysis.text.tokens import Token, capitalize_first, join_tokens, tokenize
 
 MAX_PHRASE_LENGTH = 4
@@ -15,7 +15,7 @@ def clean_text(text: str) -> str:
 
 
 def remove_disfluencies(tokens: Sequence[Token]) -> list[Token]:
-    return _remove_repeats(_remove_stutters(_remove_fillers(tokens)))
+    return _remove_restarts(_remove_repeats(_remove_stutters(_remove_fillers(tokens))))
 
 
 def strip_discourse_markers(tokens: Sequence[Token]) -> list[Token]:
@@ -76,6 +76,8 @@ def _remove_stutters(tokens: Sequence[Token]) -> list[Token]:
 
 
 def _is_word_fragment(token: Token, next_token: Token) -> bool:
+    if token.text in WORD_CLASSES["word_onset"] and not token.punctuation and not token.is_clitic:
+        return next_token.tag != "CD" and len(next_token.word) > 1
     if token.punctuation or len(token.word) > MAX_STUTTER_LENGTH or not next_token.word.startswith(token.word):
         return False
     is_letter = len(token.word) == 1 and token.word not in {"a", "i"}
@@ -101,3 +103,15 @@ def _remove_repeats(tokens: Sequence[Token]) -> list[Token]:
 def _is_accidental_repeat(first_copy: Sequence[Token]) -> bool:
     """Reject "twenty twenty" and a repeat across sentences, as in "Send it. It is late"."""
     return not any(token.tag == "CD" or token.punctuation.strip(", -") for token in first_copy)
+
+
+def _remove_restarts(tokens: Sequence[Token]) -> list[Token]:
+    """Keep the second attempt in "work on a new on a prototype", but all of "of the cost of the chip"."""
+    kept: list[Token] = []
+    for token in tokens:
+        kept.append(token)
+        if len(kept) >= 5 and (kept[-5].word, kept[-4].word) == (kept[-2].word, token.word) and token.tag == "DT":
+            abandoned = kept[-3]
+            if abandoned.tag in {"JJ", "PRP"} and not abandoned.punctuation.strip(",") and not is_noun(abandoned.word):
+                del kept[-5:-2]
+    return kept
