@@ -9,9 +9,11 @@
 
 `AudioChunk` and `ChunkFeatures` have `to_bytes` and `from_bytes`; `Span` and `Segment` are JSON dictionaries. Step 4
 transcribes the spans whose `chunk_index` is the chunk's, so a chunk that no span names needs no task. `transcribe_file`
-chains the steps in one process. Steps 1, 3 and 5 raise `SpeechError`. Models load on first use in each process.
+chains the steps in one process, and `transcribe_files` in a process pool. Steps 1, 3 and 5 raise `SpeechError`. Models
+load on first use in each process.
 """
 
+from speech.batch import transcribe_files
 from speech.chunks import AudioChunk
 from speech.decoding import decode_chunks
 from speech.errors import SpeechError
@@ -38,4 +40,5 @@ __all__ = [
     "resolve_language",
     "transcribe_chunk",
     "transcribe_file",
+    "transcribe_files",
 ]

@@ -21,9 +21,14 @@ def count_frames(seconds: float) -> int:
     return round(seconds * SAMPLE_RATE / FRAME_SAMPLES)
 
 
+def split_into_frames(samples: FloatArray) -> FloatArray:
+    """Return a row for each whole frame."""
+    return samples[: len(samples) // FRAME_SAMPLES * FRAME_SAMPLES].reshape(-1, FRAME_SAMPLES)
+
+
 def compute_levels(samples: FloatArray) -> FloatArray:
     """Return the root mean square of each whole frame."""
-    return samples[: len(samples) // FRAME_SAMPLES * FRAME_SAMPLES].reshape(-1, FRAME_SAMPLES).std(axis=1)
+    return split_into_frames(samples).std(axis=1)
 
 
 # The first chunks are short, so that a one-minute recording also spreads over several workers.
@@ -33,7 +38,7 @@ CHUNK_FRAMES = count_frames(80)
 # Context for the voice activity model, which is recurrent.
 LEADING_FRAMES = count_frames(3)
 # Longer than any span, so a span is transcribed whole by the chunk in which it starts.
-TRAILING_FRAMES = count_frames(26)
+TRAILING_FRAMES = count_frames(19)
 
 HEADER = struct.Struct("<3I")
 

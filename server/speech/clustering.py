@@ -7,7 +7,7 @@ from numpy.typing import NDArray
 from scipy.cluster.hierarchy import fcluster, linkage
 
 from speech.chunks import FloatArray, count_frames
-from speech.features import WINDOW_FRAMES
+from speech.features import MIN_RELIABLE_FRAMES, WINDOW_FRAMES
 from speech.speaker_encoder import normalize_rows
 
 # Ward linkage is quadratic, so it sees a sample of the windows.
@@ -16,8 +16,6 @@ MAX_SPEAKER_COUNT = 16
 SAME_SPEAKER_SIMILARITY = 0.9
 # The centroid of n windows has a cosine of about 1 / sqrt(1 + WINDOW_NOISE / n) with the speaker's true centroid.
 WINDOW_NOISE = 0.75
-# Shorter windows resemble each other more than their speaker, so they shape no centroid.
-MIN_RELIABLE_WEIGHT = 0.6
 # The penalty for a change of speaker falls with the pause before it.
 PAUSE_FRAMES = (0, count_frames(0.15), count_frames(0.6))
 CHANGE_PENALTIES = (0.08, 0.02, 0.002)
@@ -25,9 +23,10 @@ PASS_COUNT = 3
 
 
 def assign_speakers(embeddings: FloatArray, windows: NDArray[np.int64]) -> NDArray[np.int64]:
-    """Return a speaker index for each window."""
-    weights = ((windows[:, 1] - windows[:, 0]) / WINDOW_FRAMES).astype(np.float32)
-    is_reliable = weights >= MIN_RELIABLE_WEIGHT
+    """Return a speaker index for each window. A short window gets a label but shapes no centroid."""
+    frame_counts = windows[:, 1] - windows[:, 0]
+    weights = (frame_counts / WINDOW_FRAMES).astype(np.float32)
+    is_reliable = frame_counts >= MIN_RELIABLE_FRAMES
     if is_reliable.sum() < 2:
         return np.zeros(len(windows), dtype=np.int64)
     weighted_embeddings = embeddings * weights[:, np.newaxis]

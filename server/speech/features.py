@@ -8,12 +8,14 @@ from typing import Self
 import numpy as np
 from numpy.typing import NDArray
 
-from speech.chunks import AudioChunk, FloatArray, compute_levels, count_frames
+from speech.chunks import FRAME_SAMPLES, AudioChunk, FloatArray, compute_levels, count_frames
 from speech.speaker_encoder import embed_windows
 from speech.voice_activity import compute_speech_probabilities, find_speech_regions
 
 WINDOW_FRAMES = count_frames(1.6)
 MAX_WINDOW_STEP_FRAMES = count_frames(1.0)
+# The embeddings of shorter windows resemble each other more than their speaker.
+MIN_RELIABLE_FRAMES = count_frames(0.96)
 
 
 @dataclass(frozen=True)
@@ -51,8 +53,14 @@ def extract_features(chunk: AudioChunk) -> ChunkFeatures:
         speech_probabilities=probabilities[start:end],
         levels=compute_levels(samples)[start:end],
         windows=np.array(windows, dtype=np.int64).reshape(-1, 2),
-        embeddings=embed_windows([chunk.get_samples(*window) for window in windows]),
+        embeddings=embed_windows([_get_window_samples(chunk, *window) for window in windows]),
     )
+
+
+def _get_window_samples(chunk: AudioChunk, start: int, end: int) -> FloatArray:
+    """Repeat a short reply such as "Yep" to fill a window, the input length on which the encoder was trained."""
+    samples = chunk.get_samples(start, end)
+    return samples if end - start >= MIN_RELIABLE_FRAMES else np.resize(samples, WINDOW_FRAMES * FRAME_SAMPLES)
 
 
 def _split_into_windows(start: int, end: int) -> list[tuple[int, int]]:

@@ -1,6 +1,7 @@
 """English speech recognition with Moonshine."""
 
 import os
+import re
 from pathlib import Path
 
 from moonshine_voice import ModelArch, Transcriber, get_assets_path
@@ -9,8 +10,10 @@ from speech.chunks import SAMPLE_RATE, FloatArray
 
 # A span is already speech. The library's own detector would cut it at every pause, which raises word errors.
 OPTIONS = {"vad_threshold": 0, "vad_max_segment_duration": 60, "return_audio_data": "false"}
-# The encoder's convolutions fail on a shorter input.
-MIN_SAMPLE_COUNT = 2048
+
+DOUBLED_PUNCTUATION = re.compile(r"(?<=\w)([,.?!])\1(?!\1)")
+NOT_AFTER_ABBREVIATION = r"(?<!\b\w\.)(?<!\.\.)(?<!\b(?:vs|Co|St)\.)(?<!\b(?:etc|Inc|Ltd)\.)"
+LOWER_CASE_SENTENCE_START = re.compile(rf"(?<=[.?!]){NOT_AFTER_ABBREVIATION} [a-z]")
 
 
 class MoonshineRecognizer:
@@ -24,6 +27,11 @@ class MoonshineRecognizer:
             self._transcriber = Transcriber(get_assets_path() / "tiny-en", ModelArch.TINY, options=OPTIONS)
 
     def transcribe_samples(self, samples: FloatArray) -> str:
-        padding = [0.0] * (MIN_SAMPLE_COUNT - len(samples))
-        transcript = self._transcriber.transcribe_without_streaming(samples.tolist() + padding, SAMPLE_RATE)
-        return " ".join(line.text for line in transcript.lines)
+        """The encoder needs at least 2048 samples, fewer than the shortest span has."""
+        transcript = self._transcriber.transcribe_without_streaming(samples.tolist(), SAMPLE_RATE)
+        return repair_punctuation(" ".join(line.text for line in transcript.lines))
+
+
+def repair_punctuation(text: str) -> str:
+    """Undo two faults of the model: "No,, leave it. it works" becomes "No, leave it. It works"."""
+    return LOWER_CASE_SENTENCE_START.sub(lambda match: match[0].upper(), DOUBLED_PUNCTUATION.sub(r"\1", text))

@@ -1,17 +1,22 @@
-"""Transcription of one chunk, and of a whole file in one process."""
+"""Transcription of one chunk, and of a whole file on one machine."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Iterable, Iterator, Sequence
+from functools import partial
 from pathlib import Path
 from tempfile import TemporaryDirectory
-from typing import TypedDict
+from typing import Any, TypedDict
 
 from speech.chunks import AudioChunk
+from speech.conditioning import get_span_samples
 from speech.decoding import decode_chunks
-from speech.features import extract_features
+from speech.features import ChunkFeatures, extract_features
 from speech.recognizers import recognize_text
+from speech.repetitions import remove_loops
 from speech.segments import Segment, assemble_segments, split_into_segments
 from speech.spans import Span, plan_spans
 from speech.spoken_language import AUTO_LANGUAGE, resolve_language
+
+MapFunction = Callable[[Callable[[Any], Any], Iterable[Any]], Iterable[Any]]
 
 
 class Transcript(TypedDict):
@@ -26,29 +31,46 @@ def transcribe_chunk(
     segments = []
     for span in spans:
         if span["chunk_index"] == chunk.index:
-            samples = chunk.get_samples(span["start"], span["end"])
-            text = recognize_text(samples, language=language, model_directory=model_directory)
-            segments += split_into_segments(text, span)
+            text = recognize_text(get_span_samples(chunk, span), language=language, model_directory=model_directory)
+            segments += split_into_segments(remove_loops(text), span)
     return segments
 
 
-def transcribe_file(path: Path, *, model_directory: Path, requested_language: str = AUTO_LANGUAGE) -> Transcript:
-    """Run every step in this process. Chunks wait on disk, since three hours of them exceed 400 MB."""
-    with TemporaryDirectory() as chunk_directory:
-
-        def load_chunk(index: int) -> AudioChunk:
-            return AudioChunk.from_bytes(Path(chunk_directory, str(index)).read_bytes())
-
-        features = []
-        for chunk in decode_chunks(path):
-            Path(chunk_directory, str(chunk.index)).write_bytes(chunk.to_bytes())
-            features.append(extract_features(chunk))
+def transcribe_file(
+    path: Path, *, model_directory: Path, requested_language: str = AUTO_LANGUAGE, map_function: MapFunction = map
+) -> Transcript:
+    """Run every step. Those that need a model go through `map_function`, which can be a process pool's `map`."""
+    # Chunks wait on disk, since three hours of them exceed 400 MB.
+    with TemporaryDirectory() as directory:
+        features = list(map_function(partial(_extract_saved_features, directory), _save_chunks(path, directory)))
         spans = plan_spans(features)
-        language = resolve_language(
-            spans, load_chunk=load_chunk, requested_language=requested_language, model_directory=model_directory
+        resolve_span_language = partial(
+            resolve_language,
+            load_chunk=partial(_load_chunk, directory),
+            requested_language=requested_language,
+            model_directory=model_directory,
         )
-        segments = assemble_segments(
-            transcribe_chunk(load_chunk(index), spans, language=language, model_directory=model_directory)
-            for index in range(len(features))
-        )
+        [language] = map_function(resolve_span_language, [spans])
+        transcribe_index = partial(_transcribe_saved_chunk, directory, spans, language, model_directory)
+        segments = assemble_segments(map_function(transcribe_index, range(len(features))))
     return Transcript(language=language, segments=segments)
+
+
+def _save_chunks(path: Path, directory: str) -> Iterator[int]:
+    for chunk in decode_chunks(path):
+        Path(directory, str(chunk.index)).write_bytes(chunk.to_bytes())
+        yield chunk.index
+
+
+def _load_chunk(directory: str, index: int) -> AudioChunk:
+    return AudioChunk.from_bytes(Path(directory, str(index)).read_bytes())
+
+
+def _extract_saved_features(directory: str, index: int) -> ChunkFeatures:
+    return extract_features(_load_chunk(directory, index))
+
+
+def _transcribe_saved_chunk(
+    directory: str, spans: Sequence[Span], language: str, model_directory: Path, index: int
+) -> list[Segment]:
+    return transcribe_chunk(_load_chunk(directory, index), spans, language=language, model_directory=model_directory)

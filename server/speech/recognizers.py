@@ -5,10 +5,10 @@ from importlib.util import find_spec
 from pathlib import Path
 
 from speech.chunks import FloatArray
+from speech.conditioning import equalize_speech
 from speech.errors import SpeechError
 from speech.moonshine import MoonshineRecognizer
 from speech.multilingual import WhisperRecognizer
-from speech.repetitions import remove_loops
 
 ENGLISH = "en"
 # Relative to the model directory.
@@ -39,12 +39,11 @@ def check_language(language: str, *, model_directory: Path) -> None:
 
 def recognize_text(samples: FloatArray, *, language: str, model_directory: Path) -> str:
     check_language(language, model_directory=model_directory)
+    samples = equalize_speech(samples)
     if language == ENGLISH:
         model_path = model_directory / MOONSHINE_SMALL_PATH
-        text = _load_moonshine(model_path if model_path.is_dir() else None).transcribe_samples(samples)
-    else:
-        text = _load_whisper(model_directory / WHISPER_PATH).transcribe_samples(samples, language=language)
-    return remove_loops(text)
+        return _load_moonshine(model_path if model_path.is_dir() else None).transcribe_samples(samples)
+    return _load_whisper(model_directory / WHISPER_PATH).transcribe_samples(samples, language=language)
 
 
 def recognize_language(samples: FloatArray, *, model_directory: Path) -> str:

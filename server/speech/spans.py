@@ -14,8 +14,8 @@ from speech.features import ChunkFeatures
 from speech.voice_activity import MIN_SPEECH_FRAMES, find_runs, find_speech_regions
 
 # Context lowers word errors, but the recogniser's cost per second grows with the length of its input.
-MAX_SPAN_FRAMES = count_frames(25)
-MIN_SPLIT_FRAMES = count_frames(10)
+MAX_SPAN_FRAMES = count_frames(18)
+MIN_SPLIT_FRAMES = count_frames(7)
 MAX_PAUSE_FRAMES = count_frames(3)
 PADDING_FRAMES = count_frames(0.2)
 SMOOTHING_KERNEL = np.hanning(9)
@@ -42,6 +42,8 @@ def plan_spans(features: Sequence[ChunkFeatures]) -> list[Span]:
     window_speakers = assign_speakers(np.concatenate([chunk.embeddings for chunk in features]), windows)
     speakers = _label_frames(find_speech_regions(probabilities), windows.sum(axis=1) // 2, window_speakers, cut_costs)
     ranges = [part for turn in _find_turns(speakers) for part in _split_turn(*turn, cut_costs, speakers)]
+    if not ranges:
+        raise SpeechError("no_speech", "No turn is long enough for a word")
     chunk_ends = np.cumsum([len(chunk.levels) for chunk in features])
     return [
         Span(

@@ -12,18 +12,22 @@ import numpy as np
 from speech.chunks import AudioChunk, FloatArray, compute_levels, count_frames
 from speech.errors import SpeechError
 from speech.recognizers import ENGLISH, check_language, has_multilingual_model, recognize_language, recognize_text
+from speech.repetitions import remove_loops
 from speech.spans import Span
+from speech.voice_activity import MIN_SPEECH_FRAMES
 
 AUTO_LANGUAGE = "auto"
 
 MAX_EXCERPT_COUNT = 10
 EXCERPT_FRAMES = count_frames(7)
-# English agrees on about 85% of its words, and other languages on about 45%.
-AGREEMENT_THRESHOLD = 0.6
+SPEED_FACTORS = (1.06, 0.95)
+# English agrees on about 85% of its words, and other languages on about 30%.
+AGREEMENT_THRESHOLD = 0.58
 # A verdict needs this distance from the threshold, divided by the root of the word count of both transcripts.
-ACCEPTANCE_MARGIN = 1.5
+ACCEPTANCE_MARGIN = 1.7
 REFUSAL_MARGIN = 0.7
-MIN_REFUSAL_WORD_COUNT = 40
+MIN_ACCEPTANCE_WORD_COUNT = 70
+MIN_REFUSAL_WORD_COUNT = 25
 # In heavy noise English disagrees too. The ratio is between the levels of loud and quiet frames.
 MIN_LEVEL_RATIO = 5
 
@@ -50,22 +54,25 @@ def _load_excerpts(spans: Sequence[Span], load_chunk: Callable[[int], AudioChunk
         for start in range(span["start"], span["end"], EXCERPT_FRAMES):
             end = min(start + EXCERPT_FRAMES, span["end"])
             speech_frame_count = sum(max(0, min(end, last) - max(start, first)) for first, last in span["regions"])
-            excerpts.append((speech_frame_count, span["chunk_index"], start, end))
+            if speech_frame_count >= MIN_SPEECH_FRAMES:
+                excerpts.append((speech_frame_count, span["chunk_index"], start, end))
     for _, chunk_index, start, end in heapq.nlargest(MAX_EXCERPT_COUNT, excerpts):
         yield load_chunk(chunk_index).get_samples(start, end)
 
 
 def _may_be_english(excerpts: Iterable[FloatArray], model_directory: Path) -> bool:
-    """Moonshine writes fluent English for any language, but invented words change when the audio is slowed by 5%."""
-    word_count = 0
-    agreed_count = margin = 0.0
+    """Moonshine writes fluent English for any language, but invented words change with the speed of the audio."""
+    agreed_count = word_count = 0
+    margin = 0.0
     for samples in filter(_is_clear, excerpts):
-        words = _recognize_words(samples, model_directory)
-        slowed_words = _recognize_words(_slow_down(samples), model_directory)
-        word_count += len(words + slowed_words)
-        agreed_count += SequenceMatcher(a=words, b=slowed_words).ratio() * len(words + slowed_words)
+        texts = [
+            recognize_text(_change_speed(samples, factor), language=ENGLISH, model_directory=model_directory)
+            for factor in SPEED_FACTORS
+        ]
+        agreed_count += _count_agreed_words(*texts)
+        word_count += len(_split_words(" ".join(texts)))
         margin = (agreed_count - AGREEMENT_THRESHOLD * word_count) / math.sqrt(max(word_count, 1))
-        if margin >= ACCEPTANCE_MARGIN:
+        if word_count >= MIN_ACCEPTANCE_WORD_COUNT and margin >= ACCEPTANCE_MARGIN:
             return True
     return word_count < MIN_REFUSAL_WORD_COUNT or margin > -REFUSAL_MARGIN
 
@@ -75,9 +82,15 @@ def _is_clear(samples: FloatArray) -> bool:
     return loud_level >= MIN_LEVEL_RATIO * quiet_level
 
 
-def _recognize_words(samples: FloatArray, model_directory: Path) -> list[str]:
-    return re.findall(r"[\w']+", recognize_text(samples, language=ENGLISH, model_directory=model_directory).lower())
+def _count_agreed_words(first_text: str, second_text: str) -> int:
+    """Count in both texts. The repeats of a loop, which is common in other languages, agree with nothing."""
+    matcher = SequenceMatcher(a=_split_words(remove_loops(first_text)), b=_split_words(remove_loops(second_text)))
+    return 2 * sum(block.size for block in matcher.get_matching_blocks())
 
 
-def _slow_down(samples: FloatArray) -> FloatArray:
-    return np.interp(np.arange(0, len(samples), 0.95), np.arange(len(samples)), samples).astype(np.float32)
+def _split_words(text: str) -> list[str]:
+    return re.findall(r"[\w']+", text.lower())
+
+
+def _change_speed(samples: FloatArray, factor: float) -> FloatArray:
+    return np.interp(np.arange(0, len(samples), factor), np.arange(len(samples)), samples).astype(np.float32)

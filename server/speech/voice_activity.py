@@ -7,7 +7,7 @@ from numpy.lib.stride_tricks import sliding_window_view
 from numpy.typing import NDArray
 from onnxruntime import InferenceSession
 
-from speech.chunks import FRAME_SAMPLES, FloatArray, count_frames
+from speech.chunks import FRAME_SAMPLES, FloatArray, compute_levels, count_frames
 from speech.runtime import create_session, locate_package_file
 
 CONTEXT_SAMPLES = 64
@@ -16,6 +16,9 @@ ONSET_PROBABILITY = 0.5
 OFFSET_PROBABILITY = 0.35
 MIN_SPEECH_FRAMES = count_frames(0.2)
 MIN_PAUSE_FRAMES = count_frames(0.15)
+# The model misses speech whose loud frames are well below this level.
+MIN_LOUD_LEVEL = 0.05
+MAX_GAIN = 300
 
 
 @cache
@@ -25,7 +28,9 @@ def _load_session() -> InferenceSession:
 
 def compute_speech_probabilities(samples: FloatArray) -> FloatArray:
     """Return one probability for each whole frame."""
-    frames = sliding_window_view(np.pad(samples, (CONTEXT_SAMPLES, 0)), CONTEXT_SAMPLES + FRAME_SAMPLES)
+    loud_level = float(np.percentile(compute_levels(samples), 99))
+    gain = MIN_LOUD_LEVEL / min(max(loud_level, MIN_LOUD_LEVEL / MAX_GAIN), MIN_LOUD_LEVEL)
+    frames = sliding_window_view(np.pad(samples * gain, (CONTEXT_SAMPLES, 0)), CONTEXT_SAMPLES + FRAME_SAMPLES)
     state = np.zeros(STATE_SHAPE, dtype=np.float32)
     inputs = {"input": frames[::FRAME_SAMPLES].copy(), "h": state, "c": state}
     return _load_session().run(["speech_probs"], inputs)[0].reshape(-1)

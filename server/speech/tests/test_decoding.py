@@ -1,5 +1,6 @@
 import numpy as np
 import pytest
+from scipy.io import wavfile
 
 from speech import SpeechError, decode_chunks, decoding
 from speech.chunks import SAMPLE_RATE
@@ -25,12 +26,30 @@ def get_error_code(path):
         ("webm", "libopus", 48_000, "stereo"),
         ("flac", "flac", 32_000, "mono"),
         ("adts", "aac", 44_100, "mono"),
+        ("caf", "pcm_s16le", 44_100, "mono"),
     ],
 )
 def test_supported_format_decodes_whole(write_audio, meeting_samples, muxer, codec, rate, layout):
     path = write_audio(meeting_samples[: 2 * SAMPLE_RATE], muxer=muxer, codec=codec, rate=rate, layout=layout)
 
     assert decode_seconds(path) == pytest.approx(2, abs=0.1)
+
+
+@pytest.mark.parametrize(
+    ("channel_gains", "expected_gain"),
+    [
+        pytest.param([1, 1], 1, id="equal"),
+        pytest.param([1, -1], 1, id="opposite_phase"),
+        pytest.param([0, 1], 0.5, id="one_silent"),
+        pytest.param([0] * 9 + [1], 0.1, id="last_of_ten"),
+    ],
+)
+def test_mix_of_channels_keeps_the_speech(tmp_path, meeting_samples, channel_gains, expected_gain):
+    wavfile.write(tmp_path / "upload", SAMPLE_RATE, np.outer(meeting_samples, channel_gains))
+
+    [chunk] = decode_chunks(tmp_path / "upload")
+
+    assert np.allclose(chunk.get_samples(0, chunk.end_frame), expected_gain * meeting_samples, atol=1e-4)
 
 
 def test_live_webm_without_duration_decodes(write_audio, meeting_samples):
@@ -76,6 +95,13 @@ def test_m4a_with_overwritten_packets_is_corrupt(write_audio, meeting_samples):
     content = bytearray(path.read_bytes())
     content[5_000:45_000] = np.random.default_rng(0).bytes(40_000)
     path.write_bytes(content)
+
+    assert get_error_code(path) == "corrupt_file"
+
+
+def test_webm_with_only_a_header_is_corrupt(write_audio, meeting_samples):
+    path = write_audio(meeting_samples, muxer="webm", codec="libopus")
+    path.write_bytes(path.read_bytes()[:1_000] + np.random.default_rng(0).bytes(40_000))
 
     assert get_error_code(path) == "corrupt_file"
 

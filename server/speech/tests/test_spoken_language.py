@@ -37,6 +37,13 @@ def test_other_language_is_refused_without_the_multilingual_model(foreign_record
         transcribe_file(foreign_recording, model_directory=tmp_path)
 
 
+def test_repeatable_loop_is_not_taken_for_english(short_recording, tmp_path, monkeypatch):
+    monkeypatch.setattr("speech.spoken_language.recognize_text", Mock(return_value="The first one is the one. " * 5))
+
+    with pytest.raises(SpeechError, match="language_unavailable"):
+        transcribe_file(short_recording, model_directory=tmp_path)
+
+
 def test_chosen_english_is_never_refused(foreign_recording, tmp_path):
     assert transcribe_file(foreign_recording, model_directory=tmp_path, requested_language="en")["language"] == "en"
 

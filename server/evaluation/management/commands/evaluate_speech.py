@@ -5,10 +5,11 @@ from typing import Any
 
 from django.conf import settings
 from django.core.management.base import BaseCommand, CommandParser
+from joblib import cpu_count
 
 from analysis.json_lines import read_json_lines
 from evaluation.speech_metrics import count_word_errors, measure_speaker_overlap
-from speech import SpeechError, transcribe_file
+from speech import SpeechError, Transcript, transcribe_files
 
 
 class Command(BaseCommand):
@@ -17,22 +18,23 @@ class Command(BaseCommand):
 
     def add_arguments(self, parser: CommandParser) -> None:
         parser.add_argument("manifest_paths", nargs="+", type=Path)
+        parser.add_argument("--process-count", type=int, default=cpu_count(), help="Default: the usable cores.")
 
-    def handle(self, *args: Any, manifest_paths: list[Path], **options: Any) -> None:
+    def handle(self, *args: Any, manifest_paths: list[Path], process_count: int, **options: Any) -> None:
+        rows = [{**row, "path": path.parent / row["path"]} for path in manifest_paths for row in read_json_lines(path)]
+        results = transcribe_files(
+            [row["path"] for row in rows], model_directory=settings.MODEL_DIRECTORY, process_count=process_count
+        )
         totals_by_set: dict[str, Counter[str]] = defaultdict(Counter)
-        for manifest_path in manifest_paths:
-            for row in read_json_lines(manifest_path):
-                totals_by_set[row["set"]].update(score_recording(manifest_path.parent / row["path"], row))
+        for row, result in zip(rows, results, strict=True):
+            totals_by_set[row["set"]].update(score_recording(row, result))
         for set_name, totals in totals_by_set.items():
             self.stdout.write(format_metrics(set_name, totals))
 
 
-def score_recording(path: Path, row: Mapping[str, Any]) -> Counter[str]:
+def score_recording(row: Mapping[str, Any], result: Transcript | SpeechError) -> Counter[str]:
     """A refused recording counts as an empty transcript."""
-    try:
-        segments = transcribe_file(path, model_directory=settings.MODEL_DIRECTORY)["segments"]
-    except SpeechError:
-        segments = []
+    segments = [] if isinstance(result, SpeechError) else result["segments"]
     error_count, word_count = count_word_errors(row["text"], " ".join(segment["text"] for segment in segments))
     correct_ms, overlap_ms = measure_speaker_overlap(row.get("turns", []), segments)
     return Counter(

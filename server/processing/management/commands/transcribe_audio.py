@@ -1,12 +1,12 @@
 import json
-from collections.abc import Mapping
 from pathlib import Path
 from typing import Any
 
 from django.conf import settings
 from django.core.management.base import BaseCommand, CommandError, CommandParser
+from joblib import cpu_count
 
-from speech import AUTO_LANGUAGE, SpeechError, transcribe_file
+from speech import AUTO_LANGUAGE, SpeechError, transcribe_files
 from translation import LANGUAGE_CODES
 
 
@@ -17,16 +17,19 @@ class Command(BaseCommand):
     def add_arguments(self, parser: CommandParser) -> None:
         parser.add_argument("paths", nargs="+")
         parser.add_argument("--language", default=AUTO_LANGUAGE, choices=[AUTO_LANGUAGE, *LANGUAGE_CODES])
+        parser.add_argument("--process-count", type=int, default=cpu_count(), help="Default: the usable cores.")
 
-    def handle(self, *args: Any, paths: list[str], language: str, **options: Any) -> None:
+    def handle(self, *args: Any, paths: list[str], language: str, process_count: int, **options: Any) -> None:
         if missing_paths := [path for path in paths if not Path(path).is_file()]:
             raise CommandError(f"paths={missing_paths} are not files")
-        for path in paths:
-            self.stdout.write(json.dumps({"path": path, **transcribe_path(Path(path), language)}))
-
-
-def transcribe_path(path: Path, language: str) -> Mapping[str, Any]:
-    try:
-        return transcribe_file(path, model_directory=settings.MODEL_DIRECTORY, requested_language=language)
-    except SpeechError as error:
-        return {"error_code": error.code}
+        if process_count < 1:
+            raise CommandError(f"process_count={process_count} must be at least 1")
+        results = transcribe_files(
+            map(Path, paths),
+            model_directory=settings.MODEL_DIRECTORY,
+            process_count=process_count,
+            requested_language=language,
+        )
+        for path, result in zip(paths, results, strict=True):
+            fields = {"error_code": result.code} if isinstance(result, SpeechError) else result
+            self.stdout.write(json.dumps({"path": path, **fields}))
