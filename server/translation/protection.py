@@ -1,4 +1,4 @@
-"""Keeps names, speaker labels and numbers unchanged. Unprotected, "Speaker 1" becomes "Presidente 1"."""
+"""Keeps names, speaker labels, addresses and numbers unchanged. Unprotected, "Speaker 1" becomes "Presidente 1"."""
 
 import re
 from collections import Counter
@@ -8,7 +8,11 @@ from itertools import count
 Translate = Callable[[str], str]
 
 SPEAKER_LABEL = r"Speaker \d+"
-# Whole numbers up to 31 are left to the model, since dates and times change form: "3月5日" is "March 5". So are
+EMAIL_ADDRESS = r"[A-Za-z0-9._+-]{1,64}@[A-Za-z0-9-]+(?:\.[A-Za-z0-9-]+)+"
+URL = r"https?://[!-~]*[A-Za-z0-9/]"
+# Unprotected, "15:30" becomes "3.30".
+CLOCK_TIME = r"[0-9]{1,2}:[0-9]{2}"
+# Whole numbers up to 31 are left to the model, since dates change form: "3月5日" is "March 5". So are
 # multiples of ten thousand: "500万" is "5 million".
 NUMBER = r"(?>[0-9]+(?:[.,][0-9]+)+|[0-9]{3,}|3[2-9]|[4-9][0-9])(?![万萬億亿만억])"
 # The scripts from Latin to Sinhala, which put spaces between words. In the others a name touches its neighbours.
@@ -31,8 +35,9 @@ def translate_protecting_terms(text: str, translate: Translate, protected_terms:
 
 def _compile_pattern(protected_terms: Collection[str]) -> re.Pattern[str]:
     names = [re.escape(term) for term in sorted(protected_terms, key=len, reverse=True) if term.strip()]
-    alternatives = "|".join([SPEAKER_LABEL, *names])
-    return re.compile(rf"((?<!{WORD_CHARACTER})(?:{alternatives})(?!{WORD_CHARACTER})|(?<![0-9]){NUMBER})")
+    alternatives = "|".join([SPEAKER_LABEL, EMAIL_ADDRESS, URL, *names])
+    whole_term = rf"(?<!{WORD_CHARACTER})(?:{alternatives})(?!{WORD_CHARACTER})"
+    return re.compile(rf"({whole_term}|(?<![0-9])(?:{CLOCK_TIME}|{NUMBER}))")
 
 
 def _restore_separators(translation: str, *, source_text: str) -> str:

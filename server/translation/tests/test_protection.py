@@ -40,6 +40,15 @@ def test_number_keeps_its_digits_and_separators(changed_number):
     assert translation == "Pay 1,250.50"
 
 
+@pytest.mark.parametrize("address", ["ana.ruiz@example.com", "https://example.com/plan-b"])
+def test_address_is_unchanged(address):
+    assert translate_protecting_terms(f"Use {address}.", str.upper, []) == f"USE {address}."
+
+
+def test_clock_time_is_unchanged():
+    assert translate_protecting_terms("Call at 15:30", lambda text: text.replace("15:", "3."), []) == "Call at 15:30"
+
+
 def test_month_number_may_become_a_name():
     assert translate_protecting_terms("3月5日", {"3月5日": "March 5"}.get, []) == "March 5"
 
