@@ -12,11 +12,14 @@ EMAIL_ADDRESS = r"[A-Za-z0-9._+-]{1,64}@[A-Za-z0-9-]+(?:\.[A-Za-z0-9-]+)+"
 URL = r"https?://[!-~]*[A-Za-z0-9/]"
 # Unprotected, "15:30" becomes "3.30".
 CLOCK_TIME = r"[0-9]{1,2}:[0-9]{2}"
+# The model can drop a currency sign that follows its number.
+AMOUNT = r"(?>[0-9]+(?:[.,][0-9]+){0,5})\s?[$€£¥₹](?![0-9])"
 # Whole numbers up to 31 are left to the model, since dates change form: "3月5日" is "March 5". So are
 # multiples of ten thousand: "500万" is "5 million".
 NUMBER = r"(?>[0-9]+(?:[.,][0-9]+)+|[0-9]{3,}|3[2-9]|[4-9][0-9])(?![万萬億亿만억])"
 # The scripts from Latin to Sinhala, which put spaces between words. In the others a name touches its neighbours.
 WORD_CHARACTER = r"(?=\w)[0-9A-Za-z\u00c0-\u0dff\u1e00-\u1eff]"
+MAX_ACRONYM_LENGTH = 4
 
 
 def translate_protecting_terms(text: str, translate: Translate, protected_terms: Collection[str]) -> str:
@@ -24,6 +27,7 @@ def translate_protecting_terms(text: str, translate: Translate, protected_terms:
     pattern = _compile_pattern(protected_terms)
     if not _has_letters(pattern.sub("", text)):
         return text
+    text = _convert_to_sentence_case(text, pattern)
     terms = tuple(pattern.findall(text))
     names = tuple(filter(_has_letters, terms))
     for masked_terms in dict.fromkeys([(), names, terms]):
@@ -37,7 +41,16 @@ def _compile_pattern(protected_terms: Collection[str]) -> re.Pattern[str]:
     names = [re.escape(term) for term in sorted(protected_terms, key=len, reverse=True) if term.strip()]
     alternatives = "|".join([SPEAKER_LABEL, EMAIL_ADDRESS, URL, *names])
     whole_term = rf"(?<!{WORD_CHARACTER})(?:{alternatives})(?!{WORD_CHARACTER})"
-    return re.compile(rf"({whole_term}|(?<![0-9])(?:{CLOCK_TIME}|{NUMBER}))")
+    return re.compile(rf"({whole_term}|(?<![0-9])(?:{AMOUNT}|{CLOCK_TIME}|{NUMBER}))")
+
+
+def _convert_to_sentence_case(text: str, pattern: re.Pattern[str]) -> str:
+    """The model turns a heading in capitals into non-words. Text with only short words may be acronyms."""
+    if not text.isupper() or max(map(len, text.split())) <= MAX_ACRONYM_LENGTH:
+        return text
+    parts = pattern.split(text)
+    parts[::2] = [part.lower() for part in parts[::2]]
+    return parts[0].capitalize() + "".join(parts[1:])
 
 
 def _restore_separators(translation: str, *, source_text: str) -> str:

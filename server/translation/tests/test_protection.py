@@ -49,6 +49,15 @@ def test_clock_time_is_unchanged():
     assert translate_protecting_terms("Call at 15:30", lambda text: text.replace("15:", "3."), []) == "Call at 15:30"
 
 
+def test_trailing_currency_sign_is_kept():
+    assert translate_protecting_terms("Total: 140,00 €", lambda text: text.replace("€", ""), []) == "Total: 140,00 €"
+
+
+@pytest.mark.parametrize(("text", "expected"), [("FACTURA DE ANA", "Factura de ANA"), ("Q3 KPI", "Q3 KPI")])
+def test_heading_in_capitals_reaches_the_model_in_sentence_case(text, expected):
+    assert translate_protecting_terms(text, str, ["ANA"]) == expected
+
+
 def test_month_number_may_become_a_name():
     assert translate_protecting_terms("3月5日", {"3月5日": "March 5"}.get, []) == "March 5"
 
