@@ -14,5 +14,5 @@ http_application = BodySizeLimitMiddleware(get_asgi_application())
 # Models can be imported only after `get_asgi_application` has set Django up.
 from processing.consumers import EventConsumer  # noqa: E402
 
-websocket_application = URLRouter([path("events", EventConsumer.as_asgi())])
+websocket_application = URLRouter([path("events", EventConsumer.as_asgi())])  # type: ignore[arg-type, list-item]
 application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})

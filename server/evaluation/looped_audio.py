@@ -10,9 +10,8 @@ from speech import decode_chunks
 from speech.chunks import SAMPLE_RATE, FloatArray
 
 BLOCK_SAMPLE_COUNT = 300 * SAMPLE_RATE
-# The codec and sample rate of each file type. AAC is the phone's; three hours of this WAV are just under 500 MiB.
-ENCODINGS = {"aac": ("aac", 22_050), "wav": ("pcm_s16le", 24_000)}
-AAC_BIT_RATE = 48_000
+# Codec, sample rate and options. The AAC is the phone's; three hours of this WAV are just under 500 MiB.
+ENCODINGS = {"aac": ("aac", 22_050, {"b": "48k", "aac_coder": "fast"}), "wav": ("pcm_s16le", 24_000, {})}
 
 
 def read_samples(paths: Sequence[Path]) -> FloatArray:
@@ -27,11 +26,10 @@ def iterate_blocks(samples: FloatArray, *, seconds: int) -> Iterator[FloatArray]
 
 
 def write_recording(path: Path, samples: FloatArray, *, seconds: int) -> None:
-    codec_name, sample_rate = ENCODINGS[path.suffix[1:]]
+    codec_name, sample_rate, options = ENCODINGS[path.suffix[1:]]
     with av.open(str(path), "w") as container:
-        stream = container.add_stream(codec_name, sample_rate, {"aac_coder": "fast"}, layout="mono")
+        stream = container.add_stream(codec_name, sample_rate, options, layout="mono")
         assert isinstance(stream, av.AudioStream)
-        stream.bit_rate = AAC_BIT_RATE
         for block in iterate_blocks(samples, seconds=seconds):
             for second in block.reshape(-1, 1, SAMPLE_RATE):
                 frame = av.AudioFrame.from_ndarray(second, format="flt", layout="mono")

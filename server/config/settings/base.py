@@ -47,6 +47,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
     "timeout": 15,
 }
+# Frees the locks of a machine that vanished inside a transaction, which TCP would notice only after hours.
+DATABASES["default"]["OPTIONS"].setdefault("options", "-c idle_in_transaction_session_timeout=5min")
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(DATA_DIRECTORY / "media"))
 AWS_STORAGE_BUCKET_NAME = env.str("AWS_STORAGE_BUCKET_NAME", default="")

@@ -15,7 +15,7 @@ WORD_PATTERN = re.compile(r"[^\W\d_]{2,}")
 INNER_WORD_PATTERN = re.compile(rf"(?<=[\w,] ){WORD_PATTERN.pattern}")
 VOCATIVE_PATTERN = re.compile(rf"(?<=, ){WORD_PATTERN.pattern}(?=[,.?!])")
 # Protected only when they are known to name a speaker or an owner.
-MONTH_GIVEN_NAMES = ("April", "May", "June", "August")
+MONTH_GIVEN_NAMES = frozenset({"April", "May", "June", "August"})
 # Languages in which a capital inside a sentence does not mark a name.
 NOUN_CAPITALIZING_LANGUAGES = ("de",)
 
@@ -29,7 +29,7 @@ def find_english_names(text: str) -> set[str]:
     """Example: "Ana" and "Northwind" in "Ana writes to Northwind on Friday"."""
     rare_words = {word for word in INNER_WORD_PATTERN.findall(text) if not is_common_word(word.lower())}
     words = rare_words | set(filter(is_given_name, WORD_PATTERN.findall(text)))
-    return {word for word in words if word.istitle() and word.lower() not in WORDS["non_name"]}
+    return {word for word in words - MONTH_GIVEN_NAMES if word.istitle() and word.lower() not in WORDS["non_name"]}
 
 
 def find_source_names(text: str, *, language: str) -> set[str]:

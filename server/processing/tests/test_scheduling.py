@@ -1,16 +1,18 @@
 """Leases, priorities and attempts. `faults/` repeats the main cases with real processes."""
 
+import uuid
 from unittest.mock import Mock
 
 import pytest
 from django.db.models.functions import Now
 
 from briefs.models import Session
+from common.tests.concurrency import run_concurrently
 from dev.stub_pipeline import HANDLERS
 from processing.jobs.recovery import MAX_ATTEMPT_COUNT, requeue_expired_steps
 from processing.jobs.scheduling import enqueue_steps, lease_next_step
 from processing.jobs.stages import Stage
-from processing.jobs.steps import LeaseLostError, complete_step
+from processing.jobs.steps import LeaseLostError, complete_step, lock_step
 from processing.models import Job, Step
 from processing.tests.runs import build_meeting_request, get_outcome, get_result, run_waiting_steps, start_job
 
@@ -38,6 +40,17 @@ def test_worker_that_lost_its_lease_cannot_store_its_output(job_id):
 
     with pytest.raises(LeaseLostError):
         complete_step(stalled_step)
+
+
+@pytest.mark.django_db(transaction=True)
+def test_recovery_skips_a_step_whose_worker_still_holds_the_lock(member):
+    job = Job.objects.create(id=uuid.uuid4(), user=member)
+    step = job.steps.create(stage=Stage.WRITE_MEETING_BRIEF, priority_time=Now(), lease_expires_at=Now())
+
+    with lock_step(step):
+        run_concurrently([requeue_expired_steps])
+
+    assert Step.objects.get().lease_expires_at is not None
 
 
 def test_new_job_overtakes_the_chunks_of_a_long_recording(member_client, job_id):
