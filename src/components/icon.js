@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useLayoutDirection} from '../i18n/direction';
 import {useTheme} from '../theme';
@@ -5,7 +6,7 @@ import {useServices} from './app_context';
 import {ICONS} from './icon_registry';
 
 /** A decorative icon: an SF Symbol where the platform has them, else an SVG. */
-export default function Icon({
+export default memo(function Icon({
   name,
   size = 20,
   color = 'text',
@@ -32,7 +33,7 @@ export default function Icon({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   mirrored: {transform: [{scaleX: -1}]},

@@ -82,5 +82,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.field - TRACK_INSET,
   },
-  selected: {backgroundColor: colors.surface, ...shadows.raised},
+  selected: {backgroundColor: colors.surfaceRaised, ...shadows.raised},
 }));

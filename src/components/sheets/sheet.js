@@ -9,12 +9,13 @@ import ActionSheet, {
 } from 'react-native-actions-sheet';
 import {LegacyScrollView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {createThemedStyles, radii, sizes, spacing} from '../../theme';
+import {createThemedStyles, radii, sizes, spacing, useTheme} from '../../theme';
 import Text from '../text';
 
 // Leaves enough of the backdrop uncovered to be pressed.
 const MIN_TOP_GAP = 64;
 const MODAL_DISMISSAL_DELAY_MS = 80;
+const OVERLAY_OPACITIES = {light: 0.4, dark: 0.72};
 
 /** Opens a registered sheet. Resolves with its result, or undefined when it is dismissed. */
 export async function openSheet(name, props = {}) {
@@ -59,6 +60,7 @@ export default function Sheet({
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {colorScheme} = useTheme();
   // A second press during the closing animation would repeat the sheet's action.
   const [isClosing, setIsClosing] = useState(false);
   const insets = useSafeAreaInsets();
@@ -68,7 +70,7 @@ export default function Sheet({
     <ActionSheet
       gestureEnabled
       drawUnderStatusBar={false}
-      defaultOverlayOpacity={0.45}
+      defaultOverlayOpacity={OVERLAY_OPACITIES[colorScheme]}
       backdropProps={{role: 'button', 'aria-label': t('common.close')}}
       containerStyle={styles.sheet}
       indicatorStyle={styles.indicator}
