@@ -7,7 +7,7 @@ from analysis.text import Token, remove_disfluencies
 from analysis.text.boundaries import extract_boundary_features, get_mark
 from analysis.text.sentences import group_turns, is_punctuated
 from analysis.types import Segment
-from evaluation.training import fit_linear_model
+from evaluation.training import fit_linear_model, prune_linear_model
 
 REGULARIZATION = 4.0
 MIN_FEATURE_COUNT = 4
@@ -19,14 +19,13 @@ CLAUSE_START_TAGS = frozenset({"PRP", "EX", "MD"})
 
 
 def train_sentence_end_model(meetings: Iterable[Sequence[Segment]]) -> LinearModel:
-    """Learn from the punctuation of `meetings`. Small weights are dropped to shrink the file."""
+    """Learn from the punctuation of `meetings`."""
     examples = [(*example, _get_weight(segments)) for segments in meetings for example in _build_examples(segments)]
     feature_rows, labels, sample_weights = zip(*examples, strict=True)
     model = fit_linear_model(
         feature_rows, labels, regularization=REGULARIZATION, min_count=MIN_FEATURE_COUNT, sample_weights=sample_weights
     )
-    weights = {name: round(weight, 2) for name, weight in model.weights.items() if abs(weight) >= MIN_WEIGHT}
-    return LinearModel(weights=weights, bias=model.bias)
+    return prune_linear_model(model, min_weight=MIN_WEIGHT)
 
 
 def _get_weight(segments: Sequence[Segment]) -> float:

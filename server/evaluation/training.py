@@ -37,6 +37,12 @@ def fit_linear_model(
     )
 
 
+def prune_linear_model(model: LinearModel, *, min_weight: float) -> LinearModel:
+    """Shrink the weight file: drop the weights below `min_weight` in magnitude, and round the rest."""
+    weights = {name: round(weight, 2) for name, weight in model.weights.items() if abs(weight) >= min_weight}
+    return LinearModel(weights=weights, bias=model.bias)
+
+
 def save_linear_model(model: LinearModel, path: Path) -> None:
     """Write one weight a line, sorted by name, so that retraining gives a readable diff."""
     content = json.dumps({"bias": model.bias, "weights": model.weights}, indent=0, sort_keys=True, ensure_ascii=False)

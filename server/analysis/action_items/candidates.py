@@ -81,20 +81,22 @@ class Candidate:
 
 def find_candidates(utterance: Utterance) -> list[Candidate]:
     """Return one candidate for each task verb, in order. "I'll print the flyers and book the hall" has two."""
-    heads = _find_heads(utterance)
-    limits = [*(head.start for head in heads[1:]), len(utterance.tokens)]
-    candidates = [
-        candidate for head, limit in zip(heads, limits, strict=False) for candidate in _read_phrases(head, limit)
-    ]
+    candidates = match_constructions(utterance, CONSTRUCTIONS)
     candidates += list(_find_imperatives(utterance, candidates))
     candidates += list(_find_dated_work(utterance, candidates))
     return sorted(candidates, key=lambda candidate: candidate.verb_index)
 
 
-def _find_heads(utterance: Utterance) -> list[Candidate]:
+def match_constructions(utterance: Utterance, constructions: Sequence[Construction]) -> list[Candidate]:
+    heads = _find_heads(utterance, constructions)
+    limits = [*(head.start for head in heads[1:]), len(utterance.tokens)]
+    return [candidate for head, limit in zip(heads, limits, strict=False) for candidate in _read_phrases(head, limit)]
+
+
+def _find_heads(utterance: Utterance, constructions: Sequence[Construction]) -> list[Candidate]:
     """Match every construction, up to and including its verb. Of two overlapping matches the first one stays."""
     heads: dict[int, Candidate] = {}
-    for construction in CONSTRUCTIONS:
+    for construction in constructions:
         for match in construction.pattern.finditer(utterance.symbols):
             if head := _build_head(utterance, construction, match):
                 heads.setdefault(head.verb_index, head)

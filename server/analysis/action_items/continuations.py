@@ -37,6 +37,7 @@ PRO_VERB_PHRASE = compile_pattern(
 
 
 CAUSATIVE_PRONOUN = compile_pattern("(have | get) (it | them | that | those | one) _ <particle>? $")
+RETRACTION = compile_pattern("oh? (actually no | no (not | wait | sorry | hang on) | wait no | sorry no)")
 ADDITION = compile_pattern("also | too | as well | (his | her | my | your | their) own")
 
 
@@ -71,6 +72,8 @@ def is_deadline_of_task(meeting: Meeting, task: Task, utterance: Utterance, dead
         )
     if any(map(is_when_question, get_preceding(meeting.utterances, utterance, 2))) and not task.deadline:
         return True
+    if _is_self_correction(task, [*between, utterance]) and deadline.indexes.stop == len(utterance.tokens):
+        return True
     is_afterthought = len(between) <= 1 and all(
         other.speaker == utterance.speaker for other in (task.utterances[-1], *between)
     )
@@ -91,6 +94,12 @@ def is_deadline_of_task(meeting: Meeting, task: Task, utterance: Utterance, dead
         and not between
         and (has_deadline_preposition(deadline) or is_opportunity(utterance, deadline))
     )
+
+
+def _is_self_correction(task: Task, utterances: Sequence[Utterance]) -> bool:
+    """Match what follows "by Thursday" in "by Thursday no not Thursday I am away by Friday"."""
+    is_same_turn = all(utterance.speaker == task.utterances[-1].speaker for utterance in utterances)
+    return bool(task.deadline and is_same_turn and len(utterances) <= 2 and RETRACTION.match(utterances[0].symbols))
 
 
 def _is_date_disputed(task: Task, utterances: Sequence[Utterance]) -> bool:

@@ -38,6 +38,7 @@ SUBORDINATOR = compile_pattern(
 )
 PURPOSE = compile_pattern("(?! <opener>) _ so that? _{1,2} (can | could) <padding>* $")
 COORDINATED_DEADLINE = compile_pattern("and <work_verb> _{1,6} DATE")
+NEGATED_INFINITIVE = compile_pattern("(not | never | no need) (need | have | going | want)? to <padding>* $")
 ABSENCE = compile_pattern(
     """take (the | a | some)? _? off $ | take (a | some | annual)? (leave | holiday | vacation)
     | (pick up | collect | get | fetch | drop off) (my | the) (kids | son | daughter | children)
@@ -157,6 +158,12 @@ def is_prediction(candidate: Candidate) -> bool:
     return not {"probably", "likely", "only"}.isdisjoint(
         candidate.utterance.symbols[candidate.start : candidate.verb_index]
     )
+
+
+def is_negated(candidate: Candidate) -> bool:
+    """Example: "There's no need to send it", "We agreed not to send it"."""
+    lead = candidate.utterance.symbols[max(0, candidate.start - 3) : candidate.verb_index]
+    return NEGATED_INFINITIVE.search(lead) is not None
 
 
 def is_rescheduling(candidate: Candidate) -> bool:

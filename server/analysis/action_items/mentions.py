@@ -6,15 +6,16 @@ from enum import Enum, auto
 from functools import cached_property
 from operator import attrgetter
 
-from analysis.action_items.candidates import Candidate, find_candidates
-from analysis.action_items.constructions import SpeechAct
+from analysis.action_items.candidates import Candidate, find_candidates, match_constructions
+from analysis.action_items.constructions import WRAP_UP_CONSTRUCTIONS, SpeechAct
 from analysis.action_items.due_dates import find_own_deadline
-from analysis.action_items.exclusions import is_excluded
+from analysis.action_items.exclusions import is_excluded, is_inside_meeting, is_negated, is_state_or_idiom
 from analysis.action_items.matching import TaskTerms, parse_task_terms
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.owners import Owner, resolve_owner
 from analysis.action_items.task_text import TaskText, write_task_text
 from analysis.action_items.utterances import DeadlineMention, Utterance
+from analysis.action_items.vocabulary import WORDS
 
 
 @dataclass(frozen=True)
@@ -80,6 +81,10 @@ class Task:
     def text(self) -> str:
         return self.main_mention.wording.text
 
+    @property
+    def is_open(self) -> bool:
+        return self.status in {Status.CONFIRMED, Status.TENTATIVE}
+
     def set_owner(self, owner: Owner | None) -> None:
         """A later owner wins. A repeat of the same owner keeps the words that first named them."""
         if owner and not (self.owner and self.owner.name == owner.name and self.owner.tokens):
@@ -95,6 +100,18 @@ class Task:
 def find_mentions(meeting: Meeting, utterance: Utterance) -> list[Mention]:
     candidates = find_candidates(utterance)
     return [_build_mention(meeting, candidate, candidates) for candidate in candidates if not is_excluded(candidate)]
+
+
+def find_wrap_up_tasks(meeting: Meeting, utterance: Utterance) -> list[Task]:
+    """Read an utterance that is known to hand out work, where "And for Ana, the budget" is a task."""
+    candidates = [
+        candidate
+        for candidate in match_constructions(utterance, WRAP_UP_CONSTRUCTIONS)
+        if candidate.verb in WORDS["assignment_verb"] | {"handle"}
+        and not any(is_rejected(candidate) for is_rejected in (is_state_or_idiom, is_negated, is_inside_meeting))
+    ]
+    mentions = (_build_mention(meeting, candidate, candidates) for candidate in candidates)
+    return [Task([mention], Status.TENTATIVE, mention.owner, mention.deadline, [utterance]) for mention in mentions]
 
 
 def _build_mention(meeting: Meeting, candidate: Candidate, siblings: Sequence[Candidate]) -> Mention:

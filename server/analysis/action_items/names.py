@@ -64,6 +64,8 @@ class NameDetector:
             and not sentence.tokens[index - 1].punctuation
         ):
             return False
+        if token.opening_punctuation == "'" and token.tag == "UH":
+            return False
         if word in WORDS["given_name"] or (token.word in self._known_words and not is_common_word(word)):
             return True
         is_capitalized = _is_capitalized_inside_sentence(sentence.tokens, index)

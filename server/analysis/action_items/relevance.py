@@ -1,58 +1,70 @@
-"""Estimates for each task of a long meeting the probability that a note taker would list it.
+"""Estimates for each utterance of a long meeting the probability that it hands out work.
 
-An hour of talk has dozens of sentences with the grammar of a task, and most of them only think aloud.
-`manage.py train_action_items` fits the weights.
+`manage.py train_action_items` fits the weights to the AMI Meeting Corpus.
 """
 
-from itertools import pairwise
+from collections import Counter
+from collections.abc import Iterator, Sequence
+from itertools import chain, pairwise
 
-from analysis.action_items.meeting import Meeting
-from analysis.action_items.mentions import Task
-from analysis.action_items.vocabulary import DATA_DIRECTORY, DATE, NAME, WORDS
+from analysis.action_items.utterances import Utterance
+from analysis.action_items.vocabulary import DATA_DIRECTORY, NAME
 from analysis.linear_model import build_unit_vector, load_linear_model
-from analysis.text import get_lemma
+from analysis.text import STOP_WORDS, stem_word
 
 MODEL_PATH = DATA_DIRECTORY / "relevance_model.json"
-NEAR_UTTERANCE_COUNT = 5
-POSITION_LIMITS = (0.1, 0.7, 0.85, 0.93)
+NEAR_UTTERANCE_COUNT = 1
+PASSAGE_UTTERANCE_COUNT = 5
+POSITION_LIMITS = (0.1, 0.6, 0.75, 0.85, 0.92, 0.96)
 CATEGORY_VALUE = 0.4
-VERB_CLASSES = ("frequent_task_verb", "deliberate_verb", "contact_verb", "document_verb", "generic_verb", "work_verb")
-NOUN_CLASSES = ("document_noun", "role_noun", "relational_noun", "abstract_noun")
 
 
-def predict_relevance(meeting: Meeting, task: Task) -> float:
-    return load_linear_model(MODEL_PATH).predict_probability(extract_features(meeting, task))
+def predict_relevance(utterances: Sequence[Utterance]) -> list[float]:
+    model = load_linear_model(MODEL_PATH)
+    probabilities = [0.0] * len(utterances)
+    for utterance, features in extract_features(utterances):
+        probabilities[utterance.index] = model.predict_probability(features)
+    return probabilities
 
 
-def extract_features(meeting: Meeting, task: Task) -> dict[str, float]:
-    """Describe how the task is worded, what is said around it, and how late in the meeting it comes up."""
-    candidate = task.main_mention.candidate
-    index = candidate.utterance.index
-    lead = candidate.utterance.symbols[max(0, candidate.start - 3) : candidate.verb_index]
-    near = meeting.utterances[max(0, index - NEAR_UTTERANCE_COUNT) : index + NEAR_UTTERANCE_COUNT + 1]
-    position = task.utterances[-1].index / len(meeting.utterances)
-    categories = [*_list_categories(task), *(f"position>{limit}" for limit in POSITION_LIMITS if position > limit)]
-    return {
-        **dict.fromkeys(categories, CATEGORY_VALUE),
-        **build_unit_vector("lead", [*lead, *map(" ".join, pairwise(lead))]),
-        **build_unit_vector("word", candidate.symbols),
-        **build_unit_vector("near", (symbol for other in near for symbol in other.symbols if symbol != DATE)),
-    }
+def extract_features(utterances: Sequence[Utterance]) -> Iterator[tuple[Utterance, dict[str, float]]]:
+    """Yield each utterance that has a content word, with its words, its context, its position and its speaker."""
+    statements = [utterance for utterance in utterances if _list_stems(utterance)]
+    stems = [_list_stems(utterance) for utterance in statements]
+    terms = [_list_terms(utterance) for utterance in statements]
+    chair = _find_chair(statements)
+    for index, utterance in enumerate(statements):
+        position = utterance.index / len(utterances)
+        categories = [f"position>{limit}" for limit in POSITION_LIMITS if position > limit]
+        features = {
+            **dict.fromkeys([*categories, f"is_chair={utterance.speaker == chair}"], CATEGORY_VALUE),
+            **build_unit_vector("word", terms[index]),
+            **build_unit_vector("stem", stems[index]),
+            **build_unit_vector("near", _list_context(terms, index, NEAR_UTTERANCE_COUNT)),
+            **build_unit_vector("passage", _list_context(stems, index, PASSAGE_UTTERANCE_COUNT)),
+        }
+        yield utterance, features
 
 
-def _list_categories(task: Task) -> list[str]:
-    mention = task.main_mention
-    candidate = mention.candidate
-    nouns = {get_lemma(symbol, "NOUN") for symbol in candidate.symbols[1:]}
-    return [
-        f"construction={candidate.construction.name}",
-        f"act={candidate.act.name}",
-        f"status={task.status.name}",
-        f"verb={candidate.verb}",
-        f"has_owner={task.owner is not None}",
-        f"has_name={NAME in candidate.utterance.symbols}",
-        f"is_anaphoric={mention.wording.is_anaphoric}",
-        f"is_answered={len(task.utterances) > 1}",
-        *(name for name in VERB_CLASSES if candidate.verb in WORDS[name]),
-        *(name for name in NOUN_CLASSES if not nouns.isdisjoint(WORDS[name])),
+def _list_terms(utterance: Utterance) -> list[str]:
+    words = [
+        NAME if symbol == NAME else token.word
+        for symbol, token in zip(utterance.symbols, utterance.tokens, strict=True)
     ]
+    return [*words, *map(" ".join, pairwise(words))]
+
+
+def _list_stems(utterance: Utterance) -> list[str]:
+    tokens = (token for symbol, token in zip(utterance.symbols, utterance.tokens, strict=True) if symbol != NAME)
+    return [stem_word(token.word) for token in tokens if token.word not in STOP_WORDS]
+
+
+def _list_context(term_lists: Sequence[list[str]], index: int, distance: int) -> Iterator[str]:
+    return chain.from_iterable(term_lists[max(0, index - distance) : index + distance + 1])
+
+
+def _find_chair(statements: Sequence[Utterance]) -> str | None:
+    """Return the speaker who says most in the first and last twentieth of the meeting."""
+    edge_length = len(statements) // 20 + 1
+    counts = Counter(utterance.speaker for utterance in (*statements[:edge_length], *statements[-edge_length:]))
+    return max(counts, key=counts.__getitem__, default=None)

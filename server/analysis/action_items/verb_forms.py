@@ -39,7 +39,9 @@ def has_verb_form(utterance: Utterance, index: int, verb_form: VerbForm) -> bool
     symbol = utterance.get_symbol(index)
     is_inflected = get_lemma(symbol, "VERB") != symbol
     if verb_form is VerbForm.INFINITIVE:
-        return (symbol.islower() and is_base_verb(symbol)) or _is_unlisted_verb(utterance, index)
+        return (symbol.islower() and is_base_verb(symbol) and get_infinitive(symbol) == symbol) or _is_unlisted_verb(
+            utterance, index
+        )
     if verb_form is VerbForm.GERUND or utterance.get_symbol(index - 1) in {"need", "needs", "wants", "with"}:
         return is_inflected and symbol.endswith(("ing",) if verb_form is VerbForm.GERUND else ("ing", "ed"))
     if verb_form is VerbForm.PRESENT:

@@ -3,7 +3,15 @@
 from collections.abc import Callable
 from dataclasses import replace
 
-from analysis.action_items.constructions import assignments, commitments, implied_verbs, needs, omissions, requests
+from analysis.action_items.constructions import (
+    assignments,
+    commitments,
+    implied_verbs,
+    needs,
+    omissions,
+    requests,
+    wrap_ups,
+)
 from analysis.action_items.constructions.fragments import PEOPLE
 from analysis.action_items.constructions.types import Construction, SpeechAct, VerbForm
 
@@ -14,6 +22,7 @@ __all__ = [
     "IMPERATIVE",
     "OWN_DATED_WORK",
     "PEOPLE",
+    "WRAP_UP_CONSTRUCTIONS",
     "Construction",
     "SpeechAct",
     "VerbForm",
@@ -35,6 +44,7 @@ def _build_construction(define: Callable[[], Construction]) -> Construction:
 
 
 CONSTRUCTIONS = tuple(map(_build_construction, DEFINITIONS))
+WRAP_UP_CONSTRUCTIONS = tuple(map(_build_construction, wrap_ups.DEFINITIONS))
 # These require no particular words before the verb, so they are tried only where no other construction matches.
 IMPERATIVE = _build_construction(requests.define_imperative)
 OWN_DATED_WORK = _build_construction(commitments.define_own_dated_work)
