@@ -67,10 +67,15 @@ def summarize_meeting(
 
 def _restates_decision(item: ActionItem, decision: Line) -> bool:
     """Match a task that nobody took on with "We decided to hire two agents" or "Let's push the release to May"."""
-    if item.owner or decision.is_inferred or not convert_action_item(item).phrase.stems <= decision.phrase.stems:
+    if item.owner or decision.is_inferred:
         return False
     sets_date = decision.phrase.words[0] in WORD_CLASSES["scheduling_verb"] and "by" not in decision.phrase.words
-    return sets_date or (decision.is_explicit and not item.deadline_expression)
+    if not (sets_date or (decision.is_explicit and not item.deadline_expression)):
+        return False
+    task = convert_action_item(item)
+    # The decision may hold a later correction of the task's date.
+    corrected_stems = task.claim.dates if task.segment_indexes[0] in decision.segment_indexes else frozenset()
+    return task.phrase.stems - corrected_stems <= decision.phrase.stems
 
 
 def _compute_key_point_limit(word_count: int) -> int:

@@ -8,12 +8,12 @@ from analysis.summaries.decisions.wordings import Commitment
 from analysis.summaries.lines import Line
 from analysis.summaries.statements.antecedents import resolve_references
 from analysis.summaries.statements.clauses import Clause
-from analysis.summaries.statements.grammar import is_fluent
+from analysis.summaries.statements.fluency import is_fluent
 from analysis.summaries.statements.phrases import Phrase, parse_imperative
 from analysis.summaries.statements.references import has_dangling_reference
 from analysis.summaries.statements.trimming import list_prefixes
 from analysis.summaries.transcript import Transcript
-from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase
+from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase, get_class_stems
 
 DEFERRED_CLAUSE_COUNT = 4
 
@@ -115,6 +115,7 @@ def _is_whole_question(phrase: Phrase) -> bool:
     opening = re.match(r"(W[QJRN]*)?[AM]R?P?", phrase.shape)
     return (
         opening is not None
+        and not has_dangling_reference(phrase[: opening.end()])
         and not contains_phrase(phrase.words, "procedure_noun")
         and _is_presentable(phrase[opening.end() :])
     )
@@ -124,7 +125,7 @@ def _is_presentable(phrase: Phrase) -> bool:
     # An indirect question may end in its verb: "when the audit is".
     checked = phrase[:-1] if re.search(r"W.*NA$", phrase.shape) else phrase
     return (
-        bool(phrase.subject_stems)
+        bool(phrase.subject_stems - get_class_stems("procedure_noun"))
         and is_fluent(checked, clause_count=1)
         and not has_dangling_reference(phrase)
         and WORD_CLASSES["vague_word"].isdisjoint(phrase.words)

@@ -7,7 +7,7 @@ from functools import cached_property
 from analysis.summaries.statements.clauses import Clause
 from analysis.summaries.statements.phrases import Phrase, parse_imperative, write_sentence
 from analysis.summaries.supersession import Claim, is_superseded, parse_claim
-from analysis.text import get_lemma
+from analysis.text import capitalize_first, get_lemma
 from analysis.types import ActionItem, BriefLine
 
 MIN_REPEATED_SHARE = 0.7
@@ -98,3 +98,11 @@ def _restates_task(line: Line, task: Line) -> bool:
     has_owner = task.owner is not None and line.phrase.text.lower().startswith(task.owner.lower())
     is_past = "E" in line.phrase.shape and "V" not in line.phrase.shape
     return (has_owner and not is_past) or (has_verb and line.segment_indexes[0] in task.segment_indexes)
+
+
+def join_list(parts: Sequence[str]) -> str:
+    return parts[0] if len(parts) == 1 else f"{', '.join(parts[:-1])} and {parts[-1]}"
+
+
+def build_sentence(text: str, segment_indexes: Sequence[int]) -> BriefLine:
+    return BriefLine(f"{capitalize_first(text)}.", tuple(dict.fromkeys(segment_indexes)))

@@ -99,10 +99,11 @@ def _needs_context(phrase: Phrase, transcript: Transcript) -> bool:
     """A long meeting has too many subjects for "The risk is lower" or "There was another release" to be clear."""
     is_open_comparison = "than" not in phrase.words and any(token.tag in {"JJR", "RBR"} for token in phrase.tokens)
     has_unknown_team = transcript.has_several_teams and not {"we", "our", "us"}.isdisjoint(phrase.words)
+    is_progress_report = re.match(r"PA?E[DJNQ]", phrase.shape) is not None
     is_bare_existence = phrase.words[0] == "there" and not has_figure(phrase)
     return (
         is_open_comparison
-        or has_unknown_team
+        or (has_unknown_team and not is_progress_report)
         or is_bare_existence
         or RELATIVE_REFERENCE.search(phrase.words) is not None
         or transcript.top_stems.isdisjoint(phrase.stems)

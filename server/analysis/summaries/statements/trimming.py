@@ -55,6 +55,9 @@ def list_prefixes(phrase: Phrase) -> list[Phrase]:
 
 def _starts_afterthought(phrase: Phrase, index: int) -> bool:
     previous, token = phrase.tokens[index - 1 : index + 1]
+    if set(phrase.shape[index - 1 : index + 1]) <= {"N", "J"} and not token.text.istitle():
+        # The first item of "volume, channel and power" is not the whole list.
+        return False
     if previous.punctuation or (
         token.word in {"which", "because", "cause", "so", "but"} and phrase.shape[index] != "N"
     ):

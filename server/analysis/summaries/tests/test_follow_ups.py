@@ -28,6 +28,10 @@ def test_question_that_nobody_can_answer_is_a_follow_up():
     assert find_follow_ups("1: Who is doing the catering?", "2: No idea.") == ["Who is doing the catering?"]
 
 
+def test_open_question_with_a_dangling_pronoun_is_left_out():
+    assert find_follow_ups("1: Should they get laptops?", "2: No idea.") == []
+
+
 def test_answered_question_is_no_follow_up():
     assert find_follow_ups("1: Who is doing the catering?", "2: The hotel.") == []
 
