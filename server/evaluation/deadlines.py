@@ -1,4 +1,4 @@
-"""Scores `resolve_due_date` on labelled expressions."""
+"""Scores deadline resolution on labelled expressions."""
 
 import zlib
 from collections.abc import Mapping
@@ -6,7 +6,8 @@ from dataclasses import dataclass
 from datetime import date
 from typing import Any, Literal
 
-from analysis.deadlines import resolve_due_date
+from processing.languages.deadlines import resolve_expression
+from translation import PIVOT_LANGUAGE
 
 Outcome = Literal["correct", "wrong", "missed"]
 
@@ -29,7 +30,11 @@ def get_expected_range(row: Mapping[str, Any]) -> tuple[date, date]:
 
 
 def score_row(row: Mapping[str, Any]) -> ScoredRow:
-    due_date = resolve_due_date(row["expression"], reference_date=date.fromisoformat(row["reference_date"]))
+    due_date = resolve_expression(
+        row["expression"],
+        language=row.get("language", PIVOT_LANGUAGE),
+        reference_date=date.fromisoformat(row["reference_date"]),
+    )
     if due_date is None:
         return ScoredRow(row, due_date, "missed")
     start, end = get_expected_range(row)

@@ -81,6 +81,8 @@ class Candidate:
 
 def find_candidates(utterance: Utterance) -> list[Candidate]:
     """Return one candidate for each task verb, in order. "I'll print the flyers and book the hall" has two."""
+    if len(utterance.tokens) == 1:
+        return []
     candidates = match_constructions(utterance, CONSTRUCTIONS)
     candidates += list(_find_imperatives(utterance, candidates))
     candidates += list(_find_dated_work(utterance, candidates))

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 
-from analysis.action_items.constructions import SpeechAct, VerbForm
+from analysis.action_items.constructions import IMPERATIVE, SpeechAct, VerbForm
 from analysis.action_items.due_dates import has_deadline_preposition
 from analysis.action_items.matching import find_same_task
 from analysis.action_items.meeting import Meeting
@@ -86,6 +86,8 @@ def is_plain_promise(task: Task) -> bool:
     candidate = task.main_mention.candidate
     lead = candidate.utterance.symbols[: candidate.verb_index]
     if task.status is not Status.CONFIRMED or candidate.construction.implied_verb or THINKING_ALOUD.search(lead):
+        return False
+    if candidate.construction is IMPERATIVE and candidate.utterance.get_tag(candidate.verb_index + 1) in {"NN", "IN"}:
         return False
     has_taker = task.owner is not None or not WORDS["someone"].isdisjoint(lead[candidate.start :])
     return has_taker and FOLLOW_UP.match(candidate.symbols) is not None

@@ -12,10 +12,12 @@ from analysis.action_items.due_dates import find_own_deadline
 from analysis.action_items.exclusions import is_excluded, is_inside_meeting, is_negated, is_state_or_idiom
 from analysis.action_items.matching import TaskTerms, parse_task_terms
 from analysis.action_items.meeting import Meeting
-from analysis.action_items.owners import Owner, resolve_owner
+from analysis.action_items.owners import Owner, find_called_role, resolve_owner
 from analysis.action_items.task_text import TaskText, write_task_text
 from analysis.action_items.utterances import DeadlineMention, Utterance
 from analysis.action_items.vocabulary import WORDS
+
+MAX_MENTION_COUNT = 10
 
 
 @dataclass(frozen=True)
@@ -85,6 +87,11 @@ class Task:
     def is_open(self) -> bool:
         return self.status in {Status.CONFIRMED, Status.TENTATIVE}
 
+    def add_mention(self, mention: Mention) -> None:
+        """Only the first and the latest mentions are kept, so that an endlessly repeated task takes linear time."""
+        self.mentions[MAX_MENTION_COUNT:] = [mention]
+        self.utterances.append(mention.utterance)
+
     def set_owner(self, owner: Owner | None) -> None:
         """A later owner wins. A repeat of the same owner keeps the words that first named them."""
         if owner and not (self.owner and self.owner.name == owner.name and self.owner.tokens):
@@ -111,7 +118,15 @@ def find_wrap_up_tasks(meeting: Meeting, utterance: Utterance) -> list[Task]:
         and not any(is_rejected(candidate) for is_rejected in (is_state_or_idiom, is_negated, is_inside_meeting))
     ]
     mentions = (_build_mention(meeting, candidate, candidates) for candidate in candidates)
-    return [Task([mention], Status.TENTATIVE, mention.owner, mention.deadline, [utterance]) for mention in mentions]
+    return [
+        Task(
+            [mention],
+            owner=mention.owner or find_called_role(meeting, mention.candidate),
+            deadline=mention.deadline,
+            utterances=[utterance],
+        )
+        for mention in mentions
+    ]
 
 
 def _build_mention(meeting: Meeting, candidate: Candidate, siblings: Sequence[Candidate]) -> Mention:

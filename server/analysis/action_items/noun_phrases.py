@@ -1,6 +1,8 @@
 """Finds noun phrases from part-of-speech tags."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 
 from analysis.action_items.utterances import Utterance
 from analysis.action_items.vocabulary import NAME, WORDS
@@ -50,7 +52,8 @@ def is_person_noun(symbol: str) -> bool:
     return symbol == NAME or not PERSON_NOUNS.isdisjoint({symbol, get_lemma(symbol, "NOUN")})
 
 
-def find_noun_phrases(utterance: Utterance) -> list[NounPhrase]:
+@lru_cache(maxsize=32)
+def find_noun_phrases(utterance: Utterance) -> Sequence[NounPhrase]:
     """Return the phrases in order. One that follows a preposition is also a part of the phrase before it."""
     phrases: list[NounPhrase] = []
     index = 0

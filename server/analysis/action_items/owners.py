@@ -5,18 +5,20 @@ from dataclasses import dataclass
 
 from analysis.action_items.candidates import Candidate
 from analysis.action_items.constructions import SpeechAct, VerbForm
+from analysis.action_items.constructions.fragments import TEAM
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.names import format_name
 from analysis.action_items.references import Reference, Referent, find_antecedent
 from analysis.action_items.speakers import is_acknowledgement
 from analysis.action_items.utterances import Utterance, get_preceding, get_reply
-from analysis.action_items.vocabulary import NAME, WORDS
+from analysis.action_items.vocabulary import NAME, WORDS, compile_pattern
 from analysis.action_items.vocatives import find_vocatives
 from analysis.text import Token, capitalize_first, join_tokens
 
 EVERYONE = "Everyone"
 MAX_VOCATIVE_DISTANCE = 3
 MAX_ACRONYM_LENGTH = 2
+CALLED_ROLE = compile_pattern(f"<opener>* (for | as)? (?P<role> {TEAM}) <opener>*")
 
 
 @dataclass(frozen=True)
@@ -82,6 +84,16 @@ def find_addressee(meeting: Meeting, utterance: Utterance, token_index: int) -> 
         is_adjacent = earlier.index == utterance.index - 1 and "you" in utterance.symbols
         if vocatives and (is_adjacent or not meeting.is_memo):
             return _resolve_people(meeting, earlier, vocatives[-1])
+    return None
+
+
+def find_called_role(meeting: Meeting, candidate: Candidate) -> Owner | None:
+    """Return the role that opens the sentence, or stands alone before it: "Marketing. You'll watch the trends"."""
+    utterance = candidate.utterance
+    earlier = [other for other in get_preceding(meeting.utterances, utterance, 1) if other.speaker == utterance.speaker]
+    for other, end in ((utterance, candidate.start), *((other, len(other.tokens)) for other in earlier)):
+        if match := CALLED_ROLE.fullmatch(other.symbols[:end]):
+            return resolve_subject(meeting, other, range(match.groups["role"].start, match.groups["role"].stop))
     return None
 
 

@@ -8,11 +8,12 @@ from analysis.text import STOP_WORDS, Token, get_lemma, tokenize
 
 VAGUE_WORDING = compile_pattern(
     """<vague_word> | ^ _ (<preposition> | <particle>)? (it | them | that | this | me | us)
-    | (it | that | this | these | those | there | if) $ | in the? _? (chat | comments) | here"""
+    | (<preposition> it | that | this | these | those | there | if | how to _) $ | in the? _? (chat | comments)
+    | here"""
 )
 MISSING_OBJECT = compile_pattern(
     """work (?! together? (on | with | out | to | through))
-    | (do | make | take | put | send | submit) (with | for | to | on | in | at | together)"""
+    | (do | make | take | put | send | submit) (with | for | to | on | in | at | together | is)"""
 )
 
 

@@ -96,8 +96,7 @@ class TaskTracker:
                 task.status = Status.CONFIRMED
             self._update_owner(task, mention)
             task.set_deadline(mention.deadline or task.deadline or (None if is_taken else earlier_deadline))
-            task.mentions.append(mention)
-            task.utterances.append(mention.utterance)
+            task.add_mention(mention)
         return tasks
 
     def _find_mentioned_tasks(self, mention: Mention, focus: Sequence[Task]) -> list[Task]:

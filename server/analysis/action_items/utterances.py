@@ -33,7 +33,7 @@ class DeadlineMention:
     is_time_allowance: bool = False
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Utterance:
     """The sentence at `index` of the meeting. `symbols` has each token's word, NAME, DATE, or IT for the team."""
 

@@ -1,6 +1,6 @@
 """Finds where the sentences of one speaker's turn end, from punctuation, pauses and the words on both sides."""
 
-from collections.abc import Sequence
+from collections.abc import Container, Sequence
 
 from analysis.linear_model import load_linear_model
 from analysis.text.lexicon import WORD_CLASSES, is_common_word
@@ -10,6 +10,7 @@ from analysis.text.word_lists import DATA_DIRECTORY
 MODEL_PATH = DATA_DIRECTORY / "sentence_end_model.json"
 CONTEXT_LENGTH = 3
 MAX_FRAGMENT_LENGTH = 2
+MAX_SENTENCE_LENGTH = 100
 
 # The probability that the model must reach, by (is_punctuated transcript, is at a segment's end, mark).
 # A position without an entry follows its punctuation.
@@ -23,10 +24,14 @@ MIN_PROBABILITIES = {
 }
 
 
-def find_sentence_ends(tokens: Sequence[Token], *, is_punctuated: bool) -> list[int]:
-    """Return the exclusive end index of each sentence."""
-    ends = [index for index in range(1, len(tokens)) if _is_sentence_start(tokens, index, is_punctuated)]
-    return [*ends, len(tokens)] if tokens else []
+def find_sentence_ends(tokens: Sequence[Token], *, unpunctuated_indexes: Container[int]) -> list[int]:
+    """Return the exclusive end index of each sentence. The model splits the segments in `unpunctuated_indexes`."""
+    ends = [0]
+    for index in range(1, len(tokens)):
+        has_punctuation = tokens[index - 1].segment_index not in unpunctuated_indexes
+        if _is_sentence_start(tokens, index, has_punctuation) or _is_overlong(tokens, ends[-1], index):
+            ends.append(index)
+    return [*ends[1:], len(tokens)] if tokens else []
 
 
 def get_mark(token: Token) -> str:
@@ -77,6 +82,12 @@ def _is_sentence_start(tokens: Sequence[Token], index: int, is_punctuated: bool)
         return False
     features = extract_boundary_features(tokens, index)
     return load_linear_model(MODEL_PATH).predict_probability(features) >= min_probability
+
+
+def _is_overlong(tokens: Sequence[Token], start: int, end: int) -> bool:
+    """Cut a run-on sentence at a comma if possible, since some rules take quadratic time in a sentence's length."""
+    max_length = MAX_SENTENCE_LENGTH if tokens[end - 1].punctuation else 2 * MAX_SENTENCE_LENGTH
+    return end - start >= max_length and not tokens[end].is_clitic
 
 
 def _is_leftover_fragment(tokens: Sequence[Token], index: int) -> bool:

@@ -3,6 +3,8 @@
 import re
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
+from functools import cache
+from itertools import groupby
 
 _WORD = r"[\w'][\w'.-]*"
 _WORD_CLASS = r"<\w+>"
@@ -41,7 +43,8 @@ class TokenPattern:
         return _convert_match(match) if match else None
 
     def search(self, words: Sequence[str]) -> TokenMatch | None:
-        return next(self.finditer(words), None)
+        match = self._regex.search(_join_words(words))
+        return _convert_match(match) if match else None
 
     def finditer(self, words: Sequence[str]) -> Iterator[TokenMatch]:
         return map(_convert_match, self._regex.finditer(_join_words(words)))
@@ -53,9 +56,20 @@ def _translate_element(element: str, word_classes: Mapping[str, frozenset[str]])
     if element == "(":
         return "(?:"
     if re.fullmatch(_WORD_CLASS, element):
-        longest_first = sorted(word_classes[element.strip("<>")], key=lambda phrase: (-len(phrase), phrase))
-        return f"(?:(?:{'|'.join(map(re.escape, longest_first))}) )"
+        return f"(?:{_build_prefix_tree(word_classes[element.strip('<>')])} )"
     return f"(?:{re.escape(element)} )" if re.fullmatch(_WORD, element) else element
+
+
+@cache
+def _build_prefix_tree(phrases: frozenset[str]) -> str:
+    """Return "se(?:nd|t)" for "send" and "set", which is faster than a flat list. The longest phrase wins."""
+    groups = groupby(sorted(phrases - {""}), key=lambda phrase: phrase[0])
+    branches = [
+        re.escape(letter) + _build_prefix_tree(frozenset(phrase[1:] for phrase in group)) for letter, group in groups
+    ]
+    if "" in phrases:
+        branches.append("")
+    return branches[0] if len(branches) == 1 else f"(?:{'|'.join(branches)})"
 
 
 def _join_words(words: Sequence[str]) -> str:

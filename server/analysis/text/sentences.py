@@ -13,6 +13,7 @@ from analysis.types import Segment
 MAX_BACKCHANNEL_LENGTH = 2
 # Punctuated speech has a comma or a question mark about every 10 words.
 MAX_WORDS_PER_MARK = 60
+MIN_RUN_ON_LENGTH = 20
 INNER_MARK_PATTERN = re.compile(r"[,?]")
 
 
@@ -49,11 +50,11 @@ class Sentence:
 
 def build_sentences(segments: Sequence[Segment]) -> list[Sentence]:
     """Return the sentences of `segments` in the order in which they start."""
-    has_punctuation = is_punctuated(segments)
+    unpunctuated_indexes = _find_unpunctuated_indexes(segments)
     sentences = [
         sentence
         for speaker, tokens in group_turns(segments)
-        for sentence in _split_turn(speaker, remove_disfluencies(tokens), has_punctuation or speaker is None)
+        for sentence in _split_turn(speaker, remove_disfluencies(tokens), unpunctuated_indexes)
     ]
     return sorted(sentences, key=lambda sentence: sentence.tokens[0].segment_index)
 
@@ -81,13 +82,27 @@ def group_turns(segments: Sequence[Segment]) -> list[tuple[str | None, list[Toke
     return turns
 
 
+def _find_unpunctuated_indexes(segments: Sequence[Segment]) -> set[int]:
+    """A recogniser can also lose the punctuation of a single long segment. Passages are taken as written."""
+    has_punctuation = is_punctuated(segments)
+    return {
+        index
+        for index, segment in enumerate(segments)
+        if segment.speaker is not None and (not has_punctuation or _is_run_on(segment.text))
+    }
+
+
+def _is_run_on(text: str) -> bool:
+    return text.count(" ") >= MIN_RUN_ON_LENGTH and not any(mark in text for mark in ",.?")
+
+
 def _is_backchannel(tokens: Sequence[Token]) -> bool:
     return len(tokens) <= MAX_BACKCHANNEL_LENGTH and all(token.tag == "UH" for token in tokens)
 
 
-def _split_turn(speaker: str | None, tokens: Sequence[Token], has_punctuation: bool) -> Iterator[Sentence]:
+def _split_turn(speaker: str | None, tokens: Sequence[Token], unpunctuated_indexes: set[int]) -> Iterator[Sentence]:
     start = 0
-    for end in find_sentence_ends(tokens, is_punctuated=has_punctuation):
+    for end in find_sentence_ends(tokens, unpunctuated_indexes=unpunctuated_indexes):
         inner_tokens = (_drop_pause_mark(tokens[index], tokens[index + 1]) for index in range(start, end - 1))
         yield Sentence(speaker, (*inner_tokens, tokens[end - 1]))
         start = end

@@ -10,6 +10,7 @@ MAY = 5
 MONTH_NAME = "month:AMBIGUOUS_MONTH"
 WEEKDAY_NAME = "weekday:AMBIGUOUS_WEEKDAY"
 VERB_OR_NAME_CONTINUATION = "'s|be|have|not|well|also|just|still|as well|or AMBIGUOUS_MONTH not|has|is (back|in|off)"
+MODAL_CONTINUATION = f"{VERB_OR_NAME_CONTINUATION}|(need|take|want|get|cause|make) WORD"
 PART_OF_MONTH = f"({PERIOD_PART}|ORDINAL|NUMBER|WEEKDAY|day|workday|week|weekend|month|half) of"
 
 
@@ -52,13 +53,19 @@ def match_month_with_part(month: int) -> int:
     return month
 
 
+@RULES.register(
+    "MONTH",
+    MONTH_NAME,
+    after=f"({DEADLINE_PREPOSITION}|on|WEEKDAY) the? (ORDINAL|NUMBER)",
+    not_before=MODAL_CONTINUATION,
+)
 @RULES.register("MONTH", MONTH_NAME, after="this|MONTH (or|no|sorry|to)", before="$")
 @RULES.register(
     "MONTH",
     MONTH_NAME,
     after=f"{DEADLINE_PREPOSITION} (end|this)?|in|during|next year?|YEAR|coming|early|middle|late"
     f"|({DATE_INTRODUCTION}|WEEKDAY|AMBIGUOUS_WEEKDAY) the? (ORDINAL|NUMBER)",
-    not_before=f"{VERB_OR_NAME_CONTINUATION}|(need|take|want|get|cause|make) WORD",
+    not_before=MODAL_CONTINUATION,
     is_phrase_final=True,
 )
 def match_month_after_preposition(month: int) -> int:
