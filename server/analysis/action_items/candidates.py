@@ -8,10 +8,12 @@ from analysis.action_items.constructions import (
     DATED_WORK,
     IMPERATIVE,
     OWN_DATED_WORK,
+    PEOPLE,
     Construction,
     SpeechAct,
     VerbForm,
 )
+from analysis.action_items.constructions.fragments import TEAM
 from analysis.action_items.dated_verbs import find_dated_verb
 from analysis.action_items.noun_phrases import find_noun_phrases
 from analysis.action_items.utterances import Utterance
@@ -26,9 +28,11 @@ from analysis.action_items.vocatives import is_object
 from analysis.text import TokenMatch
 
 DIRECT_OBJECT_TAGS = frozenset({"DT", "PRP", "PRP$", "CD", "NN", "NNS", "JJ", NAME})
+OBJECT_LEAD_VERBS = frozenset({"need", "want", "leave"})
 UNMARKED_IMPERATIVE = compile_pattern(
     "<frequent_task_verb> <particle>? (the | a | an | NAME | him | them) _{0,10} DATE"
 )
+PASSIVE_AGENT = compile_pattern(f"<particle>? by (?P<agent> {TEAM} | {PEOPLE})")
 DEPENDENT_STEP = compile_pattern(
     """_ <particle>? <preposition>? (it | them | that | those | him | her | one)
     (<particle> | <preposition> | DATE | $) | let _{1,2} know | (get | come | report | circle) back | see | find out
@@ -100,8 +104,10 @@ def _find_heads(utterance: Utterance, constructions: Sequence[Construction]) -> 
     heads: dict[int, Candidate] = {}
     for construction in constructions:
         for match in construction.pattern.finditer(utterance.symbols):
-            if head := _build_head(utterance, construction, match):
-                heads.setdefault(head.verb_index, head)
+            head = _build_head(utterance, construction, match)
+            # In "I'll need the figures", the verb of "I'll" only introduces the object of an implied verb.
+            if head and heads.setdefault(head.verb_index, head).verb in OBJECT_LEAD_VERBS and construction.implied_verb:
+                heads[head.verb_index] = head
     ordered = sorted(heads.values(), key=lambda head: head.verb_index)
     # In "I'll need you to call", the verb of "I'll" is a part of the next construction.
     return [
@@ -129,6 +135,8 @@ def _build_head(utterance: Utterance, construction: Construction, match: TokenMa
 
 def _is_clause_initial(utterance: Utterance, index: int) -> bool:
     """Without punctuation, a name starts a clause unless it is an object: "to March Ana to send", "ask Ana to send"."""
+    if utterance.symbols[:index][-2:] == ("make", "sure"):
+        return False
     if utterance.symbols[index] == NAME:
         return not is_object(utterance, index)
     return utterance.is_clause_start(index) or utterance.get_symbol(index - 1) == NAME
@@ -177,7 +185,18 @@ def _find_next_verb(head: Candidate, index: int) -> int | None:
 def _complete_phrase(head: Candidate, verb_index: int, end: int) -> Candidate:
     verb = head.verb if verb_index == head.verb_index else get_infinitive(head.utterance.tokens[verb_index].word)
     complement = (*head.complement, *range(verb_index + 1, end))
-    return replace(head, verb_index=verb_index, verb=verb, complement=complement, end=end)
+    candidate = replace(head, verb_index=verb_index, verb=verb, complement=complement, end=end)
+    return _detach_passive_agent(candidate) if head.construction.verb_form is VerbForm.PASSIVE else candidate
+
+
+def _detach_passive_agent(candidate: Candidate) -> Candidate:
+    """Make "Legal" the subject of "the contract has to be reviewed by Legal"."""
+    match = PASSIVE_AGENT.match(candidate.utterance.symbols, candidate.verb_index + 1)
+    if not match:
+        return candidate
+    agent = range(match.groups["agent"].start, match.end)
+    complement = tuple(index for index in candidate.complement if not agent.start - 1 <= index < agent.stop)
+    return replace(candidate, subject=agent, complement=complement)
 
 
 def _is_same_task(first: Sequence[str], second: Sequence[str]) -> bool:

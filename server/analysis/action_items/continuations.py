@@ -15,7 +15,8 @@ from analysis.action_items.meeting import Meeting
 from analysis.action_items.mentions import Mention, Status, Task
 from analysis.action_items.noun_phrases import find_noun_phrases
 from analysis.action_items.references import is_sentence_topic
-from analysis.action_items.utterances import DeadlineMention, Utterance, get_preceding
+from analysis.action_items.responses import Reply, classify_reply
+from analysis.action_items.utterances import DeadlineMention, Utterance, get_preceding, get_reply
 from analysis.action_items.verb_forms import is_work_verb
 from analysis.action_items.vocabulary import NAME, WORDS, compile_pattern
 
@@ -38,6 +39,7 @@ PRO_VERB_PHRASE = compile_pattern(
 
 CAUSATIVE_PRONOUN = compile_pattern("(have | get) (it | them | that | those | one) _ <particle>? $")
 RETRACTION = compile_pattern("oh? (actually no | no (not | wait | sorry | hang on) | wait no | sorry no)")
+RECAP = compile_pattern("<recap_marker>")
 ADDITION = compile_pattern("also | too | as well | (his | her | my | your | their) own")
 
 
@@ -62,9 +64,19 @@ def is_aside(task: Task) -> bool:
     )
 
 
+def list_dated_tasks(focus: Sequence[Task], utterance: Utterance) -> list[Task]:
+    """In "I'll send the link, and you fill in the form, ideally by Friday", the date covers the last owner's tasks."""
+    is_shared = not {"both", "all", "each"}.isdisjoint(utterance.symbols)
+    return [
+        task for task in focus if is_shared or task.utterances[-1] is not utterance or task.owner == focus[-1].owner
+    ]
+
+
 def is_deadline_of_task(meeting: Meeting, task: Task, utterance: Utterance, deadline: DeadlineMention) -> bool:
     """Tell whether a date outside any task's phrase belongs to the task in focus."""
     between = meeting.utterances[task.utterances[-1].index + 1 : utterance.index]
+    if _is_refused_date(meeting, task, utterance):
+        return False
     mention = task.mentions[-1]
     if mention.utterance is utterance and mention.deadline and mention.deadline.due_date:
         return has_correction_marker(utterance) and (
@@ -94,6 +106,12 @@ def is_deadline_of_task(meeting: Meeting, task: Task, utterance: Utterance, dead
         and not between
         and (has_deadline_preposition(deadline) or is_opportunity(utterance, deadline))
     )
+
+
+def _is_refused_date(meeting: Meeting, task: Task, utterance: Utterance) -> bool:
+    """Match "Could you make it Thursday?" "No", which leaves the earlier deadline standing."""
+    reply = get_reply(meeting.utterances, utterance) if task.deadline and utterance.is_question else []
+    return bool(reply) and classify_reply(reply) is Reply.REFUSAL
 
 
 def _is_self_correction(task: Task, utterances: Sequence[Utterance]) -> bool:
@@ -171,6 +189,15 @@ def is_confirmed(meeting: Meeting, task: Task, mention: Mention) -> bool:
     return candidate.states_work and (is_definite or _is_addressed(meeting, mention))
 
 
+def is_clear_request(mention: Mention) -> bool:
+    """Tell whether a mere "Okay" accepts it, as it does "Can you call the bank?" and "So you'll call the bank"."""
+    candidate = mention.candidate
+    if not candidate.construction.is_tentative:
+        return is_work_verb(candidate.verb)
+    is_plain = candidate.verb in WORDS["deliberate_verb"] and candidate.has_direct_object
+    return is_plain and not mention.wording.is_anaphoric
+
+
 def _awaits_acceptance(meeting: Meeting, mention: Mention) -> bool:
     """A request to nobody in particular, such as "Could you move over?", needs a yes, unless it asks for a delivery."""
     return mention.candidate.act is SpeechAct.REQUEST and not (
@@ -180,11 +207,8 @@ def _awaits_acceptance(meeting: Meeting, mention: Mention) -> bool:
 
 def _is_delivery(mention: Mention) -> bool:
     candidate = mention.candidate
-    return not candidate.construction.is_tentative and candidate.verb in WORDS["document_verb"] | {
-        "book",
-        "order",
-        "bring",
-    }
+    is_delivery_verb = candidate.verb in WORDS["document_verb"] | {"book", "order", "bring"}
+    return is_delivery_verb and not candidate.construction.is_tentative
 
 
 def _is_addressed(meeting: Meeting, mention: Mention) -> bool:
@@ -193,8 +217,13 @@ def _is_addressed(meeting: Meeting, mention: Mention) -> bool:
     if candidate.act is SpeechAct.REQUEST and candidate.construction.verb_form is VerbForm.INFINITIVE:
         has_addressee = mention.owner is not None and (candidate.construction is IMPERATIVE or not meeting.is_memo)
         return has_addressee and not mention.wording.is_anaphoric
-    is_activity = candidate.construction.verb_form is VerbForm.GERUND and candidate.verb in WORDS["ownership_verb"]
-    return is_activity and NAME in candidate.subject_symbols
+    is_owned = candidate.verb in WORDS["ownership_verb"] | WORDS["deliberate_verb"]
+    is_recap = candidate.subject_symbols == ("i",) and RECAP.search(mention.utterance.symbols[: candidate.start])
+    return (
+        candidate.construction.verb_form is VerbForm.GERUND
+        and is_owned
+        and bool(NAME in candidate.subject_symbols or is_recap)
+    )
 
 
 def _is_answer(task: Task, mention: Mention) -> bool:

@@ -49,7 +49,7 @@ APPROVAL_TAIL = compile_pattern(
     """('s | is | would be | will be | should be)?
     (fine | okay | ok | good | better | doable | great | perfect | easier | all right | alright | ideal | time enough
     | safer | more? realistic | possible | too (soon | late) | soon enough | enough time | plenty) | works | work
-    | suits | it is | then $ | instead | at the latest | (will | would) do | do $"""
+    | suits | it is | then $ | instead | so (by | before) (then | that) | at the latest | (will | would) do | do $"""
 )
 OPPORTUNITY_LEAD = compile_pattern(
     """((i | he | she) (am | is | will be | would be)
@@ -64,6 +64,7 @@ CORRECTION_MARKER = compile_pattern(
     """actually | sorry | wait | hang on | make (it | that) | i (mean | meant) | second thought | second thoughts
     | instead | ^ no"""
 )
+REPORTED_CLAUSE = compile_pattern("<inquiry_verb> _{1,5} (<subject_pronoun> | it <finite_auxiliary>)")
 NEGATION_LEAD = compile_pattern("(not (do | make | manage | by)? | no way) $")
 
 
@@ -100,7 +101,8 @@ def _refers_to_date(candidate: Candidate, dated_utterance: Utterance) -> bool:
 def _is_due_date_of(utterance: Utterance, deadline: DeadlineMention, stems: frozenset[str]) -> bool:
     """Example: "The grant report is due on the 30th." "I'll write it"."""
     start = deadline.indexes.start
-    lead = DUE_LEAD.search(utterance.symbols[:start])
+    own_lead = ("due",) if deadline.tokens[0].word == "due" else ()
+    lead = DUE_LEAD.search((*utterance.symbols[:start], *own_lead))
     if not lead:
         return False
     has_pronoun = utterance.get_symbol(lead.start - 1) in {"it", "that", "they"} or "object" in lead.groups
@@ -119,12 +121,11 @@ def is_deadline_statement(utterance: Utterance, deadline: DeadlineMention) -> bo
     )
 
 
-def is_destination(utterance: Utterance, token_index: int) -> bool:
-    """Tell whether a token is in the date of "move the delivery to Friday", which is a part of the task."""
-    return any(
-        token_index in deadline.indexes and utterance.get_symbol(deadline.indexes.start - 1) == "to"
-        for deadline in utterance.deadlines
-    )
+def is_part_of_task(candidate: Candidate, deadline: DeadlineMention) -> bool:
+    """Match the date of "move the delivery to Friday" and of "tell them we ship on Friday", which is no deadline."""
+    preceding = candidate.utterance.symbols[candidate.verb_index : deadline.indexes.start]
+    is_reported = deadline.tokens[0].word == "on" and REPORTED_CLAUSE.match(preceding) is not None
+    return is_reported or preceding[-1:] == ("to",)
 
 
 def is_opportunity(utterance: Utterance, deadline: DeadlineMention) -> bool:
@@ -145,8 +146,7 @@ def _find_inner_deadline(candidate: Candidate) -> DeadlineMention | None:
     deadlines = [
         deadline
         for deadline in candidate.utterance.deadlines
-        if candidate.start <= deadline.indexes.start < candidate.end
-        and not is_destination(candidate.utterance, deadline.indexes.start)
+        if candidate.start <= deadline.indexes.start < candidate.end and not is_part_of_task(candidate, deadline)
     ]
     return max(
         deadlines, key=lambda deadline: (bool(deadline.due_date), has_deadline_preposition(deadline)), default=None

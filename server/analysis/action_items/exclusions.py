@@ -9,10 +9,11 @@ from analysis.action_items.due_dates import find_own_deadline
 from analysis.action_items.noun_phrases import is_person_noun
 from analysis.action_items.verb_forms import is_work_verb
 from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
+from analysis.text import get_lemma
 
 NON_TASK_VERB = compile_pattern("(?! <task_phrase> | go back to the <role_noun>) <non_task_verb>")
 NON_TASK_PHRASE = compile_pattern(
-    """(?! take care of | sit down with | (summarise | summarize) the) <non_task_phrase> | tell $ | give (me | us) $
+    """(?! take care of | sit down with) <non_task_phrase> | (tell | see what) $ | give (me | us) $
     | _ (something | anything) else | _ (everything | nothing) $
     | (grab | get | take | find | pull up) (yourself | yourselves)? a _? (chair | seat | plate | cup | drink)
     | _ (it | this | that) (a bit | a little)? (closer | bigger | smaller | louder)"""
@@ -25,6 +26,8 @@ RESCHEDULING = compile_pattern(
 )
 MEETING_TIME = compile_pattern("(?! (for | in) a second (?! <opener> | <subject_pronoun> | $)) <meeting_time>")
 WAIT_REQUEST = compile_pattern("(bear with me | (one | just a | give me a) (moment | second | sec | minute)) _? $")
+MEETING_MOVE = compile_pattern("<meeting_move>")
+MEETING_DAY = compile_pattern("(for? today | this (morning | afternoon) | right now) $")
 HABIT = compile_pattern("<habit_marker>")
 SPECULATION = compile_pattern("<speculation_marker>")
 HEDGE = compile_pattern("<hedge> that? $")
@@ -39,6 +42,7 @@ SUBORDINATOR = compile_pattern(
 PURPOSE = compile_pattern("(?! <opener>) _ so that? _{1,2} (can | could) <padding>* $")
 COORDINATED_DEADLINE = compile_pattern("and <work_verb> _{1,6} DATE")
 NEGATED_INFINITIVE = compile_pattern("(not | never | no need) (need | have | going | want)? to <padding>* $")
+PAST_TIME = compile_pattern("(yesterday | ago | last (week | month | year | night)) $")
 ABSENCE = compile_pattern(
     """take (the | a | some)? _? off $ | take (a | some | annual)? (leave | holiday | vacation)
     | (pick up | collect | get | fetch | drop off) (my | the) (kids | son | daughter | children)
@@ -64,9 +68,24 @@ def is_inside_meeting(candidate: Candidate) -> bool:
     return bool(is_awaited or MEETING_TIME.search(_get_clause_words(candidate)))
 
 
+def is_meeting_move(candidate: Candidate) -> bool:
+    """Example: "I'll walk you through the plan", "Today I'll explain the budget"."""
+    if not MEETING_MOVE.match(candidate.symbols):
+        return False
+    deadline = find_own_deadline(candidate, [candidate])
+    is_later = deadline and deadline.due_date and not MEETING_DAY.match([token.word for token in deadline.tokens])
+    return not is_later or candidate.act is SpeechAct.PLAN
+
+
 def is_absence(candidate: Candidate) -> bool:
-    """Example: "I'm taking Friday off", "I have to run"."""
-    return ABSENCE.match(candidate.symbols) is not None
+    """Example: "I'm taking Friday off", "I have to run", "I'm seeing the dentist on Friday"."""
+    is_appointment = candidate.construction.name == "own_activity" and candidate.verb in {
+        "see",
+        "meet",
+        "attend",
+        "have",
+    }
+    return is_appointment or ABSENCE.match(candidate.symbols) is not None
 
 
 def is_habit(candidate: Candidate) -> bool:
@@ -116,6 +135,8 @@ def is_embedded(candidate: Candidate) -> bool:
         return True
     if candidate.act is SpeechAct.ASSIGNMENT and preceding[-1] in {"to", "with", "for", "from", "of", "the", "a", "if"}:
         return True
+    if preceding[-1] == "what" and "is" in utterance.symbols[candidate.start + 2 : candidate.verb_index + 1]:
+        return False  # "What I'll do is send it"
     is_deadline_question = preceding[-1] == "when" and candidate.act is SpeechAct.REQUEST
     is_inverted = preceding[-1] in {"do", "does", "did"} and utterance.get_tag(candidate.start - 2) != "PRP"
     return (is_inverted or SUBORDINATOR.search(preceding) is not None) and not is_deadline_question
@@ -145,6 +166,8 @@ def is_weak(candidate: Candidate) -> bool:
 
 def is_prediction(candidate: Candidate) -> bool:
     """Example: "The frost will damage the vines on Friday", "The council will probably ask for more"."""
+    if candidate.construction.name == "promised_result":
+        return not _is_own_work(candidate)
     subject = candidate.subject_symbols
     if candidate.act is not SpeechAct.ASSIGNMENT and subject != ("they",):
         return False
@@ -172,7 +195,10 @@ def is_rescheduling(candidate: Candidate) -> bool:
 
 
 def is_past(candidate: Candidate) -> bool:
-    """Example: "Somebody should have told her"."""
+    """Example: "Somebody should have told her", "Tom said he'd fix it last week"."""
+    words = _get_clause_words(candidate)
+    if "would" in words and candidate.act is SpeechAct.ASSIGNMENT and PAST_TIME.search(words):
+        return True
     return candidate.verb == "have" and candidate.utterance.get_tag(candidate.verb_index + 1) in {"VBN", "VBD"}
 
 
@@ -188,6 +214,15 @@ def is_statement(candidate: Candidate) -> bool:
     if utterance.get_tag(candidate.verb_index + 1) in {"DT", "PRP", "PRP$", NAME}:
         return False
     return any(utterance.get_tag(index) in {"VBZ", "VBD", "VBP", "MD"} for index in candidate.complement[:3])
+
+
+def _is_own_work(candidate: Candidate) -> bool:
+    """Tell "The report will be ready on Friday" from "The bypass will be ready in June"."""
+    is_document = any(get_lemma(symbol, "NOUN") in WORDS["document_noun"] for symbol in candidate.symbols)
+    return is_document or (
+        not {"i", "me", "my"}.isdisjoint(candidate.utterance.symbols[: candidate.verb_index])
+        and "it" not in candidate.symbols
+    )
 
 
 def _is_agent(subject: Sequence[str]) -> bool:
@@ -209,6 +244,7 @@ def _get_clause_words(candidate: Candidate, margin: int = 0) -> list[str]:
 EXCLUSIONS = (
     is_state_or_idiom,
     is_inside_meeting,
+    is_meeting_move,
     is_absence,
     is_habit,
     is_hypothetical,

@@ -38,12 +38,12 @@ class Mention:
     @cached_property
     def specificity(self) -> tuple[bool, ...]:
         """Ranks "I'll write the notice" above "Staff need to be told", "I'll do the notice" and "I'll write it"."""
-        wording = self.wording
-        has_own_verb = not self.terms.has_generic_verb and not self.candidate.construction.implied_verb
+        has_stated_verb = not self.candidate.construction.implied_verb
         return (
-            wording.is_complete,
-            not wording.is_anaphoric,
-            has_own_verb,
+            self.wording.is_complete,
+            not self.wording.is_anaphoric and (has_stated_verb or not self.is_unassigned),
+            has_stated_verb and not self.terms.has_generic_verb,
+            not self.wording.is_anaphoric,
             not self.is_unassigned,
             self.candidate.act is not SpeechAct.OFFER,
         )

@@ -14,6 +14,7 @@ NOUN_TAGS = frozenset({"NN", "NNS", "NNP", "NNPS", NAME})
 MODIFIER_TAGS = frozenset({"JJ", "JJR", "JJS", "CD"})
 VERB_MODIFIER_TAGS = frozenset({"VBN", "VBG", "VBD", "VB"})
 PERSON_NOUNS = WORDS["role_noun"] | WORDS["group_noun"]
+NON_NOUNS = WORDS["finite_auxiliary"] | {"coming", "going", "looking", "doing", "getting"}
 ATTACHED_PREPOSITIONS = frozenset({"of", "for", "on", "in", "from", "at"})
 
 
@@ -45,6 +46,8 @@ class NounPhrase:
     def is_abstract(self) -> bool:
         if self.utterance.symbols[self.indexes.start] == "no" and len(self.indexes) == len(self.utterance.tokens):
             return True
+        if self.utterance.symbols[self.indexes.start : self.head_index + 1] == ("the", "minutes"):
+            return False
         return self.lemma in WORDS["abstract_noun"] and self.utterance.get_tag(self.head_index - 1) not in {"NN", NAME}
 
 
@@ -113,7 +116,7 @@ def _is_noun(utterance: Utterance, index: int, start: int) -> bool:
             "been",
         }
         return not is_progressive
-    if tag not in {"VB", "VBG", "VBZ"} or index == start or utterance.symbols[index] in WORDS["finite_auxiliary"]:
+    if tag not in {"VB", "VBG", "VBZ"} or index == start or utterance.symbols[index] in NON_NOUNS:
         return False
     next_symbol = utterance.get_symbol(index + 1)
     is_last = not next_symbol or next_symbol in WORDS["finite_auxiliary"] or _ends_phrase(utterance, index)

@@ -21,15 +21,20 @@ AGREEMENT = compile_pattern(f"{HESITATION} (<agreement> (?! not | you | we) | _{
 REFUSAL = compile_pattern(
     f"{HESITATION} (<refusal> | no ($ | <after_no> | <subject_pronoun> | NAME) (?! is fine | can do | will do))"
 )
+ADMISSION = compile_pattern("<opener>* (not yet | no sorry | sorry no | i forgot)")
 EXCUSE = compile_pattern("<excuse>")
-CANCELLATION = compile_pattern("<cancellation>")
+CANCELLATION = compile_pattern("<cancellation> | (then | case | okay) i will not $ | i will not (then | bother)")
 NEGATED_IMPERATIVE = compile_pattern(
     "(^ | <opener> | NAME) do not (?! let | tell me | get me | ask me | go $) (?= $ | <work_verb> | <subject_pronoun>)"
 )
-COMPLETION = compile_pattern("<completion> (?! start | started | begun)")
+COMPLETION = compile_pattern(
+    "<completion> (?! start | started | begun) | ^ <opener>* (one (second | sec | moment) | (there | here) you go) $"
+)
 
 IT = "(it | that | this | them | those | (that | this) one)"
 OWNER = f"(?P<owner> {PEOPLE} | <team> | me | you (two | both | and NAME+)?)"
+SHORT_ANSWER = compile_pattern(f"^ <opener>* (?P<owner> i | {PEOPLE}) (am | is | are | do) DATE* $")
+# Keyed by example.
 HANDOVERS = {
     "Leave it with me.": compile_pattern(
         f"(leave | give | hand | pass | assign | reassign) {IT} over? (with | to) {OWNER}"
@@ -45,10 +50,14 @@ HANDOVERS = {
     "Tom instead of Ana.": compile_pattern(
         f"(?P<owner> {PEOPLE}) (instead of | in place of | rather than) (NAME | me)"
     ),
+    "Make that Tom.": compile_pattern(
+        f"(make (it | that) | ^ <opener>* (?= NAME+ (then | instead) $)) (?P<owner> {PEOPLE}) (then | instead)? $"
+    ),
     "Put me down for that.": compile_pattern(f"(put | sign | count) {OWNER} (down | up | in)"),
     "I can.": compile_pattern(
-        f"""^ <opener>* (?P<owner> i | {PEOPLE}) (can | will | could | do it | volunteer | am happy to | do not mind)
-        (<tail> | DATE)* $"""
+        f"""^ (<opener> | i suppose | i guess)* (?P<owner> i | {PEOPLE})
+        (can | will | could | it is | ('s | has) (offered | volunteered) | do it | volunteer | am happy to
+        | do not mind) (<tail> | DATE)* $"""
     ),
     "Ana's on it.": compile_pattern(
         f"""(?P<owner> i | {PEOPLE} | <team>) ((am | is | 's | are) on | (have | has | 's) got) {IT}
@@ -91,9 +100,9 @@ def classify_reply(reply: Sequence[Utterance]) -> Reply:
     return Reply.REFUSAL if REFUSAL.match(opening[-1]) or EXCUSE.search(opening[-1]) else Reply.OTHER
 
 
-def find_handover(utterance: Utterance) -> range | None:
-    """Return the token indexes of whoever takes the task being discussed. HANDOVERS is keyed by example."""
-    for pattern in HANDOVERS.values():
+def find_handover(utterance: Utterance, *, is_asked: bool) -> range | None:
+    """Return the token indexes of whoever takes the task being discussed. `is_asked`: someone has asked for a taker."""
+    for pattern in [*HANDOVERS.values(), *([SHORT_ANSWER] if is_asked else [])]:
         if match := pattern.search(utterance.symbols):
             return range(match.groups["owner"].start, match.groups["owner"].stop)
     return None
@@ -115,5 +124,10 @@ def find_cancellation(utterance: Utterance) -> Cancellation | None:
 
 
 def is_completion_report(utterance: Utterance) -> bool:
-    """Example: "I already did that"."""
+    """Example: "I already did that", or "Sure, one second" for work that is done on the spot."""
     return COMPLETION.search(utterance.symbols) is not None
+
+
+def is_admission(utterance: Utterance) -> bool:
+    """Example: "Not yet" or "No, sorry", after "Did you call the bank?"."""
+    return ADMISSION.match(utterance.symbols) is not None

@@ -52,7 +52,7 @@ REFERENTS = {
     **dict.fromkeys(["him", "her"], Referent.PERSON),
 }
 VERBS_BEFORE_ANTECEDENT = {
-    **dict.fromkeys(["do", "take", "have", "get on", "get on to", "get onto"], "take care of"),
+    **dict.fromkeys(["do", "take", "have", "own", "get on", "get on to", "get onto"], "take care of"),
     **dict.fromkeys(["look", "have a look", "take a look"], "look at"),
     **dict.fromkeys(["swing", "swing by"], "drop off"),
     **{verb: f"{verb} about" for verb in ("find out", "ask", "ask around", "think")},
@@ -160,7 +160,7 @@ def add_topic(utterances: Sequence[Utterance], candidate: Candidate, tokens: lis
 def _write_definite(phrase: NounPhrase) -> list[Token]:
     """Write "a leak" or "those leaks" with "the", as a later mention would."""
     tokens = copy_tokens(phrase.utterance, phrase.indexes)
-    if tokens[0].word in {NAME, "his", "her", "their"}:
+    if tokens[0].word in {NAME, "his", "her", "their", "more"}:
         return tokens
     return [*tokenize("the"), *(tokens[1:] if tokens[0].tag in {"DT", "PRP$"} else tokens)]
 

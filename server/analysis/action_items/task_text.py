@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from analysis.action_items.candidates import Candidate
 from analysis.action_items.constructions import SpeechAct, VerbForm
-from analysis.action_items.due_dates import is_destination
+from analysis.action_items.due_dates import is_part_of_task
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.noun_phrases import NOUN_TAGS, NounPhrase
 from analysis.action_items.task_objects import (
@@ -18,7 +18,7 @@ from analysis.action_items.task_objects import (
     resolve_modifier,
 )
 from analysis.action_items.utterances import get_previous_speaker
-from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
+from analysis.action_items.vocabulary import NAME, WORDS, compile_pattern
 from analysis.text import Token, capitalize_first, get_lemma, join_tokens, tokenize
 
 MIN_WORD_COUNT = 3
@@ -27,6 +27,8 @@ MIN_SHORTENED_WORD_COUNT = 5
 
 TAIL = compile_pattern("<tail>+ $")
 DANGLING_WORDS = compile_pattern("(for | of | with | about | from | at | as | that | what | which | how | is)+ $")
+COLLOQUIAL_SEND = compile_pattern("(shoot | flick | fire | ping | drop) (me | you | us | NAME+) (a | an | the | those)")
+RETURN_CALL = compile_pattern("(call | ring | phone) you")
 HANDOVER_TAIL = compile_pattern("(with | to | on)? (me | you | mine | yours) $")
 GERUND_LEAD = compile_pattern(
     """(take care of | see (about | to) | handle | take on | start)
@@ -42,6 +44,7 @@ VERBS_BY_STATE = {
     "up": "put up",
     "out": "send out",
     "over": "send",
+    "in": "submit",
     "back": "return",
 }
 
@@ -62,26 +65,23 @@ def write_task_text(meeting: Meeting, candidate: Candidate) -> TaskText:
     gap = find_object_gap(tokens)
     antecedent = find_gap_antecedent(meeting.utterances, candidate, tokens, gap) if gap else None
     is_anaphoric = gap is not None and not has_second_object(tokens, gap)
+    is_complete = not is_anaphoric or antecedent is not None or RETURN_CALL.match(candidate.symbols) is not None
     if gap and antecedent and (antecedent.head == NAME or antecedent.head not in get_words(tokens[1:])):
         tokens = fill_gap(tokens, gap, antecedent)
     tokens = add_topic(meeting.utterances, candidate, resolve_modifier(meeting.utterances, candidate, tokens))
     tokens = _replace_determiners(_replace_participants(meeting, candidate, tokens))
-    text = join_tokens(_remove_dangling_words(_shorten(_rewrite_causative(_remove_tail(tokens))))).rstrip(",.;:?!-–—… ")
-    return TaskText(
-        capitalize_first(_remove_unpaired_marks(text)),
-        is_anaphoric,
-        not is_anaphoric or antecedent is not None,
-        antecedent,
-    )
+    tokens = _remove_dangling_words(_shorten(_rewrite_causative(_remove_tail(tokens))))
+    text = _remove_unpaired_marks(join_tokens(tokens).rstrip(",.;:?!-–—… "))
+    return TaskText(capitalize_first(text), is_anaphoric, is_complete, antecedent)
 
 
 def _read_phrase(candidate: Candidate) -> list[Token]:
     """Return the verb's infinitive and its complement, without the deadline."""
     utterance = candidate.utterance
-    indexes = [
-        index for index in candidate.complement if utterance.symbols[index] != DATE or is_destination(utterance, index)
-    ]
-    tokens = _remove_tail([*tokenize(candidate.verb), *copy_tokens(utterance, indexes)])
+    deadlines = [deadline for deadline in utterance.deadlines if not is_part_of_task(candidate, deadline)]
+    indexes = [index for index in candidate.complement if not any(index in deadline.indexes for deadline in deadlines)]
+    verb = "send" if COLLOQUIAL_SEND.match(candidate.symbols) else candidate.verb
+    tokens = _remove_tail([*tokenize(verb), *copy_tokens(utterance, indexes)])
     handover = HANDOVER_TAIL.search(get_words(tokens)) if candidate.construction.implied_verb == "handle" else None
     return _rewrite_gerunds(candidate, tokens[: handover.start] if handover else tokens)
 

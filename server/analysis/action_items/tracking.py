@@ -7,9 +7,11 @@ from analysis.action_items.continuations import (
     continues_task,
     is_additional,
     is_aside,
+    is_clear_request,
     is_confirmed,
     is_deadline_of_task,
     is_in_focus,
+    list_dated_tasks,
 )
 from analysis.action_items.due_dates import find_earlier_deadline
 from analysis.action_items.matching import find_same_task, get_term_stems
@@ -21,6 +23,7 @@ from analysis.action_items.responses import (
     classify_reply,
     find_cancellation,
     find_handover,
+    is_admission,
     is_completion_report,
 )
 from analysis.action_items.revisions import can_revise, find_referenced_task, find_revisions
@@ -127,6 +130,9 @@ class TaskTracker:
                 self._answer_request(task, utterance, answer)
             elif mention.candidate.act in {SpeechAct.OFFER, SpeechAct.NEED}:
                 self._answer_proposal(task, utterance, answer)
+            elif mention.is_unassigned and mention.utterance.is_question and is_admission(utterance):
+                task.status = Status.DECLINED
+                task.utterances.append(utterance)
 
     def _answer_request(self, task: Task, utterance: Utterance, answer: Reply) -> None:
         request = task.mentions[-1]
@@ -136,8 +142,7 @@ class TaskTracker:
                 task.status, task.owner = Status.DECLINED, None
         elif not request.owner and (not task.owner or answer is Reply.COMMITMENT):
             task.set_owner(get_speaker_owner(self.meeting, utterance.speaker))
-        is_clear_request = not request.candidate.construction.is_tentative and is_work_verb(request.candidate.verb)
-        if answer is Reply.COMMITMENT or (answer is Reply.AGREEMENT and is_clear_request):
+        if answer is Reply.COMMITMENT or (answer is Reply.AGREEMENT and is_clear_request(request)):
             task.status = Status.CONFIRMED
         if answer is not Reply.OTHER:
             task.utterances.append(utterance)
@@ -155,7 +160,8 @@ class TaskTracker:
             task.set_owner(get_speaker_owner(self.meeting, utterance.speaker))
 
     def _apply_handover(self, utterance: Utterance) -> None:
-        indexes = find_handover(utterance) if self.focus else None
+        is_asked = any(task.mentions[-1].is_unassigned and task.utterances[-1].is_question for task in self.focus)
+        indexes = find_handover(utterance, is_asked=is_asked) if self.focus else None
         owner = resolve_subject(self.meeting, utterance, indexes) if indexes else None
         for task in self.focus if owner else []:
             task.set_owner(owner)
@@ -208,11 +214,11 @@ class TaskTracker:
 
     def _apply_deadline(self, utterance: Utterance, deadline: DeadlineMention) -> None:
         """Apply a date that stands outside any task's phrase: "By Thursday. No, make it Wednesday"."""
-        for task in self.focus:
+        for task in list_dated_tasks(self.focus, utterance):
             if not is_deadline_of_task(self.meeting, task, utterance, deadline):
                 continue
             mention = task.mentions[-1]
-            if task.status is Status.DECLINED and mention.candidate.act is SpeechAct.REQUEST:
+            if task.status is Status.DECLINED and mention.candidate.act in {SpeechAct.REQUEST, SpeechAct.OMISSION}:
                 # "Not by Friday. Monday works." accepts the request with another date.
                 task.set_owner(mention.owner or get_speaker_owner(self.meeting, task.utterances[-1].speaker))
                 task.status = Status.CONFIRMED

@@ -18,6 +18,8 @@ CLAUSE_BREAK = compile_pattern(
 VERB_FOLLOWER = compile_pattern(
     "that | up | out | (down | off | over | back) (the | a | an) | and <work_verb> (the | a | an)"
 )
+ADDRESSED_COMMAND = compile_pattern("NAME (work | liaise | coordinate | sync | meet | deal) (with | on)")
+DATED_CLAUSE = compile_pattern("DATE+ (<subject_pronoun> | you | NAME)")
 CONJUNCTION = compile_pattern("(and | then | plus) <padding>*")
 CONDITION = compile_pattern("if | when | where | which | who | (before | after | as) (<subject_pronoun> | you | it)")
 PRONOUN_CLAUSE = compile_pattern(
@@ -81,6 +83,8 @@ def starts_command(utterance: Utterance, index: int) -> bool:
     """At the start of a clause, a deadline also shows a verb: "Issue demand letters by Friday"."""
     if is_imperative_verb(utterance, index):
         return True
+    if index > 0 and utterance.tokens[index - 1].punctuation and ADDRESSED_COMMAND.match(utterance.symbols, index - 1):
+        return True
     deadline = next((deadline for deadline in utterance.deadlines if deadline.indexes.start > index + 1), None)
     if not deadline or utterance.symbols[index] not in WORDS["work_verb"] or utterance.tokens[index].punctuation:
         return False
@@ -124,7 +128,7 @@ def _opens_embedded_clause(utterance: Utterance, verb_index: int, index: int) ->
 def _is_phrase_end(utterance: Utterance, verb_index: int, index: int) -> bool:
     symbols = utterance.symbols
     if CLAUSE_BREAK.match(symbols, index) or CONDITION.match(symbols, index):
-        return True
+        return symbols[index - 1] != "let"
     if symbols[index] in {"and", "or", "then", "plus"}:
         has_object = index > verb_index + 1
         is_new_task = has_object and find_coordinated_verb(utterance, index) is not None
@@ -132,6 +136,7 @@ def _is_phrase_end(utterance: Utterance, verb_index: int, index: int) -> bool:
         return (
             is_new_task
             or starts_clause(utterance, index + 1)
+            or DATED_CLAUSE.match(symbols, index + 1) is not None
             or (is_set_off and not _is_in_list(utterance, verb_index, index))
         )
     if (

@@ -104,7 +104,7 @@ def _remove_repeats(tokens: Sequence[Token]) -> list[Token]:
         for length in range(1, min(MAX_PHRASE_LENGTH, len(words) // 2) + 1):
             first_copy = slice(-2 * length, -length)
             if words[-length - 1] == token.word and words[first_copy] == words[-length:]:
-                if _is_accidental_repeat(kept[first_copy]):
+                if _is_accidental_repeat(kept[first_copy]) and not (length == 1 and _is_address(kept[-2], token)):
                     del kept[first_copy], words[first_copy]
                 break
     return kept
@@ -113,6 +113,14 @@ def _remove_repeats(tokens: Sequence[Token]) -> list[Token]:
 def _is_accidental_repeat(first_copy: Sequence[Token]) -> bool:
     """Reject "twenty twenty" and a repeat across sentences, as in "Send it. It is late"."""
     return not any(token.tag == "CD" or token.punctuation.strip(", -") for token in first_copy)
+
+
+def _is_address(token: Token, next_token: Token) -> bool:
+    """Match the name in "Will, will you" and "Mark, mark the boxes"."""
+    can_be_name = (
+        token.word in {"will", "may"} or token.word not in WORD_CLASSES["stop_word"] | WORD_CLASSES["interjection"]
+    )
+    return can_be_name and token.punctuation == "," and token.text.istitle() and next_token.text.islower()
 
 
 def _remove_restarts(tokens: Sequence[Token]) -> list[Token]:

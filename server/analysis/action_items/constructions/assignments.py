@@ -1,6 +1,7 @@
 """Constructions that give a task to a third party."""
 
 from analysis.action_items.constructions.fragments import (
+    BE,
     DESCRIBED_PARTY,
     FUTURE,
     OBLIGATION,
@@ -43,6 +44,13 @@ def define_third_party_promise() -> Construction:
     return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern))
 
 
+def define_reported_agreement() -> Construction:
+    """Example: "We agreed that Ana would draft the policy"."""
+    pattern = f"""(agreed | decided | resolved) that? (?P<subject> i | {TEAM} | {PEOPLE})
+        (would | should | (is | are) to | (?= <work_verb> (the | a | an | to)))"""
+    return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern))
+
+
 def define_appointment() -> Construction:
     """Example: "The clerk is directed to publish the notice"."""
     pattern = f"""{THIRD_PARTY} ((is | are | 's | was | (has | have | 's) been) <padding>* <appointed> to
@@ -72,7 +80,7 @@ def define_described_party() -> Construction:
 
 def define_third_party_option() -> Construction:
     """Example: "Desmond can write the letters tomorrow"."""
-    pattern = f"{THIRD_PARTY} (can | should)"
+    pattern = f"{THIRD_PARTY} (can | could | should)"
     return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern), is_tentative=True)
 
 
@@ -84,7 +92,7 @@ def define_third_party_question() -> Construction:
 
 def define_third_party_future_activity() -> Construction:
     """Example: "Ana will be drafting the agenda"."""
-    pattern = f"{THIRD_PARTY} {FUTURE} <padding>* be"
+    pattern = f"{THIRD_PARTY} ({FUTURE} | {BE} <appointed> to) <padding>* be"
     return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern), VerbForm.GERUND)
 
 
@@ -124,6 +132,7 @@ DEFINITIONS = (
     define_action_label,
     define_third_party_future,
     define_third_party_promise,
+    define_reported_agreement,
     define_appointment,
     define_allotted_duty,
     define_delegation,

@@ -5,6 +5,14 @@ from analysis.action_items.constructions.types import Construction, SpeechAct, V
 from analysis.action_items.vocabulary import compile_pattern
 
 
+def define_future_perfect() -> Construction:
+    """Example: "By Friday I'll have updated the tracker"."""
+    pattern = "(?P<subject> i) will have"
+    return Construction(
+        SpeechAct.COMMITMENT, compile_pattern(pattern), VerbForm.PARTICIPLE, is_tentative=True, needs_deadline=True
+    )
+
+
 def define_commitment() -> Construction:
     """Example: "I'll send the report"."""
     pattern = f"""(?P<subject> i) <padding>* ({FUTURE} | (promise | volunteer | commit | agree) to
@@ -15,10 +23,10 @@ def define_commitment() -> Construction:
 
 def define_own_duty() -> Construction:
     """Example: "I need to organise a pest inspection"."""
-    pattern = f"""(?P<subject> i) do? <padding>* {OBLIGATION} (do is to?)? | remind me to
+    pattern = f"""(?P<subject> i) do? <padding>* {OBLIGATION} | (remind me | do not let me forget | make a note) to
         | (note | reminder) to (self | myself) to?
-        | my (action | job | task | next step | plan | homework) item? is to | it is my (job | turn) to
-        | i? must not forget to"""
+        | my (action | job | task | next step | plan | homework) item? is to | (my | ^) plan for? DATE+ is to
+        | it is my (job | turn) to | i? must not forget to"""
     return Construction(SpeechAct.COMMITMENT, compile_pattern(pattern))
 
 
@@ -62,7 +70,8 @@ def define_reported_promise() -> Construction:
 def define_offer() -> Construction:
     """Example: "I can print the flyers tomorrow"."""
     pattern = """(?P<subject> i) (can | could | should | ought to | (am | would be) (happy | glad) to | would like to
-        | want to | (may | might) as well) | ^ <opener>* happy to | let me | why do not i | how about i"""
+        | want to | (may | might) as well) | ^ <opener>* happy to | let me
+        | i (was thinking | thought | figured) i would | why do not i | how about i"""
     return Construction(SpeechAct.OFFER, compile_pattern(pattern), is_tentative=True)
 
 
@@ -93,7 +102,21 @@ def define_own_dated_work() -> Construction:
     )
 
 
+def define_promised_result() -> Construction:
+    """Example: "The report will be ready on Friday"."""
+    pattern = "(will | should) <padding>* be (?= ready | done | finished)"
+    return Construction(
+        SpeechAct.COMMITMENT,
+        compile_pattern(pattern),
+        VerbForm.PASSIVE,
+        is_tentative=True,
+        needs_deadline=True,
+        implied_verb="finish",
+    )
+
+
 DEFINITIONS = (
+    define_future_perfect,
     define_commitment,
     define_own_duty,
     define_commitment_without_subject,
@@ -106,4 +129,5 @@ DEFINITIONS = (
     define_offer_question,
     define_own_present,
     define_activity_without_subject,
+    define_promised_result,
 )

@@ -5,7 +5,8 @@ MODIFIER = """((?! <finite_auxiliary> | <preposition> | <subject_pronoun> | NAME
     | and | you | it | that | this | the | a | an) _)"""
 TEAM = f"""((the | our | my | their | your | NAME 's) {MODIFIER}{{0,2}}
     (<group_noun> | <role_noun>) | (night | day | morning | evening) <group_noun> | <team> <group_noun>?)"""
-DESCRIBED_PARTY = f"((the | our) {MODIFIER}{{1,3}} | ^ (?! <opener> | <everyone> | who | what | there) {MODIFIER})"
+DESCRIBED_PARTY = f"""((the | our) ((?! NAME) {MODIFIER}){{1,3}}
+    | ^ (?! <opener> | <everyone> | who | what | there) {MODIFIER})"""
 AFFILIATION = f"((from | in | at) the? {MODIFIER}{{1,2}}?)"
 THIRD_PARTY = f"(?P<subject> {TEAM} (and {TEAM})? | {PEOPLE} | <everyone> | he | she) {AFFILIATION}??"
 BE = "(am | is | are | 's)"

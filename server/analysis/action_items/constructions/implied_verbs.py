@@ -24,6 +24,14 @@ def define_owed_object() -> Construction:
     )
 
 
+def define_shared_debt() -> Construction:
+    """Example: "We owe the client a proposal by Friday"."""
+    pattern = "we <padding>* owe"
+    return Construction(
+        SpeechAct.NEED, compile_pattern(pattern), VerbForm.ABSENT, is_tentative=True, implied_verb="send"
+    )
+
+
 def define_responsibility() -> Construction:
     """Example: "Ana is in charge of the raffle prizes"."""
     pattern = f"""(?P<subject> i | you | {TEAM} | {PEOPLE}) (am | is | are | 's | will be)
@@ -35,6 +43,12 @@ def define_claimed_object() -> Construction:
     """Example: "Leave the raffle prizes with me"."""
     pattern = "leave (?= _{1,6} (with | to) (?P<subject> me))"
     return Construction(SpeechAct.COMMITMENT, compile_pattern(pattern), VerbForm.ABSENT, implied_verb="handle")
+
+
+def define_entrusted_object() -> Construction:
+    """Example: "Tom, can I leave the catering with you?"."""
+    pattern = "((can | could | may) i | i will) leave (?= _{1,6} (with | to) you)"
+    return Construction(SpeechAct.REQUEST, compile_pattern(pattern), VerbForm.ABSENT, implied_verb="handle")
 
 
 def define_sign_up() -> Construction:
@@ -62,8 +76,10 @@ def define_needed_object() -> Construction:
 DEFINITIONS = (
     define_requested_object,
     define_owed_object,
+    define_shared_debt,
     define_responsibility,
     define_claimed_object,
+    define_entrusted_object,
     define_sign_up,
     define_owned_object,
     define_needed_object,

@@ -1,20 +1,20 @@
 """Constructions that state the work or its result rather than who does it."""
 
-from analysis.action_items.constructions.fragments import FUTURE, OBLIGATION, WANT
+from analysis.action_items.constructions.fragments import AFFILIATION, FUTURE, OBLIGATION, WANT
 from analysis.action_items.constructions.types import Construction, SpeechAct, VerbForm
 from analysis.action_items.vocabulary import compile_pattern
 
 
 def define_shared_need() -> Construction:
     """Example: "We need to raise the threshold"."""
-    pattern = f"""(we | <someone>) (do | will | (are | is | 's) going to)? <padding>* {OBLIGATION} (do is to?)?"""
+    pattern = f"""(we | <someone> {AFFILIATION}?) (do | will | (are | is | 's) going to)? <padding>* {OBLIGATION}"""
     return Construction(SpeechAct.NEED, compile_pattern(pattern))
 
 
 def define_proposal() -> Construction:
     """Example: "We should update the price list this week"."""
     pattern = """(we | <someone>) <padding>* (should | ought to) | (can | could) we
-        | (next step | action | action item | plan | priority | that is left) is to | we must not forget to"""
+        | (next step | action | action item | plan | priority | (that is | thing) left) is to | we must not forget to"""
     return Construction(SpeechAct.NEED, compile_pattern(pattern), is_tentative=True)
 
 
@@ -39,7 +39,7 @@ def define_outgoing_object() -> Construction:
 
 def define_scheduled_dispatch() -> Construction:
     """Example: "The draft goes to the lawyer by Friday"."""
-    pattern = "(will | is going to)? (?= (go | goes) (out | off | to))"
+    pattern = "(will | is going to)? (?= (go | goes) (out | off)? to)"
     return Construction(
         SpeechAct.NEED,
         compile_pattern(pattern),
@@ -47,6 +47,14 @@ def define_scheduled_dispatch() -> Construction:
         is_tentative=True,
         needs_deadline=True,
         implied_verb="send",
+    )
+
+
+def define_passive_future() -> Construction:
+    """Example: "The invoice will be sent tomorrow"."""
+    pattern = f"{FUTURE} <padding>* be (?= <delivery_participle>)"
+    return Construction(
+        SpeechAct.NEED, compile_pattern(pattern), VerbForm.PASSIVE, is_tentative=True, needs_deadline=True
     )
 
 
@@ -80,6 +88,7 @@ DEFINITIONS = (
     define_passive_need,
     define_outgoing_object,
     define_scheduled_dispatch,
+    define_passive_future,
     define_passive_plan,
     define_requested_result,
     define_needed_result,

@@ -30,4 +30,23 @@ def define_status_question() -> Construction:
     return Construction(SpeechAct.OMISSION, compile_pattern(pattern), VerbForm.PERFECT_PASSIVE, is_tentative=True)
 
 
-DEFINITIONS = (define_unfinished_work, define_neglected_object, define_forgotten_work, define_status_question)
+def define_wished_work() -> Construction:
+    """Example: "It would be good if someone checked the gutters. I'll do it"."""
+    pattern = "(be (good | great | helpful | nice | useful) if | it is (about | high)? time) (we | <someone>)"
+    return Construction(SpeechAct.OMISSION, compile_pattern(pattern), VerbForm.PARTICIPLE, is_tentative=True)
+
+
+def define_open_proposal() -> Construction:
+    """Example: "Should we order more chairs? I'll do it"."""
+    pattern = "(should | shall) we | do we (need | have | want) to | we could"
+    return Construction(SpeechAct.OMISSION, compile_pattern(pattern), is_tentative=True)
+
+
+DEFINITIONS = (
+    define_unfinished_work,
+    define_neglected_object,
+    define_forgotten_work,
+    define_status_question,
+    define_wished_work,
+    define_open_proposal,
+)

@@ -15,8 +15,8 @@ def define_indirect_request() -> Construction:
     """Example: "Any chance you could review the contract?"."""
     pattern = f"""(if | any chance | something | (do you)? (think | reckon) | hoping | any way | maybe | perhaps
         | do not suppose) {ADDRESSEE} (could | can | would)
-        | (how about | why do not | (i will | i would) ask that | i (suggest | request) that? | see that) you
-        | you (could | would) not (?= _+ (could | would) you)"""
+        | (how about | why do not | (i will | i would) ask that | i (suggest | request | recommend) that? | see that)
+        you | you (could | would) not (?= _+ (could | would) you)"""
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern))
 
 
@@ -50,9 +50,15 @@ def define_intention_question() -> Construction:
 
 def define_mind_request() -> Construction:
     """Example: "Would you mind reviewing the contract?"."""
-    pattern = f"""(would | do | are) {ADDRESSEE} (mind | okay with? | be? (up for | open to) | fancy)
-        | (^ | NAME) you? (mind | fancy)"""
+    pattern = f"""(would | do | are) {ADDRESSEE} (mind | (okay | happy | all right | alright) with?
+        | be? (up for | open to) | fancy) | (^ | NAME) you? (mind | fancy)"""
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern), VerbForm.GERUND)
+
+
+def define_wishful_request() -> Construction:
+    """Example: "I'd appreciate it if you sent the invoice"."""
+    pattern = f"(appreciate it | be (good | great | grateful | helpful | nice | useful) | help) if {ADDRESSEE}"
+    return Construction(SpeechAct.REQUEST, compile_pattern(pattern), VerbForm.PARTICIPLE)
 
 
 def define_stated_request() -> Construction:
@@ -74,7 +80,7 @@ def define_stated_duty() -> Construction:
 def define_stated_future() -> Construction:
     """Example: "Murugan, you send the samples by Wednesday"."""
     pattern = f"""(?P<subject> you (two | both | and NAME+)? | the two of you)
-        ({FUTURE} | should | can | are to | get to | (want | okay | good | happy | able) to)?
+        ({FUTURE} | should | can | might want to | are to | get to | (want | okay | good | happy | able) to)?
         (?! <padding>* (have | get | go | look | sound))"""
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern), is_tentative=True, is_clause_initial=True)
 
@@ -128,6 +134,7 @@ DEFINITIONS = (
     define_duration_question,
     define_intention_question,
     define_mind_request,
+    define_wishful_request,
     define_stated_request,
     define_stated_duty,
     define_stated_future,
