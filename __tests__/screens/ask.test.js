@@ -72,6 +72,14 @@ test('a citation opens the transcript at its segment', async () => {
   );
 });
 
+test('each item of a listed answer has its own line', async () => {
+  await renderHistory([
+    {...MEETING_ANSWERS[0], answer: '• Move the launch.\n• Keep the budget.'},
+  ]);
+
+  expect(screen.getByText('Keep the budget.')).toBeOnTheScreen();
+});
+
 test('a question without support is answered from the catalog', async () => {
   await renderHistory([{...MEETING_ANSWERS[1], answer: ''}]);
 

@@ -11,7 +11,7 @@ const REPORT = 'Send the report to the board';
 
 const renderTasks = state => renderSample('/tasks', state);
 const listTaskTexts = () =>
-  screen.queryAllByRole('checkbox').map(({props}) => props['aria-label']);
+  screen.queryAllByRole('checkbox').map(({props}) => props.accessibilityLabel);
 const listGroupLabels = () =>
   screen.getAllByText(/ · \d$/).map(({props}) => props.children);
 

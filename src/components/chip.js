@@ -24,6 +24,7 @@ export default function Chip({
         <Text
           variant="captionStrong"
           color={foreground}
+          numberOfLines={1}
           maxFontSizeMultiplier={1.6}
           style={styles.label}>
           {label}

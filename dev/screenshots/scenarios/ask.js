@@ -13,6 +13,21 @@ export default {
   'ask-empty-document': {...SAMPLE_DEVICE, path: '/briefs/lease?tab=ask'},
   'ask-answering': {...ANSWERED, runs: [buildMeetingRun('ask', REQUEST)]},
   'ask-cited-answer': ANSWERED,
+  'ask-listed-answer': {
+    ...ASK,
+    briefs: [
+      buildMeeting({
+        answers: [
+          {
+            ...MEETING_ANSWERS[0],
+            question: 'What was decided?',
+            answer:
+              '• Move the launch to 22 March so that the pricing test can finish.\n• Keep the budget at $18,000.',
+          },
+        ],
+      }),
+    ],
+  },
   'ask-not-covered': {
     ...ASK,
     briefs: [buildMeeting({answers: MEETING_ANSWERS})],

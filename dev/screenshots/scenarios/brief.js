@@ -115,7 +115,10 @@ export default {
     interact: ({pressControl, t}) => pressControl(t('share.title')),
   },
   'brief-change-language': selectMenuItem('brief.changeLanguage'),
-  'brief-change-date': selectMenuItem('brief.changeDate'),
+  'brief-change-date': {
+    ...selectMenuItem('brief.changeDate'),
+    briefs: [buildMeeting({sessions: buildMeeting().sessions.slice(1)})],
+  },
   'brief-rename': selectMenuItem('common.rename'),
   'brief-delete': selectMenuItem('common.delete'),
   'brief-split': selectMenuItem('brief.split'),

@@ -1,5 +1,6 @@
 import {buildTask} from '../../../test/records';
 import {buildMeetingRun, SAMPLE_DEVICE} from '../../../test/samples';
+import {buildMeeting} from '../../../test/samples/meeting';
 
 const [REPORT_TASK, ...OTHER_TASKS] = SAMPLE_DEVICE.tasks;
 const MANUAL_TASK = {briefId: null, source: 'manual', deadlineExpression: null};
@@ -52,6 +53,30 @@ export default {
     interact: ({pressControl, t}) => pressControl(t('tasks.groups.done')),
   },
   'tasks-groups': TASK_LIST,
+  'tasks-long-text': {
+    ...TASK_LIST,
+    briefs: [
+      buildMeeting(
+        {title: 'Quarterly review of customer onboarding and support costs'},
+        {name: null},
+      ),
+    ],
+    tasks: [
+      {
+        ...REPORT_TASK,
+        text: 'Send the report on onboarding and support costs to the board and to both auditors',
+        owner: 'Maximiliane Oberhauser and Konstantinos Papadopoulos',
+        ownerSpeakerId: null,
+      },
+      buildTask({
+        briefId: 'launch',
+        owner: null,
+        dueDate: null,
+        deadlineExpression: null,
+      }),
+      OTHER_TASKS[0],
+    ],
+  },
   'tasks-owner-filter': {
     ...TASK_LIST,
     interact: ({pressControl, t}) => pressControl(t('tasks.mine')),

@@ -85,6 +85,7 @@ export default observer(function TaskCell({task, showsBrief}) {
     ? 'neutral'
     : DUE_TONES[getDueGroupName(task.dueDate, today)];
   const brief = showsBrief ? briefs.getBrief(task.briefId) : null;
+  const hasDetails = Boolean(owner || dueLabel);
   // Controls cannot nest, so the text and the details beside the link are two that act as one.
   const pressProps = {
     onPress: () => openTask(task.id),
@@ -118,20 +119,25 @@ export default observer(function TaskCell({task, showsBrief}) {
                 {task.text}
               </Text>
             </Touchable>
-            {(owner || dueLabel || brief) && (
+            {(hasDetails || brief) && (
               <View style={styles.footer}>
-                <Touchable
-                  aria-hidden
-                  tabIndex={-1}
-                  style={[styles.details, styles.overlapping]}
-                  {...pressProps}>
-                  {owner && <OwnerTag owner={owner} />}
-                  {dueLabel && <Badge label={dueLabel} tone={dueTone} />}
-                </Touchable>
+                {hasDetails && (
+                  <Touchable
+                    aria-hidden
+                    tabIndex={-1}
+                    style={[styles.details, styles.overlapping]}
+                    {...pressProps}>
+                    {owner && <OwnerTag owner={owner} />}
+                    {dueLabel && <Badge label={dueLabel} tone={dueTone} />}
+                  </Touchable>
+                )}
                 {brief && (
                   <BriefLink
                     title={brief.title}
-                    style={styles.overlapping}
+                    style={[
+                      styles.overlapping,
+                      !hasDetails && styles.leadingLink,
+                    ]}
                     onLongPress={ignoreLongPress}
                     onPress={() =>
                       navigation.navigate('Brief', {briefId: brief.id})
@@ -167,6 +173,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   // The touch targets are taller than their lines, so a link that wraps stays close.
   overlapping: {marginVertical: -10},
+  leadingLink: {justifyContent: 'flex-start', paddingStart: 0},
   details: {
     flexShrink: 1,
     flexDirection: 'row',

@@ -59,6 +59,7 @@ export default observer(function OwnerFilters({selectedFilter, onSelect}) {
           label={getFilterLabel(item)}
           isSelected={item.key === selectedFilter.key}
           onPress={() => onSelect(item)}
+          style={styles.chip}
         />
       )}
       windowSize={3}
@@ -70,6 +71,7 @@ export default observer(function OwnerFilters({selectedFilter, onSelect}) {
 });
 
 const styles = StyleSheet.create({
+  chip: {maxWidth: 260},
   list: {flexGrow: 0, flexShrink: 0},
   content: {gap: spacing.sm, paddingHorizontal: spacing.gutter},
 });

@@ -7,12 +7,14 @@ import RunBanner from '../../../components/run_banner';
 import Text from '../../../components/text';
 import {createThemedStyles, spacing, useTheme} from '../../../theme';
 
+const LIST_MARKER = '• ';
+
 function StatusLine({indicator, message}) {
   const styles = useStyles();
   return (
     <View style={styles.status}>
       {indicator}
-      <Text color="textSecondary" style={styles.statusMessage}>
+      <Text color="textSecondary" style={styles.shrinkable}>
         {message}
       </Text>
     </View>
@@ -32,12 +34,32 @@ function PendingAnswer({run}) {
   );
 }
 
+/** The server writes a list as lines that start with LIST_MARKER. */
+function AnswerText({text}) {
+  const styles = useStyles();
+  return text.split(/\n+/).map((line, index) => {
+    const isListItem = line.startsWith(LIST_MARKER);
+    return (
+      <View key={index} style={styles.line}>
+        {isListItem && (
+          <Text aria-hidden color="textSecondary">
+            {LIST_MARKER}
+          </Text>
+        )}
+        <Text selectable style={styles.shrinkable}>
+          {isListItem ? line.slice(LIST_MARKER.length) : line}
+        </Text>
+      </View>
+    );
+  });
+}
+
 function Answer({brief, answer}) {
   const {t} = useTranslation();
   const openTranscript = useOpenTranscript(brief.id);
   return answer.isAnswerable ? (
     <>
-      <Text selectable>{answer.answer}</Text>
+      <AnswerText text={answer.answer} />
       <CitationList
         brief={brief}
         citations={answer.citations}
@@ -84,5 +106,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.accent,
   },
   status: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  statusMessage: {flexShrink: 1},
+  line: {flexDirection: 'row', gap: spacing.xs},
+  shrinkable: {flexShrink: 1},
 }));

@@ -23,6 +23,9 @@ const BUTTONS_BY_STATUS = {
 };
 const PLAY_BUTTON = {icon: 'play', labelKey: 'player.play', variant: 'primary'};
 
+// Media controls run left to right in every language. A browser's StyleSheet refuses `direction`.
+const LEFT_TO_RIGHT = {direction: 'ltr'};
+
 const RateButton = observer(() => {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -62,7 +65,11 @@ export default observer(function PlayerBar({session, idlePositionMs, onSeek}) {
 
   return (
     <View
-      style={[styles.bar, {marginBottom: Math.max(insets.bottom, spacing.lg)}]}>
+      style={[
+        styles.bar,
+        LEFT_TO_RIGHT,
+        {marginBottom: Math.max(insets.bottom, spacing.lg)},
+      ]}>
       <IconButton
         label={t(labelKey)}
         iconSize={20}
@@ -99,8 +106,6 @@ export default observer(function PlayerBar({session, idlePositionMs, onSeek}) {
 
 const useStyles = createThemedStyles(colors => ({
   bar: {
-    // Media controls run left to right in every language.
-    direction: 'ltr',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
