@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from datetime import date
 
-from analysis.action_items import extract_action_items, identify_speaker_names
+from analysis.action_items import extract_items_and_speaker_names
 from analysis.summaries import summarize_meeting
 from analysis.types import BriefDraft, Segment
 
@@ -11,8 +11,7 @@ from analysis.types import BriefDraft, Segment
 def analyze_meeting(
     segments: Sequence[Segment], *, reference_date: date, known_names: Collection[str] = ()
 ) -> BriefDraft:
-    return summarize_meeting(
-        segments,
-        action_items=extract_action_items(segments, reference_date=reference_date, known_names=known_names),
-        speaker_names=identify_speaker_names(segments, known_names=known_names),
+    action_items, speaker_names = extract_items_and_speaker_names(
+        segments, reference_date=reference_date, known_names=known_names
     )
+    return summarize_meeting(segments, action_items=action_items, speaker_names=speaker_names)

@@ -3,12 +3,11 @@
 Long discussions seldom say "we decided". `manage.py train_decisions` fits the weights to the AMI Meeting Corpus.
 """
 
-import math
 from collections import Counter
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Iterator, Sequence
 from itertools import pairwise
 
-from analysis.linear_model import load_linear_model
+from analysis.linear_model import build_unit_vector, load_linear_model
 from analysis.summaries.statements.clauses import Clause
 from analysis.summaries.transcript import Transcript
 from analysis.summaries.vocabulary import DATA_DIRECTORY
@@ -36,22 +35,15 @@ def extract_features(transcript: Transcript) -> Iterator[tuple[Clause, dict[str,
         near = clauses[max(clause.index - NEAR_CLAUSE_COUNT, 0) : clause.index + NEAR_CLAUSE_COUNT + 1]
         top_weight = max((transcript.stem_weights[stem] for stem in clause.body.stems), default=0)
         features = {
-            **_normalize("word", [*words, *map(" ".join, pairwise(words))]),
-            **_normalize("near", (word for other in near for word in other.spoken.words)),
-            **_normalize("stem", sorted(clause.body.stems)),
+            **build_unit_vector("word", [*words, *map(" ".join, pairwise(words))]),
+            **build_unit_vector("near", (word for other in near for word in other.spoken.words)),
+            **build_unit_vector("stem", sorted(clause.body.stems)),
             f"position={POSITION_BUCKET_COUNT * clause.index // len(clauses)}": CATEGORY_VALUE,
             f"stem_count={len(clause.body.stems).bit_length()}": CATEGORY_VALUE,
             f"top_weight={round(top_weight)}": CATEGORY_VALUE,
             f"is_chair={clause.speaker == chair}": CATEGORY_VALUE,
         }
         yield clause, features
-
-
-def _normalize(prefix: str, terms: Iterable[str]) -> dict[str, float]:
-    """Return the distinct `terms` as a vector of unit length."""
-    distinct_terms = dict.fromkeys(terms)
-    value = 1 / math.sqrt(len(distinct_terms))
-    return {f"{prefix}={term}": value for term in distinct_terms}
 
 
 def _find_chair(clauses: Sequence[Clause]) -> str | None:
