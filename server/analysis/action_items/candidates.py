@@ -1,27 +1,21 @@
-"""Stage 3: finds the phrases of one utterance that may state a task."""
+"""Matches constructions in an utterance, and reads the verb phrase that follows each."""
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 
 from analysis.action_items.constructions import (
-    CONSTRUCTIONS,
-    DATED_WORK,
-    IMPERATIVE,
-    OWN_DATED_WORK,
     PEOPLE,
     Construction,
     SpeechAct,
     VerbForm,
 )
 from analysis.action_items.constructions.fragments import TEAM
-from analysis.action_items.dated_verbs import find_dated_verb
 from analysis.action_items.noun_phrases import find_noun_phrases
 from analysis.action_items.utterances import Utterance
 from analysis.action_items.verb_forms import find_verb_index, get_infinitive, has_verb_form, is_work_verb
 from analysis.action_items.verb_phrases import (
     find_coordinated_verb,
     find_phrase_end,
-    starts_command,
 )
 from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
 from analysis.action_items.vocatives import is_object
@@ -29,9 +23,6 @@ from analysis.text import TokenMatch
 
 DIRECT_OBJECT_TAGS = frozenset({"DT", "PRP", "PRP$", "CD", "NN", "NNS", "JJ", NAME})
 OBJECT_LEAD_VERBS = frozenset({"need", "want", "leave"})
-UNMARKED_IMPERATIVE = compile_pattern(
-    "<frequent_task_verb> <particle>? (the | a | an | NAME | him | them) _{0,10} DATE"
-)
 PASSIVE_AGENT = compile_pattern(f"<particle>? by (?P<agent> {TEAM} | {PEOPLE})")
 DEPENDENT_STEP = compile_pattern(
     """_ <particle>? <preposition>? (it | them | that | those | him | her | one)
@@ -78,25 +69,19 @@ class Candidate:
         """A verb that is only rare, rather than listed, needs an object: "flameproof the dresses"."""
         return self.verb in WORDS["work_verb"] or (is_work_verb(self.verb) and self.has_direct_object)
 
+    def get_clause_words(self, margin: int = 0) -> list[str]:
+        """Return words rather than symbols, since "every Monday" and "one day" can be marked as dates."""
+        return [token.word for token in self.utterance.tokens[max(0, self.start - margin) : self.end + margin]]
+
     @property
     def subject_symbols(self) -> tuple[str, ...]:
         return self.utterance.symbols[self.subject.start : self.subject.stop]
 
 
-def find_candidates(utterance: Utterance) -> list[Candidate]:
-    """Return one candidate for each task verb, in order. "I'll print the flyers and book the hall" has two."""
-    if len(utterance.tokens) == 1:
-        return []
-    candidates = match_constructions(utterance, CONSTRUCTIONS)
-    candidates += list(_find_imperatives(utterance, candidates))
-    candidates += list(_find_dated_work(utterance, candidates))
-    return sorted(candidates, key=lambda candidate: candidate.verb_index)
-
-
 def match_constructions(utterance: Utterance, constructions: Sequence[Construction]) -> list[Candidate]:
     heads = _find_heads(utterance, constructions)
     limits = [*(head.start for head in heads[1:]), len(utterance.tokens)]
-    return [candidate for head, limit in zip(heads, limits, strict=False) for candidate in _read_phrases(head, limit)]
+    return [candidate for head, limit in zip(heads, limits, strict=False) for candidate in read_phrases(head, limit)]
 
 
 def _find_heads(utterance: Utterance, constructions: Sequence[Construction]) -> list[Candidate]:
@@ -104,7 +89,7 @@ def _find_heads(utterance: Utterance, constructions: Sequence[Construction]) -> 
     heads: dict[int, Candidate] = {}
     for construction in constructions:
         for match in construction.pattern.finditer(utterance.symbols):
-            head = _build_head(utterance, construction, match)
+            head = build_head(utterance, construction, match)
             # In "I'll need the figures", the verb of "I'll" only introduces the object of an implied verb.
             if head and heads.setdefault(head.verb_index, head).verb in OBJECT_LEAD_VERBS and construction.implied_verb:
                 heads[head.verb_index] = head
@@ -117,7 +102,7 @@ def _find_heads(utterance: Utterance, constructions: Sequence[Construction]) -> 
     ]
 
 
-def _build_head(utterance: Utterance, construction: Construction, match: TokenMatch) -> Candidate | None:
+def build_head(utterance: Utterance, construction: Construction, match: TokenMatch) -> Candidate | None:
     if construction.is_clause_initial and not _is_clause_initial(utterance, match.start):
         return None
     verb_index = find_verb_index(utterance, construction, match.end)
@@ -160,7 +145,7 @@ def _attach_passive_subject(head: Candidate) -> Candidate | None:
     return replace(head, start=indexes.start, complement=tuple(indexes))
 
 
-def _read_phrases(head: Candidate, limit: int) -> Iterator[Candidate]:
+def read_phrases(head: Candidate, limit: int) -> Iterator[Candidate]:
     """Yield the head's own phrase and each phrase that is coordinated with it."""
     utterance = head.utterance
     verb_index = head.verb_index
@@ -206,56 +191,3 @@ def _is_same_task(first: Sequence[str], second: Sequence[str]) -> bool:
     is_purpose = first[0] in WORDS["contact_verb"] - {"write", "email"} and second[0] in WORDS["purpose_verb"]
     has_no_object = all(symbol == DATE for symbol in second[1:])
     return is_purpose or has_no_object or DEPENDENT_STEP.match(second) is not None
-
-
-def _find_imperatives(utterance: Utterance, candidates: Sequence[Candidate]) -> Iterator[Candidate]:
-    """Match "Email the contract today" at each clause start that no other candidate covers."""
-    covered = _get_covered_indexes(candidates)
-    for start in range(len(utterance.tokens)):
-        if start in covered or not _can_start_imperative(utterance, start):
-            continue
-        match = IMPERATIVE.pattern.match(utterance.symbols, start)
-        head = _build_head(utterance, IMPERATIVE, match) if match else None
-        if head and head.verb_index not in covered and starts_command(utterance, head.verb_index):
-            limit = min((index for index in covered if index > head.verb_index), default=len(utterance.tokens))
-            for candidate in _read_phrases(head, limit):
-                covered.update(range(start, candidate.end))
-                yield candidate
-
-
-def _can_start_imperative(utterance: Utterance, index: int) -> bool:
-    """An "and" inside a sentence starts none: in "they come in and check the stock" the verb has a subject."""
-    if index == 0 or utterance.symbols[index] in {"so", "anyway", "okay"} or _is_unmarked_imperative(utterance, index):
-        return True
-    if utterance.symbols[index] == NAME:
-        return not is_object(utterance, index)
-    return bool(utterance.tokens[index - 1].punctuation) and utterance.symbols[index] not in {"and", "then", "but"}
-
-
-def _is_unmarked_imperative(utterance: Utterance, index: int) -> bool:
-    """Match "it's my own fault invoice the brewery today", where the punctuation before the verb is lost."""
-    can_end_clause = utterance.get_tag(index - 1) in {"NN", "JJ", "VBN", "UH", DATE}
-    return can_end_clause and UNMARKED_IMPERATIVE.match(utterance.symbols, index) is not None
-
-
-def _find_dated_work(utterance: Utterance, candidates: Sequence[Candidate]) -> Iterator[Candidate]:
-    """Match a verb of work, its object and a deadline, whatever stands before them."""
-    covered = _get_covered_indexes([candidate for candidate in candidates if is_work_verb(candidate.verb)])
-    for deadline in utterance.deadlines:
-        verb_index = find_dated_verb(utterance, deadline) if deadline.due_date else None
-        if verb_index is None or not covered.isdisjoint(range(verb_index, deadline.indexes.stop)):
-            continue
-        match = OWN_DATED_WORK.pattern.search(utterance.symbols[:verb_index])
-        construction, start = (OWN_DATED_WORK, match.start) if match else (DATED_WORK, verb_index)
-        subject = range(start, start + bool(match))
-        head = Candidate(
-            utterance, construction, start, subject, verb_index, get_infinitive(utterance.symbols[verb_index])
-        )
-        phrases = list(_read_phrases(head, deadline.indexes.stop))
-        if phrases[-1].end > deadline.indexes.start:
-            covered.update(range(start, deadline.indexes.stop))
-            yield from phrases
-
-
-def _get_covered_indexes(candidates: Sequence[Candidate]) -> set[int]:
-    return {index for candidate in candidates for index in range(candidate.start, candidate.end)}

@@ -6,28 +6,21 @@ from collections.abc import Sequence
 from analysis.action_items.candidates import Candidate
 from analysis.action_items.constructions import IMPERATIVE, SpeechAct, VerbForm
 from analysis.action_items.due_dates import find_own_deadline
+from analysis.action_items.non_work import (
+    is_absence,
+    is_inside_meeting,
+    is_meeting_move,
+    is_rescheduling,
+    is_state_or_idiom,
+)
 from analysis.action_items.noun_phrases import is_person_noun
 from analysis.action_items.verb_forms import is_work_verb
 from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
 from analysis.text import get_lemma
 
-NON_TASK_VERB = compile_pattern("(?! <task_phrase> | go back to the <role_noun>) <non_task_verb>")
-NON_TASK_PHRASE = compile_pattern(
-    """(?! take care of | sit down with) <non_task_phrase> | (tell | see what) $ | give (me | us) $
-    | _ (something | anything) else | _ (everything | nothing) $
-    | (grab | get | take | find | pull up) (yourself | yourselves)? a _? (chair | seat | plate | cup | drink)
-    | _ (it | this | that) (a bit | a little)? (closer | bigger | smaller | louder)"""
-)
 GENERIC_PHRASE = compile_pattern("<generic_verb>")
 AGENT = compile_pattern("<subject_pronoun> | me | myself | mine | you | yours | all | <everyone> | ^ <team> $")
 AGENT_NOUN_PATTERN = re.compile("(er|or|ist|ian|ant|man|men)s?$")
-RESCHEDULING = compile_pattern(
-    "(push | move | bring | change | bump) (it | that | this | the (deadline | date)) _? to DATE"
-)
-MEETING_TIME = compile_pattern("(?! (for | in) a second (?! <opener> | <subject_pronoun> | $)) <meeting_time>")
-WAIT_REQUEST = compile_pattern("(bear with me | (one | just a | give me a) (moment | second | sec | minute)) _? $")
-MEETING_MOVE = compile_pattern("<meeting_move>")
-MEETING_DAY = compile_pattern("(for? today | this (morning | afternoon) | right now) $")
 HABIT = compile_pattern("<habit_marker>")
 SPECULATION = compile_pattern("<speculation_marker>")
 HEDGE = compile_pattern("<hedge> that? $")
@@ -43,61 +36,22 @@ PURPOSE = compile_pattern("(?! <opener>) _ so that? _{1,2} (can | could) <paddin
 COORDINATED_DEADLINE = compile_pattern("and <work_verb> _{1,6} DATE")
 NEGATED_INFINITIVE = compile_pattern("(not | never | no need) (need | have | going | want)? to <padding>* $")
 PAST_TIME = compile_pattern("(yesterday | ago | last (week | month | year | night)) $")
-ABSENCE = compile_pattern(
-    """take (the | a | some)? _? off $ | take (a | some | annual)? (leave | holiday | vacation)
-    | (pick up | collect | get | fetch | drop off) (my | the) (kids | son | daughter | children)
-    | catch (a | my | the) (train | bus | flight | plane)
-    | (run | drop | drop off | jump | head | shoot | fly | hop off) $
-    | (fly | travel | head | go | drive) <particle>? to (NAME | the? _ $)"""
-)
 
 
 def is_excluded(candidate: Candidate) -> bool:
     return any(is_rejected(candidate) for is_rejected in EXCLUSIONS)
 
 
-def is_state_or_idiom(candidate: Candidate) -> bool:
-    """Example: "I'll be honest", "Ana will love that", "let me share my screen"."""
-    return bool(NON_TASK_VERB.match(candidate.symbols) or NON_TASK_PHRASE.match(candidate.symbols))
-
-
-def is_inside_meeting(candidate: Candidate) -> bool:
-    """Example: "I'll cover the budget in a minute", "Bear with me, I'll run a test"."""
-    utterance = candidate.utterance
-    is_awaited = not utterance.deadlines and WAIT_REQUEST.search(utterance.symbols[: candidate.start])
-    return bool(is_awaited or MEETING_TIME.search(_get_clause_words(candidate)))
-
-
-def is_meeting_move(candidate: Candidate) -> bool:
-    """Example: "I'll walk you through the plan", "Today I'll explain the budget"."""
-    if not MEETING_MOVE.match(candidate.symbols):
-        return False
-    deadline = find_own_deadline(candidate, [candidate])
-    is_later = deadline and deadline.due_date and not MEETING_DAY.match([token.word for token in deadline.tokens])
-    return not is_later or candidate.act is SpeechAct.PLAN
-
-
-def is_absence(candidate: Candidate) -> bool:
-    """Example: "I'm taking Friday off", "I have to run", "I'm seeing the dentist on Friday"."""
-    is_appointment = candidate.construction.name == "own_activity" and candidate.verb in {
-        "see",
-        "meet",
-        "attend",
-        "have",
-    }
-    return is_appointment or ABSENCE.match(candidate.symbols) is not None
-
-
 def is_habit(candidate: Candidate) -> bool:
     """Example: "I'll usually check the fridge", "I have to restart it every morning"."""
-    return HABIT.search(_get_clause_words(candidate, margin=int(candidate.start == 1))) is not None
+    return HABIT.search(candidate.get_clause_words(margin=int(candidate.start == 1))) is not None
 
 
 def is_hypothetical(candidate: Candidate) -> bool:
     """Example: "If it breaks again, I'll replace it", "Maybe I'll repaint it one day"."""
     symbols = candidate.utterance.symbols
     preceding = symbols[: candidate.start]
-    if SPECULATION.search(_get_clause_words(candidate, margin=3)):
+    if SPECULATION.search(candidate.get_clause_words(margin=3)):
         return True
     if DATE in symbols[candidate.start : candidate.end] or candidate.act is SpeechAct.REQUEST:
         return "if" in preceding and candidate.construction.is_tentative
@@ -189,14 +143,9 @@ def is_negated(candidate: Candidate) -> bool:
     return NEGATED_INFINITIVE.search(lead) is not None
 
 
-def is_rescheduling(candidate: Candidate) -> bool:
-    """Example: "Let's push that to Monday", which changes a deadline."""
-    return RESCHEDULING.match(candidate.utterance.symbols, candidate.verb_index) is not None
-
-
 def is_past(candidate: Candidate) -> bool:
     """Example: "Somebody should have told her", "Tom said he'd fix it last week"."""
-    words = _get_clause_words(candidate)
+    words = candidate.get_clause_words()
     if "would" in words and candidate.act is SpeechAct.ASSIGNMENT and PAST_TIME.search(words):
         return True
     return candidate.verb == "have" and candidate.utterance.get_tag(candidate.verb_index + 1) in {"VBN", "VBD"}
@@ -218,11 +167,9 @@ def is_statement(candidate: Candidate) -> bool:
 
 def _is_own_work(candidate: Candidate) -> bool:
     """Tell "The report will be ready on Friday" from "The bypass will be ready in June"."""
-    is_document = any(get_lemma(symbol, "NOUN") in WORDS["document_noun"] for symbol in candidate.symbols)
-    return is_document or (
-        not {"i", "me", "my"}.isdisjoint(candidate.utterance.symbols[: candidate.verb_index])
-        and "it" not in candidate.symbols
-    )
+    lead = candidate.utterance.symbols[: candidate.verb_index]
+    is_own = not {"i", "me", "my"}.isdisjoint(lead) and "it" not in candidate.symbols
+    return is_own or any(get_lemma(symbol, "NOUN") in WORDS["document_noun"] for symbol in candidate.symbols)
 
 
 def _is_agent(subject: Sequence[str]) -> bool:
@@ -233,12 +180,6 @@ def _has_deadline(candidate: Candidate) -> bool:
     """Also accept the shared deadline of "I sign the contract and pay the deposit on Monday"."""
     following = candidate.utterance.symbols[candidate.end :]
     return find_own_deadline(candidate, [candidate]) is not None or COORDINATED_DEADLINE.match(following) is not None
-
-
-def _get_clause_words(candidate: Candidate, margin: int = 0) -> list[str]:
-    """Return words rather than symbols, since "every Monday" and "one day" can be marked as dates."""
-    tokens = candidate.utterance.tokens[max(0, candidate.start - margin) : candidate.end + margin]
-    return [token.word for token in tokens]
 
 
 EXCLUSIONS = (

@@ -6,12 +6,14 @@ from enum import Enum, auto
 from functools import cached_property
 from operator import attrgetter
 
-from analysis.action_items.candidates import Candidate, find_candidates, match_constructions
+from analysis.action_items.candidates import Candidate, match_constructions
 from analysis.action_items.constructions import WRAP_UP_CONSTRUCTIONS, SpeechAct
+from analysis.action_items.detection import find_candidates
 from analysis.action_items.due_dates import find_own_deadline
-from analysis.action_items.exclusions import is_excluded, is_inside_meeting, is_negated, is_state_or_idiom
+from analysis.action_items.exclusions import is_excluded, is_negated
 from analysis.action_items.matching import TaskTerms, parse_task_terms
 from analysis.action_items.meeting import Meeting
+from analysis.action_items.non_work import is_inside_meeting, is_state_or_idiom
 from analysis.action_items.owners import Owner, find_called_role, resolve_owner
 from analysis.action_items.task_text import TaskText, write_task_text
 from analysis.action_items.utterances import DeadlineMention, Utterance

@@ -73,7 +73,10 @@ class NameDetector:
             return is_capitalized or (self._allows_name(token) and _is_ambiguous_name_position(sentence, index))
         if is_capitalized and sentence.words[index - 1] in WORDS["title"] and sentence.tokens[index - 1].text.istitle():
             return "," not in sentence.tokens[index - 1].punctuation and word != "i"
-        return self._is_plausible_name(token) and (is_capitalized or _is_name_position(sentence, index))
+        if _is_nickname(sentence.tokens, index):
+            return not self._is_garbled
+        is_name_position = token.tag != "JJ" and self._is_plausible_name(token) and _is_name_position(sentence, index)
+        return is_name_position or (is_capitalized and self._is_plausible_name(token))
 
     def _allows_name(self, token: Token) -> bool:
         return not self._has_capitals or token.text[0].isupper()
@@ -169,6 +172,13 @@ def _is_capitalized_word(tokens: Sequence[Token], index: int) -> bool:
     word = tokens[index].word
     is_other_word = word == "i" or word in WORDS["team"] or word in WORDS["non_name"]
     return _is_capitalized_inside_sentence(tokens, index) and is_common_word(word) and not is_other_word
+
+
+def _is_nickname(tokens: Sequence[Token], index: int) -> bool:
+    """Match the last word of "We have a creek, Rusty", but not of "Yes, Chief"."""
+    if index != len(tokens) - 1 or not _is_capitalized_word(tokens, index) or tokens[index - 1].punctuation != ",":
+        return False
+    return not any(tokens[index].word in WORDS[word_class] for word_class in ("title", "role_noun", "tail", "opener"))
 
 
 def _is_name_position(sentence: Sentence, index: int) -> bool:

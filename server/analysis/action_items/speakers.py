@@ -32,6 +32,7 @@ ABSENCE_REPLY = compile_pattern(
     "<opener>* ((he | she) (is | has | had | just | left) | NAME+ ('s | is) (not | off | out))"
 )
 PROMPT = compile_pattern("you | your | yours | please")
+THIRD_PERSON = compile_pattern("he | she | his | her")
 COMMAND = compile_pattern("<opener>* <work_verb>")
 OPENERS = compile_pattern("<opener>+")
 ASSIGNED_NAME = compile_pattern("^ <opener>* action? (?P<name> NAME+) (to | will)")
@@ -115,6 +116,8 @@ def _vote_for_addressee(
     previous_speaker = get_previous_speaker(utterances, utterance)
     if is_acknowledgement(utterance, name) or (speaker_count == 2 and not reply):
         return previous_speaker, name, REPLY_WEIGHT
+    if THIRD_PERSON.search(utterance.symbols[name.stop :]) and not _is_prompt(utterance, name):
+        return None, name, 0  # "Bed ten, Mrs Adeyemi, coughing on her tea again."
     if _is_retort(utterances, utterance, name):
         return previous_speaker, name, WEAK_WEIGHT
     if not reply or ABSENCE_REPLY.match(reply[0].symbols):

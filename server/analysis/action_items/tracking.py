@@ -2,18 +2,11 @@
 
 from collections.abc import Sequence
 
+from analysis.action_items.confirmation import is_clear_request, is_confirmed
 from analysis.action_items.constructions import SpeechAct
-from analysis.action_items.continuations import (
-    continues_task,
-    is_additional,
-    is_aside,
-    is_clear_request,
-    is_confirmed,
-    is_deadline_of_task,
-    is_in_focus,
-    list_dated_tasks,
-)
+from analysis.action_items.continuations import continues_task, is_additional, is_aside, is_in_focus, is_settled
 from analysis.action_items.due_dates import find_earlier_deadline
+from analysis.action_items.later_deadlines import is_deadline_of_task, list_dated_tasks
 from analysis.action_items.matching import find_same_task, get_term_stems
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.mentions import Mention, Status, Task, find_mentions
@@ -164,6 +157,8 @@ class TaskTracker:
         indexes = find_handover(utterance, is_asked=is_asked) if self.focus else None
         owner = resolve_subject(self.meeting, utterance, indexes) if indexes else None
         for task in self.focus if owner else []:
+            if is_settled(self.meeting, task, utterance):
+                continue
             task.set_owner(owner)
             task.status = Status.CONFIRMED
             task.utterances.append(utterance)

@@ -80,20 +80,17 @@ def is_imperative_verb(utterance: Utterance, index: int) -> bool:
 
 
 def starts_command(utterance: Utterance, index: int) -> bool:
-    """At the start of a clause, a deadline also shows a verb: "Issue demand letters by Friday"."""
-    if is_imperative_verb(utterance, index):
-        return True
-    if index > 0 and utterance.tokens[index - 1].punctuation and ADDRESSED_COMMAND.match(utterance.symbols, index - 1):
+    """At the start of a clause, an address or a deadline also shows a verb: "Issue demand letters by Friday"."""
+    follows_mark = index > 0 and bool(utterance.tokens[index - 1].punctuation)
+    if is_imperative_verb(utterance, index) or (follows_mark and ADDRESSED_COMMAND.match(utterance.symbols, index - 1)):
         return True
     deadline = next((deadline for deadline in utterance.deadlines if deadline.indexes.start > index + 1), None)
     if not deadline or utterance.symbols[index] not in WORDS["work_verb"] or utterance.tokens[index].punctuation:
         return False
-    between = utterance.tokens[index + 1 : deadline.indexes.start]
-    has_other_verb = any(token.tag in FINITE_TAGS or token.punctuation for token in between[:-1]) or between[
-        -1
-    ].tag not in NOUN_TAGS | {"CD"}
-    is_addressed = utterance.get_symbol(index - 1) == NAME
-    return not has_other_verb and (is_addressed or (len(between) > 1 and deadline.tokens[0].word == "by"))
+    *modifiers, head = utterance.tokens[index + 1 : deadline.indexes.start]
+    if head.tag not in NOUN_TAGS | {"CD"} or any(token.tag in FINITE_TAGS or token.punctuation for token in modifiers):
+        return False
+    return utterance.get_symbol(index - 1) == NAME or (bool(modifiers) and deadline.tokens[0].word == "by")
 
 
 def starts_clause(utterance: Utterance, index: int) -> bool:

@@ -10,7 +10,8 @@ AFTER_VOCATIVE = compile_pattern(
     """<finite_auxiliary> not? (you | we | i | there) | (is | was | does | did | has) (it | that | the | this | your)
     | you | your | i | we | please | what | how | where | when | why | who | any | anything | let us | do not | if
     | over to you | thanks | thank you | that is | it is | welcome | sorry | just | one more | quick | same | kindly
-    | think you | do one thing | have the | first $ | next $ | (is | 's) (up | next) $"""
+    | think you | (because | since) you | there is | do one thing | have the | first $ | next $
+    | (is | 's) (up | next) $"""
 )
 QUESTION_TO_LISTENER = compile_pattern("what about | how (is | are | about) | where are (we | you)")
 BEFORE_VOCATIVE = compile_pattern(
@@ -19,6 +20,7 @@ BEFORE_VOCATIVE = compile_pattern(
     | and you | start with you? | yes | yeah | am i (speaking | talking) (to | with) | is (this | that) | well done
     | (good | nice | great) (one | point | work | job | question | idea)) $"""
 )
+AFTER_MENTIONED_NAME = frozenset({"who", "our", "he", "she", "from", "will", "to", NAME})
 OBJECT_VERBS = WORDS["contact_verb"] | WORDS["transfer_verb"] | {"want", "need", "expect", "have", "see"}
 NAME_LINKS = WORDS["preposition"] | {
     NAME,
@@ -65,26 +67,17 @@ def _join_name_pairs(utterance: Utterance, names: Sequence[range]) -> list[range
 
 def _is_leading_vocative(utterance: Utterance, name: range) -> bool:
     """Match "Ana, the report", "Ana can you" and "Ana send the report"."""
-    if AFTER_VOCATIVE.match(utterance.symbols, name.stop):
-        return (
-            not is_object(utterance, name.start) or QUESTION_TO_LISTENER.match(utterance.symbols, name.stop) is not None
-        )
     if is_object(utterance, name.start):
-        return False
+        return QUESTION_TO_LISTENER.match(utterance.symbols, name.stop) is not None
+    if AFTER_VOCATIVE.match(utterance.symbols, name.stop):
+        return True
     next_symbol = utterance.get_symbol(name.stop)
-    if utterance.tokens[name.stop - 1].punctuation:
-        return utterance.is_clause_start(name.start) and next_symbol not in {
-            "who",
-            "our",
-            "he",
-            "she",
-            "from",
-            "will",
-            "is",
-            "to",
-            NAME,
-        }
-    return is_base_verb(next_symbol) and next_symbol not in WORDS["finite_auxiliary"]
+    if not utterance.tokens[name.stop - 1].punctuation:
+        return is_base_verb(next_symbol) and next_symbol not in WORDS["finite_auxiliary"]
+    if next_symbol == "is":
+        is_parenthetical = name.start > 0 and utterance.get_tag(name.start - 1).startswith("VB")
+        return is_parenthetical or "?" in utterance.tokens[-1].punctuation
+    return utterance.is_clause_start(name.start) and next_symbol not in AFTER_MENTIONED_NAME
 
 
 def _is_trailing_vocative(utterance: Utterance, name: range) -> bool:

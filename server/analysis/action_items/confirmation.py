@@ -1,0 +1,62 @@
+"""Decides whether what was said leaves no doubt that the work is to be done."""
+
+from analysis.action_items.constructions import IMPERATIVE, SpeechAct, VerbForm
+from analysis.action_items.meeting import Meeting
+from analysis.action_items.mentions import Mention, Status, Task
+from analysis.action_items.verb_forms import is_work_verb
+from analysis.action_items.vocabulary import NAME, WORDS, compile_pattern
+
+RECAP = compile_pattern("<recap_marker>")
+
+
+def is_confirmed(meeting: Meeting, task: Task, mention: Mention) -> bool:
+    """Tell whether `mention`, which is about to join `task`, leaves no doubt that the work is to be done."""
+    candidate = mention.candidate
+    if candidate.act is SpeechAct.OMISSION:
+        return False
+    if task.mentions:
+        is_definite = not candidate.construction.is_tentative or mention.deadline is not None
+        return is_definite or (mention.owner is not None and task.status is not Status.CANCELLED)
+    if candidate.subject_symbols in {("he",), ("she",), ("they",)}:
+        return mention.owner is not None and (mention.deadline is not None or _is_delivery(mention))
+    if mention.deadline:
+        return candidate.act is not SpeechAct.PLAN or len(candidate.symbols) > 1
+    is_definite = not candidate.construction.is_tentative and not _awaits_acceptance(meeting, mention)
+    return candidate.states_work and (is_definite or _is_addressed(meeting, mention))
+
+
+def is_clear_request(mention: Mention) -> bool:
+    """Tell whether a mere "Okay" accepts it, as it does "Can you call the bank?" and "So you'll call the bank"."""
+    candidate = mention.candidate
+    if not candidate.construction.is_tentative:
+        return is_work_verb(candidate.verb)
+    is_plain = candidate.verb in WORDS["deliberate_verb"] and candidate.has_direct_object
+    return is_plain and not mention.wording.is_anaphoric
+
+
+def _awaits_acceptance(meeting: Meeting, mention: Mention) -> bool:
+    """A request to nobody in particular, such as "Could you move over?", needs a yes, unless it asks for a delivery."""
+    return mention.candidate.act is SpeechAct.REQUEST and not (
+        mention.owner or meeting.is_memo or _is_delivery(mention)
+    )
+
+
+def _is_delivery(mention: Mention) -> bool:
+    candidate = mention.candidate
+    is_delivery_verb = candidate.verb in WORDS["document_verb"] | {"book", "order", "bring"}
+    return is_delivery_verb and not candidate.construction.is_tentative
+
+
+def _is_addressed(meeting: Meeting, mention: Mention) -> bool:
+    """Match "Ana, send the report", a memo's "Send the report", and "Ana's handling the venue"."""
+    candidate = mention.candidate
+    if candidate.act is SpeechAct.REQUEST and candidate.construction.verb_form is VerbForm.INFINITIVE:
+        has_addressee = mention.owner is not None and (candidate.construction is IMPERATIVE or not meeting.is_memo)
+        return has_addressee and not mention.wording.is_anaphoric
+    is_owned = candidate.verb in WORDS["ownership_verb"] | WORDS["deliberate_verb"]
+    is_recap = candidate.subject_symbols == ("i",) and RECAP.search(mention.utterance.symbols[: candidate.start])
+    return (
+        candidate.construction.verb_form is VerbForm.GERUND
+        and is_owned
+        and bool(NAME in candidate.subject_symbols or is_recap)
+    )
