@@ -38,7 +38,7 @@ CHUNK_FRAMES = count_frames(80)
 # Context for the voice activity model, which is recurrent.
 LEADING_FRAMES = count_frames(3)
 # Longer than any span, so a span is transcribed whole by the chunk in which it starts.
-TRAILING_FRAMES = count_frames(19)
+TRAILING_FRAMES = count_frames(26)
 
 HEADER = struct.Struct("<3I")
 

@@ -10,12 +10,16 @@ from speech.chunks import FloatArray, count_frames
 from speech.features import MIN_RELIABLE_FRAMES, WINDOW_FRAMES
 from speech.speaker_encoder import normalize_rows
 
-# Ward linkage is quadratic, so it sees a sample of the windows.
+# The steps that are quadratic, such as Ward linkage, see a sample of the windows.
 MAX_SAMPLE_SIZE = 1500
 MAX_SPEAKER_COUNT = 16
 SAME_SPEAKER_SIMILARITY = 0.9
 # The centroid of n windows has a cosine of about 1 / sqrt(1 + WINDOW_NOISE / n) with the speaker's true centroid.
 WINDOW_NOISE = 0.75
+# A voice also varies with mood and distance, which more windows do not average out, so n has a limit.
+MAX_EFFECTIVE_SIZE = 20
+# Windows this similar hold the same phrase, and count as one.
+SAME_PHRASE_SIMILARITY = 0.92
 # The penalty for a change of speaker falls with the pause before it.
 PAUSE_FRAMES = (0, count_frames(0.15), count_frames(0.6))
 CHANGE_PENALTIES = (0.08, 0.02, 0.002)
@@ -38,8 +42,18 @@ def assign_speakers(embeddings: FloatArray, windows: NDArray[np.int64]) -> NDArr
     return labels
 
 
+def _take_sample(embeddings: FloatArray) -> FloatArray:
+    return embeddings[:: math.ceil(len(embeddings) / MAX_SAMPLE_SIZE)]
+
+
+def _count_distinct_windows(cluster: FloatArray) -> float:
+    sample = _take_sample(cluster)
+    copy_counts = (sample @ sample.T >= SAME_PHRASE_SIMILARITY).sum(axis=1)
+    return float((1 / np.maximum(copy_counts, 1)).sum())
+
+
 def _create_initial_clusters(embeddings: FloatArray) -> list[FloatArray]:
-    sample = embeddings[:: math.ceil(len(embeddings) / MAX_SAMPLE_SIZE)]
+    sample = _take_sample(embeddings)
     return _group_by_label(sample, fcluster(linkage(sample, "ward"), MAX_SPEAKER_COUNT, "maxclust"))
 
 
@@ -50,10 +64,10 @@ def _group_by_label(embeddings: FloatArray, labels: NDArray[np.int64]) -> list[F
 def _merge_clusters(clusters: list[FloatArray]) -> FloatArray:
     """Merge the clusters that have the same speaker, most similar first, and return the remaining centroids."""
     sums = [cluster.sum(axis=0) for cluster in clusters]
-    sizes = [len(cluster) for cluster in clusters]
+    sizes = [_count_distinct_windows(cluster) for cluster in clusters]
     while True:
         centroids = normalize_rows(np.array(sums))
-        corrections = np.sqrt(1 + WINDOW_NOISE / np.array(sizes))
+        corrections = np.sqrt(1 + WINDOW_NOISE / np.minimum(sizes, MAX_EFFECTIVE_SIZE))
         similarities = np.triu(centroids @ centroids.T * np.outer(corrections, corrections), k=1)
         if similarities.max() < SAME_SPEAKER_SIMILARITY:
             return centroids

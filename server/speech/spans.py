@@ -14,8 +14,8 @@ from speech.features import ChunkFeatures
 from speech.voice_activity import MIN_SPEECH_FRAMES, find_runs, find_speech_regions
 
 # Context lowers word errors, but the recogniser's cost per second grows with the length of its input.
-MAX_SPAN_FRAMES = count_frames(18)
-MIN_SPLIT_FRAMES = count_frames(7)
+MAX_SPAN_FRAMES = count_frames(25)
+MIN_SPLIT_FRAMES = count_frames(10)
 MAX_PAUSE_FRAMES = count_frames(3)
 PADDING_FRAMES = count_frames(0.2)
 SMOOTHING_KERNEL = np.hanning(9)

@@ -22,10 +22,10 @@ MAX_EXCERPT_COUNT = 10
 EXCERPT_FRAMES = count_frames(7)
 SPEED_FACTORS = (1.06, 0.95)
 # English agrees on about 85% of its words, and other languages on about 30%.
-AGREEMENT_THRESHOLD = 0.58
+AGREEMENT_THRESHOLD = 0.55
 # A verdict needs this distance from the threshold, divided by the root of the word count of both transcripts.
-ACCEPTANCE_MARGIN = 1.7
-REFUSAL_MARGIN = 0.7
+ACCEPTANCE_MARGIN = 2
+REFUSAL_MARGIN = 0.8
 MIN_ACCEPTANCE_WORD_COUNT = 70
 MIN_REFUSAL_WORD_COUNT = 25
 # In heavy noise English disagrees too. The ratio is between the levels of loud and quiet frames.
@@ -70,7 +70,7 @@ def _may_be_english(excerpts: Iterable[FloatArray], model_directory: Path) -> bo
             for factor in SPEED_FACTORS
         ]
         agreed_count += _count_agreed_words(*texts)
-        word_count += len(_split_words(" ".join(texts)))
+        word_count += sum(map(_count_words, texts))
         margin = (agreed_count - AGREEMENT_THRESHOLD * word_count) / math.sqrt(max(word_count, 1))
         if word_count >= MIN_ACCEPTANCE_WORD_COUNT and margin >= ACCEPTANCE_MARGIN:
             return True
@@ -86,6 +86,11 @@ def _count_agreed_words(first_text: str, second_text: str) -> int:
     """Count in both texts. The repeats of a loop, which is common in other languages, agree with nothing."""
     matcher = SequenceMatcher(a=_split_words(remove_loops(first_text)), b=_split_words(remove_loops(second_text)))
     return 2 * sum(block.size for block in matcher.get_matching_blocks())
+
+
+def _count_words(text: str) -> int:
+    """A loop at most doubles the count, so that one stammer in English does not outweigh every other excerpt."""
+    return min(len(_split_words(text)), 2 * len(_split_words(remove_loops(text))))
 
 
 def _split_words(text: str) -> list[str]:

@@ -6,12 +6,13 @@ from speech.features import WINDOW_FRAMES
 from speech.speaker_encoder import EMBEDDING_SIZE, normalize_rows
 
 
-def cluster_simulated_voices(speakers):
+def cluster_simulated_voices(speakers, *, repeat_count=1):
     """Windows have the similarities of real voices: about 0.73 within a speaker and 0.5 between two."""
     generator = np.random.default_rng(0)
     common, voices, noise = (generator.normal(size=(count, EMBEDDING_SIZE)) for count in (1, 16, len(speakers)))
     embeddings = normalize_rows(0.71 * common + 0.48 * voices[speakers] + 0.52 * noise)
-    starts = np.arange(len(speakers)) * WINDOW_FRAMES
+    embeddings = np.tile(embeddings, (repeat_count, 1))
+    starts = np.arange(len(embeddings)) * WINDOW_FRAMES
     return assign_speakers(embeddings, np.column_stack([starts, starts + WINDOW_FRAMES]))
 
 
@@ -22,6 +23,12 @@ def test_each_voice_gets_one_label(speaker_count, turn_count):
     labels = cluster_simulated_voices(speakers)
 
     assert len(set(labels)) == len(set(zip(speakers, labels, strict=True))) == speaker_count
+
+
+def test_repeated_phrases_of_one_voice_get_one_label():
+    labels = cluster_simulated_voices([0] * 20, repeat_count=50)
+
+    assert set(labels) == {0}
 
 
 def test_single_window_has_one_speaker():

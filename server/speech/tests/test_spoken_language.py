@@ -38,10 +38,17 @@ def test_other_language_is_refused_without_the_multilingual_model(foreign_record
 
 
 def test_repeatable_loop_is_not_taken_for_english(short_recording, tmp_path, monkeypatch):
-    monkeypatch.setattr("speech.spoken_language.recognize_text", Mock(return_value="The first one is the one. " * 5))
+    loop = "The name of the book is a part of the nation. " * 3
+    monkeypatch.setattr("speech.spoken_language.recognize_text", Mock(return_value=loop))
 
     with pytest.raises(SpeechError, match="language_unavailable"):
         transcribe_file(short_recording, model_directory=tmp_path)
+
+
+def test_stammer_that_loops_is_still_english(short_recording, tmp_path, monkeypatch):
+    monkeypatch.setattr("speech.spoken_language.recognize_text", Mock(return_value="Right, so " + "we'll " * 40))
+
+    assert transcribe_file(short_recording, model_directory=tmp_path)["language"] == "en"
 
 
 def test_chosen_english_is_never_refused(foreign_recording, tmp_path):
