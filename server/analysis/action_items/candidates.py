@@ -57,8 +57,9 @@ class Candidate:
     @property
     def has_direct_object(self) -> bool:
         """True for "grease the crane" and "hose it down", and false for "sail on Friday"."""
+        complement = self.complement[2:] if self.symbols[1:3] == ("for", "you") else self.complement
         indexes = [
-            index for index in self.complement if self.utterance.symbols[index] not in WORDS["particle"] - {"on", "in"}
+            index for index in complement if self.utterance.symbols[index] not in WORDS["particle"] - {"on", "in"}
         ]
         return (bool(indexes) and self.utterance.get_tag(indexes[0]) in DIRECT_OBJECT_TAGS) or "that" in self.symbols[
             1:2

@@ -28,6 +28,10 @@ PRO_VERB_PHRASE = compile_pattern(
 
 
 CAUSATIVE_PRONOUN = compile_pattern("(have | get) (it | them | that | those | one) _ <particle>? $")
+OUTCOME = compile_pattern(
+    """do (the needful | so) | (have | get you | give you) (an answer | an update | something | news)
+    ((for | to) you)? | (let you know | get back to you | report back)"""
+)
 ADDITION = compile_pattern("also | too | as well | (his | her | my | your | their) own")
 
 
@@ -43,7 +47,7 @@ def is_in_focus(meeting: Meeting, task: Task, utterance: Utterance) -> bool:
 
 
 def is_settled(meeting: Meeting, task: Task, utterance: Utterance) -> bool:
-    """Tell whether a task has its owner and date and the talk has moved on, so "That's mine" is about something else."""
+    """Tell whether a task has an owner and a date and the talk has moved on, so "That's mine" means another."""
     since_task = meeting.utterances[task.utterances[-1].index + 1 : utterance.index + 1]
     has_new_topic = any(is_digression(task, other) and _raises_topic(other) for other in since_task)
     return task.status is Status.CONFIRMED and bool(task.owner and task.deadline) and has_new_topic
@@ -67,6 +71,8 @@ def is_when_question(utterance: Utterance) -> bool:
 def continues_task(task: Task, mention: Mention) -> bool:
     """Tell whether `mention` is about the task in focus, though its words differ."""
     terms = task.main_mention.terms
+    if OUTCOME.fullmatch(mention.candidate.symbols) or mention.candidate.symbols[:3] == ("do", "the", terms.verb):
+        return True
     if not mention.wording.is_anaphoric:
         shares_object = not terms.stems.isdisjoint(mention.terms.stems) and not has_conflict(terms, mention.terms)
         return shares_object and _is_answer(task, mention)
@@ -96,7 +102,9 @@ def _has_newer_antecedent(task: Task, mention: Mention) -> bool:
     antecedent = mention.wording.antecedent
     if not antecedent or antecedent.utterance.index <= task.utterances[-1].index:
         return False
-    is_new_request = mention.candidate.act is SpeechAct.REQUEST and task.status is Status.TENTATIVE
+    is_new_request = (mention.candidate.act is SpeechAct.REQUEST and task.status is Status.TENTATIVE) or (
+        mention.is_unassigned and task.owner is not None
+    )
     is_topic = is_sentence_topic(antecedent) or is_new_request or _is_settled_with_other_owner(task, mention)
     return is_topic and is_digression(task, antecedent.utterance)
 
@@ -126,4 +134,7 @@ def is_digression(task: Task, utterance: Utterance) -> bool:
 
 def _raises_topic(utterance: Utterance) -> bool:
     """Match "And the hotel is not booked", but not the excuse "I'm at the dentist"."""
-    return any(is_sentence_topic(phrase) and not phrase.is_person for phrase in find_noun_phrases(utterance))
+    return any(
+        is_sentence_topic(phrase) and not phrase.is_person and utterance.get_tag(phrase.indexes.start) == "DT"
+        for phrase in find_noun_phrases(utterance)
+    )

@@ -87,7 +87,11 @@ def find_earlier_deadline(
         for deadline in reversed(utterance.deadlines):
             if utterance is candidate.utterance and deadline.indexes.start > candidate.start:
                 continue
-            if _refers_to_date(candidate, utterance) or _is_due_date_of(utterance, deadline, stems):
+            if (
+                _refers_to_date(candidate, utterance)
+                or _is_occasion(candidate, utterance, deadline)
+                or _is_due_date_of(utterance, deadline, stems)
+            ):
                 return deadline
     return None
 
@@ -96,6 +100,13 @@ def _refers_to_date(candidate: Candidate, dated_utterance: Utterance) -> bool:
     """Example: "They gave us until Friday, so I'll send it by then". A bare "then" reaches only its own sentence."""
     anaphor = DATE_ANAPHOR.search(candidate.utterance.symbols[candidate.verb_index : candidate.end])
     return anaphor is not None and ("weak" not in anaphor.groups or dated_utterance is candidate.utterance)
+
+
+def _is_occasion(candidate: Candidate, utterance: Utterance, deadline: DeadlineMention) -> bool:
+    """Example: "When's the next boat?" "Thursday. I'll put a battery on it"."""
+    is_adjacent = utterance.index == candidate.utterance.index - 1 and utterance.speaker == candidate.utterance.speaker
+    has_pronoun = not {"it", "that", "then"}.isdisjoint(candidate.symbols[2:])
+    return is_adjacent and has_pronoun and len(deadline.indexes) == len(utterance.tokens)
 
 
 def _is_due_date_of(utterance: Utterance, deadline: DeadlineMention, stems: frozenset[str]) -> bool:

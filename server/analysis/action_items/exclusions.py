@@ -123,6 +123,11 @@ def is_prediction(candidate: Candidate) -> bool:
     if candidate.construction.name == "promised_result":
         return not _is_own_work(candidate)
     subject = candidate.subject_symbols
+    is_estimate = not {"probably", "likely", "only"}.isdisjoint(
+        candidate.utterance.symbols[candidate.start : candidate.verb_index]
+    )
+    if candidate.construction.name == "stated_future":
+        return is_estimate
     if candidate.act is not SpeechAct.ASSIGNMENT and subject != ("they",):
         return False
     if not _is_agent(subject) and not (
@@ -130,11 +135,7 @@ def is_prediction(candidate: Candidate) -> bool:
     ):
         return True
     is_vague = len(candidate.symbols) == 1 or (candidate.verb == "have" and subject == ("they",))
-    if is_vague and not candidate.utterance.deadlines and NAME not in subject:
-        return True
-    return not {"probably", "likely", "only"}.isdisjoint(
-        candidate.utterance.symbols[candidate.start : candidate.verb_index]
-    )
+    return is_estimate or (is_vague and not candidate.utterance.deadlines and NAME not in subject)
 
 
 def is_negated(candidate: Candidate) -> bool:

@@ -9,30 +9,28 @@ from itertools import pairwise
 import jellyfish
 
 from analysis.action_items.garbling import is_garbled
-from analysis.action_items.vocabulary import WORDS, compile_pattern
-from analysis.text import Sentence, Token, get_zipf_frequency, is_base_verb, is_common_word
+from analysis.action_items.name_positions import (
+    is_ambiguous_name_position,
+    is_capitalized_inside_sentence,
+    is_capitalized_word,
+    is_name_position,
+    is_nickname,
+    is_other_use,
+)
+from analysis.action_items.vocabulary import WORDS
+from analysis.text import Sentence, Token, get_zipf_frequency, is_common_word
 
 MIN_SPELLING_SIMILARITY = 0.75
-NAME_SHAPE_PATTERN = re.compile(r"(?:[od]')?[^\W\d_]{2,}(?:-[^\W\d_]+)?")
+NAME_SHAPE_PATTERN = re.compile(r"(?:[od]')?[^\W\d_]{3,}(?:-[^\W\d_]+)?")
 WORD_SUFFIX_PATTERN = re.compile(r"\w{3}(?:ed|(?<![aeiou]{2}[lmpjqy])ing|tion|ment|ness|ly|[^aeiou]s)$")
-# Short, with no cluster of three consonants and a final vowel, as in "Thandeka". Misheard English rarely is.
-UNATTESTED_NAME_PATTERN = re.compile(r"(?=.{4,9}$)(?:[^aeiou]{0,2}[aeiou]{1,2}){2,4}h?")
+# Short and made of simple syllables, as "Thandeka" and "Pranil" are. Misheard English rarely is.
+UNATTESTED_NAME_PATTERN = re.compile(
+    r"(?=.{4,9}$)(?!.*e[rsd]$)(?:[^aeiou]{0,2}[aeiou]{1,3}){2,4}(?:[hklmnrstz]|nn|sh)?"
+)
 # In a garbled transcript, a rare word is more likely misheard than a name.
 MIN_ZIPF_FREQUENCY_WHEN_GARBLED = 3.3
 ACRONYM_PATTERN = re.compile("[A-Z]{2}")
 VOWEL_PATTERN = re.compile("[aeiouyøæ]")
-NON_NAME_PREDECESSOR_TAGS = frozenset({"DT", "PRP$", "CD"})
-
-AFTER_FIRST_NAME = frozenset({"to", "'s", "is", "has", "said", "says", "i", "we", "and", "the", "think", "if"})
-AFTER_NAME = compile_pattern(
-    """(can | could | would | will | do | did | are | have) you | you | your | please | what | how | where | anything
-    | (is | 's | are) going to | will | can | needs to | has (agreed | offered) | and i | here $ | <honorific>
-    | (said | says) (he | she) | to <work_verb> (the | a | an)"""
-)
-BEFORE_NAME = compile_pattern(
-    """(thanks | thank you | cheers | hi | hello | hey | morning | i am | this is | it is | name is
-    | (speaking | talking) (to | with) | over to | you | (you | me) and | <title>) $"""
-)
 
 
 class NameDetector:
@@ -58,25 +56,20 @@ class NameDetector:
     def _is_name(self, sentence: Sentence, index: int) -> bool:
         token = sentence.tokens[index]
         word = remove_accents(token.word)
-        if (
-            index > 0
-            and sentence.words[index - 1] in WORDS["place_prefix"]
-            and not sentence.tokens[index - 1].punctuation
-        ):
-            return False
-        if token.opening_punctuation == "'" and token.tag == "UH":
+        if is_other_use(sentence, index):
             return False
         if word in WORDS["given_name"] or (token.word in self._known_words and not is_common_word(word)):
             return True
-        is_capitalized = _is_capitalized_inside_sentence(sentence.tokens, index)
+        is_capitalized = is_capitalized_inside_sentence(sentence.tokens, index)
         if word in WORDS["ambiguous_name"] or token.word in self._known_words:
-            return is_capitalized or (self._allows_name(token) and _is_ambiguous_name_position(sentence, index))
+            return is_capitalized or (self._allows_name(token) and is_ambiguous_name_position(sentence, index))
         if is_capitalized and sentence.words[index - 1] in WORDS["title"] and sentence.tokens[index - 1].text.istitle():
             return "," not in sentence.tokens[index - 1].punctuation and word != "i"
-        if _is_nickname(sentence.tokens, index):
+        if is_nickname(sentence.tokens, index):
             return not self._is_garbled
-        is_name_position = token.tag != "JJ" and self._is_plausible_name(token) and _is_name_position(sentence, index)
-        return is_name_position or (is_capitalized and self._is_plausible_name(token))
+        if not self._is_plausible_name(token):
+            return False
+        return is_capitalized or (token.tag != "JJ" and is_name_position(sentence, index))
 
     def _allows_name(self, token: Token) -> bool:
         return not self._has_capitals or token.text[0].isupper()
@@ -112,7 +105,7 @@ class NameDetector:
                 if self._allows_name(other) and (
                     other.word in WORDS["ambiguous_name"]
                     or self._is_plausible_name(other)
-                    or _is_capitalized_word(tokens, other_index)
+                    or is_capitalized_word(tokens, other_index)
                 ):
                     yield other_index
 
@@ -161,55 +154,3 @@ def _get_sound_key(name: str) -> tuple[str, str, str]:
     vowels = re.findall("[aeiou]", spelling)
     final_vowel = spelling[-1:] if spelling.endswith(("a", "i", "o", "u")) else ""
     return jellyfish.metaphone(name), "".join(vowels[:1]), final_vowel
-
-
-def _is_capitalized_inside_sentence(tokens: Sequence[Token], index: int) -> bool:
-    return index > 0 and tokens[index].start > 0 and tokens[index].text[0].isupper()
-
-
-def _is_capitalized_word(tokens: Sequence[Token], index: int) -> bool:
-    """Match a nickname that is an ordinary word, such as "Skip"."""
-    word = tokens[index].word
-    is_other_word = word == "i" or word in WORDS["team"] or word in WORDS["non_name"]
-    return _is_capitalized_inside_sentence(tokens, index) and is_common_word(word) and not is_other_word
-
-
-def _is_nickname(tokens: Sequence[Token], index: int) -> bool:
-    """Match the last word of "We have a creek, Rusty", but not of "Yes, Chief"."""
-    if index != len(tokens) - 1 or not _is_capitalized_word(tokens, index) or tokens[index - 1].punctuation != ",":
-        return False
-    return not any(tokens[index].word in WORDS[word_class] for word_class in ("title", "role_noun", "tail", "opener"))
-
-
-def _is_name_position(sentence: Sentence, index: int) -> bool:
-    """Match "Tendai, will you", "Tendai to send", "thanks Tendai" and "Tendai?"."""
-    tokens, words = sentence.tokens, sentence.words
-    if index > 0 and tokens[index - 1].tag in NON_NAME_PREDECESSOR_TAGS and not tokens[index - 1].punctuation:
-        return False
-    if AFTER_NAME.match(words, index + 1) or BEFORE_NAME.search(words[max(0, index - 2) : index]):
-        return True
-    is_first = index == 0 or words[index - 1] in WORDS["opener"]
-    if index == len(words) - 1:
-        return is_first or tokens[index - 1].tag not in {"IN", "TO", "NN"}
-    return is_first and (
-        bool(tokens[index].punctuation)
-        or words[index + 1] in AFTER_FIRST_NAME
-        or words[index + 1] in WORDS["work_verb"]
-    )
-
-
-def _is_ambiguous_name_position(sentence: Sentence, index: int) -> bool:
-    """Match "Will, can you" and "Mark quarantine those", but not "Will you", "I will" or "Mark the boxes"."""
-    token, words = sentence.tokens[index], sentence.words
-    previous_word = words[index - 1] if index else ""
-    next_word = words[index + 1] if index + 1 < len(words) else ""
-    if token.is_clitic or previous_word in WORDS["subject_pronoun"] | {"it", "that", "you", "to", "will", "please"}:
-        return False
-    if not token.punctuation and next_word in {"you", "your", "i", "what", "how", "where", "anything", "do", "be"}:
-        return token.tag != "MD" and token.word != "hope" and previous_word not in {"the", "a"}
-    if not token.punctuation and next_word == "the" and is_base_verb(token.word):
-        return False
-    is_first = index == 0 or previous_word in WORDS["opener"]
-    if not next_word and not is_first:
-        return BEFORE_NAME.search(words[max(0, index - 2) : index]) is not None
-    return _is_name_position(sentence, index) or (is_first and token.tag != "MD" and is_base_verb(next_word))

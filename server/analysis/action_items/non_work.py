@@ -16,7 +16,9 @@ RESCHEDULING = compile_pattern(
     "(push | move | bring | change | bump) (it | that | this | the (deadline | date)) _? to DATE"
 )
 MEETING_TIME = compile_pattern("(?! (for | in) a second (?! <opener> | <subject_pronoun> | $)) <meeting_time>")
-WAIT_REQUEST = compile_pattern("(bear with me | (one | just a | give me a) (moment | second | sec | minute)) _? $")
+WAIT_REQUEST = compile_pattern(
+    "(bear with me | (one | just a | give me a) (moment | second | sec | minute)) _{0,4} $ | let me (just | quickly) $"
+)
 MEETING_MOVE = compile_pattern("<meeting_move>")
 MEETING_DAY = compile_pattern("(for? today | this (morning | afternoon) | right now) $")
 ABSENCE = compile_pattern(
@@ -36,7 +38,7 @@ def is_state_or_idiom(candidate: Candidate) -> bool:
 def is_inside_meeting(candidate: Candidate) -> bool:
     """Example: "I'll cover the budget in a minute", "Bear with me, I'll run a test"."""
     utterance = candidate.utterance
-    is_awaited = not utterance.deadlines and WAIT_REQUEST.search(utterance.symbols[: candidate.start])
+    is_awaited = not utterance.deadlines and WAIT_REQUEST.search(utterance.symbols[: candidate.verb_index])
     return bool(is_awaited or MEETING_TIME.search(candidate.get_clause_words()))
 
 

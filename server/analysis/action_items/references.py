@@ -18,7 +18,9 @@ MIN_SALIENCE = -2.5
 PRONOUN_SUBJECT = compile_pattern("<opener>* (i think)? <finite_auxiliary>? (it | that | they)")
 NEED_LEAD = compile_pattern("need | needs | want | wants | missing")
 WORK_LEAD = compile_pattern("<work_verb> <particle>? $")
-PREDICATE_LEAD = compile_pattern("(it | that | they | one) (is | was | are | 's) (just | only | like | all)? $")
+PREDICATE_LEAD = compile_pattern(
+    "(it | that | they | one | i) (is | was | are | am | 's) (just | only | like | all)? $"
+)
 OBJECT_PREPOSITION_LEAD = compile_pattern(
     """((what | how) about | (looking | asking | asked | ask | waiting | chasing | due) (for | on) | (out | short) of
     | low on) $"""
@@ -98,6 +100,8 @@ def _score_salience(phrase: NounPhrase) -> float:
 def is_sentence_topic(phrase: NounPhrase) -> bool:
     """Match "The gate is stuck", "Is the gate stuck?", "It's the gate", but not "The council wants a report"."""
     utterance, start, stop = phrase.utterance, phrase.indexes.start, phrase.indexes.stop
+    if utterance.get_symbol(start - 1) == "am":
+        return False
     has_auxiliary = utterance.get_symbol(stop) in WORDS["finite_auxiliary"]
     if (
         utterance.get_tag(stop) in {"VBZ", "VBD", "VBP"}
@@ -106,7 +110,9 @@ def is_sentence_topic(phrase: NounPhrase) -> bool:
     ):
         return False
     return (
-        has_auxiliary or utterance.is_clause_start(start) or utterance.symbols[start - 1] in WORDS["finite_auxiliary"]
+        has_auxiliary
+        or utterance.is_clause_start(start)
+        or (utterance.symbols[start - 1] in WORDS["finite_auxiliary"] and utterance.get_tag(start - 2) != "MD")
     )
 
 

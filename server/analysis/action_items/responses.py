@@ -23,7 +23,9 @@ REFUSAL = compile_pattern(
 )
 ADMISSION = compile_pattern("<opener>* (not yet | no sorry | sorry no | i forgot)")
 EXCUSE = compile_pattern("<excuse>")
-CANCELLATION = compile_pattern("<cancellation> | (then | case | okay) i will not $ | i will not (then | bother)")
+CANCELLATION = compile_pattern(
+    "<cancellation> | so no (?= _ $) | (then | case | okay) i will not $ | i will not (then | bother)"
+)
 NEGATED_IMPERATIVE = compile_pattern(
     "(^ | <opener> | NAME) do not (?! let | tell me | get me | ask me | go $) (?= $ | <work_verb> | <subject_pronoun>)"
 )

@@ -28,7 +28,9 @@ MIN_SHORTENED_WORD_COUNT = 5
 TAIL = compile_pattern("<tail>+ $")
 DANGLING_WORDS = compile_pattern("(for | of | with | about | from | at | as | that | what | which | how | is)+ $")
 COLLOQUIAL_SEND = compile_pattern("(shoot | flick | fire | ping | drop) (me | you | us | NAME+) (a | an | the | those)")
-RETURN_CALL = compile_pattern("(call | ring | phone) you")
+PERSONAL_OBJECT = compile_pattern(
+    "(call | ring | phone) you | (?! <generic_verb> | tell | ask | let | see) _ (him | her)"
+)
 HANDOVER_TAIL = compile_pattern("(with | to | on)? (me | you | mine | yours) $")
 GERUND_LEAD = compile_pattern(
     """(take care of | see (about | to) | handle | take on | start)
@@ -65,7 +67,7 @@ def write_task_text(meeting: Meeting, candidate: Candidate) -> TaskText:
     gap = find_object_gap(tokens)
     antecedent = find_gap_antecedent(meeting.utterances, candidate, tokens, gap) if gap else None
     is_anaphoric = gap is not None and not has_second_object(tokens, gap)
-    is_complete = not is_anaphoric or antecedent is not None or RETURN_CALL.match(candidate.symbols) is not None
+    is_complete = not is_anaphoric or antecedent is not None or PERSONAL_OBJECT.match(candidate.symbols) is not None
     if gap and antecedent and (antecedent.head == NAME or antecedent.head not in get_words(tokens[1:])):
         tokens = fill_gap(tokens, gap, antecedent)
     tokens = add_topic(meeting.utterances, candidate, resolve_modifier(meeting.utterances, candidate, tokens))

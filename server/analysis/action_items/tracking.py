@@ -148,7 +148,7 @@ class TaskTracker:
         if answer is not Reply.REFUSAL and is_work_verb(proposal.candidate.verb):
             task.status = Status.CONFIRMED
         elif answer is Reply.REFUSAL and len(task.mentions) == 1 and proposal.candidate.construction.is_tentative:
-            task.status = Status.DECLINED
+            task.status = Status.CANCELLED
         if answer is Reply.COMMITMENT and not task.owner and proposal.utterance.is_question:
             task.set_owner(get_speaker_owner(self.meeting, utterance.speaker))
 

@@ -22,27 +22,7 @@ BEFORE_VOCATIVE = compile_pattern(
 )
 AFTER_MENTIONED_NAME = frozenset({"who", "our", "he", "she", "from", "will", "to", NAME})
 OBJECT_VERBS = WORDS["contact_verb"] | WORDS["transfer_verb"] | {"want", "need", "expect", "have", "see"}
-NAME_LINKS = WORDS["preposition"] | {
-    NAME,
-    "or",
-    "is",
-    "am",
-    "was",
-    "'s",
-    "than",
-    "like",
-    "the",
-    "a",
-    "an",
-    "not",
-    "maybe",
-    "probably",
-    "until",
-    "till",
-    "since",
-    "only",
-    "just",
-}
+NAME_LINKS = WORDS["preposition"] | WORDS["name_link"] | {NAME}
 
 
 def find_vocatives(utterance: Utterance) -> list[range]:

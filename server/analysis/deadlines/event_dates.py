@@ -12,8 +12,6 @@ from analysis.deadlines.rules.fragments import DETERMINER
 from analysis.deadlines.tokens import Token
 from analysis.deadlines.word_lists import FUNCTION_WORDS, build_alternation
 
-# PERIOD tokens stay unresolved, since "the launch is in June" gives no day to count from.
-EVENT_DAY_RULES = (*DATE_RULES, *offsets.RULES)
 STATEMENT_RULES = RuleList()
 ANCHOR_RULES = RuleList()
 
@@ -80,13 +78,15 @@ def parse_short_answer(day: date) -> Statement:
     return PRONOUN, day
 
 
-@ANCHOR_RULES.register("ANCHOR", *ANCHOR_PATTERNS, after=OFFSET_LEAD)
+@ANCHOR_RULES.register("ANCHOR", "noun:(EVENT_NAME|EVENT_NOUN)", *ANCHOR_PATTERNS, after=OFFSET_LEAD)
 def parse_anchor(noun: str, first: str = "") -> str | None:
     """Example: "homecoming" in "two weeks before homecoming"."""
     return noun if FUNCTION_WORDS.isdisjoint((first, noun)) else None
 
 
-@ANCHOR_RULES.register("DATED_WORD", f"noun:WORD (day|up|off|out)? ({LINK}|on|for)? the? day:DAY")
+@ANCHOR_RULES.register(
+    "DATED_WORD", f"noun:(WORD|EVENT_NAME|EVENT_NOUN) (day|up|off|out)? ({LINK}|on|for)? the? day:DAY"
+)
 def parse_dated_word(noun: str, day: date) -> Statement | None:
     """Example: "we aim for discharge on Wednesday". The word is an event only if it is an anchor elsewhere."""
     return None if noun in FUNCTION_WORDS else (noun, day)
@@ -94,15 +94,18 @@ def parse_dated_word(noun: str, day: date) -> Statement | None:
 
 def find_event_dates(sentences: Sequence[str], *, reference_date: date) -> dict[str, date]:
     """Return the date of each event by its lower-case name. A later statement replaces an earlier one."""
-    token_lists = [merge_corrections(parse_text(sentence, EVENT_DAY_RULES, reference_date)) for sentence in sentences]
-    return _find_anchor_dates(token_lists) | _find_stated_dates(token_lists)
+    token_lists = [parse_text(sentence, DATE_RULES, reference_date) for sentence in sentences]
+    # PERIOD tokens stay unresolved, since "the launch is in June" gives no day to count from.
+    context = {"reference_date": reference_date}
+    day_token_lists = [merge_corrections(apply_rules(offsets.RULES, tokens, context)) for tokens in token_lists]
+    return _find_anchor_dates(token_lists) | _find_stated_dates(day_token_lists)
 
 
 def _find_anchor_dates(token_lists: Sequence[list[Token]]) -> dict[str, date]:
     tokens = [token for sentence_tokens in token_lists for token in apply_rules(ANCHOR_RULES, sentence_tokens, {})]
     anchors = {token.value for token in tokens if token.symbol == "ANCHOR"}
     statements = (token.value for token in tokens if token.symbol == "DATED_WORD" and token.value is not UNRESOLVED)
-    return {name: day for name, day in statements if name in anchors}
+    return {name: day for name, day in statements if name in anchors or name.split()[-1] in anchors}
 
 
 def _find_stated_dates(token_lists: Sequence[list[Token]]) -> dict[str, date]:

@@ -78,6 +78,12 @@ def _is_sentence_start(tokens: Sequence[Token], index: int, is_punctuated: bool)
     min_probability = MIN_PROBABILITIES.get((is_punctuated, is_segment_end, mark))
     if min_probability is None or tokens[index].is_clitic or (mark == "." and tokens[index].tag == "CC"):
         return mark in {".", "?", "!"}
+    if (
+        mark == "."
+        and tokens[index - 1].word in WORD_CLASSES["month"]
+        and tokens[index].tag.startswith(("NN", "MD", "VB"))
+    ):
+        return True  # "...to August." "Tom to send it", which the model would read as one name.
     if is_segment_end and not is_punctuated and _is_leftover_fragment(tokens, index):
         return False
     features = extract_boundary_features(tokens, index)

@@ -68,7 +68,8 @@ def define_allotted_duty() -> Construction:
 def define_delegation() -> Construction:
     """Example: "I've asked Desmond to write the letters"."""
     pattern = f"""((i | we) (have? (asked | told) | need | want | would like)
-        | (let us | can we | we will) (have | get | ask) | i will have) (?P<subject> {TEAM} | {PEOPLE}) to?"""
+        | (let us | can we | we will) (have | get | ask) | i will have | ^ <opener>* have)
+        (?P<subject> {TEAM} | {PEOPLE}) to?"""
     return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern))
 
 

@@ -17,7 +17,7 @@ OFFSET_LEAD = "(DURATION|the (day|week|DAY_PART)) before"
 ANCHOR_PATTERNS = (
     f"{DETERMINER} first:WORD noun:WORD",
     f"{DETERMINER} noun:WORD (day|up|off|out)?",
-    "noun:WORD (day|up|off|out)?",
+    "noun:(WORD|EVENT_NOUN) (day|up|off|out)?",
 )
 
 
@@ -98,7 +98,7 @@ def resolve_after_unnamed_meeting(name: str, reference_date: date, event_dates: 
     return reference_date if name in MEETING_NOUNS and find_event_date(name, event_dates) is UNRESOLVED else None
 
 
-@RULES.register("EVENT", "name:EVENT_NAME again?")
+@RULES.register("EVENT", "name:EVENT_NAME (again|day)?")
 def resolve_event(name: str, event_dates: Mapping[str, date]) -> date | Unresolved:
     """Example: "the launch", after "the launch is on June 5th"."""
     return find_event_date(name, event_dates)

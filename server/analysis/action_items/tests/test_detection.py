@@ -1,0 +1,65 @@
+import re
+
+import pytest
+
+from analysis.action_items.candidates import match_constructions
+from analysis.action_items.constructions import (
+    DEFINITIONS,
+    WRAP_UP_CONSTRUCTIONS,
+    commitments,
+    needs,
+    requests,
+    wrap_ups,
+)
+from analysis.action_items.detection import find_candidates
+from analysis.action_items.tests.helpers import build_utterance, extract_texts
+
+ALL_DEFINITIONS = (*DEFINITIONS, requests.define_imperative, commitments.define_own_dated_work, needs.define_dated_work)
+
+
+def get_example(define):
+    return re.search('"(.+)"', define.__doc__).group(1)
+
+
+@pytest.mark.parametrize("define", ALL_DEFINITIONS)
+def test_construction_matches_its_example(define):
+    candidates = find_candidates(build_utterance(get_example(define)))
+
+    assert define.__name__ in [f"define_{candidate.construction.name}" for candidate in candidates]
+
+
+@pytest.mark.parametrize("define", ALL_DEFINITIONS)
+def test_accepted_example_gives_one_task(define):
+    assert len(extract_texts(get_example(define), "Okay, will do.")) == 1
+
+
+@pytest.mark.parametrize("define", wrap_ups.DEFINITIONS)
+def test_wrap_up_construction_matches_its_example(define):
+    candidates = match_constructions(build_utterance(get_example(define)), WRAP_UP_CONSTRUCTIONS)
+
+    assert [f"define_{candidate.construction.name}" for candidate in candidates] == [define.__name__]
+
+
+def test_two_verbs_with_own_objects_are_two_tasks():
+    assert extract_texts("I'll print the flyers and book the hall.") == ["Print the flyers", "Book the hall"]
+
+
+def test_second_step_on_same_object_is_one_task():
+    assert extract_texts("I'll draft the letter and send it.") == ["Draft the letter and send it"]
+
+
+def test_list_of_objects_is_one_task():
+    assert extract_texts("I'll order cups, plates and forks.") == ["Order cups, plates and forks"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("I need to flameproof the dresses.", "Flameproof the dresses"),
+        ("Tom, X-ray the pack by Friday.", "X-ray the pack"),
+        ("Issue demand letters by Friday.", "Issue demand letters"),
+        ("Chase the supplier by Friday.", "Chase the supplier"),
+    ],
+)
+def test_unusual_verb_starts_task(text, expected):
+    assert extract_texts(text) == [expected]
