@@ -50,6 +50,7 @@ _WE_SHOULD = f"we <adverb>* (should | must | {_MEAN_TO} | would better)"
 _PROPOSAL = (
     "(i would? (propose | move | suggest | recommend | vote | say) that? we | (why do not | how about) we | motion to)"
 )
+_IDEA = "((maybe | perhaps) we <adverb>* (should | can | could | will) | we <adverb>* could) (?! not)"
 _IS_BEST = "it (is | will be | would be) <adverb>* (better | best | a good idea) | it makes sense | the best _ is"
 _HAS_CONSENSUS = "(we <adverb>* (have | are | reached | have reached) | there is) (all? in | a | an)? _? <consensus>"
 _HAS_RULED = "((decided | agreed | voted) not? to (?! <determiner>) | (approved | rejected) (the | our | a | an))"
@@ -99,6 +100,12 @@ CONSTRUCTIONS = (
     ),
     # "I propose we lease the van."
     Construction("proposal", Commitment.NONE, rewrite_verb_phrase, f"{_PROPOSAL} (should | will)? {_REST}"),
+    # "Maybe we should lease the van." "We could lease the van."
+    Construction("idea", Commitment.NONE, rewrite_verb_phrase, f"{_IDEA} {_REST}"),
+    # "I'd recommend a soft latex."
+    Construction(
+        "proposal", Commitment.NONE, rewrite_option, f"i would (recommend | suggest | go (for | with)) {_REST}"
+    ),
     # "Shall we drop the late fines?"
     Construction("question", Commitment.NONE, rewrite_verb_phrase, f"(shall | should | can) we {_REST}"),
     # "Are we all happy with the dark blue?"

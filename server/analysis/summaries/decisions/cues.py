@@ -20,7 +20,7 @@ CHOICE_VERB = compile_pattern("(do not)? <choice_verb>")
 AGREEMENT = compile_pattern("<agreement>")
 CONFIRMATION_TAGS = frozenset({"okay", "ok", "agreed", "alright", "deal"})
 ENDORSEMENT = compile_pattern("<agreement>? that? <endorsement>")
-ASKING_CONSTRUCTIONS = frozenset({"proposal", "question", "poll"})
+ASKING_CONSTRUCTIONS = frozenset({"proposal", "idea", "question", "poll"})
 
 
 def score_cues(wording: Wording, clause: Clause, transcript: Transcript) -> int:
@@ -29,7 +29,8 @@ def score_cues(wording: Wording, clause: Clause, transcript: Transcript) -> int:
         return score + MIN_CUE_SCORE
     acceptance_score = _score_acceptance(clause, transcript)
     if wording.construction in ASKING_CONSTRUCTIONS:
-        return score + 2 if acceptance_score else 0
+        # A tentative idea needs more than a "yeah".
+        return score + 2 if acceptance_score > (wording.construction == "idea") else 0
     if wording.construction in {"suggestion", "option"}:
         return score + acceptance_score - (wording.construction == "option") if acceptance_score else 0
     if wording.construction == "order":

@@ -135,6 +135,11 @@ def test_endorsed_suggestion_is_a_decision():
     assert find_decisions("1: We should offer free training.", "2: Good idea.") == ["Offer free training."]
 
 
+@pytest.mark.parametrize(("reply", "expected"), [("I agree.", ["Drop the newsletter."]), ("Yeah.", [])])
+def test_tentative_idea_needs_a_clear_endorsement(reply, expected):
+    assert find_decisions("1: Maybe we should drop the newsletter.", f"2: {reply}") == expected
+
+
 def test_order_that_answers_a_choice_is_a_decision():
     assert find_decisions("1: Do we keep the swamp map?", "2: Cut it.") == ["Cut the swamp map."]
 
