@@ -26,7 +26,14 @@ def _is_task_verb(utterance: Utterance, index: int, deadline: DeadlineMention) -
     symbol, preceding = utterance.symbols[index], utterance.symbols[:index]
     if symbol == NAME or get_infinitive(symbol) not in SPECIFIC_VERBS or not OBJECT.match(utterance.symbols, index + 1):
         return False
-    if utterance.tokens[index].punctuation or utterance.get_tag(index - 1) in {"DT", "PRP$"}:
+    if utterance.tokens[index].punctuation or utterance.get_symbol(index - 1) in {
+        "the",
+        "a",
+        "an",
+        "our",
+        "my",
+        "your",
+    }:
         return False
     if symbol in SPECIFIC_VERBS or symbol.endswith("ing"):
         return NON_TASK_LEAD.search(preceding) is None

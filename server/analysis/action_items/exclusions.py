@@ -197,5 +197,6 @@ EXCLUSIONS = (
     is_prediction,
     is_rescheduling,
     is_past,
+    is_negated,
     is_statement,
 )

@@ -73,7 +73,7 @@ def write_task_text(meeting: Meeting, candidate: Candidate) -> TaskText:
     tokens = add_topic(meeting.utterances, candidate, resolve_modifier(meeting.utterances, candidate, tokens))
     tokens = _replace_determiners(_replace_participants(meeting, candidate, tokens))
     tokens = _remove_dangling_words(_shorten(_rewrite_causative(_remove_tail(tokens))))
-    text = _remove_unpaired_marks(join_tokens(tokens).rstrip(",.;:?!-–—… "))
+    text = _remove_unpaired_marks(join_tokens(_remove_stray_commas(tokens)).rstrip(",.;:?!-–—… "))
     return TaskText(capitalize_first(text), is_anaphoric, is_complete, antecedent)
 
 
@@ -116,6 +116,16 @@ def _remove_dangling_words(tokens: list[Token]) -> list[Token]:
     """Drop the end of "review the options for what", whose speaker broke off."""
     dangling = DANGLING_WORDS.search(get_words(tokens[MIN_WORD_COUNT:]))
     return tokens[: MIN_WORD_COUNT + dangling.start] if dangling else tokens
+
+
+def _remove_stray_commas(tokens: list[Token]) -> list[Token]:
+    """A comma outside a list was put at a pause: "redo the retention, chart"."""
+    if not {"and", "or"}.isdisjoint(get_words(tokens)):
+        return tokens
+    return [
+        token._replace(punctuation="") if token.punctuation == "," and token.tag not in {"JJ", "VBN"} else token
+        for token in tokens
+    ]
 
 
 def _remove_unpaired_marks(text: str) -> str:

@@ -4,8 +4,8 @@ from collections.abc import Iterator, Sequence
 
 from analysis.action_items.vocabulary import compile_pattern
 
-LEAD = """(give (me | us | you | it | him | her) | (i | we) (will | would)? need | you have got? | say | said | allow | call it
-    | (it | that | ^) (will | would | should) <padding>* take (me | us)? | ^ <opener>*)"""
+LEAD = """(give (me | us | you | it | him | her) | (i | we) (will | would)? need | you have got? | say | said | allow
+    | call it | (it | that | ^) (will | would | should) <padding>* take (me | us)? | ^ <opener>*)"""
 APPROXIMATELY = "(about | around | maybe | probably | roughly | say)"
 COUNT = "(a couple of? | (?! the | this | that | next | last | every | each | all | per) _)"
 UNIT = "((working | business | more)? (day | days | week | weeks | fortnight | month | months))"

@@ -11,11 +11,12 @@ MODEL_PATH = DATA_DIRECTORY / "sentence_end_model.json"
 CONTEXT_LENGTH = 3
 MAX_FRAGMENT_LENGTH = 2
 MAX_SENTENCE_LENGTH = 100
+NON_FINAL_TAGS = frozenset({"CC", "DT", "IN", "MD", "PRP$", "TO"})
 
 # The probability that the model must reach, by (is_punctuated transcript, is at a segment's end, mark).
 # A position without an entry follows its punctuation.
 MIN_PROBABILITIES = {
-    (True, True, "."): 0.03,
+    (True, True, "."): 0.05,
     (True, True, ","): 0.6,
     (True, True, ""): 0.4,
     (False, True, "."): 0.2,
@@ -78,16 +79,17 @@ def _is_sentence_start(tokens: Sequence[Token], index: int, is_punctuated: bool)
     min_probability = MIN_PROBABILITIES.get((is_punctuated, is_segment_end, mark))
     if min_probability is None or tokens[index].is_clitic or (mark == "." and tokens[index].tag == "CC"):
         return mark in {".", "?", "!"}
-    if (
-        mark == "."
-        and tokens[index - 1].word in WORD_CLASSES["month"]
-        and tokens[index].tag.startswith(("NN", "MD", "VB"))
-    ):
-        return True  # "...to August." "Tom to send it", which the model would read as one name.
+    if is_punctuated and mark == "." and not _can_be_pause(tokens, index):
+        return True
     if is_segment_end and not is_punctuated and _is_leftover_fragment(tokens, index):
         return False
     features = extract_boundary_features(tokens, index)
     return load_linear_model(MODEL_PATH).predict_probability(features) >= min_probability
+
+
+def _can_be_pause(tokens: Sequence[Token], index: int) -> bool:
+    """In a punctuated transcript, a full stop is doubted only where one side is incomplete: "by." "Friday"."""
+    return tokens[index - 1].tag in NON_FINAL_TAGS or _is_leftover_fragment(tokens, index)
 
 
 def _is_overlong(tokens: Sequence[Token], start: int, end: int) -> bool:

@@ -18,7 +18,8 @@ ALL_DEFINITIONS = (*DEFINITIONS, requests.define_imperative, commitments.define_
 
 
 def get_example(define):
-    return re.search('"(.+)"', define.__doc__).group(1)
+    example = re.search('"(.+)"', define.__doc__).group(1)
+    return example if example.endswith("?") else f"{example}."
 
 
 @pytest.mark.parametrize("define", ALL_DEFINITIONS)
@@ -29,8 +30,11 @@ def test_construction_matches_its_example(define):
 
 
 @pytest.mark.parametrize("define", ALL_DEFINITIONS)
-def test_accepted_example_gives_one_task(define):
-    assert len(extract_texts(get_example(define), "Okay, will do.")) == 1
+def test_accepted_example_gives_one_task_with_its_verb(define):
+    example = get_example(define)
+    verb = find_candidates(build_utterance(example))[-1].verb
+
+    assert [text.split()[0].lower() for text in extract_texts(example, "Okay, will do.")] == [verb]
 
 
 @pytest.mark.parametrize("define", wrap_ups.DEFINITIONS)

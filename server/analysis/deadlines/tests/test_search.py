@@ -168,3 +168,12 @@ def test_past_habitual_or_negated_date_is_ignored(phrase):
 )
 def test_only_corrected_date_is_found(text):
     assert find_due_dates(text) == [date(2027, 3, 5)]
+
+
+@pytest.mark.parametrize("ending", ["via email", "online", "using the form"])
+def test_day_first_date_is_found_before_any_word(ending):
+    assert find_due_dates(f"Reply by 15 March {ending}.") == [date(2027, 3, 15)]
+
+
+def test_for_introduces_deadline_after_delivery_verb():
+    assert find_due_dates("Prepare the presentation for Friday.") == [date(2027, 3, 5)]

@@ -4,7 +4,7 @@ from typing import Any
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 
 from analysis.json_lines import read_json_lines
-from evaluation.action_items import replace_segments, score_meetings, strip_formatting
+from evaluation.action_items import Row, replace_segments, score_meetings, strip_formatting
 
 
 class Command(BaseCommand):
@@ -20,7 +20,7 @@ class Command(BaseCommand):
 
     def handle(self, *args: Any, paths: list[Path], transcripts: Path | None, **options: Any) -> None:
         try:
-            rows = [row for path in paths for row in read_json_lines(path)]
+            rows: list[Row] = [row for path in paths for row in read_json_lines(path)]
             if transcripts:
                 rows = replace_segments(rows, read_json_lines(transcripts))
         except (OSError, ValueError) as error:
