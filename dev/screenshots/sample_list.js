@@ -78,7 +78,7 @@ const OWNER_NAMES = ['Ana', 'Marcus', 'Priya', 'Tom'];
 const STAND_UPS = Array.from({length: 2000}, (_, index) =>
   buildListedBrief(`stand-up-${index}`, `Stand-up ${2000 - index}`, 'meeting', {
     recordedAt: new Date(Date.now() - index * 8 * HOUR_MS).toISOString(),
-    durationSec: 900,
+    durationSec: index === 0 ? 10800 : 900,
   }),
 );
 

@@ -1,6 +1,7 @@
 import {buildTask} from '../../../test/records';
 import {buildMeetingRun, SAMPLE_DEVICE} from '../../../test/samples';
 import {buildMeeting} from '../../../test/samples/meeting';
+import {LARGE_LIST} from '../sample_list';
 
 const [REPORT_TASK, ...OTHER_TASKS] = SAMPLE_DEVICE.tasks;
 const MANUAL_TASK = {briefId: null, source: 'manual', deadlineExpression: null};
@@ -53,6 +54,7 @@ export default {
     interact: ({pressControl, t}) => pressControl(t('tasks.groups.done')),
   },
   'tasks-groups': TASK_LIST,
+  'tasks-large-list': {...LARGE_LIST, path: '/tasks'},
   'tasks-long-text': {
     ...TASK_LIST,
     briefs: [

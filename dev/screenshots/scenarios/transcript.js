@@ -1,5 +1,6 @@
 import {neverResolve} from '../../../test/fake_environment';
 import {SAMPLE_DEVICE} from '../../../test/samples';
+import {LARGE_LIST} from '../sample_list';
 import {AppError} from '../../../src/utils/errors';
 
 const TRANSCRIPT = {...SAMPLE_DEVICE, path: '/briefs/launch?tab=transcript'};
@@ -19,6 +20,10 @@ function searchTranscript(query) {
 
 export default {
   'transcript-idle': TRANSCRIPT,
+  'transcript-long': {
+    ...LARGE_LIST,
+    path: '/briefs/stand-up-0?tab=transcript&segmentId=segment-2499',
+  },
   'transcript-playing': {...AT_REQUEST, interact: playRequest},
   'transcript-downloading-audio': {
     ...AT_REQUEST,

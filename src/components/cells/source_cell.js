@@ -51,19 +51,19 @@ export default function SourceCell({
           {...getAccessibilityActionProps(actions)}>
           <IconTile {...(TILES[sourceType] ?? DOCUMENT_TILE)} />
           <View style={styles.content}>
-            <Text variant="bodyStrong" numberOfLines={isLargeText ? 4 : 2}>
-              {title}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {details}
-            </Text>
-            {badge && isCompact && (
-              <Badge {...badge} style={styles.stackedBadge} />
-            )}
+            <View style={[styles.labels, isCompact && styles.fullWidth]}>
+              <Text
+                variant="bodyStrong"
+                numberOfLines={isLargeText ? 4 : 2}
+                style={styles.title}>
+                {title}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {details}
+              </Text>
+            </View>
+            {badge && <Badge {...badge} />}
           </View>
-          {badge && !isCompact && (
-            <Badge {...badge} style={styles.trailingBadge} />
-          )}
         </Touchable>
       </ActionMenu>
     </SwipeableRow>
@@ -80,7 +80,16 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: 13,
   },
   active: {backgroundColor: colors.surfaceMuted},
-  content: {flex: 1, alignItems: 'flex-start'},
-  stackedBadge: {marginTop: spacing.xs},
-  trailingBadge: {maxWidth: '45%'},
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  // A badge that would leave the labels less than this width wraps beneath them.
+  labels: {flexGrow: 1, flexBasis: 116, alignItems: 'flex-start'},
+  fullWidth: {flexBasis: '100%'},
+  title: {maxWidth: '100%'},
 }));

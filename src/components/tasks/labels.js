@@ -25,7 +25,7 @@ export function explainDueDate(mention, session) {
   if (!mention.dueDate) {
     return i18next.t('evidence.vagueDate', {phrase});
   }
-  return i18next.t(
+  const explanation = i18next.t(
     mention.startMs === null ? 'evidence.writtenDate' : 'evidence.spokenDate',
     {
       phrase,
@@ -33,4 +33,6 @@ export function explainDueDate(mention, session) {
       dueDate: formatDate(mention.dueDate, 'short'),
     },
   );
+  // In some languages a short date ends with its own full stop.
+  return explanation.replace(/\.\.$/, '.');
 }

@@ -17,6 +17,8 @@ import {
 } from '../../theme';
 import {useAddActions} from '../add/add_actions';
 
+const BAR_RADIUS = 33;
+
 function SideAction({icon, label, onPress}) {
   const styles = useStyles();
   const isCompact = useIsCompactLayout();
@@ -92,7 +94,7 @@ const useStyles = createThemedStyles(colors => ({
   // Rows scroll out of view behind the bar, and do not reappear beneath it.
   mask: {
     position: 'absolute',
-    top: 33,
+    top: BAR_RADIUS,
     bottom: 0,
     start: 0,
     end: 0,
@@ -101,7 +103,7 @@ const useStyles = createThemedStyles(colors => ({
   bar: {
     flexDirection: 'row',
     padding: 6,
-    borderRadius: radii.pill,
+    borderRadius: BAR_RADIUS,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
@@ -120,7 +122,7 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.gutter,
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },
