@@ -10,6 +10,7 @@ from analysis.action_items.constructions import (
     VerbForm,
 )
 from analysis.action_items.constructions.fragments import TEAM
+from analysis.action_items.names import is_listed_name
 from analysis.action_items.noun_phrases import find_noun_phrases
 from analysis.action_items.utterances import Utterance
 from analysis.action_items.verb_forms import find_verb_index, get_infinitive, has_verb_form, is_work_verb
@@ -90,7 +91,7 @@ def _find_heads(utterance: Utterance, constructions: Sequence[Construction]) -> 
     heads: dict[int, Candidate] = {}
     for construction in constructions:
         for match in construction.pattern.finditer(utterance.symbols):
-            head = build_head(utterance, construction, match)
+            head = build_head(utterance, construction, _skip_previous_object(utterance, construction, match))
             # In "I'll need the figures", the verb of "I'll" only introduces the object of an implied verb.
             if head and heads.setdefault(head.verb_index, head).verb in OBJECT_LEAD_VERBS and construction.implied_verb:
                 heads[head.verb_index] = head
@@ -101,6 +102,18 @@ def _find_heads(utterance: Utterance, constructions: Sequence[Construction]) -> 
         for head, following in zip(ordered, [*ordered[1:], None], strict=False)
         if not following or head.verb_index < following.start
     ]
+
+
+def _skip_previous_object(utterance: Utterance, construction: Construction, match: TokenMatch) -> TokenMatch:
+    """Start at "Anna" in "move it to Norwich, Anna to send the report", where two names are adjacent."""
+    if utterance.symbols[match.start : match.start + 2] != (NAME, NAME) or not is_object(utterance, match.start):
+        return match
+    for index in range(match.start + 1, match.end):
+        previous, token = utterance.tokens[index - 1 : index + 1]
+        starts_name = "," in previous.punctuation or (is_listed_name(token.word) and not is_listed_name(previous.word))
+        if starts_name and (later_match := construction.pattern.match(utterance.symbols, index)):
+            return later_match
+    return match
 
 
 def build_head(utterance: Utterance, construction: Construction, match: TokenMatch) -> Candidate | None:

@@ -1,6 +1,7 @@
 """Decides whether what was said leaves no doubt that the work is to be done."""
 
 from analysis.action_items.constructions import IMPERATIVE, SpeechAct, VerbForm
+from analysis.action_items.due_dates import has_deadline_preposition
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.mentions import Mention, Status, Task
 from analysis.action_items.verb_forms import is_work_verb
@@ -20,7 +21,8 @@ def is_confirmed(meeting: Meeting, task: Task, mention: Mention) -> bool:
     if candidate.subject_symbols in {("he",), ("she",), ("they",)}:
         return mention.owner is not None and (mention.deadline is not None or _is_delivery(mention))
     if mention.deadline:
-        return candidate.act is not SpeechAct.PLAN or len(candidate.symbols) > 1
+        is_event = len(candidate.symbols) == 1 or candidate.verb in {"hold", "host", "have", "launch", "open", "close"}
+        return candidate.act is not SpeechAct.PLAN or not is_event or has_deadline_preposition(mention.deadline)
     is_definite = not candidate.construction.is_tentative and not _awaits_acceptance(meeting, mention)
     return candidate.states_work and (is_definite or _is_addressed(meeting, mention))
 

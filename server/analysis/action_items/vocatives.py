@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from analysis.action_items.names import is_listed_name
 from analysis.action_items.utterances import Utterance
 from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
 from analysis.text import get_lemma, is_base_verb
@@ -75,6 +76,8 @@ def is_object(utterance: Utterance, index: int) -> bool:
     if index == 0 or utterance.tokens[index - 1].punctuation:
         return False
     previous_symbol = utterance.symbols[index - 1]
+    if previous_symbol == NAME:  # A given name after another capitalised word starts a name: "to Norwich Anna".
+        return is_listed_name(utterance.tokens[index - 1].word) or not is_listed_name(utterance.tokens[index].word)
     if previous_symbol == "and":
         return utterance.get_symbol(index - 2) in {NAME, "you", "me"} and not utterance.tokens[index - 2].punctuation
     is_verb = (

@@ -24,6 +24,8 @@ def test_minutes_style_sentence_gives_task_owner_and_date():
         ["ana to send the report by friday"],
         ["Ana, to send the report by Friday."],
         ["Ana to send the.", "Report by.", "Friday."],
+        ["We decided to move the launch to Norwich, Ana, to send the report by Friday."],
+        ["We decided to move the launch to Norwich Ana to send the report by Friday."],
         ["We decided to move the launch to August.", "Ana to send the report by Friday."],
     ],
 )
