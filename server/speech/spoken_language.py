@@ -25,7 +25,7 @@ SPEED_FACTORS = (1.06, 0.95)
 AGREEMENT_THRESHOLD = 0.55
 # A verdict needs this distance from the threshold, divided by the root of the word count of both transcripts.
 ACCEPTANCE_MARGIN = 2
-REFUSAL_MARGIN = 0.8
+REFUSAL_MARGIN = 1.1
 MIN_ACCEPTANCE_WORD_COUNT = 70
 MIN_REFUSAL_WORD_COUNT = 25
 # In heavy noise English disagrees too. The ratio is between the levels of loud and quiet frames.

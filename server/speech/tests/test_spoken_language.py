@@ -37,9 +37,9 @@ def test_other_language_is_refused_without_the_multilingual_model(foreign_record
         transcribe_file(foreign_recording, model_directory=tmp_path)
 
 
-def test_repeatable_loop_is_not_taken_for_english(short_recording, tmp_path, monkeypatch):
-    loop = "The name of the book is a part of the nation. " * 3
-    monkeypatch.setattr("speech.spoken_language.recognize_text", Mock(return_value=loop))
+def test_similar_loops_are_not_taken_for_english(short_recording, tmp_path, monkeypatch):
+    loops = ["The name of the book is a part of the nation. " * 3, "The name of the book is a very big new game. " * 3]
+    monkeypatch.setattr("speech.spoken_language.recognize_text", Mock(side_effect=loops))
 
     with pytest.raises(SpeechError, match="language_unavailable"):
         transcribe_file(short_recording, model_directory=tmp_path)
