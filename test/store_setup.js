@@ -2,7 +2,7 @@ import '../src/i18n';
 import {createRootStore} from '../src/stores/Root';
 import {createFakeApi} from './fake_api';
 import {createFakeServices, createPickedFile} from './fake_services';
-import {buildBrief, buildTask} from './records';
+import {buildBrief, buildJobResult, buildTask} from './records';
 
 // Importing this module gives each test fake timers at noon on Wednesday 3 March 2027.
 const startedStores = [];
@@ -72,4 +72,15 @@ export async function importAudio(store) {
   );
   await flushPromises();
   return runId;
+}
+
+/** Reports a job's end over the socket. Its result has one brief and one task. */
+export async function finishJob(store, jobFields) {
+  const result = buildJobResult(
+    {status: 'ready', ...jobFields},
+    {briefs: [buildBrief()], tasks: [buildTask()]},
+  );
+  store.api.getJob.mockResolvedValueOnce(result);
+  store.api.emitEvent({type: 'job', job: result.job});
+  await flushPromises();
 }

@@ -1,7 +1,9 @@
 import {AppError} from '../../src/utils/errors';
 import {createFakeServices} from '../../test/fake_services';
+import {buildAccount} from '../../test/records';
 import {
   flushPromises,
+  importAudio,
   restartStore,
   signIn,
   startStore,
@@ -50,6 +52,41 @@ test('a refused token keeps unsent changes until the user signs in again', async
     'task-1',
     expect.objectContaining({done: true}),
   );
+});
+
+describe('signing in to another account after a refused token', () => {
+  async function switchAccount(store) {
+    store.account.handleRequestError({status: 401});
+    store.api.verifyCode.mockResolvedValue({
+      accessToken: 'access-2',
+      refreshToken: 'refresh-2',
+      account: buildAccount({id: 'user-2'}),
+    });
+    await signIn(store);
+  }
+
+  test('removes a recording that the previous account is processing', async () => {
+    const store = await startStoreWithBrief({isSignedIn: true});
+    await importAudio(store);
+
+    await switchAccount(store);
+
+    expect(store.runs.allRecords).toEqual([]);
+    expect(store.services.files.contents.size).toBe(0);
+  });
+
+  test('submits a failed recording under an id that the new account may use', async () => {
+    const store = await startStoreWithBrief({isSignedIn: true});
+    store.api.startJob.mockRejectedValueOnce(
+      new AppError('conflict', {status: 409}),
+    );
+    const runId = await importAudio(store);
+
+    await switchAccount(store);
+
+    expect(store.runs.getRun(runId)).toBeNull();
+    expect(store.runs.allRecords).toMatchObject([{isSubmitted: true}]);
+  });
 });
 
 test.each(['signOut', 'deleteAccount'])(

@@ -2,6 +2,7 @@ import {startStore} from '../../test/store_setup';
 
 test.each([
   ['audio', {name: 'notes.pdf', size: 10}, 'unsupported_type'],
+  ['audio', {name: 'call.flac', size: 10}, 'unsupported_type'],
   ['audio', {name: 'call.MP3', size: 501 * 2 ** 20}, 'file_too_large'],
   ['audio', {name: 'call.wav', size: 0}, 'no_speech'],
   ['document', {name: 'lease.doc', size: 10}, 'legacy_format'],

@@ -1,10 +1,10 @@
 import {buildSession} from '../../test/records';
-import {startStore} from '../../test/store_setup';
+import {startStoreWithBrief} from '../../test/store_setup';
 
 const REMOTE_SESSION = buildSession({mediaKey: 'media-1'});
 
 test("the device's own file plays without a download", async () => {
-  const {api, player, services} = await startStore();
+  const {api, player, services} = await startStoreWithBrief();
   services.files.contents.set('session-1.aac', Buffer.from('audio'));
 
   await player.playFrom(REMOTE_SESSION, 4000);
@@ -16,7 +16,7 @@ test("the device's own file plays without a download", async () => {
 });
 
 test('two quick taps download the audio once', async () => {
-  const {api, player} = await startStore();
+  const {api, player} = await startStoreWithBrief();
 
   await Promise.all([
     player.playFrom(REMOTE_SESSION, 0),
@@ -28,7 +28,7 @@ test('two quick taps download the audio once', async () => {
 });
 
 test('audio that neither the device nor the server has is unavailable', async () => {
-  const {player} = await startStore();
+  const {player} = await startStoreWithBrief();
 
   await player.playFrom(buildSession(), 0);
 
@@ -39,7 +39,7 @@ test('audio that neither the device nor the server has is unavailable', async ()
 });
 
 test('nothing plays during a recording', async () => {
-  const {player, recorder} = await startStore();
+  const {player, recorder} = await startStoreWithBrief();
   await recorder.openRecorder();
 
   await player.playFrom(REMOTE_SESSION, 0);
@@ -48,10 +48,22 @@ test('nothing plays during a recording', async () => {
 });
 
 test('a clip pauses at its end', async () => {
-  const {player, services} = await startStore();
+  const {player, services} = await startStoreWithBrief();
   await player.playFrom(REMOTE_SESSION, 1000, 5000);
 
   services.player.emitProgress({positionMs: 5000});
 
   expect(player.status).toBe('paused');
+});
+
+test('audio that arrives after its brief was deleted is not kept', async () => {
+  const {api, briefs, player, services} = await startStoreWithBrief();
+  api.downloadAudio.mockImplementation(async (sessionId, options) => {
+    await briefs.deleteBrief('brief-1');
+    await services.files.downloadFile(options);
+  });
+
+  await player.playFrom(REMOTE_SESSION, 0);
+
+  expect(services.files.contents.size).toBe(0);
 });

@@ -3,9 +3,9 @@ import {
   buildBrief,
   buildGuestAccount,
   buildJobResult,
-  buildTask,
 } from '../../test/records';
 import {
+  finishJob,
   flushPromises,
   importAudio,
   restartStore,
@@ -16,16 +16,6 @@ import {
 
 const RETRY_DELAY_MS = 2000;
 const NETWORK_ERROR = new AppError('server_unreachable');
-
-async function finishJob(store, jobFields) {
-  const result = buildJobResult(
-    {status: 'ready', ...jobFields},
-    {briefs: [buildBrief()], tasks: [buildTask()]},
-  );
-  store.api.getJob.mockResolvedValueOnce(result);
-  store.api.emitEvent({type: 'job', job: result.job});
-  await flushPromises();
-}
 
 async function importAudioWithoutQuota(store) {
   store.api.getAccount.mockResolvedValue(buildGuestAccount(3));
@@ -142,52 +132,6 @@ test('a merged run leads to its target brief', async () => {
   expect(store.runs.getRun(runId).resultBriefId).toBe('brief-1');
 });
 
-test('a guest confirms receipt of a stored result', async () => {
-  const store = await startStore();
-  const runId = await importAudio(store);
-
-  await finishJob(store, {id: runId});
-
-  expect(store.api.confirmReceipt).toHaveBeenCalledWith([runId]);
-});
-
-test('a guest does not confirm receipt while the result cannot be stored', async () => {
-  const store = await startStoreWithBrief();
-  const runId = await importAudio(store);
-  store.services.storage.setMany.mockRejectedValue(new Error('SQLITE_FULL'));
-
-  await finishJob(store, {id: runId});
-
-  expect(store.api.confirmReceipt).not.toHaveBeenCalled();
-});
-
-test('a result that was purged before receipt is processed again', async () => {
-  const store = await startStore();
-  const runId = await importAudio(store);
-
-  await finishJob(store, {
-    id: runId,
-    status: 'failed',
-    errorCode: 'result_expired',
-  });
-  await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS * 3);
-
-  expect(store.api.startJob).toHaveBeenCalledTimes(2);
-});
-
-test('a guest sends the brief with a question about it', async () => {
-  const store = await startStoreWithBrief();
-
-  store.runs.enqueueQuestion('brief-1', 'When is the report due?');
-  await flushPromises();
-
-  const [, {snapshot}] = store.api.putBrief.mock.lastCall;
-  expect(snapshot).toMatchObject({
-    tasks: [{id: 'task-1'}],
-    transcripts: [{sessionId: 'session-1'}],
-  });
-});
-
 test('a question asked offline is not sent on reconnect', async () => {
   const store = await startStoreWithBrief();
   store.services.network.setOnline(false);
@@ -211,3 +155,33 @@ test('discarding a run cancels its job and deletes its file', async () => {
   ]);
   expect(store.services.files.contents.size).toBe(0);
 });
+
+test('a result that arrives after its run was discarded leaves no transcript', async () => {
+  const store = await startStore();
+  const run = store.runs.getRun(await importAudio(store));
+  store.api.getJob.mockImplementationOnce(async id => {
+    store.runs.discardRun(id);
+    const briefs = [buildBrief({id: run.briefId})];
+    return buildJobResult({id, status: 'ready'}, {briefs});
+  });
+
+  await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+
+  expect(store.transcripts.isStored('session-1')).toBe(false);
+});
+
+test.each([
+  ['es-MX', 'es'],
+  ['de-DE', 'en'],
+])(
+  'a plan on a device in %s is requested in %s, which the server can write',
+  async (languageTag, outputLanguage) => {
+    const store = await startStore();
+    store.services.locale.getLanguageTags.mockReturnValue([languageTag]);
+
+    store.runs.enqueuePlan(store.tasks.addTask({text: 'Call the venue'}));
+    await flushPromises();
+
+    expect(store.api.startJob.mock.lastCall[1]).toMatchObject({outputLanguage});
+  },
+);

@@ -1,6 +1,11 @@
 import {UNDO_TIMEOUT_MS} from '../../src/stores/Tasks';
 import {AppError} from '../../src/utils/errors';
-import {buildBrief, buildSyncPage, buildTask} from '../../test/records';
+import {
+  buildBrief,
+  buildSession,
+  buildSyncPage,
+  buildTask,
+} from '../../test/records';
 import {
   flushPromises,
   signIn,
@@ -86,20 +91,24 @@ test('an undone delete is never sent', async () => {
   expect(store.tasks.getTask('task-1')).not.toBeNull();
 });
 
-test('a refused change does not hold up the others', async () => {
-  const store = await startMemberStore({
-    tasks: [buildTask(), buildTask({id: 'task-2'})],
-  });
-  store.api.putTask.mockRejectedValueOnce(
-    new AppError('invalid_request', {status: 400}),
-  );
+test.each([
+  ['invalid_request', 400],
+  ['server_error', 500],
+])(
+  'a change that fails with %s does not block the others',
+  async (code, status) => {
+    const store = await startMemberStore({
+      tasks: [buildTask(), buildTask({id: 'task-2'})],
+    });
+    store.api.putTask.mockRejectedValueOnce(new AppError(code, {status}));
 
-  store.tasks.toggleTask('task-1');
-  store.tasks.toggleTask('task-2');
-  await flushPromises();
+    store.tasks.toggleTask('task-1');
+    store.tasks.toggleTask('task-2');
+    await flushPromises();
 
-  expect(store.outbox.allRecords).toMatchObject([{recordId: 'task-1'}]);
-});
+    expect(store.outbox.allRecords).toMatchObject([{recordId: 'task-1'}]);
+  },
+);
 
 test('a tombstone removes the brief with its tasks, transcript and audio', async () => {
   const store = await startMemberStore();
@@ -135,4 +144,18 @@ test("a synced brief's transcript is stored for offline reading", async () => {
   await flushPromises();
 
   expect(store.transcripts.isStored('session-1')).toBe(true);
+});
+
+test('a transcript that cannot be downloaded does not block the others', async () => {
+  const store = await startStore();
+  await signIn(store);
+  store.api.getTranscript.mockRejectedValueOnce(
+    new AppError('not_found', {status: 404}),
+  );
+  const sessions = [buildSession(), buildSession({id: 'session-2'})];
+
+  await pullPage(store, {briefs: [buildBrief({sessions})]});
+  await flushPromises();
+
+  expect(store.transcripts.isStored('session-2')).toBe(true);
 });

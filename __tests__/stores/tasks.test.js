@@ -185,3 +185,19 @@ test.each(['toggleTask', 'deleteTask'])(
     ).toHaveBeenCalledWith('task-task-1');
   },
 );
+
+test.each([
+  ['brief-1', ['Ana']],
+  ['lease', ['Tenant', 'Ana']],
+])(
+  "a document's roles are suggested only for that document: %s",
+  async (briefId, expectedNames) => {
+    const {briefs, tasks} = await startStoreWithBrief();
+    briefs.receiveBriefs([buildBrief({id: 'lease', kind: 'document'})]);
+    tasks.receiveTasks([
+      buildTask({id: 'task-2', briefId: 'lease', owner: 'Tenant'}),
+    ]);
+
+    expect(tasks.getSuggestedNames(briefId)).toEqual(expectedNames);
+  },
+);

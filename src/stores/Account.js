@@ -95,6 +95,7 @@ export const Account = BaseStore.named('Account')
         return root.sync.runExclusive(async () => {
           const {account, ...tokens} = await api.verifyCode(email.trim(), code);
           if (self.isSignedIn && self.profile.id !== account.id) {
+            root.runs.resetRuns();
             await root.removeAccountRecords();
           }
           await api.credentials.saveTokens(tokens);

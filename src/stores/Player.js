@@ -54,6 +54,10 @@ export const Player = BaseStore.named('Player')
           isMissingRecordError(error) ? 'audio_missing' : 'server_unreachable',
         );
       }
+      // The brief was deleted, or the user signed out, during the download.
+      if (!self.root.briefs.sessionsById.has(session.id)) {
+        await files.deleteFile(fileName);
+      }
     }
 
     async function loadSession(session, isCurrentRequest) {

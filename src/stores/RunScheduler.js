@@ -49,6 +49,10 @@ export const RunScheduler = BaseStore.named('RunScheduler')
         return;
       }
       const result = await self.api.getJob(runId);
+      // The server moves a merged session out of a brief when it receives that brief's delete.
+      if (root.outbox.getChanges('brief', result.job.targetBriefId)?.deleted) {
+        return;
+      }
       const newSessions = result.briefs
         .flatMap(brief => brief.sessions)
         .filter(({id}) => !root.transcripts.isStored(id));
@@ -56,6 +60,9 @@ export const RunScheduler = BaseStore.named('RunScheduler')
         newSessions.map(({id}) => root.transcripts.downloadTranscript(id)),
       );
       self.receiveResult(run, result);
+      await Promise.all(
+        newSessions.map(({id}) => root.transcripts.deleteIfOrphaned(id)),
+      );
     }
 
     function finishRun(run, job) {

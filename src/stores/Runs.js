@@ -197,6 +197,22 @@ export const Runs = RecordStore.named('Runs')
         root.runScheduler.abortRun(runId);
         self.progressByRunId.delete(runId);
         self.removeRecords([runId]);
+        root.sync.enqueueReceipt(runId);
+      },
+
+      /**
+       * For a change of account. The server refuses the previous account's ids, so each recording or
+       * document that only this device holds gets a new run. All other runs are removed.
+       */
+      resetRuns() {
+        for (const run of self.unfinishedRuns) {
+          self.removeRun(run.id);
+          if (run.kind === 'create' && !run.isSubmitted) {
+            self.enqueueBrief(run.request, run);
+          } else if (run.file) {
+            self.services.files.deleteFile(run.file.fileName);
+          }
+        }
       },
 
       /** A merge deletes the provisional brief of a `create` run, which must go on to its target. */

@@ -1,5 +1,5 @@
 import {flow, types} from 'mobx-state-tree';
-import {matchLanguage} from '../i18n/languages';
+import {DEFAULT_LANGUAGE, matchLanguage} from '../i18n/languages';
 import {BaseStore} from './models/BaseStore';
 
 const DEFAULT_REMINDER_TIME = '09:00';
@@ -21,12 +21,18 @@ export const Settings = BaseStore.named('Settings')
         self.uiLanguage ?? matchLanguage(self.services.locale.getLanguageTags())
       );
     },
+    /** The default is the device's language, unless the server cannot write it. */
     get activeBriefLanguage() {
+      const deviceLanguage = matchLanguage(
+        self.services.locale.getLanguageTags(),
+      );
+      const isOffered =
+        self.serverLanguages?.output.includes(deviceLanguage) ?? true;
       return (
-        self.briefLanguage ??
-        matchLanguage(self.services.locale.getLanguageTags())
+        self.briefLanguage ?? (isOffered ? deviceLanguage : DEFAULT_LANGUAGE)
       );
     },
+
     /** The time, HH:MM, that a new reminder is offered at. */
     get activeReminderTime() {
       return self.reminderTime ?? DEFAULT_REMINDER_TIME;

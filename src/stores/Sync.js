@@ -1,8 +1,9 @@
 import {flow, types} from 'mobx-state-tree';
-import {getErrorCode, isTransientError} from '../utils/errors';
+import {getErrorCode} from '../utils/errors';
 import {createMutex} from '../utils/mutex';
 import {BaseStore} from './models/BaseStore';
 import {pushEntry} from './sync/push_changes';
+import {transferEach} from './sync/transfer_each';
 import {transferMedia} from './sync/transfer_media';
 
 /** Exchanges changes with the server: all of them for an account, deletes and receipts for a guest. */
@@ -49,22 +50,16 @@ export const Sync = BaseStore.named('Sync')
       return page.hasMore;
     }
 
-    /** An entry that the server refuses stays in the outbox, and does not hold up the others. */
-    async function pushEntries(entries) {
-      let refusal = null;
-      for (const {id} of entries) {
-        try {
-          await self.runExclusive(() => pushEntry(root, id));
-        } catch (error) {
-          if (isTransientError(error)) {
-            throw error;
-          }
-          refusal = error;
-        }
-      }
-      if (refusal) {
-        throw refusal;
-      }
+    /** An entry that the server refuses stays in the outbox. */
+    function pushEntries(entries) {
+      return transferEach(entries, ({id}) =>
+        self.runExclusive(() => pushEntry(root, id)),
+      );
+    }
+
+    /** A failed run's job can still succeed, after a lost response or a retry. */
+    function isResultExpected(jobId) {
+      return root.runs.findRuns({id: jobId}).length > 0;
     }
 
     async function syncAccount() {
@@ -103,10 +98,10 @@ export const Sync = BaseStore.named('Sync')
         if (jobIds.length > 0) {
           // After the receipt, this device holds the only copy.
           yield root.flushWrites();
-          yield self.api.confirmReceipt(jobIds);
-          self.receivedJobIds = self.receivedJobIds.filter(
-            id => !jobIds.includes(id),
+          yield self.api.confirmReceipt(
+            jobIds.filter(id => !isResultExpected(id)),
           );
+          self.receivedJobIds.splice(0, jobIds.length);
         }
       }),
 

@@ -1,10 +1,10 @@
 import {observable} from 'mobx';
 import {v4 as createUuid} from 'uuid';
 import {memoizeByRecord} from '../utils/memoize';
-import {sortByKey} from '../utils/sorting';
 import {RecordStore} from './models/RecordStore';
 import {
   ALL_OWNERS_FILTER,
+  countOwnerFilters,
   EVERYONE_OWNER,
   getOwnerFilters,
   matchesOwnerFilter,
@@ -58,23 +58,7 @@ export const Tasks = RecordStore.named('Tasks')
 
     /** The other owners of open tasks, as `{key, name, speaker, briefId, taskCount}`, busiest first. */
     get ownerFilters() {
-      const filtersByKey = new Map();
-      const getTaskFilters = self.ownerFilterLookup;
-      for (const task of self.visibleTasks.filter(({done}) => !done)) {
-        for (const filter of getTaskFilters(task)) {
-          if (!filtersByKey.has(filter.key)) {
-            filtersByKey.set(filter.key, {
-              ...filter,
-              briefId: task.briefId,
-              taskCount: 0,
-            });
-          }
-          filtersByKey.get(filter.key).taskCount += 1;
-        }
-      }
-      return sortByKey([...filtersByKey.values()], filter =>
-        filter.name ? -filter.taskCount : 0,
-      );
+      return countOwnerFilters(self.visibleTasks, self.ownerFilterLookup);
     },
 
     /** The names that the user has typed. The server corrects a misheard name with them. */
@@ -134,7 +118,8 @@ export const Tasks = RecordStore.named('Tasks')
 
     /** The names to offer for an owner or a speaker, those of this brief first. */
     getSuggestedNames(briefId) {
-      const brief = self.root.briefs.getBrief(briefId);
+      const {briefs} = self.root;
+      const brief = briefs.getBrief(briefId);
       const briefNames = brief
         ? [
             ...brief.sessions.flatMap(({speakers}) =>
@@ -147,7 +132,14 @@ export const Tasks = RecordStore.named('Tasks')
               ),
           ]
         : [];
-      const ownerNames = self.ownerFilters.map(({name}) => name);
+      // The owners in a document are often roles, such as "Tenant".
+      const nonDocumentTasks = self.visibleTasks.filter(
+        task => briefs.getBrief(task.briefId)?.kind !== 'document',
+      );
+      const ownerNames = countOwnerFilters(
+        nonDocumentTasks,
+        self.ownerFilterLookup,
+      ).map(({name}) => name);
       return [...new Set([...briefNames, ...self.knownNames, ...ownerNames])]
         .filter(name => name && name !== EVERYONE_OWNER)
         .slice(0, MAX_SUGGESTED_NAME_COUNT);

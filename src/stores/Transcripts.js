@@ -66,9 +66,8 @@ export const Transcripts = BaseStore.named('Transcripts')
         await storeSegments(sessionId, segments);
       },
 
-      /** Downloads a transcript for offline reading, and keeps it only if its brief is still here. */
-      async prefetchTranscript(sessionId) {
-        await self.downloadTranscript(sessionId);
+      /** A brief can be deleted while its transcript is being downloaded. */
+      async deleteIfOrphaned(sessionId) {
         if (!self.root.briefs.sessionsById.has(sessionId)) {
           await self.deleteTranscript(sessionId);
         }

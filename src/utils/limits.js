@@ -6,7 +6,7 @@ export const MAX_PHOTO_COUNT = 20;
 
 export const FILE_LIMITS = {
   audio: {
-    fileTypes: ['m4a', 'mp3', 'wav', 'webm', 'aac', 'flac'],
+    fileTypes: ['m4a', 'mp3', 'wav', 'webm', 'aac', 'caf'],
     maxBytes: 500 * MEBIBYTE,
   },
   document: {fileTypes: ['pdf', 'docx', 'txt'], maxBytes: 25 * MEBIBYTE},

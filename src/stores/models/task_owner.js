@@ -1,3 +1,5 @@
+import {sortByKey} from '../../utils/sorting';
+
 export const ALL_OWNERS_FILTER = 'all';
 export const CURRENT_USER_FILTER = 'mine';
 
@@ -66,6 +68,26 @@ export function getOwnerFilters(owner) {
     name,
     speaker: null,
   }));
+}
+
+/** Returns the filters of the open `tasks`, each with `briefId` and `taskCount`, busiest first. */
+export function countOwnerFilters(tasks, getTaskFilters) {
+  const filtersByKey = new Map();
+  for (const task of tasks.filter(({done}) => !done)) {
+    for (const filter of getTaskFilters(task)) {
+      if (!filtersByKey.has(filter.key)) {
+        filtersByKey.set(filter.key, {
+          ...filter,
+          briefId: task.briefId,
+          taskCount: 0,
+        });
+      }
+      filtersByKey.get(filter.key).taskCount += 1;
+    }
+  }
+  return sortByKey([...filtersByKey.values()], filter =>
+    filter.name ? -filter.taskCount : 0,
+  );
 }
 
 export function matchesOwnerFilter(owner, filterKey) {

@@ -1,3 +1,4 @@
+import {isTransientError} from '../../utils/errors';
 import {
   ignoreMissingRecord,
   pushSnapshot,
@@ -14,11 +15,23 @@ function selectBriefs({briefs}, run) {
     : [];
 }
 
+/** A refused brief fails the run only when the run names it. Any other is only a merge candidate. */
+async function pushContextBrief(root, brief, run) {
+  try {
+    await pushSnapshot(root, brief);
+  } catch (error) {
+    const requiredIds = [run.briefId, run.request.followUpBriefId];
+    if (isTransientError(error) || requiredIds.includes(brief.id)) {
+      throw error;
+    }
+  }
+}
+
 /** The server keeps nothing for a guest, so this sends it the briefs and tasks that `run` reads. */
 export async function pushGuestContext(root, run) {
   const recordIds = new Set([run.taskId]);
   for (const brief of selectBriefs(root, run)) {
-    await pushSnapshot(root, brief);
+    await pushContextBrief(root, brief, run);
     [brief, ...root.tasks.getBriefRecords(brief.id)].forEach(({id}) =>
       recordIds.add(id),
     );

@@ -1,5 +1,6 @@
 import {isMissingRecordError} from '../../utils/errors';
 import {getMediaFileName} from '../models/brief_record';
+import {transferEach} from './transfer_each';
 
 async function uploadSessionAudio(
   {api, briefs, outbox, services},
@@ -37,17 +38,25 @@ async function uploadSessionAudio(
   }
 }
 
-/** Downloads the transcripts that this device lacks, and uploads the audio of a guest's briefs. */
-export async function transferMedia(root, signal) {
-  const {briefs, outbox, transcripts} = root;
-  for (const sessionId of briefs.sessionsById.keys()) {
+function uploadAudio(root, signal) {
+  return transferEach(
+    root.outbox.sortedEntries.filter(({type}) => type === 'audio'),
+    entry => uploadSessionAudio(root, entry, signal),
+  );
+}
+
+function downloadTranscripts({briefs, transcripts}, signal) {
+  return transferEach(briefs.sessionsById.keys(), async sessionId => {
     if (!signal.aborted && !transcripts.isStored(sessionId)) {
-      await transcripts.prefetchTranscript(sessionId);
+      await transcripts.downloadTranscript(sessionId);
+      await transcripts.deleteIfOrphaned(sessionId);
     }
-  }
-  for (const entry of outbox.sortedEntries.filter(
-    ({type}) => type === 'audio',
-  )) {
-    await uploadSessionAudio(root, entry, signal);
-  }
+  });
+}
+
+/** Downloads the transcripts that this device lacks, and uploads the audio of a guest's briefs. */
+export function transferMedia(root, signal) {
+  return transferEach([downloadTranscripts, uploadAudio], transfer =>
+    transfer(root, signal),
+  );
 }
