@@ -43,6 +43,10 @@ def equalize_speech(samples: FloatArray) -> FloatArray:
     return equalized * (TARGET_RMS / max(float(equalized.std()), 1e-6))
 
 
+def change_speed(samples: FloatArray, factor: float) -> FloatArray:
+    return np.interp(np.arange(0, len(samples), factor), np.arange(len(samples)), samples).astype(np.float32)
+
+
 def _compute_gains(samples: FloatArray) -> FloatArray:
     power = (np.abs(rfft(split_into_frames(samples) * np.hanning(FRAME_SAMPLES))) ** 2).mean(axis=0)
     levels_db = 10 * np.log10(gaussian_filter1d(power, SMOOTHING_BIN_COUNT) + 1e-18)

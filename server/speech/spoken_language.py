@@ -10,6 +10,7 @@ from pathlib import Path
 import numpy as np
 
 from speech.chunks import AudioChunk, FloatArray, compute_levels, count_frames
+from speech.conditioning import change_speed
 from speech.errors import SpeechError
 from speech.recognizers import ENGLISH, check_language, has_multilingual_model, recognize_language, recognize_text
 from speech.repetitions import remove_loops
@@ -66,7 +67,7 @@ def _may_be_english(excerpts: Iterable[FloatArray], model_directory: Path) -> bo
     margin = 0.0
     for samples in filter(_is_clear, excerpts):
         texts = [
-            recognize_text(_change_speed(samples, factor), language=ENGLISH, model_directory=model_directory)
+            recognize_text(change_speed(samples, factor), language=ENGLISH, model_directory=model_directory)
             for factor in SPEED_FACTORS
         ]
         agreed_count += _count_agreed_words(*texts)
@@ -95,7 +96,3 @@ def _count_words(text: str) -> int:
 
 def _split_words(text: str) -> list[str]:
     return re.findall(r"[\w']+", text.lower())
-
-
-def _change_speed(samples: FloatArray, factor: float) -> FloatArray:
-    return np.interp(np.arange(0, len(samples), factor), np.arange(len(samples)), samples).astype(np.float32)

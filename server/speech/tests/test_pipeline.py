@@ -1,3 +1,5 @@
+from unittest.mock import Mock
+
 import numpy as np
 import pytest
 
@@ -21,6 +23,12 @@ def test_sentence_across_a_chunk_border_is_transcribed_once(write_audio, meeting
     path = write_audio(np.pad(meeting_samples, (11 * SAMPLE_RATE, 0)))
 
     assert transcribe_text(path).count("send the report by Friday") == 1
+
+
+def test_span_that_loops_is_recognized_again(write_audio, meeting_samples, monkeypatch):
+    monkeypatch.setattr("speech.pipeline.recognize_text", Mock(side_effect=["So " + "we'll " * 20, "So we'll start."]))
+
+    assert transcribe_text(write_audio(meeting_samples[: 2 * SAMPLE_RATE])) == "So we'll start."
 
 
 def test_quiet_recording_is_transcribed(write_audio, meeting_samples):
