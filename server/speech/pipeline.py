@@ -40,10 +40,7 @@ def transcribe_chunk(
 
 
 def transcribe_file(
-    path: Path, *, model_directory: Path, requested_language: str = AUTO_LANGUAGE, map_function: MIN_RETRY_LOOP_WORDS = 8
-RETRY_SPEED_FACTOR = 0.95
-
-MapFunction = map
+    path: Path, *, model_directory: Path, requested_language: str = AUTO_LANGUAGE, map_function: MapFunction = map
 ) -> Transcript:
     """Run every step. Those that need a model go through `map_function`, which can be a process pool's `map`."""
     # Chunks wait on disk, since three hours of them exceed 400 MB.
