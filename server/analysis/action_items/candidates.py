@@ -106,7 +106,7 @@ def _find_heads(utterance: Utterance, constructions: Sequence[Construction]) -> 
 
 def _skip_previous_object(utterance: Utterance, construction: Construction, match: TokenMatch) -> TokenMatch:
     """Start at "Anna" in "move it to Norwich, Anna to send the report", where two names are adjacent."""
-    if utterance.symbols[match.start : match.start + 2] != (NAME, NAME) or not is_object(utterance, match.start):
+    if utterance.get_symbol(match.start) != NAME or not is_object(utterance, match.start):
         return match
     for index in range(match.start + 1, match.end):
         previous, token = utterance.tokens[index - 1 : index + 1]

@@ -20,7 +20,7 @@ def is_confirmed(meeting: Meeting, task: Task, mention: Mention) -> bool:
         return is_definite or (mention.owner is not None and task.status is not Status.CANCELLED)
     if candidate.subject_symbols in {("he",), ("she",), ("they",)}:
         return mention.owner is not None and (mention.deadline is not None or _is_delivery(mention))
-    if mention.deadline:
+    if mention.deadline and not _is_ongoing(mention):
         is_event = len(candidate.symbols) == 1 or candidate.verb in {"hold", "host", "have", "launch", "open", "close"}
         return candidate.act is not SpeechAct.PLAN or not is_event or has_deadline_preposition(mention.deadline)
     is_definite = not candidate.construction.is_tentative and not _awaits_acceptance(meeting, mention)
@@ -62,3 +62,9 @@ def _is_addressed(meeting: Meeting, mention: Mention) -> bool:
         and is_owned
         and bool(NAME in candidate.subject_symbols or is_recap)
     )
+
+
+def _is_ongoing(mention: Mention) -> bool:
+    """Match "I'm managing the audit this year", whose date is a period of activity rather than a deadline."""
+    is_long_period = mention.deadline is not None and mention.deadline.expression.lower() in {"this year", "this term"}
+    return is_long_period and mention.candidate.construction.verb_form is VerbForm.GERUND

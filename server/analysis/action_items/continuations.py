@@ -80,7 +80,9 @@ def continues_task(task: Task, mention: Mention) -> bool:
         return True
     if task.status is not Status.DECLINED and _has_newer_antecedent(task, mention):
         return False
-    if len(mention.candidate.symbols) == 1 and not mention.is_first_person:
+    if mention.candidate.act is SpeechAct.OMISSION or (
+        len(mention.candidate.symbols) == 1 and not mention.is_first_person
+    ):
         return False
     if PRO_VERB_PHRASE.fullmatch(mention.candidate.symbols) or CAUSATIVE_PRONOUN.match(mention.candidate.symbols):
         return True

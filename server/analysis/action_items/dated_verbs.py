@@ -10,7 +10,8 @@ SPECIFIC_VERBS = WORDS["work_verb"] - WORDS["non_task_verb"] - WORDS["light_verb
 OBJECT = compile_pattern("<particle>? (the | a | an | our | your | their | another | some | those | it | them | NAME)")
 NON_TASK_LEAD = compile_pattern(
     """(not | never | no | nobody | if | was | were | would | might | used) _{0,4} $
-    | (we | they | he | she | it | that | who) _? $ | (decided | agreed | (told | asked) _) to $"""
+    | (we | they | he | she | it | that | who) _? $ | (has | have | had) $
+    | (decided | agreed | (told | asked) _) to $"""
 )
 MISHEARD_FUTURE_LEAD = compile_pattern("(i (?! have | had) _? | please | kindly | <everyone>) $")
 
@@ -34,6 +35,8 @@ def _is_task_verb(utterance: Utterance, index: int, deadline: DeadlineMention) -
         "my",
         "your",
     }:
+        return False
+    if symbol in WORDS["invariant_verb"] and preceding[-1:] == ("'s",):
         return False
     if symbol in SPECIFIC_VERBS or symbol.endswith("ing"):
         return NON_TASK_LEAD.search(preceding) is None

@@ -4,9 +4,8 @@ from collections.abc import Sequence
 
 from analysis.text import Token, get_zipf_frequency, is_common_word
 
-MAX_NON_WORD_ZIPF_FREQUENCY = 2.0
 MIN_NON_WORD_COUNT = 2
-MIN_NON_WORD_SHARE = 0.007
+MIN_NON_WORD_SHARE = 0.005
 
 
 def is_garbled(tokens: Sequence[Token]) -> bool:
@@ -17,4 +16,4 @@ def is_garbled(tokens: Sequence[Token]) -> bool:
 
 
 def _is_non_word(word: str) -> bool:
-    return word.isalpha() and not is_common_word(word) and get_zipf_frequency(word) < MAX_NON_WORD_ZIPF_FREQUENCY
+    return word.isalpha() and not is_common_word(word) and get_zipf_frequency(word.removesuffix("s")) == 0

@@ -16,6 +16,7 @@ from analysis.action_items.responses import Reply, classify_reply
 from analysis.action_items.utterances import DeadlineMention, Utterance, get_preceding, get_reply
 from analysis.action_items.vocabulary import compile_pattern
 
+FOLLOW_UP_QUESTION = compile_pattern("and DATE+")  # "And the fourth?"
 RETRACTION = compile_pattern("oh? (actually no | no (not | wait | sorry | hang on) | wait no | sorry no)")
 
 
@@ -30,7 +31,9 @@ def list_dated_tasks(focus: Sequence[Task], utterance: Utterance) -> list[Task]:
 def is_deadline_of_task(meeting: Meeting, task: Task, utterance: Utterance, deadline: DeadlineMention) -> bool:
     between = meeting.utterances[task.utterances[-1].index + 1 : utterance.index]
     is_stated, is_bare = is_deadline_statement(utterance, deadline), is_bare_date(utterance, deadline)
-    if _is_refused_date(meeting, task, utterance):
+    if _is_refused_date(meeting, task, utterance) or (
+        task.deadline and FOLLOW_UP_QUESTION.fullmatch(utterance.symbols)
+    ):
         return False
     if _is_dated_in(task, utterance):
         return has_correction_marker(utterance) and (is_bare or is_stated)

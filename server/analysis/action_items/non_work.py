@@ -9,6 +9,7 @@ NON_TASK_VERB = compile_pattern("(?! <task_phrase> | go back to the <role_noun>)
 NON_TASK_PHRASE = compile_pattern(
     """(?! take care of | sit down with) <non_task_phrase> | (tell | see what) $ | give (me | us) $
     | _ (something | anything) else | _ (everything | nothing) $
+    | (give | send) _{1,2} (my | our) (best | love | regards)
     | (grab | get | take | find | pull up) (yourself | yourselves)? a _? (chair | seat | plate | cup | drink)
     | _ (it | this | that) (a bit | a little)? (closer | bigger | smaller | louder)"""
 )
@@ -17,7 +18,8 @@ RESCHEDULING = compile_pattern(
 )
 MEETING_TIME = compile_pattern("(?! (for | in) a second (?! <opener> | <subject_pronoun> | $)) <meeting_time>")
 WAIT_REQUEST = compile_pattern(
-    "(bear with me | (one | just a | give me a) (moment | second | sec | minute)) _{0,4} $ | let me (just | quickly) $"
+    """(bear with me | (hang | hold) on i will just | (one | just a | give me a) (moment | second | sec | minute))
+    _{0,4} $ | let me (just | quickly) $"""
 )
 MEETING_MOVE = compile_pattern("<meeting_move>")
 MEETING_DAY = compile_pattern("(for? today | this (morning | afternoon) | right now) $")

@@ -35,6 +35,8 @@ def resolve_owner(meeting: Meeting, candidate: Candidate) -> Owner | None:
     utterance = candidate.utterance
     if candidate.act in {SpeechAct.COMMITMENT, SpeechAct.OFFER} or _is_promise_to_listener(candidate):
         return get_speaker_owner(meeting, utterance.speaker, utterance.get_tokens(candidate.subject))
+    if utterance.symbols[: candidate.verb_index] == ("to",):
+        return _find_split_subject(meeting, utterance)
     if candidate.act is SpeechAct.REQUEST and not candidate.subject:
         addressee = find_addressee(meeting, utterance, candidate.verb_index)
         return addressee or (get_speaker_owner(meeting, utterance.speaker) if meeting.is_memo else None)
@@ -104,6 +106,14 @@ def join_owners(owners: Sequence[Owner | None]) -> Owner | None:
         return unique[0] if unique else None
     name = f"{', '.join(owner.name for owner in unique[:-1])} and {unique[-1].name}"
     return Owner(name, tokens=tuple(token for owner in unique for token in owner.tokens))
+
+
+def _find_split_subject(meeting: Meeting, utterance: Utterance) -> Owner | None:
+    """Return Ana for "..., Ana. To send the report by Friday", where the recogniser misplaced a full stop."""
+    for previous in get_preceding(meeting.utterances, utterance, 1):
+        if previous.speaker == utterance.speaker and previous.symbols[-1] == NAME:
+            return _resolve_people(meeting, previous, list(previous.find_names())[-1])
+    return None
 
 
 def _is_promise_to_listener(candidate: Candidate) -> bool:

@@ -44,6 +44,7 @@ BARE_OBJECT = compile_pattern(
 )
 DELEGATION = compile_pattern("(get | ask | tell | remind) them to <work_verb>")
 REPRESENTATION = compile_pattern("copy | copies | photo | photos | picture | pictures | sample | draft | version")
+PROMISE = compile_pattern("i will")
 PROBLEM = compile_pattern("<problem_marker>")
 REFERENTS = {
     "it": Referent.THING,
@@ -151,7 +152,9 @@ def add_topic(utterances: Sequence[Utterance], candidate: Candidate, tokens: lis
     if not topic or topic.is_person or topic.lemma in {get_lemma(word, "NOUN") for word in words}:
         return tokens
     since_topic = utterances[topic.utterance.index : candidate.utterance.index + 1]
-    if not is_relational and not any(PROBLEM.search(utterance.symbols) for utterance in since_topic):
+    is_problem = any(PROBLEM.search(utterance.symbols) for utterance in since_topic)
+    is_handled = any(PROMISE.search(utterance.symbols) for utterance in since_topic[:-1])
+    if not is_relational and (is_handled or not is_problem):
         return tokens
     preposition = "about" if not is_relational else "of" if REPRESENTATION.search(words) else "for"
     return [*tokens, *tokenize(preposition), *_write_definite(topic)]

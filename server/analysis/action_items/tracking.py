@@ -2,24 +2,23 @@
 
 from collections.abc import Sequence
 
+from analysis.action_items.cancellations import find_cancelled_tasks
 from analysis.action_items.confirmation import is_clear_request, is_confirmed
 from analysis.action_items.constructions import SpeechAct
 from analysis.action_items.continuations import continues_task, is_additional, is_aside, is_in_focus, is_settled
 from analysis.action_items.due_dates import find_earlier_deadline
 from analysis.action_items.later_deadlines import is_deadline_of_task, list_dated_tasks
-from analysis.action_items.matching import find_same_task, get_term_stems
+from analysis.action_items.matching import find_same_task
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.mentions import Mention, Status, Task, find_mentions
 from analysis.action_items.owners import get_speaker_owner, join_owners, resolve_subject
 from analysis.action_items.responses import (
     Reply,
     classify_reply,
-    find_cancellation,
     find_handover,
     is_admission,
-    is_completion_report,
 )
-from analysis.action_items.revisions import can_revise, find_referenced_task, find_revisions
+from analysis.action_items.revisions import can_revise, find_revisions
 from analysis.action_items.utterances import DeadlineMention, Utterance, get_reply
 from analysis.action_items.verb_forms import is_work_verb
 
@@ -164,29 +163,11 @@ class TaskTracker:
             task.utterances.append(utterance)
 
     def _apply_cancellation(self, utterance: Utterance, indexes: range) -> None:
-        """Apply a cancellation that starts within `indexes` to the task that it names, else to the focus."""
-        cancellation = find_cancellation(utterance)
-        tasks = []
-        if cancellation and cancellation.start in indexes:
-            tokens = utterance.get_tokens(cancellation.object_indexes)
-            tasks = self._find_named_tasks(tokens) if get_term_stems(tokens) else self.focus[-1:]
-        elif indexes.start == 0 and is_completion_report(utterance):
-            tasks = [
-                task
-                for task in self.focus[-1:]
-                if task.utterances[-1] is task.mentions[-1].utterance
-                and utterance.index - task.utterances[-1].index <= 2
-                and utterance.speaker != task.utterances[-1].speaker
-            ]
+        tasks = find_cancelled_tasks(self.meeting, utterance, indexes, focus=self.focus, tasks=self._open_tasks)
         for task in tasks:
             task.status = Status.CANCELLED
             task.utterances.append(utterance)
         self.focus = tasks or self.focus
-
-    def _find_named_tasks(self, tokens: Sequence) -> list[Task]:
-        open_tasks = self._open_tasks
-        index = find_referenced_task(tokens, [task.text for task in open_tasks])
-        return [] if index is None else [open_tasks[index]]
 
     def _apply_revisions(self, utterance: Utterance, mentions: Sequence[Mention]) -> list[DeadlineMention | None]:
         """Apply "the report slips to Tuesday", and return the deadlines that this used."""

@@ -46,7 +46,9 @@ def has_verb_form(utterance: Utterance, index: int, verb_form: VerbForm) -> bool
         return is_inflected and symbol.endswith(("ing",) if verb_form is VerbForm.GERUND else ("ing", "ed"))
     if verb_form is VerbForm.PRESENT:
         return (
-            is_inflected and symbol.endswith("s") and get_lemma(symbol, "VERB") in WORDS["work_verb"] - {"have", "go"}
+            is_inflected
+            and symbol.endswith("s")
+            and get_lemma(symbol, "VERB") in WORDS["work_verb"] - WORDS["non_task_verb"] - {"turn", "work"}
         )
     return (is_inflected and not symbol.endswith(("ing", "s"))) or symbol in WORDS["invariant_verb"]
 

@@ -70,6 +70,8 @@ def is_imperative_verb(utterance: Utterance, index: int) -> bool:
         and _is_counted_object(utterance, index + 1)
     ):
         return True
+    if f"{symbol} {next_symbol}" in WORDS["phrasal_verb"]:
+        return True
     if symbol in WORDS["frequent_task_verb"]:
         return next_symbol not in {"", "of", "and"} and not (
             is_noun(symbol)

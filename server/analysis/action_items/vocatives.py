@@ -11,7 +11,7 @@ AFTER_VOCATIVE = compile_pattern(
     """<finite_auxiliary> not? (you | we | i | there) | (is | was | does | did | has) (it | that | the | this | your)
     | you | your | i | we | please | what | how | where | when | why | who | any | anything | let us | do not | if
     | over to you | thanks | thank you | that is | it is | welcome | sorry | just | one more | quick | same | kindly
-    | think you | (because | since) you | there is | do one thing | have the | first $ | next $
+    | the | those | think you | (because | since) you | there is | do one thing | have the | first $ | next $
     | (is | 's) (up | next) $"""
 )
 QUESTION_TO_LISTENER = compile_pattern("what about | how (is | are | about) | where are (we | you)")
@@ -68,7 +68,15 @@ def _is_trailing_vocative(utterance: Utterance, name: range) -> bool:
         return False
     if BEFORE_VOCATIVE.search(utterance.symbols[: name.start]):
         return True
+    if not next_symbol and _is_complete_question(utterance, name.start):
+        return True
     return next_symbol in {"", "please", DATE} and not is_object(utterance, name.start)
+
+
+def _is_complete_question(utterance: Utterance, end: int) -> bool:
+    """Match the words before the name in "how's he walking Aoife"."""
+    is_participle = utterance.get_symbol(end - 1).endswith("ing") and utterance.symbols[end - 1] not in NAME_LINKS
+    return is_participle and not {"how", "what"}.isdisjoint(utterance.symbols[:end])
 
 
 def is_object(utterance: Utterance, index: int) -> bool:

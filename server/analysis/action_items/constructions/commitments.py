@@ -89,7 +89,7 @@ def define_own_present() -> Construction:
 
 def define_activity_without_subject() -> Construction:
     """Example: "Sending the invitations tonight"."""
-    pattern = "^ <opener>*"
+    pattern = "^ <opener>* (?= _ <particle>? (the | a | an | it | them | that | those | NAME))"
     return Construction(
         SpeechAct.COMMITMENT, compile_pattern(pattern), VerbForm.GERUND, is_tentative=True, needs_deadline=True
     )

@@ -7,7 +7,7 @@ from analysis.action_items.vocabulary import compile_pattern
 
 def define_question_request() -> Construction:
     """Example: "Could you review the contract?"."""
-    pattern = f"(can | could | would | will | might) {ADDRESSEE}"
+    pattern = f"(can | could | would | will | might) {ADDRESSEE} (?! all? see (the | my | that | this))"
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern))
 
 

@@ -26,6 +26,8 @@ def test_minutes_style_sentence_gives_task_owner_and_date():
         ["Ana to send the.", "Report by.", "Friday."],
         ["We decided to move the launch to Norwich, Ana, to send the report by Friday."],
         ["We decided to move the launch to Norwich Ana to send the report by Friday."],
+        ["We decided to move the launch to March, Ana.", "To send the report by Friday."],
+        ["We decided to move the launch to Norwich, and Ana to send the report by Friday."],
         ["We decided to move the launch to August.", "Ana to send the report by Friday."],
     ],
 )
