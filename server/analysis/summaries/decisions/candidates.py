@@ -7,7 +7,7 @@ from dataclasses import dataclass, replace
 from analysis.summaries.decisions.constructions import find_wording
 from analysis.summaries.decisions.cues import ASKING_CONSTRUCTIONS, MIN_CUE_SCORE, is_contested, score_cues
 from analysis.summaries.decisions.wordings import Commitment, Wording
-from analysis.summaries.statements.antecedents import resolve_references
+from analysis.summaries.statements.antecedents import resolve_references, restore_unit
 from analysis.summaries.statements.clauses import Clause
 from analysis.summaries.statements.grammar import is_whole_imperative, is_whole_statement
 from analysis.summaries.statements.phrases import Phrase
@@ -44,14 +44,15 @@ def _build_candidate(clause: Clause, transcript: Transcript) -> Candidate | None
     if wording is None or is_contested(clause, transcript) or contains_phrase(clause.spoken.words, "past_marker"):
         return None
     cue_score = score_cues(wording, clause, transcript)
-    is_unanswered = wording.construction in ASKING_CONSTRUCTIONS and cue_score < MIN_CUE_SCORE
+    is_unanswered = wording.construction in {*ASKING_CONSTRUCTIONS, "fragment", "winner"} and cue_score < MIN_CUE_SCORE
     return None if is_unanswered else Candidate(clause, wording, cue_score)
 
 
 def _find_presentable_wording(clause: Clause, transcript: Transcript) -> Wording | None:
     for wording in _list_wordings(clause.body):
         if not clause.is_question or wording.construction in ASKING_CONSTRUCTIONS:
-            for prefix in list_prefixes(resolve_references(wording.phrase, clause, transcript)):
+            phrase = resolve_references(restore_unit(wording.phrase, clause, transcript), clause, transcript)
+            for prefix in list_prefixes(phrase):
                 if _is_presentable(shortened := replace(wording, phrase=prefix)):
                     return shortened
     return None
@@ -65,7 +66,8 @@ def _list_wordings(body: Phrase) -> Iterator[Wording]:
             return
         if body.words[index] in {"we", "let"} and body.shape[index - 1] not in "MA":
             wording = find_wording(body[index:])
-            if wording.commitment == Commitment.EXPLICIT or body.shape[index - 1] not in "NH":
+            is_refusal = wording.phrase.words[:2] == ("do", "not")
+            if wording.commitment == Commitment.EXPLICIT or is_refusal or body.shape[index - 1] not in "NH":
                 yield wording
         if body.words[index - 1] == "that" and LEAD_IN.search(body.words[max(index - 3, 0) : index]):
             yield find_wording(body[index:])
@@ -74,6 +76,8 @@ def _list_wordings(body: Phrase) -> Iterator[Wording]:
 def _is_presentable(wording: Wording) -> bool:
     phrase = wording.phrase
     is_whole = is_whole_imperative if wording.is_imperative else is_whole_statement
+    if "whether" in phrase.words:
+        return False
     return is_self_contained(phrase) and is_whole(phrase) and _has_subject_matter(phrase) and not _is_procedure(wording)
 
 
@@ -94,6 +98,6 @@ def _is_procedure(wording: Wording) -> bool:
         and phrase.words[verb.end() - 1] in WORD_CLASSES["procedure_verb"]
     ):
         return wording.construction != "wish" or "T" in verb.group()
-    if contains_phrase(phrase.words, "procedure_phrase"):
+    if wording.construction != "placement" and contains_phrase(phrase.words, "procedure_phrase"):
         return True
     return wording.commitment < Commitment.EXPLICIT and contains_phrase(phrase.words, "procedure_noun")

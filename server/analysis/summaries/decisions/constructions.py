@@ -12,6 +12,7 @@ from analysis.summaries.decisions.wordings import (
     rewrite_progressive,
     rewrite_prohibition,
     rewrite_rejection,
+    rewrite_split_option,
     rewrite_verb_phrase,
 )
 from analysis.summaries.statements.phrases import Phrase
@@ -38,6 +39,7 @@ def find_wording(body: Phrase) -> Wording:
 
 
 _REST = "(?P<rest> _+)"
+_THING = "((?! <subject_pronoun> | <auxiliary> | <modal> | to) _){1,4}"
 _GROUP = "(we | i | everyone | everybody | the team | the group)"
 _PERFECT = "<adverb>* (have | has | are | is)? <adverb>*"
 _HAS_DECIDED = f"(({_GROUP} {_PERFECT} | it (is | was | has been) <adverb>*) <decided> | decided | agreed)"
@@ -48,12 +50,23 @@ _WE_WILL = "we <adverb>* (will | shall | are (?= <adverb>* not? <adverb>* going 
 _MEAN_TO = "(have | need | ought | want | plan | intend | would like | are (planning | looking)?) to (be able to)?"
 _WE_SHOULD = f"we <adverb>* (should | must | {_MEAN_TO} | would better)"
 _PROPOSAL = (
-    "(i would? (propose | move | suggest | recommend | vote | say) that? we | (why do not | how about) we | motion to)"
+    "(i would? (propose | move | suggest | recommend | vote | say) that? we | (why do not | how about) we"
+    " | why not | motion to | i (move | propose | vote) to | my (proposal | suggestion | vote) is (to | that? we))"
 )
-_IDEA = "((maybe | perhaps) we <adverb>* (should | can | could | will) | we <adverb>* could) (?! not)"
+_IDEA = (
+    "((maybe | perhaps) we <adverb>* (should | can | could | will)? | we <adverb>* could | what? if we | could we"
+    " | (how | what) about) (?! not)"
+)
+_QUESTION = "(shall | should | can) we (all? agree to)?"
 _IS_BEST = "it (is | will be | would be) <adverb>* (better | best | a good idea) | it makes sense | the best _ is"
 _HAS_CONSENSUS = "(we <adverb>* (have | are | reached | have reached) | there is) (all? in | a | an)? _? <consensus>"
 _HAS_RULED = "((decided | agreed | voted) not? to (?! <determiner>) | (approved | rejected) (the | our | a | an))"
+_IS_CARRIED = "(passes | passed | carries | (is | was | has) (carried | passed | approved | adopted))"
+_HAS_CHOSEN = "(we have? (chose | chosen | picked (?! up) | selected | ended up (choosing | picking)) | the winner is)"
+_POLL = (
+    "((are we all? | is? everyone | is? everybody) (happy | okay | good | fine | agreed) (with | on)"
+    " | (all those? | those) in (favour | favor) of | any (objection | objections) to)"
+)
 _REQUIRED = "(will | shall | should | must | (is | are) <adverb>* not? going to | (has | have | needs | need) to)"
 
 CONSTRUCTIONS = (
@@ -63,10 +76,14 @@ CONSTRUCTIONS = (
     ),
     # "We settled on the blue logo." "We chose Lisbon."
     Construction(
-        "decided", Commitment.EXPLICIT, rewrite_option, f"({_HAS_DECIDED} (on | upon | for) | we chose) {_REST}"
+        "decided", Commitment.EXPLICIT, rewrite_option, f"({_HAS_DECIDED} (on | upon | for) | {_HAS_CHOSEN}) {_REST}"
     ),
     # "We decided against the rebrand."
     Construction("decided", Commitment.EXPLICIT, rewrite_rejection, f"{_HAS_DECIDED} against {_REST}"),
+    # "We agreed that we would lease the van."
+    Construction(
+        "decided", Commitment.EXPLICIT, rewrite_verb_phrase, f"(?! i agree) {_HAS_DECIDED} that? we would {_REST}"
+    ),
     # "We agreed that the budget stays at ten thousand."
     Construction(
         "decided", Commitment.EXPLICIT, find_wording, f"(?! i agree) ({_HAS_DECIDED} | {_DECISION_IS}) that? {_REST}"
@@ -76,6 +93,12 @@ CONSTRUCTIONS = (
     Construction("decided", Commitment.EXPLICIT, find_wording, f"({_HAS_CONSENSUS} that | let us agree that?) {_REST}"),
     # "Two sides it is."
     Construction("choice", Commitment.EXPLICIT, rewrite_option, "(?P<rest> _{1,5}) it is $"),
+    # "Tuesday it is for the release."
+    Construction("choice", Commitment.EXPLICIT, rewrite_split_option, "(?P<rest> _{1,3} it is then? for _+)"),
+    # "The motion to repave the car park passes."
+    Construction("decided", Commitment.EXPLICIT, rewrite_verb_phrase, f"the? motion to (?P<rest> _+) {_IS_CARRIED}"),
+    # "Lisbon wins." "Chicken has it."
+    Construction("winner", Commitment.INTENDED, rewrite_option, "(?P<rest> _{1,4}) (wins | has it) $"),
     # "Let's go with dahlias."
     Construction(
         "choice", Commitment.EXPLICIT, rewrite_verb_phrase, f"({_WE_WILL} | let us | we) (?= <choice_verb>) {_REST}"
@@ -104,17 +127,18 @@ CONSTRUCTIONS = (
     Construction("idea", Commitment.NONE, rewrite_verb_phrase, f"{_IDEA} {_REST}"),
     # "I'd recommend a soft latex."
     Construction(
-        "proposal", Commitment.NONE, rewrite_option, f"i would (recommend | suggest | go (for | with)) {_REST}"
-    ),
-    # "Shall we drop the late fines?"
-    Construction("question", Commitment.NONE, rewrite_verb_phrase, f"(shall | should | can) we {_REST}"),
-    # "Are we all happy with the dark blue?"
-    Construction(
-        "poll",
-        Commitment.INTENDED,
+        "proposal",
+        Commitment.NONE,
         rewrite_option,
-        f"(are we all? | is? everyone) (happy | okay | agreed) (with | on) {_REST}",
+        f"i would? (recommend | suggest | propose | vote for | go (for | with)) {_REST}",
     ),
+    # "Shall we drop the late fines?" "Are we adding a late boat?"
+    Construction("question", Commitment.NONE, rewrite_verb_phrase, f"{_QUESTION} (?P<rest> _+?) (or not)? $"),
+    Construction("question", Commitment.NONE, rewrite_progressive, "are we (?P<rest> _+?) (or not)? $"),
+    # "Are we all happy with the dark blue?" "All in favour of raising the dues?"
+    Construction("poll", Commitment.INTENDED, rewrite_option, f"{_POLL} {_REST}"),
+    # "I'm approving the extra headcount."
+    Construction("choice", Commitment.EXPLICIT, rewrite_verb_phrase, f"i am (?= approving | rejecting) {_REST}"),
     # "We'll split the episode." "Let's not print the scorecards."
     Construction("intention", Commitment.INTENDED, rewrite_verb_phrase, f"({_WE_WILL} | let us) {_REST}"),
     # "We should drop the display."
@@ -143,9 +167,17 @@ CONSTRUCTIONS = (
     # "Cut the swamp level."
     Construction("order", Commitment.NONE, rewrite_order, f"(?= <policy_verb> | <choice_verb>) {_REST}"),
     # "The budget stays at ten thousand."
-    Construction("retention", Commitment.INTENDED, Wording, "(?P<rest> (the | our) _{1,3} (stays | will stay) _+)"),
+    Construction(
+        "retention", Commitment.INTENDED, Wording, f"(?P<rest> {_THING} <retention_verb> (?! <trend_word>) _+)"
+    ),
+    # "The premium goes to the borehole."
+    Construction("placement", Commitment.INTENDED, Wording, f"(?P<rest> {_THING} <placement_verb> _*)"),
     # "No deliveries before seven."
-    Construction("prohibition", Commitment.NONE, rewrite_prohibition, "(?P<rest> no _+)"),
+    Construction("prohibition", Commitment.INTENDED, rewrite_prohibition, "(?P<rest> no _+)"),
     # "The case will be rubber."
-    Construction("requirement", Commitment.NONE, Wording, f"(?P<rest> (?! i) _{{1,7}} {_REQUIRED} _+)"),
+    Construction(
+        "requirement", Commitment.NONE, Wording, f"(?P<rest> (?! i) ((?! <conditional>) _){{1,7}} {_REQUIRED} _+)"
+    ),
+    # "The plain oak, then." "Appointments only."
+    Construction("fragment", Commitment.NONE, rewrite_option, "(?P<rest> _{1,5}) $"),
 )

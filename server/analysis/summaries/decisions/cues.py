@@ -1,5 +1,7 @@
 """Scores the signs around a clause that it settles a matter. A score of `MIN_CUE_SCORE` makes a decision."""
 
+from itertools import takewhile
+
 from analysis.summaries.decisions.wordings import Wording
 from analysis.summaries.statements.clauses import Clause
 from analysis.summaries.supersession import has_figure
@@ -14,16 +16,21 @@ MAX_RESPONSE_LENGTH = 2
 
 RATIFICATION = compile_pattern("<ratification> | ^ <opening_filler>* <short_ratification> then? $")
 CHOICE_QUESTION = compile_pattern(
-    "(shall | should | are | do) we (?! have | know | all here | on) | which | are we all happy"
+    "(shall | should | are | do) we (?! have | know | all here | on) | ^ which | the question is whether"
 )
 CHOICE_VERB = compile_pattern("(do not)? <choice_verb>")
 AGREEMENT = compile_pattern("<agreement>")
 CONFIRMATION_TAGS = frozenset({"okay", "ok", "agreed", "alright", "deal"})
 ENDORSEMENT = compile_pattern("<agreement>? that? <endorsement>")
+RULING_CONSTRUCTIONS = frozenset({"retention", "placement", "prohibition"})
 ASKING_CONSTRUCTIONS = frozenset({"proposal", "idea", "question", "poll"})
 
 
 def score_cues(wording: Wording, clause: Clause, transcript: Transcript) -> int:
+    if wording.construction in {"fragment", "winner"}:
+        return MIN_CUE_SCORE * _picks_option(wording, clause, transcript)
+    if wording.construction == "progressive" and not WORD_CLASSES["shortfall_word"].isdisjoint(wording.phrase.words):
+        return 0
     score = wording.commitment + _score_verb(wording)
     if _is_ratified(clause, transcript):
         return score + MIN_CUE_SCORE
@@ -38,6 +45,7 @@ def score_cues(wording: Wording, clause: Clause, transcript: Transcript) -> int:
     return (
         score
         + min(_count_conclusion_markers(clause, transcript), 1 + wording.is_imperative)
+        + _is_ruling(wording, clause, transcript)
         + max(acceptance_score, _names_value(wording))
         * (wording.construction == "intention" and not transcript.is_long)
         + 2 * (acceptance_score > 0 and _asks_for_confirmation(clause))
@@ -51,12 +59,16 @@ def is_contested(clause: Clause, transcript: Transcript) -> bool:
     """Tell whether the first reply is an objection: "Let's drop the demo." "No, sales needs it."."""
     reply = _find_reply(clause, transcript)
     is_negative = not WORD_CLASSES["negation"].isdisjoint(clause.body.words)
-    return reply is not None and not is_negative and compile_pattern("<refusal>").match(reply.spoken.words) is not None
+    asks_for_objections = clause.body.words[:1] == ("any",)
+    if reply is None or is_negative or asks_for_objections:
+        return False
+    return compile_pattern("<refusal>").match(reply.spoken.words) is not None
 
 
 def _score_verb(wording: Wording) -> int:
     if not wording.is_imperative:
-        return 2 * (wording.construction == "retention")
+        has_definite_subject = wording.phrase.words[0] in {"the", "our"}
+        return (1 + has_definite_subject) * (wording.construction == "retention")
     verb = wording.phrase.words[wording.phrase.shape.index("V")]
     if CHOICE_VERB.match(wording.phrase.words):
         return 2
@@ -65,6 +77,34 @@ def _score_verb(wording: Wording) -> int:
         return 1 if wording.construction == "present" else 2
     is_refusal = wording.phrase.words[:2] == ("do", "not") and wording.construction != "present"
     return (verb in WORD_CLASSES["weak_policy_verb"]) + is_refusal
+
+
+def _picks_option(wording: Wording, clause: Clause, transcript: Transcript) -> bool:
+    """Match "Oak, then." and the answer to "Do we want oak or pine?". A bare noun phrase is otherwise no decision."""
+    preceding = transcript.get_preceding_clauses(clause, QUESTION_CLAUSE_COUNT)
+    if not wording.phrase.subject_stems or transcript.is_long:
+        return False
+    if wording.construction == "winner":
+        return any(contains_phrase(other.spoken.words, "vote") or "vote" in other.body.stems for other in preceding)
+    questions = [other for other in preceding[-DIRECT_ANSWER_DISTANCE - 1 :] if _is_choice_question(other)]
+    if clause.body.words[-1] == "only":
+        return bool(questions) or _is_ratified(clause, transcript)
+    sources = [other for other in preceding if not other.body.stems.isdisjoint(wording.phrase.subject_stems)]
+    is_concluded = clause.spoken.words[-1] in {"then", "so"} or contains_phrase(clause.spoken.words, "ratification")
+    return any(is_concluded or (other in questions and "or" in other.body.words) for other in sources)
+
+
+def _is_ruling(wording: Wording, clause: Clause, transcript: Transcript) -> bool:
+    """Match a turn that opens with "Fine, the van stays" or "We're not hiring", but not after a factual question."""
+    previous = transcript.get_preceding_clauses(clause, REPLY_CLAUSE_COUNT + 1)
+    turn_start = list(takewhile(lambda other: other.speaker == clause.speaker, reversed(previous)))
+    if transcript.is_long or any(len(other.spoken) > MAX_RESPONSE_LENGTH for other in turn_start):
+        return False
+    if any(other.is_question and not _is_choice_question(other) for other in previous[-len(turn_start) - 1 :]):
+        return False
+    if wording.construction == "progressive":
+        return wording.phrase.words[:2] == ("do", "not")
+    return wording.construction in RULING_CONSTRUCTIONS and _count_conclusion_markers(clause, transcript) > 0
 
 
 def _names_value(wording: Wording) -> bool:
@@ -89,15 +129,17 @@ def _asks_for_confirmation(clause: Clause) -> bool:
 
 def _is_ratified(clause: Clause, transcript: Transcript) -> bool:
     """Match "..., that's final", a reply of "Agreed", and "Motion carries, ..."."""
-    if contains_phrase(clause.spoken.words, "ratification"):
+    if contains_phrase(clause.opening, "vote") or (
+        contains_phrase(clause.spoken.words, "ratification") and not clause.is_question
+    ):
         return True
     for other in transcript.get_following_clauses(clause, REPLY_CLAUSE_COUNT + 1):
         if RATIFICATION.search(other.spoken.words) and len(other.body.stems) <= 2 and not _has_own_subject(other):
             return True
-        if len(other.body.stems) > 1:
+        if len(other.body.stems) > 1 or other.body.words[-1:] in {("no",), ("only",)}:
             break
     return any(
-        contains_phrase(other.spoken.words, "vote") and other.speaker == clause.speaker
+        other.speaker == clause.speaker and len(other.body.stems) <= 2 and contains_phrase(other.spoken.words, "vote")
         for other in transcript.get_preceding_clauses(clause, REPLY_CLAUSE_COUNT)
     )
 
@@ -123,8 +165,14 @@ def _find_reply(clause: Clause, transcript: Transcript) -> Clause | None:
 def _answers_choice_question(wording: Wording, clause: Clause, transcript: Transcript) -> bool:
     """Match "Should we drill before the rains?" ... "We shall drill in July."."""
     for other in transcript.get_preceding_clauses(clause, QUESTION_CLAUSE_COUNT):
-        if other.is_question and CHOICE_QUESTION.match(other.body.words):
+        if _is_choice_question(other):
             is_direct = wording.is_imperative and clause.index - other.index <= DIRECT_ANSWER_DISTANCE
             if is_direct or other.body.stems & clause.body.stems:
                 return True
     return False
+
+
+def _is_choice_question(clause: Clause) -> bool:
+    """The word order of "for May do we hire a band" shows a question that has lost its question mark."""
+    words = clause.body.words
+    return CHOICE_QUESTION.search(words) is not None and (clause.is_question or words[0] != "which")

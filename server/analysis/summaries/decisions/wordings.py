@@ -42,6 +42,8 @@ def rewrite_verb_phrase(phrase: Phrase) -> Wording | None:
         return None if is_negated else rewrite_verb_phrase(phrase[index + 1 :])
     if lemma == "do" and is_negated and phrase.shape[index + 1 : index + 2] in {"D", "N", "J"}:
         verb_phrase = parse_imperative("go ahead with") + phrase[index + 1 :]
+    elif lemma == "do" and re.fullmatch(r"C+|[CJ]*N+R?|DJN", phrase.shape[index + 1 :]):
+        verb_phrase = parse_imperative("go with") + phrase[index + 1 :]
     if lemma == "have":
         return Wording(parse_phrase("we will not" if is_negated else "we will") + verb_phrase)
     return Wording(parse_phrase("do not") + verb_phrase if is_negated else verb_phrase, is_imperative=True)
@@ -61,7 +63,9 @@ def rewrite_order(phrase: Phrase) -> Wording | None:
 
 def rewrite_prohibition(phrase: Phrase) -> Wording | None:
     """Turn "no deliveries before seven" into "there will be no deliveries before seven"."""
-    is_noun_phrase = re.fullmatch(rf"Q[JRN]*N(?:I{NOUN_PHRASE}|QN)?", phrase.shape)
+    is_noun_phrase = re.fullmatch(rf"Q[JRVN]*NG?(?:I{NOUN_PHRASE}){{0,3}}(?:QN)?", phrase.shape)
+    if phrase.words[1] in WORD_CLASSES["absence_noun"]:
+        return None
     return Wording(parse_phrase("there will be") + phrase.lower_first_word()) if is_noun_phrase else None
 
 
@@ -74,8 +78,17 @@ def rewrite_rejection(phrase: Phrase) -> Wording | None:
 
 def rewrite_option(phrase: Phrase) -> Wording | None:
     """Turn "dark blue" into "go with dark blue"."""
+    if phrase.words[0] in WORD_CLASSES["negation"]:
+        return None
     if phrase.shape[0] == "G":
         return rewrite_verb_phrase(phrase)
-    if not re.fullmatch(rf"(?:{NOUN_PHRASE}|D?J+|N+G)(?:[IKT][^MAVZ]*)?", phrase.shape):
+    if not re.fullmatch(rf"(?:{NOUN_PHRASE}|D?J+|N+G)(?:R|QN|[IKT][^MAVZ]*)?", phrase.shape):
         return None
     return Wording(parse_imperative("go with") + phrase.lower_first_word(), is_imperative=True)
+
+
+def rewrite_split_option(phrase: Phrase) -> Wording | None:
+    """Turn "Tuesday it is for the release" into "go with Tuesday for the release"."""
+    option_length = phrase.words.index("it")
+    purpose = phrase[phrase.words.index("for", option_length) :]
+    return rewrite_option(phrase[:option_length] + purpose)

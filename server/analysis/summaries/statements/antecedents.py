@@ -35,6 +35,22 @@ def resolve_references(phrase: Phrase, clause: Clause, transcript: Transcript) -
     return phrase[:index] + antecedent + phrase[index + 1 :]
 
 
+def restore_unit(phrase: Phrase, clause: Clause, transcript: Transcript) -> Phrase:
+    """Turn "go with fourteen" into "go with fourteen panels" when panels are all that was counted just before."""
+    amount = re.fullmatch(r"(V[IT]?C+)(?:QN)?", phrase.shape)
+    if amount is None or phrase.words[amount.end(1) - 1] == "one":
+        return phrase
+    units = {
+        unit.words: remove_final_punctuation(unit)
+        for other in transcript.get_preceding_clauses(clause, ANTECEDENT_CLAUSE_COUNT)
+        for match in re.finditer(r"(?<=C)J?N+", other.body.shape)
+        if _is_plural(unit := other.body[match.start() : match.end()]) or unit.words == ("percent",)
+    }
+    if len(units) != 1:
+        return phrase
+    return remove_final_punctuation(phrase[: amount.end(1)]) + units.popitem()[1] + phrase[amount.end(1) :]
+
+
 def _replace_determiner(phrase: Phrase, transcript: Transcript) -> Phrase:
     """Turn "that freezer" or "their freezer" into "the freezer". A long meeting needs more than one word to be sure."""
     for match in re.finditer(r"(?:^|(?<=[VZEGIT]))[DQH]J*N+", phrase.shape):
@@ -113,6 +129,8 @@ def _make_definite(thing: Phrase, clause: Clause) -> Phrase | None:
         return None
     if thing.words[0] in {"the", "our"}:
         return thing
+    if thing.shape[0] == "C" and clause.body.words[: len(thing)] == thing.words:
+        return parse_phrase("the") + thing
     if thing.words[0] in {"a", "an"}:
         return parse_phrase("the") + thing[1:]
     is_topic = clause.body.words in {thing.words, ("what", "about", *thing.words)}

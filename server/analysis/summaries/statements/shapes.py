@@ -36,7 +36,7 @@ NOUN_PHRASE = r"Q?D?[QRCJGENp]*[NC]"
 SUBJECT = rf"(?:[PYXH]Q?|(?:{NOUN_PHRASE}|Q)(?:[IK]{NOUN_PHRASE}){{0,2}})"
 CLAUSE_START_PATTERN = re.compile(rf"(?P<subject>{SUBJECT})R*(?P<verb>[MAVZE])")
 VERBLESS_CLAUSE_PATTERN = re.compile(
-    r"(?:^|(?<=K))[DQJCNp]{0,4}(?P<subject>N)R?(?P<verb>N)(?=[DCIJR][^MAVZEK]{0,12}(?:K|$))"
+    r"(?:^|(?<=K))[DQJCNp]{0,4}(?P<subject>N)R?(?P<verb>N)(?=[DCIJRT][^MAVZEK]{0,12}(?:K|$))"
 )
 
 
@@ -95,7 +95,7 @@ def _get_letter(token: Token) -> str:
 
 
 # Each context is three letters: the previous word, the word itself and the next word.
-BASE_VERB_CONTEXT = re.compile(r"[PM][NJI].|ME.|T[NJE][DYOQH]|[\^KY]N[DO]")
+BASE_VERB_CONTEXT = re.compile(r"[PM][NJI].|ME.|T[NJE][DYOQH]|[\^KYU]N[DO]|UNY")
 THIRD_PERSON_VERB_CONTEXT = re.compile(r"[NYH]N[DYOC]|PN.|YN[IRJ$]")
 NOUN_CONTEXT = re.compile(r"[DJpI][VZ].|[NC][VZ][AMZ]|NV[$]|[K^]V[EAZM]|[K^]Z[VEAM]|[DJ][JG][AMZI$]|[VG]V.")
 GERUND_CONTEXT = re.compile(r"A[NJ][NDYOQC]|AN.|.N[DYO]")

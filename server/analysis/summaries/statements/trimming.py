@@ -12,6 +12,7 @@ CLOSING_RESPONSE = compile_pattern("(<closing_response> | (<auxiliary> | <modal>
 INNER_FILLER = compile_pattern(
     "<inner_filler> | you know | (sort | kind) of | like | got | do (?= have | need | want) | (i | we) (?= expected $)"
 )
+RULE_MARKER = compile_pattern("from (now | here) on")
 COMMENT = compile_pattern("which (is | was | means)")
 MAX_OPENING_LENGTH = 10
 MAX_CLOSING_LENGTH = 4
@@ -58,6 +59,8 @@ def _starts_afterthought(phrase: Phrase, index: int) -> bool:
     if set(phrase.shape[index - 1 : index + 1]) <= {"N", "J"} and not token.text.istitle():
         # The first item of "volume, channel and power" is not the whole list.
         return False
+    if token.word == "from" and RULE_MARKER.match(phrase.words, index):
+        return True
     if previous.punctuation or (
         token.word in {"which", "because", "cause", "so", "but"} and phrase.shape[index] != "N"
     ):
