@@ -14,10 +14,15 @@ from analysis.action_items.utterances import Utterance
 from analysis.action_items.vocabulary import compile_pattern
 
 # These also dismiss an idea that never became a task.
-DISMISSAL = compile_pattern("no point | no need | not worth | not needed | not necessary")
+DISMISSAL = compile_pattern(
+    "no point | no need | not worth | not needed | not necessary | we are not doing | let us not"
+)
 
 
-IDEA = compile_pattern("(i | we) (could | might) | (thinking | thought | wondered) (about | of | i | we)")
+IDEA = compile_pattern(
+    """(i | we) (could | might) | asked for | suggested | what if | was thinking
+    | (thought | wondered) (about | of | i | we)"""
+)
 
 
 def find_cancelled_tasks(

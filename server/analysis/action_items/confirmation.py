@@ -4,6 +4,7 @@ from analysis.action_items.constructions import IMPERATIVE, SpeechAct, VerbForm
 from analysis.action_items.due_dates import has_deadline_preposition
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.mentions import Mention, Status, Task
+from analysis.action_items.task_objects import PROBLEM
 from analysis.action_items.verb_forms import is_work_verb
 from analysis.action_items.vocabulary import NAME, WORDS, compile_pattern
 
@@ -23,6 +24,8 @@ def is_confirmed(meeting: Meeting, task: Task, mention: Mention) -> bool:
     if mention.deadline and not _is_ongoing(mention):
         is_event = len(candidate.symbols) == 1 or candidate.verb in {"hold", "host", "have", "launch", "open", "close"}
         return candidate.act is not SpeechAct.PLAN or not is_event or has_deadline_preposition(mention.deadline)
+    if _is_reaction(meeting, mention):
+        return False
     is_definite = not candidate.construction.is_tentative and not _awaits_acceptance(meeting, mention)
     return candidate.states_work and (is_definite or _is_addressed(meeting, mention))
 
@@ -68,3 +71,16 @@ def _is_ongoing(mention: Mention) -> bool:
     """Match "I'm managing the audit this year", whose date is a period of activity rather than a deadline."""
     is_long_period = mention.deadline is not None and mention.deadline.expression.lower() in {"this year", "this term"}
     return is_long_period and mention.candidate.construction.verb_form is VerbForm.GERUND
+
+
+def _is_reaction(meeting: Meeting, mention: Mention) -> bool:
+    """Match "I'll take it" after good news, where nobody has raised a problem or asked a question."""
+    antecedent = mention.wording.antecedent
+    if (
+        not antecedent
+        or not mention.wording.is_anaphoric
+        or mention.candidate.verb in WORDS["frequent_task_verb"] - WORDS["light_verb"]
+    ):
+        return False
+    since_topic = meeting.utterances[antecedent.utterance.index : mention.utterance.index + 1]
+    return not any(other.is_question or PROBLEM.search(other.symbols) for other in since_topic)

@@ -16,7 +16,8 @@ MAX_DIGRESSION_COUNT = 2
 WHEN_QUESTION = compile_pattern(
     """by when | when (by | for | $) | how (soon | quickly | long)
     | when (do | can | could | will | would) (you | he | she | they | we) | (what | which) (day | date)
-    | (the | a | your) (deadline | timeline | timeframe | eta) | when (is | does) (it | that)"""
+    | (the | a | your) (deadline | timeline | timeframe | eta) | when (is | does) (it | that)
+    | when (it | that) is due"""
 )
 INNER_QUESTION = compile_pattern(
     "(do | did | have) (you | i | we) (want | need | got | get) | (shall | should) (i | we)"

@@ -33,7 +33,7 @@ DELIVERY_LEAD = compile_pattern(
     f"""((need | needs | want | wants | like | have | get | do) {PRONOUN} | {PRONOUN} can wait
     | ({PRONOUN} | ^) (will | would | should | might | can | must
     | (has | have | need | needs | is got | is going) to) not? <padding>*
-    ((be | get) _? | go | happen | take (me | us)?) | {PRONOUN} (gets _ | goes | is due | are due)
+    ((be | get) <delivery_participle>? | go | happen | take (me | us)?) | {PRONOUN} (gets _ | goes | is due | are due)
     | (can | could) {PRONOUN} (be | wait)) {DELIVERED}* {APPROXIMATELY}* $"""
 )
 DUE_LEAD = compile_pattern(
@@ -48,7 +48,7 @@ REPORT_LEAD = compile_pattern(
 APPROVAL_TAIL = compile_pattern(
     """('s | is | would be | will be | should be)?
     (fine | okay | ok | good | better | doable | great | perfect | easier | all right | alright | ideal | time enough
-    | safer | more? realistic | possible | too (soon | late) | soon enough | enough time | plenty) | works | work
+    | safer | more? realistic | possible | too (soon | late) | soon? enough | plenty) | works | work
     | suits | it is | then $ | instead | so (by | before) (then | that) | at the latest | (will | would) do | do $"""
 )
 OPPORTUNITY_LEAD = compile_pattern(

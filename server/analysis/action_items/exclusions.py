@@ -23,6 +23,7 @@ AGENT = compile_pattern("<subject_pronoun> | me | myself | mine | you | yours | 
 AGENT_NOUN_PATTERN = re.compile("(er|or|ist|ian|ant|man|men)s?$")
 HABIT = compile_pattern("<habit_marker>")
 SPECULATION = compile_pattern("<speculation_marker>")
+SUPPOSITION = compile_pattern("<opener>* (suppose | supposing | imagine | pretend)")
 HEDGE = compile_pattern("<hedge> that? $")
 CONDITION = compile_pattern("(if | unless) (?! <politeness_condition>) (?P<subject> _)")
 QUOTATION = compile_pattern(
@@ -51,7 +52,7 @@ def is_hypothetical(candidate: Candidate) -> bool:
     """Example: "If it breaks again, I'll replace it", "Maybe I'll repaint it one day"."""
     symbols = candidate.utterance.symbols
     preceding = symbols[: candidate.start]
-    if SPECULATION.search(candidate.get_clause_words(margin=3)):
+    if SPECULATION.search(candidate.get_clause_words(margin=3)) or SUPPOSITION.match(preceding):
         return True
     if DATE in symbols[candidate.start : candidate.end] or candidate.act is SpeechAct.REQUEST:
         return "if" in preceding and candidate.construction.is_tentative

@@ -2,6 +2,7 @@
 
 from analysis.action_items.candidates import Candidate
 from analysis.action_items.constructions import SpeechAct
+from analysis.action_items.constructions.fragments import TEAM
 from analysis.action_items.due_dates import find_own_deadline
 from analysis.action_items.vocabulary import compile_pattern
 
@@ -22,6 +23,7 @@ WAIT_REQUEST = compile_pattern(
     _{0,4} $ | let me (just | quickly) $"""
 )
 MEETING_MOVE = compile_pattern("<meeting_move>")
+OTHER_PARTY = compile_pattern(f"(to | with) ({TEAM} | NAME)")
 MEETING_DAY = compile_pattern("(for? today | this (morning | afternoon) | right now) $")
 ABSENCE = compile_pattern(
     """take (the | a | some)? _? off $ | take (a | some | annual)? (leave | holiday | vacation)
@@ -49,8 +51,10 @@ def is_meeting_move(candidate: Candidate) -> bool:
     if not MEETING_MOVE.match(candidate.symbols):
         return False
     deadline = find_own_deadline(candidate, [candidate])
-    is_later = deadline and deadline.due_date and not MEETING_DAY.match([token.word for token in deadline.tokens])
-    return not is_later or candidate.act is SpeechAct.PLAN
+    if not deadline or not deadline.due_date or candidate.act is SpeechAct.PLAN:
+        return True
+    is_same_day = MEETING_DAY.match([token.word for token in deadline.tokens]) is not None
+    return is_same_day and not OTHER_PARTY.search(candidate.symbols)
 
 
 def is_absence(candidate: Candidate) -> bool:

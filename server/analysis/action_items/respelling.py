@@ -1,5 +1,6 @@
 """Repairs the kinds of recogniser error that hide a deadline or an owner. Offsets still point at the original words."""
 
+import re
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
 
@@ -8,6 +9,9 @@ import jellyfish
 from analysis.action_items.vocabulary import WORDS
 from analysis.text import Sentence, Token, get_rarity, is_common_word
 
+MISSPELLED_ORDINAL_PATTERN = re.compile(
+    "(?P<singular>(four|fif|six|seven|eigh|nin|ten|eleven|twelf|.+teen)th)s|(?P<tens>twent|thirt)yeth"
+)
 DATE_NAMES = sorted(WORDS["date_name"])
 MIN_SIMILARITY = 0.72
 SOUND_PENALTY = 0.07
@@ -37,6 +41,12 @@ def _find_spelling(tokens: Sequence[Token], start: int, end: int) -> str | None:
     next_word = tokens[end].word if end < len(tokens) else ""
     if letters in WORDS["solid_compound"]:
         return letters if letters != words[0] and next_word != "of" else None
+    if (
+        len(words) == 1
+        and (ordinal := MISSPELLED_ORDINAL_PATTERN.fullmatch(letters))
+        and _follows_preposition(tokens, start)
+    ):
+        return ordinal["singular"] or f"{ordinal['tens']}ieth"
     if start == 0 or (next_word and not tokens[end - 1].punctuation) or letters in WORDS["given_name"]:
         return None
     has_non_word = any(get_rarity(word) == 1 and not is_common_word(word) for word in words)
@@ -45,6 +55,12 @@ def _find_spelling(tokens: Sequence[Token], start: int, end: int) -> str | None:
         return None if is_noun else _find_date_name(letters)
     is_misplaced = words[0] == "to" or (tokens[start].tag == "JJ" and tokens[start - 1].tag in {"NN", "NNS"})
     return _find_date_name(letters) if has_non_word or is_misplaced else None
+
+
+def _follows_preposition(tokens: Sequence[Token], index: int) -> bool:
+    """Match "by the twelfths" and "by July twentyeth", but not "by three fifths"."""
+    words = [token.word for token in tokens[max(0, index - 3) : index]]
+    return not DEADLINE_PREPOSITIONS.isdisjoint(words) and ("the" in words or not tokens[index].word.endswith("s"))
 
 
 def _find_date_name(letters: str) -> str | None:

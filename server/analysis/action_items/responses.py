@@ -21,6 +21,8 @@ AGREEMENT = compile_pattern(f"{HESITATION} (<agreement> (?! not | you | we) | _{
 REFUSAL = compile_pattern(
     f"{HESITATION} (<refusal> | no ($ | <after_no> | <subject_pronoun> | NAME) (?! is fine | can do | will do))"
 )
+# Recognisers confuse "can" with "can't", and nobody refuses with only "Yeah, can't do" or "I can't, yes".
+MISHEARD_CAN = compile_pattern("(yes | yeah | yep | sure) can not do | i can not (yes | yep | sure)")
 ADMISSION = compile_pattern("<opener>* (not yet | no sorry | sorry no | i forgot)")
 EXCUSE = compile_pattern("<excuse>")
 CANCELLATION = compile_pattern(
@@ -57,9 +59,9 @@ HANDOVERS = {
     ),
     "Put me down for that.": compile_pattern(f"(put | sign | count) {OWNER} (down | up | in)"),
     "I can.": compile_pattern(
-        f"""^ (<opener> | i suppose | i guess)* (?P<owner> i | {PEOPLE})
-        (can | will | could | it is | ('s | has) (offered | volunteered) | do it | volunteer | am happy to
-        | do not mind) (<tail> | DATE)* $"""
+        f"""^ (<opener> | go on | i suppose | i guess)* (?P<owner> i | {PEOPLE})
+        (can | will | could | it is | ('s | has) (offered | volunteered) | (do | take) (it | them) | volunteer
+        | am happy to | do not mind) (<tail> | DATE)* $"""
     ),
     "Ana's on it.": compile_pattern(
         f"""(?P<owner> i | {PEOPLE} | <team>) ((am | is | 's | are) on | (have | has | 's) got) {IT}
@@ -87,7 +89,7 @@ class Cancellation:
 def classify_reply(reply: Sequence[Utterance]) -> Reply:
     """Classify a turn by its opening. An excuse outweighs a leading "yeah", but not a "will do"."""
     opening = [utterance.symbols for utterance in reply[:MAX_REPLY_LENGTH]]
-    if COMMITMENT.match(opening[0]):
+    if COMMITMENT.match(opening[0]) or MISHEARD_CAN.fullmatch(opening[0]):
         return Reply.COMMITMENT
     if (
         REFUSAL.match(opening[0])
@@ -119,7 +121,10 @@ def find_cancellation(utterance: Utterance) -> Cancellation | None:
     ):
         return None
     end = find_phrase_end(utterance, match.end - 1, len(utterance.tokens))
-    if utterance.get_symbol(match.end) in {"be", "come", "stay", "wait", "decide"}:
+    is_reassurance = (
+        "worry" in utterance.symbols[match.start : match.end] and "will" in utterance.symbols[: match.start]
+    )
+    if is_reassurance or utterance.get_symbol(match.end) in {"be", "come", "stay", "wait", "decide"}:
         return None
     has_object = not utterance.tokens[match.end - 1].punctuation
     return Cancellation(match.start, range(match.end, end if has_object else match.end))

@@ -16,8 +16,8 @@ MAX_TOPIC_DISTANCE = 4
 
 RECIPIENT = "(you | me | us | NAME+)"
 PRONOUN_OBJECT = compile_pattern(
-    f"""_ (and _)? {RECIPIENT}? (a _? (look | go | word | stab | crack | start | pass))? <particle>? <preposition>?
-    (all | both)? of? (?P<pronoun> <object_pronoun> | they) (all | both)?
+    f"""_ (<particle>? and _)? {RECIPIENT}? (a _? (look | go | word | stab | crack | start | pass))? <particle>?
+    <preposition>? (all | both)? of? (?P<pronoun> <object_pronoun> | they) (all | both)?
     (?= $ | <particle> | <preposition> | and | a | an | the | know | what | if | whether | <subject_pronoun>
     | _ <particle>? $)"""
 )

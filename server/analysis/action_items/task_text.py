@@ -74,7 +74,7 @@ def write_task_text(meeting: Meeting, candidate: Candidate) -> TaskText:
     tokens = _replace_determiners(_replace_participants(meeting, candidate, tokens))
     tokens = _remove_dangling_words(_shorten(_rewrite_causative(_remove_tail(tokens))))
     text = _remove_unpaired_marks(join_tokens(_remove_stray_commas(tokens)).rstrip(",.;:?!-–—… "))
-    return TaskText(capitalize_first(text), is_anaphoric, is_complete, antecedent)
+    return TaskText(capitalize_first(text), is_anaphoric, is_complete and len(tokens) > 1, antecedent)
 
 
 def _read_phrase(candidate: Candidate) -> list[Token]:

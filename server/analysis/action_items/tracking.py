@@ -144,7 +144,9 @@ class TaskTracker:
         if answer is Reply.OTHER:
             return
         task.utterances.append(utterance)
-        if answer is not Reply.REFUSAL and is_work_verb(proposal.candidate.verb):
+        is_open_question = proposal.candidate.construction.name in {"open_future", "open_question"}
+        is_accepted = answer is Reply.COMMITMENT or (answer is Reply.AGREEMENT and not is_open_question)
+        if is_accepted and is_work_verb(proposal.candidate.verb):
             task.status = Status.CONFIRMED
         elif answer is Reply.REFUSAL and len(task.mentions) == 1 and proposal.candidate.construction.is_tentative:
             task.status = Status.CANCELLED

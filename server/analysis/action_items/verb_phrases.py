@@ -181,8 +181,9 @@ def _continues_after_comma(utterance: Utterance, verb_index: int, index: int) ->
 
 def _is_split_compound(utterance: Utterance, verb_index: int, index: int) -> bool:
     """Match "redo the retention, chart by Friday", where the deadline shows that the phrase goes on."""
-    rest = read_noun_phrase(utterance, index) if utterance.get_tag(index) in {"NN", "NNS"} else None
-    if not rest or utterance.get_tag(index - 1) != "NN" or DATE in utterance.symbols[verb_index:index]:
+    start = index + (utterance.get_tag(index) == "VBG")
+    rest = read_noun_phrase(utterance, start) if utterance.get_tag(start) in {"NN", "NNS"} else None
+    if not rest or utterance.get_tag(index - 1) not in {"NN", "JJ"} or DATE in utterance.symbols[verb_index:index]:
         return False
     is_last = rest.indexes.stop == len(utterance.tokens)
     return is_last or utterance.symbols[rest.indexes.stop] in WORDS["preposition"] | {DATE}

@@ -86,6 +86,8 @@ def is_object(utterance: Utterance, index: int) -> bool:
     previous_symbol = utterance.symbols[index - 1]
     if previous_symbol == NAME:  # A given name after another capitalised word starts a name: "to Norwich Anna".
         return is_listed_name(utterance.tokens[index - 1].word) or not is_listed_name(utterance.tokens[index].word)
+    if utterance.symbols[index - 2 : index] in {("is", "it"), ("was", "it")}:
+        return index == 2
     if previous_symbol == "and":
         return utterance.get_symbol(index - 2) in {NAME, "you", "me"} and not utterance.tokens[index - 2].punctuation
     is_verb = (

@@ -79,7 +79,8 @@ def _is_sentence_start(tokens: Sequence[Token], index: int, is_punctuated: bool)
     min_probability = MIN_PROBABILITIES.get((is_punctuated, is_segment_end, mark))
     if min_probability is None or tokens[index].is_clitic or (mark == "." and tokens[index].tag == "CC"):
         return mark in {".", "?", "!"}
-    if is_punctuated and mark == "." and not _can_be_pause(tokens, index):
+    is_interrupted = tokens[index].segment_index - tokens[index - 1].segment_index > 1
+    if (is_punctuated or is_interrupted) and mark == "." and not _can_be_pause(tokens, index):
         return True
     if is_segment_end and not is_punctuated and _is_leftover_fragment(tokens, index):
         return False
@@ -88,7 +89,7 @@ def _is_sentence_start(tokens: Sequence[Token], index: int, is_punctuated: bool)
 
 
 def _can_be_pause(tokens: Sequence[Token], index: int) -> bool:
-    """In a punctuated transcript, a full stop is doubted only where one side is incomplete: "by." "Friday"."""
+    """Match a full stop with an incomplete side: "by." "Friday"."""
     return tokens[index - 1].tag in NON_FINAL_TAGS or _is_leftover_fragment(tokens, index)
 
 

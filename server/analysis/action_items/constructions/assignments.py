@@ -87,7 +87,7 @@ def define_third_party_option() -> Construction:
 
 def define_third_party_question() -> Construction:
     """Example: "Can Legal check the terms by Friday?"."""
-    pattern = f"(can | could | let) (?P<subject> {TEAM} | {PEOPLE} | he | she)"
+    pattern = f"(can | could | let) (?P<subject> {TEAM} | {PEOPLE} | he | she) (?! know | have)"
     return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern), is_tentative=True)
 
 
