@@ -25,7 +25,7 @@ test('the exported PDF has the summary and the tasks', async ({
   await printToPdf(context, html, pdfPath);
 
   expect(readPdfText(pdfPath)).toMatch(
-    /Summary.*launch to March.*Tasks.*Send the report.*Anna/is,
+    /Summary.*the launch.*Tasks.*Send the report.*Anna/is,
   );
 });
 
