@@ -12,11 +12,14 @@ const Page = observer(appProps => (
   </View>
 ));
 
+/** Returns a function that unmounts the app, which stops its store. */
 export function mountApp(appProps) {
   i18next.on('languageChanged', language => {
     document.documentElement.lang = language;
   });
-  createRoot(document.getElementById('root')).render(<Page {...appProps} />);
+  const root = createRoot(document.getElementById('root'));
+  root.render(<Page {...appProps} />);
+  return () => root.unmount();
 }
 
 const styles = StyleSheet.create({

@@ -49,3 +49,7 @@ textarea:focus {
   display: flex !important;
   visibility: hidden;
 }
+
+#root[inert] {
+  opacity: 0.4;
+}
