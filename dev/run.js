@@ -29,7 +29,7 @@ function listProcesses() {
     ...listServerProcesses({host: apiHost, port: apiPort, env}),
     {
       name: 'metro',
-      command: `react-native start --port ${metroPort} --no-interactive`,
+      command: `react-native start --port ${metroPort} --no-interactive --custom-log-reporter-path dev/metro_reporter.js`,
       env,
     },
     {name: 'preview', command: 'node dev/serve_preview.js', env},

@@ -1,8 +1,11 @@
 const {spawnSync} = require('node:child_process');
+const {availableParallelism} = require('node:os');
 const path = require('node:path');
 
 const SERVER_DIRECTORY = path.join(__dirname, '../server');
 const PYTHON = '.venv/bin/python';
+// Each process holds its own copy of the speech models.
+const SPEECH_PROCESS_COUNT = Math.min(availableParallelism(), 4);
 
 /** Runs `manage.py` to its end, and returns the result of `spawnSync`. */
 function spawnManageCommand(args, options) {
@@ -34,12 +37,12 @@ function definePythonProcess(name, args, env) {
   return {name, command: `${PYTHON} -u ${args}`, cwd: SERVER_DIRECTORY, env};
 }
 
-/** Returns the API and a worker for each queue, as commands for `concurrently`. */
+/** Returns the API and the workers, as commands for `concurrently`. */
 function listServerProcesses({host, port, env}) {
-  const defineWorker = (queue, options = '') =>
+  const defineWorker = (name, options) =>
     definePythonProcess(
-      queue,
-      `-m celery --app config --quiet worker --queues ${queue} --hostname ${queue}@%h ${options}`,
+      name,
+      `-m celery --app config --quiet worker --hostname ${name}@%h ${options}`,
       env,
     );
   return [
@@ -48,10 +51,12 @@ function listServerProcesses({host, port, env}) {
       `-m uvicorn config.asgi:application --host ${host} --port ${port} --no-proxy-headers --log-level warning`,
       env,
     ),
-    defineWorker('speech'),
-    defineWorker('meetings', '--concurrency 1'),
-    defineWorker('documents', '--concurrency 2'),
-    defineWorker('interactive', '--beat --concurrency 2'),
+    defineWorker(
+      'speech',
+      `--queues speech --concurrency ${SPEECH_PROCESS_COUNT}`,
+    ),
+    defineWorker('briefs', '--queues meetings,documents --concurrency 2'),
+    defineWorker('interactive', '--queues interactive --concurrency 1 --beat'),
   ];
 }
 

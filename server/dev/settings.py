@@ -1,7 +1,12 @@
 """Local development: plain HTTP, no secrets, mail on the console."""
 
+import warnings
+
 from config.settings import *
 from config.settings.environment import env
+
+# A development container often has no other user than root.
+warnings.filterwarnings("ignore", message="You're running the worker with superuser privileges")
 
 MISSING_ENVIRONMENT_VARIABLES = []
 SECRET_KEY = "development-only-key-that-keeps-tokens-valid-across-restarts"

@@ -13,6 +13,8 @@ class Command(BaseCommand):
     requires_system_checks = []
 
     def handle(self, **options: Any) -> None:
+        if connection.vendor != "postgresql":
+            raise CommandError("DATABASE_URL is not a postgres:// URL")
         try:
             create_missing_database()
         except psycopg.Error as error:
