@@ -4,20 +4,22 @@ import math
 from collections.abc import Mapping, Sequence
 
 from analysis.summaries.decisions.selection import rank_decisions
-from analysis.summaries.executive_summary import select_lead_points, write_summary
+from analysis.summaries.executive_summary import write_summary
 from analysis.summaries.follow_ups import rank_follow_ups
 from analysis.summaries.key_phrases import rank_key_phrases
-from analysis.summaries.key_points.ranking import rank_key_points
+from analysis.summaries.key_points.ranking import rank_key_points, score_content
 from analysis.summaries.lines import Line, convert_action_item, remove_outdated, select_distinct, write_lines
+from analysis.summaries.opening import find_purpose
 from analysis.summaries.titles import write_title
 from analysis.summaries.transcript import build_transcript
 from analysis.summaries.vocabulary import WORD_CLASSES
 from analysis.types import ActionItem, BriefDraft, Segment
 
-MAX_DECISION_COUNT = 7
+MAX_DECISION_COUNT = 8
 MAX_FOLLOW_UP_COUNT = 4
 MIN_KEY_POINT_LIMIT = 5
 MAX_KEY_POINT_LIMIT = 8
+PURPOSE_TOPIC_WEIGHT = 6.0
 DECISION_TOPIC_WEIGHT = 2.5
 TASK_TOPIC_WEIGHT = 1.2
 OTHER_TOPIC_WEIGHT = 0.8
@@ -43,22 +45,30 @@ def summarize_meeting(
         shown_lines=[*outcomes, *follow_ups],
         max_count=_compute_key_point_limit(transcript.word_count),
     )
+    purpose = find_purpose(transcript)
     key_phrases = rank_key_phrases(
         transcript,
         weighted_lines=[
+            *([(PURPOSE_TOPIC_WEIGHT, purpose)] if purpose else []),
             *((DECISION_TOPIC_WEIGHT, line) for line in decisions),
             *((TASK_TOPIC_WEIGHT, line) for line in tasks),
-            *((OTHER_TOPIC_WEIGHT, line) for line in (*key_points, *follow_ups)),
+            *((OTHER_TOPIC_WEIGHT, line) for line in key_points if score_content(line.phrase)),
+            *((OTHER_TOPIC_WEIGHT, line) for line in follow_ups),
         ],
         person_names={*speaker_names.values(), *(item.owner for item in action_items if item.owner)},
     )
-    lead_points = select_lead_points(key_points, key_phrases, has_decision=bool(decisions))
+    summary = write_summary(
+        transcript,
+        purpose=purpose,
+        key_phrases=key_phrases,
+        key_points=key_points,
+        decisions=decisions,
+        action_items=action_items,
+    )
     return BriefDraft(
         title=write_title(transcript, key_phrases, decisions),
-        summary=write_summary(
-            transcript, key_phrases=key_phrases, lead_points=lead_points, decisions=decisions, action_items=action_items
-        ),
-        key_points=write_lines(line for line in key_points if line not in lead_points),
+        summary=summary,
+        key_points=tuple(line for line in write_lines(key_points) if line not in summary),
         decisions=write_lines(decisions),
         follow_ups=write_lines(follow_ups),
         action_items=tuple(action_items),

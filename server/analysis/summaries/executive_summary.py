@@ -1,9 +1,10 @@
-"""Writes two to four sentences: what the meeting was about, the main news, what was decided and what happens next."""
+"""Writes two to four sentences: why the meeting was held, what it decided, the main news and what happens next."""
 
 import re
 from collections.abc import Sequence
 
 from analysis.summaries.key_phrases import KeyPhrase
+from analysis.summaries.key_points.ranking import score_content
 from analysis.summaries.lines import Line, build_sentence, join_list, sort_by_time, write_lines
 from analysis.summaries.next_steps import describe_tasks
 from analysis.summaries.transcript import Transcript
@@ -13,50 +14,84 @@ from analysis.types import ActionItem, BriefLine
 MAX_TOPIC_COUNT = 3
 MAX_NAMED_DECISION_COUNT = 2
 MAX_DECISION_WORD_COUNT = 20
-MIN_LISTED_POINT_COUNT = 2
+MIN_SENTENCE_COUNT = 2
+MAX_SENTENCE_COUNT = 4
 
 
 def write_summary(
     transcript: Transcript,
     *,
+    purpose: Line | None,
     key_phrases: Sequence[KeyPhrase],
-    lead_points: Sequence[Line],
+    key_points: Sequence[Line],
     decisions: Sequence[Line],
     action_items: Sequence[ActionItem],
 ) -> tuple[BriefLine, ...]:
-    """`key_phrases` and `decisions` are ranked, best first."""
+    """`key_phrases`, `key_points` and `decisions` are ranked, best first. The result may hold some `key_points`."""
     if not transcript.clauses:
         return ()
-    outcomes = [*_describe_decisions(decisions, transcript), *describe_tasks(action_items, transcript)]
+    opening = _describe_purpose(purpose, key_phrases, transcript)
+    outcome = _describe_decisions(decisions, transcript)
+    next_steps = describe_tasks(action_items, transcript)
     topics = _describe_topics(key_phrases, transcript)
-    if not decisions and not action_items:
-        outcomes = [BriefLine("No decisions or tasks were found.", topics.segment_indexes)]
-    elif not outcomes and not lead_points:
-        text = "One task was recorded." if len(action_items) == 1 else "Several tasks were recorded."
-        outcomes = [BriefLine(text, action_items[0].segment_indexes)]
-    return (topics, *write_lines(lead_points), *outcomes)
+    if transcript.is_long:
+        # A decision that was only inferred is too uncertain to lead with.
+        is_agreed = any(not line.is_inferred for line in decisions)
+        sentences = [*opening, *(outcome + topics if is_agreed else topics + outcome)]
+        sentences += [*write_lines(key_points[: int(not outcome)]), *next_steps]
+    else:
+        news = write_lines(_select_news(key_points, key_phrases)[: 1 if outcome else 2])
+        sentences = [*opening, *outcome, *news, *next_steps]
+        # The topics of a short meeting mostly repeat its tasks.
+        if len(sentences) < MIN_SENTENCE_COUNT and not opening:
+            sentences = topics + sentences
+    if len(sentences) < MIN_SENTENCE_COUNT:
+        sentences += _describe_missing_outcomes(decisions, action_items, transcript)
+    return tuple(sentences)
 
 
-def select_lead_points(
-    key_points: Sequence[Line], key_phrases: Sequence[KeyPhrase], *, has_decision: bool
-) -> list[Line]:
-    """Return the key points that move from their list to the summary: the best ones about the topics that it names."""
-    topic_stems = {stem for topic in key_phrases[:MAX_TOPIC_COUNT] for stem in topic.phrase.subject_stems}
-    on_topic = [line for line in key_points if not topic_stems.isdisjoint(line.phrase.stems)]
-    has_many_points = len(key_points) > MIN_LISTED_POINT_COUNT
-    max_count = 1 + (not has_decision and len(key_points) > MIN_LISTED_POINT_COUNT + 1)
-    return on_topic[:max_count] or list(key_points[:1] if has_many_points else ())
+def _describe_purpose(
+    purpose: Line | None, key_phrases: Sequence[KeyPhrase], transcript: Transcript
+) -> list[BriefLine]:
+    if purpose:
+        return [build_sentence(f"The purpose was to {purpose.phrase.text}", purpose.segment_indexes)]
+    subject = next((topic for topic in key_phrases if topic.is_stated_subject), None)
+    if subject is None or transcript.is_long:
+        return []
+    opening = "The purpose was to plan" if subject.is_planned_event else "The meeting was about"
+    if transcript.is_memo:
+        opening = "This memo is about"
+    return [build_sentence(f"{opening} {_write_topic(subject)}", [subject.segment_index])]
 
 
-def _describe_topics(key_phrases: Sequence[KeyPhrase], transcript: Transcript) -> BriefLine:
-    topics = sorted(
-        key_phrases[:MAX_TOPIC_COUNT], key=lambda topic: (topic.segment_index, topic.phrase.tokens[0].start)
-    )
+def _select_news(key_points: Sequence[Line], key_phrases: Sequence[KeyPhrase]) -> list[Line]:
+    """Return the key points that report a figure, progress or trouble about one of the main topics."""
+    topic_stems = {stem for topic in key_phrases for stem in topic.phrase.subject_stems}
+    on_topic = (line for line in key_points if not topic_stems.isdisjoint(line.phrase.stems))
+    return [line for line in on_topic if score_content(line.phrase)]
+
+
+def _describe_topics(key_phrases: Sequence[KeyPhrase], transcript: Transcript) -> list[BriefLine]:
+    topics = key_phrases[: MAX_TOPIC_COUNT if transcript.is_long else MAX_TOPIC_COUNT - 1]
     if not topics:
-        return BriefLine("The recording has no clear topic.", transcript.clauses[0].segment_indexes)
-    names = [f"the {topic.phrase.text}" if topic.has_determiner else topic.phrase.text for topic in topics]
-    opening = "This memo covers" if transcript.is_memo else "The meeting covered"
-    return build_sentence(f"{opening} {join_list(names)}", [topic.segment_index for topic in topics])
+        return [BriefLine("The recording has no clear topic.", transcript.clauses[0].segment_indexes)]
+    opening = "The main topic was" if len(topics) == 1 else "The main topics were"
+    text = f"{opening} {join_list([_write_topic(topic) for topic in topics])}"
+    return [build_sentence(text, [topic.segment_index for topic in topics])]
+
+
+def _write_topic(topic: KeyPhrase) -> str:
+    return f"the {topic.phrase.text}" if topic.has_determiner else topic.phrase.text
+
+
+def _describe_missing_outcomes(
+    decisions: Sequence[Line], action_items: Sequence[ActionItem], transcript: Transcript
+) -> list[BriefLine]:
+    if action_items:
+        text = "One task was recorded." if len(action_items) == 1 else "Several tasks were recorded."
+        return [BriefLine(text, action_items[0].segment_indexes)]
+    text = "No tasks were found." if decisions else "No decisions or tasks were found."
+    return [BriefLine(text, transcript.clauses[0].segment_indexes)]
 
 
 def _describe_decisions(decisions: Sequence[Line], transcript: Transcript) -> list[BriefLine]:
@@ -67,9 +102,9 @@ def _describe_decisions(decisions: Sequence[Line], transcript: Transcript) -> li
         line for line in decisions if line.phrase.words[0] != "we" and not (line.is_inferred or _is_verdict(line))
     ]
     named = (imperatives or statements)[:MAX_NAMED_DECISION_COUNT]
-    if not named:
+    if not named or (decisions[0].is_inferred and not decisions[0].is_imperative):
         return [
-            build_sentence(f"One outcome is {_write_complement(line)}", line.segment_indexes) for line in decisions[:1]
+            build_sentence(f"One outcome was {_write_complement(line)}", line.segment_indexes) for line in decisions[:1]
         ]
     words = [word for line in named for word in line.phrase.words]
     if len(words) > MAX_DECISION_WORD_COUNT or "and" in words:

@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from functools import lru_cache
 
 from analysis.summaries.lines import Line
+from analysis.summaries.opening import OPENING_CLAUSE_COUNT
 from analysis.summaries.statements.clauses import Clause
 from analysis.summaries.statements.phrases import Phrase
 from analysis.summaries.statements.trimming import remove_final_punctuation
@@ -19,9 +20,12 @@ MAX_PHRASE_LENGTH = 3
 ECHO_CLAUSE_COUNT = 4
 MAX_CUE_LENGTH = 7
 ICEBREAKER_RADIUS = 20
-OPENING_STEM_COUNT = 6
+HEADING_MARKERS = frozenset({"so", "right", "now", "next", "first"})
 COMPOUND_PATTERN = re.compile(r"J?N+")
-ANNOUNCEMENT = compile_pattern("<topic_cue> (<determiner> | _ 's)? <generic_adjective>? $")
+_MODIFIERS = "(<determiner> | _ 's)? <generic_adjective>? $"
+SUBJECT_CUE = compile_pattern(f"<subject_cue> {_MODIFIERS}")
+TOPIC_CUE = compile_pattern(f"(<subject_cue> | <topic_cue>) {_MODIFIERS}")
+DATED_EVENT = compile_pattern("<event_noun> (is | 's) (on | in)? (the _ of?)? <month>")
 
 
 @dataclass(frozen=True)
@@ -29,7 +33,8 @@ class Mention:
     phrase: Phrase
     has_determiner: bool
     is_announced: bool
-    is_in_opening: bool
+    is_stated_subject: bool
+    is_planned_event: bool
 
 
 def group_mentions(transcript: Transcript, lines: Sequence[Line], person_names: Collection[str]) -> list[list[Mention]]:
@@ -40,14 +45,10 @@ def group_mentions(transcript: Transcript, lines: Sequence[Line], person_names: 
         for segment_index in line.segment_indexes if line.is_imperative else ():
             verbs_by_segment[segment_index].update(line.phrase.words[:1])
     groups = defaultdict(list)
-    spoken_stem_count = 0
     for clause in _skip_icebreakers(transcript):
         if "N" in clause.body.shape:
-            excluded_words = name_words | verbs_by_segment[clause.segment_indexes[0]]
-            is_in_opening = spoken_stem_count <= OPENING_STEM_COUNT
-            for mention in _find_mentions(clause, transcript, excluded_words, is_in_opening):
+            for mention in _find_mentions(clause, transcript, name_words | verbs_by_segment[clause.segment_indexes[0]]):
                 groups[tuple(map(stem_word, mention.phrase.words))].append(mention)
-        spoken_stem_count += len(clause.body.stems - transcript.small_talk_stems)
     return list(groups.values())
 
 
@@ -62,28 +63,30 @@ def _skip_icebreakers(transcript: Transcript) -> Sequence[Clause]:
     return [clause for clause in transcript.clauses if clause.index not in skipped] or transcript.clauses
 
 
-def _find_mentions(
-    clause: Clause, transcript: Transcript, excluded_words: Collection[str], is_in_opening: bool
-) -> Iterator[Mention]:
-    body = clause.body.lower_first_word() if clause.body else clause.body
+def _find_mentions(clause: Clause, transcript: Transcript, excluded_words: Collection[str]) -> Iterator[Mention]:
+    body = clause.body.lower_first_word()
+    is_in_opening = clause.index < OPENING_CLAUSE_COUNT
     for start, end in _find_compounds(body, excluded_words):
         phrase = remove_final_punctuation(body[start:end])
+        cue_words = body.words[max(start - MAX_CUE_LENGTH, 0) : start]
         has_determiner = re.search(r"[DpQH][JCEGN]*$", body.shape[max(start - 3, 0) : start]) is not None
-        is_announced = ANNOUNCEMENT.search(body.words[max(start - MAX_CUE_LENGTH, 0) : start]) is not None
+        is_planned_event = is_in_opening and DATED_EVENT.match(body.words, end - 1) is not None
+        is_stated_subject = is_planned_event or (is_in_opening and SUBJECT_CUE.search(cue_words) is not None)
+        is_announced = is_stated_subject or TOPIC_CUE.search(cue_words) is not None
         # A lone name is more often a person or a misheard word than a topic.
         is_lone_name = len(phrase) == 1 and phrase.tokens[0].text.istitle() and not is_announced
-        is_numbered = not has_determiner and len(phrase) == 1 and body.shape[end : end + 1] == "C"
         is_announced = is_announced or (end == len(body) and _is_heading(clause, transcript))
-        if is_numbered and body.words[end].isdigit():
-            yield Mention(
-                phrase + remove_final_punctuation(body[end : end + 1]), has_determiner, is_announced, is_in_opening
-            )
-        elif phrase.subject_stems and not is_lone_name and not is_numbered:
-            yield Mention(phrase, has_determiner, is_announced, is_in_opening)
+        if not has_determiner and len(phrase) == 1 and body.shape[end : end + 1] == "C":
+            phrase += remove_final_punctuation(body[end : end + 1])
+            is_topic = body.words[end].isdigit()
+        else:
+            is_topic = bool(phrase.subject_stems) and not is_lone_name
+        if is_topic:
+            yield Mention(phrase, has_determiner, is_announced, is_stated_subject, is_planned_event)
 
 
 def _is_heading(clause: Clause, transcript: Transcript) -> bool:
-    """Match the chair's "Now, the van.", which answers no question and names something that comes up again."""
+    """Match the chair's "Now, the van.", which answers no question and repeats nothing."""
     if clause.speaker != transcript.clauses[0].speaker or not re.fullmatch(r"D?J?N{1,3}", clause.body.shape):
         return False
     is_answer = any(other.is_question for other in transcript.get_preceding_clauses(clause, 1))
@@ -91,7 +94,8 @@ def _is_heading(clause: Clause, transcript: Transcript) -> bool:
         other.body.stems & clause.body.stems for other in transcript.get_preceding_clauses(clause, ECHO_CLAUSE_COUNT)
     )
     is_discussed = any(transcript.stem_counts[stem] > 1 for stem in clause.body.stems)
-    return is_discussed and not (is_answer or is_echo)
+    is_introduced = not HEADING_MARKERS.isdisjoint(clause.opening) and len(clause.body) > 1
+    return (is_discussed or is_introduced) and not (is_answer or is_echo)
 
 
 def _find_compounds(body: Phrase, excluded_words: Collection[str]) -> Iterator[tuple[int, int]]:

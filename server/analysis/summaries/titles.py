@@ -4,58 +4,62 @@ from collections.abc import Sequence
 
 from analysis.summaries.key_phrases import KeyPhrase
 from analysis.summaries.lines import Line
-from analysis.summaries.statements.phrases import Phrase
+from analysis.summaries.opening import find_meeting_name
+from analysis.summaries.statements.phrases import Phrase, parse_phrase
 from analysis.summaries.transcript import Transcript
-from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, get_class_stems
+from analysis.summaries.vocabulary import WORD_CLASSES, contains_phrase
 from analysis.text import capitalize_first
 
 DEFAULT_TITLE = "Meeting notes"
 MAX_TITLE_LENGTH = 44
-OPENING_CLAUSE_COUNT = 40
 MIN_SUBJECT_MENTION_COUNT = 10
-MIN_SECOND_TOPIC_SHARE = 0.35
-
-_INTRODUCTION = "welcome _{0,2} (to | at) | this is | here for | (start | begin | open) with? | time for"
-_IS_HEADING = "^ (?= _{1,3} <meeting_noun> $)"
-_ARTICLE = "(the | our | this | today 's)? (<generic_adjective> | <ordinal>)*"
-MEETING_NAME = compile_pattern(f"({_INTRODUCTION} | {_IS_HEADING}) {_ARTICLE} (?P<name> _{{1,3}}? <meeting_noun>+)")
+MIN_SECOND_TOPIC_SHARE = 0.6
+MEETING_KIND_BY_CLASS = {
+    "postmortem_cue": "postmortem",
+    "stand_up_cue": "stand-up",
+    "committee_cue": "committee meeting",
+}
 
 
 def write_title(transcript: Transcript, key_phrases: Sequence[KeyPhrase], decisions: Sequence[Line]) -> str:
-    """Prefer the name that the chair gave the meeting, and else join its main topics."""
-    topics = [_add_month(key_phrase.phrase, decisions) for key_phrase in key_phrases]
-    if name := _find_meeting_name(transcript):
-        options = [*_qualify_name(name, key_phrases), name.text]
-    elif key_phrases and key_phrases[0].is_stated_subject and len(key_phrases[0].phrase) > 1:
-        options = [topics[0].text]
-    elif len(topics) > 1 and key_phrases[1].score >= MIN_SECOND_TOPIC_SHARE * key_phrases[0].score:
-        options = [f"{topics[0].text} and {topics[1].text}", topics[0].text]
+    """Prefer the meeting's name, then the subject that its opening states, then its main topics."""
+    topics = [_add_month(key_phrase.phrase, decisions).text for key_phrase in key_phrases]
+    if name := find_meeting_name(transcript) or _find_meeting_kind(transcript):
+        options = [*(f"{name.text}: {subject}" for subject in _list_subjects(name, key_phrases, transcript)), name.text]
+    elif _has_second_topic(key_phrases):
+        options = [f"{topics[0]} and {topics[1]}", topics[0]]
+    elif key_phrases and key_phrases[0].is_planned_event:
+        options = [f"{topics[0]} planning", topics[0]]
     else:
-        options = [topic.text for topic in topics]
+        options = topics
     return capitalize_first(next((option for option in options if len(option) <= MAX_TITLE_LENGTH), DEFAULT_TITLE))
 
 
-def _find_meeting_name(transcript: Transcript) -> Phrase | None:
-    """Match "Welcome to the conceptual design meeting"."""
-    for clause in transcript.clauses[:OPENING_CLAUSE_COUNT]:
-        if match := MEETING_NAME.search(clause.body.words):
-            name = clause.body[match.groups["name"]]
-            if (
-                set(name.shape[:-1]) <= set("JNEG")
-                and "," not in name.text
-                and name[:-1].subject_stems - get_class_stems("ordinal")
-            ):
-                return name
+def _find_meeting_kind(transcript: Transcript) -> Phrase | None:
+    """A short meeting shows its kind by its formulas: "Any blockers?", "We are quorate"."""
+    for class_name, kind in () if transcript.is_long else MEETING_KIND_BY_CLASS.items():
+        if any(contains_phrase(clause.spoken.words, class_name) for clause in transcript.clauses):
+            return parse_phrase(kind)
     return None
 
 
-def _qualify_name(name: Phrase, key_phrases: Sequence[KeyPhrase]) -> list[str]:
-    """Offer "Remote control: kick-off meeting" when one subject runs through the meeting or the name is generic."""
-    subject = max(key_phrases, key=lambda item: item.mention_count * len(item.phrase), default=None)
-    if subject is None or not subject.phrase.stems.isdisjoint(name.stems):
+def _list_subjects(name: Phrase, key_phrases: Sequence[KeyPhrase], transcript: Transcript) -> list[str]:
+    """Return what tells this meeting from others of its name. In a long meeting, only a subject that runs through it."""
+    if transcript.is_long:
+        recurring = (item for item in key_phrases if item.mention_count >= MIN_SUBJECT_MENTION_COUNT)
+        key_phrases = [item for item in recurring if len(item.phrase) > 1]
+    elif len(name) > 2:
         return []
-    is_needed = len(name) <= 2 or (len(subject.phrase) > 1 and subject.mention_count >= MIN_SUBJECT_MENTION_COUNT)
-    return [f"{subject.phrase.text}: {name.text}"] if is_needed else []
+    return [item.phrase.text for item in key_phrases[:1] if item.phrase.stems.isdisjoint(name.stems)]
+
+
+def _has_second_topic(key_phrases: Sequence[KeyPhrase]) -> bool:
+    """A topic that is stated, or far ahead of the next, is the whole title unless it is one word."""
+    if len(key_phrases) < 2 or key_phrases[0].is_planned_event:
+        return False
+    first, second = key_phrases[:2]
+    is_close = not first.is_stated_subject and second.score >= MIN_SECOND_TOPIC_SHARE * first.score
+    return is_close or len(first.phrase) == 1 and second.mention_count * len(second.phrase) > 1
 
 
 def _add_month(topic: Phrase, decisions: Sequence[Line]) -> Phrase:

@@ -17,6 +17,7 @@ from analysis.types import Segment
 LONG_MEETING_WORD_COUNT = 1200
 MAX_TEAM_SIZE = 7
 TOP_STEM_COUNT = 40
+MAIN_STEM_COUNT = 2
 MIN_TOPIC_COUNT = 3
 WORDS_PER_TOPIC_MENTION = 150
 SUPPOSITION_CLAUSE_COUNT = 3
@@ -54,6 +55,12 @@ class Transcript:
         return frozenset(heapq.nlargest(TOP_STEM_COUNT, sorted(self.stem_weights), key=self.stem_weights.__getitem__))
 
     @cached_property
+    def main_stems(self) -> frozenset[str]:
+        """The two nouns that run through the whole meeting, and so tell none of its passages from another."""
+        counts = Counter(stem for clause in self.clauses for stem in clause.body.subject_stems & self.top_stems)
+        return frozenset(heapq.nlargest(MAIN_STEM_COUNT, sorted(counts), key=counts.__getitem__))
+
+    @cached_property
     def small_talk_stems(self) -> frozenset[str]:
         """Coffee is small talk, except in a meeting that keeps returning to it."""
         min_topic_count = max(MIN_TOPIC_COUNT, self.word_count // WORDS_PER_TOPIC_MENTION)
@@ -69,7 +76,9 @@ class Transcript:
     def is_hypothetical(self, clause: Clause) -> bool:
         """Match the second sentence of "Suppose the disk fills up. The backup fails."."""
         return any(
-            other.speaker == clause.speaker and SUPPOSITION.match(other.body.words)
+            other.speaker == clause.speaker
+            and SUPPOSITION.match(other.body.words)
+            and (other.body.words[0] != "if" or clause.sentence_index - other.sentence_index <= 1)
             for other in self.get_preceding_clauses(clause, SUPPOSITION_CLAUSE_COUNT if self.is_long else 1)
         )
 
@@ -84,7 +93,9 @@ class Transcript:
         return self.clauses[clause.index + 1 : clause.index + 1 + count]
 
     def get_speaker_name(self, clause: Clause) -> str | None:
-        return self.speaker_names.get(clause.speaker or "")
+        """An imported transcript has names in place of labels such as "Speaker 2"."""
+        speaker = clause.speaker or ""
+        return self.speaker_names.get(speaker) or (speaker if speaker.replace(" ", "").isalpha() else None)
 
 
 def build_transcript(segments: Sequence[Segment], speaker_names: Mapping[str, str]) -> Transcript:

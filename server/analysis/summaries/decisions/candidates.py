@@ -19,8 +19,13 @@ from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contain
 
 # What follows one of these is not asserted.
 UNASSERTING_WORDS = WORD_CLASSES["conditional"] | WORD_CLASSES["negation"] | WORD_CLASSES["hedge"] | {"before", "until"}
+QUALIFYING_WORDS = WORD_CLASSES["conditional"] | {"or", "not", "only", "until", "except"}
+CHOOSING_VERB = compile_pattern("<choice_verb> | <inclusion_verb> | drop | we (want | need | will have | should have)")
+OBJECT_PATTERN = re.compile(r"[DQ]?[RCJEN]*N(?=[WHSPY]|K[^DJN]|[IT][YOQHPW]|I.*[YOQH])")
 # "The first one is that ...", "We must keep in mind that ..."
-LEAD_IN = compile_pattern("(is | are | was | in mind | clear | worked out | the fact | remember) that $")
+LEAD_IN = compile_pattern(
+    "(is | are | was | in mind | clear | worked out | the fact | remember | certainty now?) that $"
+)
 
 
 @dataclass(frozen=True)
@@ -44,18 +49,31 @@ def _build_candidate(clause: Clause, transcript: Transcript) -> Candidate | None
     if wording is None or is_contested(clause, transcript) or contains_phrase(clause.spoken.words, "past_marker"):
         return None
     cue_score = score_cues(wording, clause, transcript)
-    is_unanswered = wording.construction in {*ASKING_CONSTRUCTIONS, "fragment", "winner"} and cue_score < MIN_CUE_SCORE
+    is_unanswered = (
+        clause.is_question or wording.construction in {*ASKING_CONSTRUCTIONS, "fragment", "winner"}
+    ) and cue_score < MIN_CUE_SCORE
     return None if is_unanswered else Candidate(clause, wording, cue_score)
 
 
 def _find_presentable_wording(clause: Clause, transcript: Transcript) -> Wording | None:
     for wording in _list_wordings(clause.body):
-        if not clause.is_question or wording.construction in ASKING_CONSTRUCTIONS:
+        # "So we're going with Acme?" has the word order of a statement, and asks only for confirmation.
+        is_check = wording.commitment > Commitment.NONE and clause.body.shape[0] not in "WAM"
+        if not clause.is_question or is_check or wording.construction in ASKING_CONSTRUCTIONS:
             phrase = resolve_references(restore_unit(wording.phrase, clause, transcript), clause, transcript)
-            for prefix in list_prefixes(phrase):
+            for prefix in (*list_prefixes(phrase), *_cut_after_object(phrase, wording)):
                 if _is_presentable(shortened := replace(wording, phrase=prefix)):
                     return shortened
     return None
+
+
+def _cut_after_object(phrase: Phrase, wording: Wording) -> list[Phrase]:
+    """Keep "go for a rubber case" of a choice that then loses its way. A condition or an alternative is never cut."""
+    verb = CHOOSING_VERB.match(phrase.words)
+    if verb is None or wording.construction == "statement" or not QUALIFYING_WORDS.isdisjoint(phrase.words[verb.end :]):
+        return []
+    match = OBJECT_PATTERN.match(phrase.shape, verb.end)
+    return [phrase[: match.end()]] if match else []
 
 
 def _list_wordings(body: Phrase) -> Iterator[Wording]:

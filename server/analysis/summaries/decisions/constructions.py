@@ -15,7 +15,7 @@ from analysis.summaries.decisions.wordings import (
     rewrite_split_option,
     rewrite_verb_phrase,
 )
-from analysis.summaries.statements.phrases import Phrase
+from analysis.summaries.statements.phrases import Phrase, parse_phrase
 from analysis.summaries.vocabulary import compile_pattern
 
 
@@ -38,6 +38,14 @@ def find_wording(body: Phrase) -> Wording:
     return Wording(body)
 
 
+def _find_reported_wording(phrase: Phrase) -> Wording:
+    """The "would" of "We agreed that the case would be rubber" is no hedge."""
+    if "would" in phrase.words and "if" not in phrase.words:
+        index = phrase.words.index("would")
+        phrase = phrase[:index] + parse_phrase("will") + phrase[index + 1 :]
+    return find_wording(phrase)
+
+
 _REST = "(?P<rest> _+)"
 _THING = "((?! <subject_pronoun> | <auxiliary> | <modal> | to) _){1,4}"
 _GROUP = "(we | i | everyone | everybody | the team | the group)"
@@ -47,8 +55,10 @@ _DECISION_IS = (
     "((the | a | our | my) _? <decision_noun> ((was | has been) (made | taken) | is | was (?! to)) | (final)? decision)"
 )
 _WE_WILL = "we <adverb>* (will | shall | are (?= <adverb>* not? <adverb>* going to))"
-_MEAN_TO = "(have | need | ought | want | plan | intend | would like | are (planning | looking)?) to (be able to)?"
-_WE_SHOULD = f"we <adverb>* (should | must | {_MEAN_TO} | would better)"
+_MEAN_TO = "(<intention_verb> | are) to (be able to)?"
+_WE_SHOULD = (
+    f"we (<adverb> | probably)* (should | must | (will | would)? {_MEAN_TO} | would better) probably? (try (to | and))?"
+)
 _PROPOSAL = (
     "(i would? (propose | move | suggest | recommend | vote | say) that? we | (why do not | how about) we"
     " | why not | motion to | i (move | propose | vote) to | my (proposal | suggestion | vote) is (to | that? we))"
@@ -58,9 +68,16 @@ _IDEA = (
     " | (how | what) about) (?! not)"
 )
 _QUESTION = "(shall | should | can) we (all? agree to)?"
-_IS_BEST = "it (is | will be | would be) <adverb>* (better | best | a good idea) | it makes sense | the best _ is"
-_HAS_CONSENSUS = "(we <adverb>* (have | are | reached | have reached) | there is) (all? in | a | an)? _? <consensus>"
+_IS_BEST = (
+    "it (is | will be | would be) <adverb>* (better | best | a good idea) | it makes sense"
+    " | (the | our) (best _ | only (option | solution) | aim | goal) is"
+)
+_HAS_CONSENSUS = (
+    "(we <adverb>* (have | are | have? (reached | come to | came to)) | there is) (all? in | a | an)? _? <consensus>"
+)
 _HAS_RULED = "((decided | agreed | voted) not? to (?! <determiner>) | (approved | rejected) (the | our | a | an))"
+_MUST_HAVE = "(should | must | have to) <adverb>* have | are looking for"
+_CANNOT = "can not (afford | have | <inclusion_verb>)"
 _IS_CARRIED = "(passes | passed | carries | (is | was | has) (carried | passed | approved | adopted))"
 _HAS_CHOSEN = "(we have? (chose | chosen | picked (?! up) | selected | ended up (choosing | picking)) | the winner is)"
 _POLL = (
@@ -80,16 +97,17 @@ CONSTRUCTIONS = (
     ),
     # "We decided against the rebrand."
     Construction("decided", Commitment.EXPLICIT, rewrite_rejection, f"{_HAS_DECIDED} against {_REST}"),
-    # "We agreed that we would lease the van."
-    Construction(
-        "decided", Commitment.EXPLICIT, rewrite_verb_phrase, f"(?! i agree) {_HAS_DECIDED} that? we would {_REST}"
-    ),
     # "We agreed that the budget stays at ten thousand."
     Construction(
-        "decided", Commitment.EXPLICIT, find_wording, f"(?! i agree) ({_HAS_DECIDED} | {_DECISION_IS}) that? {_REST}"
+        "decided",
+        Commitment.EXPLICIT,
+        _find_reported_wording,
+        f"(?! i agree) ({_HAS_DECIDED} | {_DECISION_IS}) that? {_REST}",
     ),
     # "We have consensus on dropping the opcode." "We're in agreement that the fee stays."
-    Construction("decided", Commitment.EXPLICIT, rewrite_verb_phrase, f"{_HAS_CONSENSUS} (on | (?= not? to)) {_REST}"),
+    Construction(
+        "decided", Commitment.EXPLICIT, rewrite_verb_phrase, f"{_HAS_CONSENSUS} (on | regarding | (?= not? to)) {_REST}"
+    ),
     Construction("decided", Commitment.EXPLICIT, find_wording, f"({_HAS_CONSENSUS} that | let us agree that?) {_REST}"),
     # "Two sides it is."
     Construction("choice", Commitment.EXPLICIT, rewrite_option, "(?P<rest> _{1,5}) it is $"),
@@ -107,6 +125,8 @@ CONSTRUCTIONS = (
     Construction(
         "recap", Commitment.INTENDED, rewrite_option, f"we <adverb>* (went | have <adverb>* gone) (for | with) {_REST}"
     ),
+    # "We dropped the scroll wheel."
+    Construction("recap", Commitment.NONE, rewrite_verb_phrase, f"we have? <adverb>* (?= <past_removal>) {_REST}"),
     # "The landlord has agreed to freeze the rent." "The board approved the budget."
     Construction(
         "verdict",
@@ -119,7 +139,7 @@ CONSTRUCTIONS = (
         "verdict",
         Commitment.EXPLICIT,
         Wording,
-        "(?P<rest> _{1,6} (is | are | has been | have been) <adverb>* <verdict> _*)",
+        "(?P<rest> _{1,6} (is | are | (has | have) <adverb>* been) <adverb>* <verdict> _*)",
     ),
     # "I propose we lease the van."
     Construction("proposal", Commitment.NONE, rewrite_verb_phrase, f"{_PROPOSAL} (should | will)? {_REST}"),
@@ -156,10 +176,12 @@ CONSTRUCTIONS = (
         "wish",
         Commitment.NONE,
         Wording,
-        "(?P<rest> we <adverb>* (do not <adverb>*)? (want | need | should have | are looking for) _+)",
+        f"(?P<rest> we <adverb>* (do not <adverb>*)? (want | need | {_MUST_HAVE} | {_CANNOT}) _+)",
     ),
     # "We're switching to iced tea."
-    Construction("progressive", Commitment.INTENDED, rewrite_progressive, f"we <adverb>* are {_REST}"),
+    Construction(
+        "progressive", Commitment.INTENDED, rewrite_progressive, f"we <adverb>* (are | (?= going (for | with))) {_REST}"
+    ),
     # "We stay with the confocal." "We don't give two board seats."
     Construction(
         "present", Commitment.INTENDED, rewrite_present, f"we (do (?= not))? (?! <auxiliary> | <modal>) {_REST}"

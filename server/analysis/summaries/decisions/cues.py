@@ -35,7 +35,7 @@ def score_cues(wording: Wording, clause: Clause, transcript: Transcript) -> int:
     if _is_ratified(clause, transcript):
         return score + MIN_CUE_SCORE
     acceptance_score = _score_acceptance(clause, transcript)
-    if wording.construction in ASKING_CONSTRUCTIONS:
+    if clause.is_question or wording.construction in ASKING_CONSTRUCTIONS:
         # A tentative idea needs more than a "yeah".
         return score + 2 if acceptance_score > (wording.construction == "idea") else 0
     if wording.construction in {"suggestion", "option"}:

@@ -1,6 +1,6 @@
 """Estimates for each clause of a long meeting the probability that it is part of a decision.
 
-Long discussions seldom say "we decided". `manage.py train_decisions` fits the weights to the AMI Meeting Corpus.
+Long discussions seldom say "we decided". `manage.py train_briefs` fits the weights to the AMI Meeting Corpus.
 """
 
 from collections import Counter

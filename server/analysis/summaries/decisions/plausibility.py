@@ -9,17 +9,19 @@ from analysis.summaries.supersession import has_figure
 from analysis.summaries.transcript import Transcript
 from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase, get_class_stems
 
-MIN_SUBJECT_MENTION_COUNT = 3
-MAX_WORD_COUNT = 16
+MIN_SUBJECT_MENTION_COUNT = 2
+MAX_WORD_COUNT = 18
+PHYSICAL_ADJECTIVES = frozenset({"hard", "cheap", "expensive", "fine"})
 # On a call between teams, these state one team's view.
 TENTATIVE_CONSTRUCTIONS = frozenset({"suggestion", "wish", "requirement", "statement"})
 
 # "Our profit aim is ten million." "The front is made of plastic." "The display is out."
 SPECIFICATION = compile_pattern(
     "(the | our) (_{0,2} <setting_noun> (is | are) (?! that) | _{1,3} (is | are) (made (of | from | out of) | out $))"
+    " | _{1,4} (is | are) (not an option | to be | the _? <setting_noun> $)"
 )
 # "The buttons are rubber."
-BARE_CHOICE_PATTERN = re.compile(r"D?J?N+AJ?[NE]")
+BARE_CHOICE_PATTERN = re.compile(r"D?J?N+A(?:J?[NE]|J[JE])")
 _WILL = "(will | shall | going to) (<adverb> | not)*"
 # "The case will be rubber." "The logo has to stay." Not "The screen will drain the battery."
 REQUIREMENT = compile_pattern(
@@ -45,9 +47,19 @@ def is_plausible_decision(candidate: Candidate, transcript: Transcript, *, is_li
         return False
     if wording.construction == "option" and not (is_likely or candidate.cue_score):
         return False
-    is_opinion = not WORD_CLASSES["evaluative_word"].isdisjoint(wording.phrase.words) and not has_figure(wording.phrase)
     is_recapped_choice = is_likely and BARE_CHOICE_PATTERN.fullmatch(wording.phrase.shape) is not None
+    # "Use a more advanced chip" and "We want very few buttons" set a course despite their evaluative words.
+    is_opinion = not (wording.is_imperative or wording.phrase.words[0] == "we") and _is_evaluation(wording.phrase)
     return not is_opinion and (is_recapped_choice or _sets_course(wording))
+
+
+def _is_evaluation(phrase: Phrase) -> bool:
+    """Match "the screen is more expensive" and "the chip is hard", but not "use hard plastic"."""
+    return not has_figure(phrase) and any(
+        word in WORD_CLASSES["evaluative_word"]
+        and not (word in PHYSICAL_ADJECTIVES and phrase.shape[index + 1 :].startswith("N"))
+        for index, word in enumerate(phrase.words)
+    )
 
 
 def _has_specific_subject(phrase: Phrase, transcript: Transcript, *, min_mention_count: int) -> bool:

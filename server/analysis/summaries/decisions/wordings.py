@@ -82,7 +82,7 @@ def rewrite_option(phrase: Phrase) -> Wording | None:
         return None
     if phrase.shape[0] == "G":
         return rewrite_verb_phrase(phrase)
-    if not re.fullmatch(rf"(?:{NOUN_PHRASE}|D?J+|N+G)(?:R|QN|[IKT][^MAVZ]*)?", phrase.shape):
+    if not re.fullmatch(rf"(?:{NOUN_PHRASE}|D?J+|N+G)(?:R|QN|E?[IKT][^MAVZ]*)?", phrase.shape):
         return None
     return Wording(parse_imperative("go with") + phrase.lower_first_word(), is_imperative=True)
 

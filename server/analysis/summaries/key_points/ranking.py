@@ -6,6 +6,7 @@ from collections.abc import Iterator, Sequence
 from itertools import pairwise
 
 from analysis.summaries.key_points.candidates import find_statements
+from analysis.summaries.key_points.importance_model import predict_importance
 from analysis.summaries.lines import Line
 from analysis.summaries.statements.clauses import Clause
 from analysis.summaries.statements.phrases import Phrase
@@ -15,12 +16,11 @@ from analysis.summaries.vocabulary import contains_phrase, get_class_stems
 
 SHORTLIST_LENGTH = 40
 MIN_SCORE = 0.6
-MIN_LONG_MEETING_SCORE = 2.4
+MIN_LONG_MEETING_SCORE = 0.48
 MIN_RELEVANCE = 0.5
 FIGURE_BONUS = 0.5
 REPORT_WORD_BONUS = 0.6
 OUTCOME_BONUS = 0.5
-TOP_STEM_BONUS = 0.25
 ANSWER_BONUS = 0.3
 LEAD_IN_BONUS = 0.3
 RECURRENCE_BONUS = 0.2
@@ -56,28 +56,29 @@ def rank_key_points(transcript: Transcript, outcomes: Sequence[Line]) -> Iterato
 def _score_line(line: Line, outcome_stems: frozenset[str], is_lead_in: bool, transcript: Transcript) -> float:
     """`is_lead_in` marks a statement just before a task or decision, which often gives its reason."""
     phrase, clause = line.phrase, line.clause
-    if clause is None or _is_quip(phrase, clause, transcript):
+    if clause is None:
         return 0.0
-    relevance = _score_content(phrase)
-    if transcript.is_long:
-        relevance += TOP_STEM_BONUS * min(len(phrase.subject_stems & transcript.top_stems), 2)
-    else:
-        relevance += (
-            OUTCOME_BONUS * (not outcome_stems.isdisjoint(phrase.subject_stems))
-            + LEAD_IN_BONUS * is_lead_in
-            + ANSWER_BONUS * _is_answer(clause, transcript)
-            + RECURRENCE_BONUS * any(transcript.stem_counts[stem] > 1 for stem in phrase.subject_stems)
-        )
-    specificity = transcript.sum_weights(phrase.stems) / math.sqrt(len(phrase.stems))
     penalty = (
         SMALL_TALK_PENALTY ** len(phrase.stems & transcript.small_talk_stems - outcome_stems)
         * OPINION_PENALTY ** contains_phrase(clause.opening, "opinion")
         * ROUGHNESS_PENALTY ** _count_rough_spots(phrase)
     )
-    return (1 + relevance) * specificity * penalty if relevance >= MIN_RELEVANCE else 0.0
+    if transcript.is_long:
+        return predict_importance(phrase, clause, transcript) * (1 + score_content(phrase) / 2) * math.sqrt(penalty)
+    relevance = (
+        score_content(phrase)
+        + OUTCOME_BONUS * (not outcome_stems.isdisjoint(phrase.subject_stems))
+        + LEAD_IN_BONUS * is_lead_in
+        + ANSWER_BONUS * _is_answer(clause, transcript)
+        + RECURRENCE_BONUS * any(transcript.stem_counts[stem] > 1 for stem in phrase.subject_stems)
+    )
+    if relevance < MIN_RELEVANCE or _is_quip(phrase, clause, transcript):
+        return 0.0
+    specificity = transcript.sum_weights(phrase.stems) / math.sqrt(len(phrase.stems))
+    return (1 + relevance) * specificity * penalty
 
 
-def _score_content(phrase: Phrase) -> float:
+def score_content(phrase: Phrase) -> float:
     return FIGURE_BONUS * has_figure(phrase) + REPORT_WORD_BONUS * min(_count_report_words(phrase), 2)
 
 
@@ -91,7 +92,7 @@ def _is_quip(phrase: Phrase, clause: Clause, transcript: Transcript) -> bool:
         return False
     neighbours = (*transcript.get_preceding_clauses(clause, 1), *transcript.get_following_clauses(clause, 1))
     is_comment = len(neighbours) == 2 and all(other.speaker != clause.speaker for other in neighbours)
-    has_no_news = is_comment and not _is_answer(clause, transcript) and not _score_content(phrase)
+    has_no_news = is_comment and not _is_answer(clause, transcript) and not score_content(phrase)
     is_forecast = "will" in phrase.words and not {"month", "weekday", "ordinal"} & set(list_value_kinds(phrase))
     return has_no_news or (is_forecast and "so" not in clause.opening)
 

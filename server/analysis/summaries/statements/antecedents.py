@@ -10,6 +10,7 @@ from analysis.summaries.vocabulary import TIME_WORDS, WORD_CLASSES, compile_patt
 from analysis.text import get_lemma
 
 ANTECEDENT_CLAUSE_COUNT = 4
+MAIN_SUBJECT_CLAUSE_COUNT = 12
 POINTING_DETERMINERS = frozenset({"this", "that", "these", "those", "their", "your"})
 WHOLE_NOUNS = frozenset({"product", "project"})
 PRONOUN_PATTERN = re.compile(r"^Y(?=R*[MAZE])|(?<=[VZEG])[YOH](?![NJ]*N|[MAVZPD])")
@@ -17,13 +18,24 @@ NOUN_PHRASE_PATTERN = re.compile(r"[DQ]?[JCNp]*N")
 # The pronouns of "It is tragic", "It is the new flour", "It takes two" and "We'll keep it simple" stand for no noun.
 EMPTY_SUBJECT_SHAPE = re.compile(r"Y[RM]*[AV]R*[DNCQSWHI]|YR*AR*J|Y\w*J(?:I\w+)?[THSPG]")
 # What is sold is the product, whichever of its parts was mentioned last.
-PRODUCT_PRONOUN = compile_pattern("(sell | selling | market) it | ^ it _{1,4} be sold")
+PRODUCT_PRONOUN = compile_pattern(
+    "(sell | selling | market) it | it (to | should | must | (has | needs) to) cost | ^ it _{1,4} be sold"
+)
+REQUIREMENT_PRONOUN = compile_pattern(
+    "it <adverb>* (should | must | will | (has | needs | is going) to) <adverb>* not? ((?! to | that | if) _)+ $"
+)
 EMPTY_PRONOUN = compile_pattern("^ it (<adverb> | <modal> | <auxiliary> | not)* <impersonal_verb> | <pronoun_idiom>")
 
 
 def resolve_references(phrase: Phrase, clause: Clause, transcript: Transcript) -> Phrase:
     """Return `phrase` unchanged unless the clauses just before it leave exactly one thing that its pronoun can mean."""
     phrase = _replace_determiner(phrase, transcript)
+    if (
+        transcript.is_long
+        and REQUIREMENT_PRONOUN.match(phrase.words)
+        and (subject := _find_main_subject(clause, transcript))
+    ):
+        return subject + phrase[1:] if subject.stems.isdisjoint(phrase.stems) else phrase
     index = _find_pronoun_index(phrase)
     if index is None:
         return phrase
@@ -99,6 +111,17 @@ def _find_antecedent(pronoun: str, clause: Clause, transcript: Transcript, *, is
         # "That" often stands for a whole statement.
         is_salient = not (is_subject or pronoun == "that") or _introduces_topic(other, things[0], clause)
         return _make_definite(things[0], other) if is_salient else None
+    return None
+
+
+def _find_main_subject(clause: Clause, transcript: Transcript) -> Phrase | None:
+    """Return what the whole meeting is about, provided that no other singular thing was named after it."""
+    for other in reversed(transcript.get_preceding_clauses(clause, MAIN_SUBJECT_CLAUSE_COUNT)):
+        things = [thing for thing in _find_things(other.body) if thing.shape[0] == "D" and not _is_plural(thing)]
+        # "It should have a display" continues with the same "it".
+        if things and other.body.words[0] != "it":
+            is_main = things[0][-1:].stems <= transcript.main_stems or things[0].words[-1] in WHOLE_NOUNS
+            return _make_definite(things[0], other) if is_main else None
     return None
 
 

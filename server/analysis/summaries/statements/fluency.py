@@ -30,7 +30,7 @@ BROKEN_SEQUENCE_PATTERN = re.compile(
     | [KS][KSM] | [WA]K | U           # "and but"
     | [^E]K[VZE]$ | QR[EV]            # "and gave", "no not decided"
     | IJI | [AV]JKDN$                 # "with fancy with", "be present and the colours"
-    | N{5}
+    | N{5} | ^NEK                     # "TBD implemented but"
     """,
     re.VERBOSE,
 )
@@ -72,7 +72,7 @@ def _is_run_on(phrase: Phrase, clause_count: int) -> bool:
     first_count, *other_counts = (
         len(FINITE_GROUP_PATTERN.findall(part)) for part in re.split("[SWHK]", "".join(letters))
     )
-    has_question = any(phrase.words[match.end() - 1] in {"what", "how"} for match in re.finditer("NW", phrase.shape))
+    has_question = any(phrase.words[match.end() - 1] in {"what", "how"} for match in re.finditer("[NC]W", phrase.shape))
     return has_question or first_count > clause_count or any(count > 1 for count in other_counts)
 
 
@@ -127,6 +127,7 @@ def _has_stray_comma(phrase: Phrase) -> bool:
         or phrase.shape[: index + 1] == "V"
         or bool(token.punctuation.strip(",.'’"))
         or phrase.words[index + 1] in {"so", "say", "then", "like"}
+        or (phrase.words[index + 1] == "it" and "S" not in phrase.shape[:index])
         or (
             index > 1
             and "," in token.punctuation
@@ -155,11 +156,14 @@ def _has_restart(phrase: Phrase) -> bool:
 def _has_word_fragment(phrase: Phrase) -> bool:
     """Find a broken-off word that `repairs` could not be sure of, such as "ro" or "whee"."""
     for index, token in enumerate(phrase.tokens):
-        is_lower_case = token.text.islower() or (index == 0 and len(token.word) <= 2 and token.text.istitle())
+        is_lower_case = token.text.islower() or (
+            len(token.word) == 2 and token.text.istitle() and (index == 0 or phrase.text.count(token.text) > 1)
+        )
         if not token.word.isalpha() or token.word in STOP_WORDS or not is_lower_case:
             continue
         following = phrase.words[index + 1 : index + MIN_REPEAT_DISTANCE]
-        if len(token.word) <= 2 or any(word.startswith(token.word) for word in following):
+        is_retried = any(word.startswith(token.word) for word in following[: 1 if is_common_word(token.word) else None])
+        if is_retried or (len(token.word) <= 2 and token.word not in {"ad", "id"}):
             return True
         is_short = len(token.word) <= MAX_FRAGMENT_LENGTH and not token.word.endswith("s")
         if is_short and not is_common_word(token.word) and get_rarity(token.word) > MIN_FRAGMENT_RARITY:

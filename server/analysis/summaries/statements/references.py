@@ -65,6 +65,8 @@ def _is_dangling(phrase: Phrase, index: int) -> bool:
         return {"keep", "keeping", "stay", "stays", "stick", "remain", "remains"}.isdisjoint(phrase.words)
     if word == "there":
         return re.match(r"XR*[AM]", phrase.shape[index:]) is None
+    if word in {"itself", "themselves"} and phrase.shape[index - 1 : index] == "N":
+        return False
     if word in WORD_CLASSES["anaphor"]:
         return not _has_antecedent(phrase[:index], word)
     return word in WORD_CLASSES["deictic"] or word in WORD_CLASSES["first_person"]
@@ -83,6 +85,7 @@ def _has_antecedent(before: Phrase, pronoun: str) -> bool:
     """Tell whether `before` holds a noun that agrees with `pronoun`, in an earlier clause unless it is possessive."""
     if pronoun not in {"its", "their", "his", "her"}:
         links = [match.start() for match in re.finditer(r"[KSHW]", before.shape)]
+        links += [index for index, word in enumerate(before.words) if word in WORD_CLASSES["reporting_verb"]]
         before = before[: max(links, default=0)]
     nouns = [
         token
@@ -92,4 +95,4 @@ def _has_antecedent(before: Phrase, pronoun: str) -> bool:
     if pronoun in WORD_CLASSES["personal_anaphor"]:
         return any(token.text.istitle() and not is_common_word(token.word) for token in nouns)
     is_plural = pronoun in WORD_CLASSES["plural_anaphor"]
-    return any((token.tag == "NNS") == is_plural for token in nouns)
+    return any((token.tag == "NNS" or token.word == "percent") == is_plural for token in nouns)

@@ -10,7 +10,8 @@ FRAME = compile_pattern("(the | my | one | another) _{0,2} <frame_noun> (is | wa
 CLOSING_FILLER = compile_pattern("(<closing_filler> | <ratification>) $")
 CLOSING_RESPONSE = compile_pattern("(<closing_response> | (<auxiliary> | <modal>) not? (it | we | you | they)) $")
 INNER_FILLER = compile_pattern(
-    "<inner_filler> | you know | (sort | kind) of | like | got | do (?= have | need | want) | (i | we) (?= expected $)"
+    "<inner_filler> | you know | some? (sort | kind) of | like | got | do (?= have | need | want)"
+    " | (i | we) (?= expected $)"
 )
 RULE_MARKER = compile_pattern("from (now | here) on")
 COMMENT = compile_pattern("which (is | was | means)")
@@ -64,6 +65,8 @@ def _starts_afterthought(phrase: Phrase, index: int) -> bool:
     if previous.punctuation or (
         token.word in {"which", "because", "cause", "so", "but"} and phrase.shape[index] != "N"
     ):
+        return True
+    if phrase.words[index : index + 2] in {("and", "since"), ("and", "then"), ("and", "that"), ("and", "so")}:
         return True
     if token.word in {"as", "since", "like", "and"} and phrase.shape[index + 1 : index + 2] in {"P", "Y"}:
         return previous.word not in {"long", "soon", "far"} and phrase.words[index + 2 :] not in {("is",), ("are",)}

@@ -29,9 +29,8 @@ def test_title_names_the_main_topics(sample_brief):
     assert sample_brief.title == "March launch and venue"
 
 
-def test_summary_gives_topics_then_decisions_then_next_steps(sample_brief):
+def test_summary_gives_decisions_then_next_steps(sample_brief):
     assert get_texts(sample_brief.summary) == [
-        "The meeting covered the launch, the report and the venue.",
         "It was agreed to move the launch to March.",
         "Anna will send the report, and Marcus will book the venue.",
     ]
@@ -58,7 +57,7 @@ def test_summary_names_no_speaker_label():
 
     brief = summarize_turns("1: I'll book the venue.", action_items=[task])
 
-    assert get_texts(brief.summary) == ["This memo covers the venue.", "The next step is to book the venue."]
+    assert get_texts(brief.summary) == ["The main topic was the venue.", "The next step is to book the venue."]
 
 
 def test_key_point_in_the_summary_leaves_its_list():
