@@ -1352,8 +1352,8 @@ components:
           type: array
           items:
             type: string
-            maxLength: 1000
-          maxItems: 10000
+            maxLength: 500
+          maxItems: 100
       required:
       - id
       - jobId

@@ -12,7 +12,7 @@ from processing.management.json_lines_command import Row, parse_language
 def build_row_content(row: Row) -> Content:
     """A row whose segments have no speakers is a document. One without `recorded_at` is dated today."""
     source = build_source_text(parse_segments(row), language=parse_language(row))
-    reference_date = parse_reference_date(row) if "recorded_at" in row else timezone.localdate()
+    reference_date = parse_reference_date(row) if row.get("recorded_at") else timezone.localdate()
     is_document = {segment.speaker for segment in source.segments} == {None}
     draft = (draft_document if is_document else draft_meeting)(source, reference_date=reference_date)
     segments = [

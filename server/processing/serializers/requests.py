@@ -10,6 +10,7 @@ from common.serializers import TextField, TimeZoneField
 SOURCE_LANGUAGES = ("auto", *LANGUAGE_CODES)
 # Deadline arithmetic overflows near the limits of `date`.
 SUPPORTED_YEARS = range(1900, 3000)
+MAX_QUESTION_LENGTH = 2000
 
 
 def validate_year(value: date) -> None:
@@ -39,8 +40,9 @@ class BriefRunSerializer(RedateRunSerializer):
     sourceLanguage = serializers.ChoiceField(SOURCE_LANGUAGES, source="source_language")
     outputLanguage = serializers.ChoiceField(LANGUAGE_CODES, source="output_language")
     followUpBriefId = serializers.UUIDField(source="follow_up_brief_id", required=False, allow_null=True)
+    # Each name is compared with the transcript, so the limits bound the time of the analysis.
     knownNames = serializers.ListField(
-        source="known_names", child=TextField(max_length=1000, allow_blank=True), max_length=10_000, default=list
+        source="known_names", child=TextField(max_length=500, allow_blank=True), max_length=100, default=list
     )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
@@ -64,7 +66,12 @@ class RegenerationRunSerializer(RunSerializer):
 
 
 class QuestionRunSerializer(RunSerializer):
-    question = TextField(max_length=2000)
+    question = TextField(max_length=MAX_QUESTION_LENGTH)
+
+    def validate_question(self, question: str) -> str:
+        if question.isspace():
+            raise serializers.ValidationError("This field may not be blank.")
+        return question
 
 
 class BriefPlanRunSerializer(RunSerializer):

@@ -1,5 +1,6 @@
 import json
 import os
+import re
 import subprocess
 import sys
 
@@ -83,6 +84,54 @@ def test_missing_model_fails_only_its_row(run_command, name, rows):
     assert [output.get("error_code") for output in run_command(name, *rows)] == ["language_unavailable", None]
 
 
-def test_missing_field_is_named_in_the_error(run_command):
-    with pytest.raises(CommandError, match="reference_date"):
-        run_command("resolve_deadlines", {"expression": "Friday"})
+@pytest.mark.parametrize("name", INPUTS_BY_COMMAND)
+def test_missing_file_is_named_in_the_error(name, tmp_path):
+    with pytest.raises(CommandError, match="missing_file"):
+        call_command(name, str(tmp_path / "missing_file"))
+
+
+def test_file_saved_on_windows_is_read(tmp_path, capsys):
+    path = tmp_path / "rows.jsonl"
+    path.write_bytes(f"{json.dumps(DEADLINE)}\r\n\r\n".encode("utf-8-sig"))
+
+    call_command("resolve_deadlines", path)
+
+    assert json.loads(capsys.readouterr().out) == {"due_date": "2027-03-12"}
+
+
+@pytest.mark.parametrize(
+    ("name", "invalid_line", "expected_detail"),
+    [
+        ("resolve_deadlines", "{", "Expecting"),
+        ("resolve_deadlines", "[" * 100_000, "recursion"),
+        ("resolve_deadlines", "[]", "dictionary"),
+        ("resolve_deadlines", json.dumps({"expression": "Friday"}), "reference_date"),
+        ("resolve_deadlines", json.dumps({**DEADLINE, "expression": None}), "expression"),
+        ("resolve_deadlines", json.dumps({**DEADLINE, "reference_date": "9999-12-31"}), "reference_date"),
+        ("analyze_transcripts", json.dumps({**MEETING, "segments": [{"text": None}]}), "text"),
+        ("analyze_transcripts", json.dumps({**MEETING, "time_zone": "Mars/Olympus"}), "time_zone"),
+        ("analyze_transcripts", json.dumps({**MEETING, "recorded_at": "2027-03-03T10:00"}), "UTC offset"),
+        ("answer_questions", json.dumps({**MEETING, "questions": ["Who?"]}), "questions"),
+    ],
+    ids=lambda value: value[:30],
+)
+def test_invalid_row_is_reported_and_later_rows_are_processed(name, invalid_line, expected_detail, tmp_path, capsys):
+    path = tmp_path / "rows.jsonl"
+    path.write_bytes(f"{invalid_line}\n".encode() + INPUTS_BY_COMMAND[name])
+
+    with pytest.raises(CommandError, match="invalid_row_count=1"):
+        call_command(name, path)
+
+    output, errors = capsys.readouterr()
+    assert [json.loads(line).get("error_code") for line in output.splitlines()] == ["invalid_request", None]
+    assert re.search(f"line_number=1.*{expected_detail}", errors)
+
+
+@pytest.mark.parametrize("name", ["analyze_transcripts", "answer_questions"])
+@pytest.mark.parametrize(
+    "segments", [[], [{"text": ""}], [{"text": "I'll call Tom.", "speaker": 0, "start_ms": 0.5, "end_ms": None}]]
+)
+def test_row_without_optional_fields_is_processed(run_command, name, segments):
+    [output] = run_command(name, {"recorded_at": RECORDED_AT, "segments": segments, "questions": [{"question": ""}]})
+
+    assert "error_code" not in output

@@ -6,7 +6,8 @@ from processing.drafting import draft_meeting
 from processing.languages.output import OutputTranslator
 from processing.languages.source_text import build_source_text
 from processing.management.json_lines_command import JsonLinesCommand, Row, parse_language
-from translation import PIVOT_LANGUAGE, TranslationUnavailableError
+from processing.serializers.rows import MeetingRowSerializer
+from translation import PIVOT_LANGUAGE
 
 
 class Command(JsonLinesCommand):
@@ -14,17 +15,14 @@ class Command(JsonLinesCommand):
         "Prints the brief of each {id, recorded_at, time_zone, segments} row of a JSON Lines file. "
         "A row's language is detected, and its output_language is English, unless the row has these fields."
     )
+    serializer_class = MeetingRowSerializer
 
     def process_row(self, row: Row) -> Row:
-        try:
-            source = build_source_text(parse_segments(row), language=parse_language(row))
-            draft = draft_meeting(source, reference_date=parse_reference_date(row))
-            translator = OutputTranslator(row.get("output_language", PIVOT_LANGUAGE), names=draft.list_names())
-            translator.preload_texts(draft.list_texts())
-        except TranslationUnavailableError as error:
-            return {"id": row["id"], "error_code": error.code}
+        source = build_source_text(parse_segments(row), language=parse_language(row))
+        draft = draft_meeting(source, reference_date=parse_reference_date(row))
+        translator = OutputTranslator(row.get("output_language") or PIVOT_LANGUAGE, names=draft.list_names())
+        translator.preload_texts(draft.list_texts())
         return {
-            "id": row["id"],
             "title": translator.translate_text(draft.brief.title),
             "summary": " ".join(translator.translate_text(line.text) for line in draft.brief.summary),
             "key_points": serialize_lines(draft.brief.key_points, translator),
