@@ -43,7 +43,9 @@ def run_next_step(queue: str) -> bool:
 
 def handle_step_error(step: Step, error: Exception) -> None:
     with lock_step(step) as job:
-        if error_code := get_error_code(error):
+        error_code = get_error_code(error)
+        # After a sign-in, the step has looked for the account's records under the guest.
+        if error_code and job.user_id == step.job.user_id:
             fail_job(job, error_code)
         else:
             logger.error("job_id=%s stage=%s failed", job.id, step.stage, exc_info=error)

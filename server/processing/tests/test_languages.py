@@ -1,6 +1,8 @@
 import pytest
 
+import translation
 from briefs.models import QA, Task
+from common.languages import LANGUAGE_CODES
 from processing.tests.runs import (
     edit_record,
     get_brief,
@@ -102,7 +104,16 @@ class TestSpokenLanguage:
         assert get_task(result, "report")["dueDate"] == "2027-03-12"
 
 
+def test_api_and_translation_list_the_same_languages():
+    assert set(LANGUAGE_CODES) == set(translation.LANGUAGE_CODES)
+
+
 class TestMissingModel:
+    def test_spoken_language_is_not_offered_without_its_translation_model(self, client, monkeypatch):
+        monkeypatch.setattr("processing.views.languages.can_transcribe", lambda code, model_directory: True)
+
+        assert client.get("/languages").json()["spoken"] == ["en"]
+
     def test_server_offers_only_english(self, client):
         assert client.get("/languages").json() == {"spoken": ["en"], "output": ["en"]}
 

@@ -2,7 +2,10 @@ import uuid
 
 import pytest
 
+from accounts.services.guests import transfer_guest
 from common.tests.responses import get_error
+from processing.jobs import execution
+from processing.jobs.recovery import requeue_expired_steps
 from processing.models import Job, Step
 from processing.tests.runs import (
     build_brief_request,
@@ -121,3 +124,28 @@ def test_invalid_field_is_refused(member_client, fields):
     request = build_brief_request(mediaKey=uuid.uuid4(), **fields)
 
     assert get_error(member_client.post("/briefs", request)) == (400, "invalid_request")
+
+
+@pytest.mark.parametrize("known_names", [["Ana"] * 101, ["A" * 501]], ids=["count", "length"])
+def test_oversized_name_list_is_refused(member_client, known_names):
+    request = build_meeting_request(member_client, knownNames=known_names)
+
+    assert get_error(member_client.post("/briefs", request)) == (400, "invalid_request")
+
+
+def test_blank_question_is_refused(member_client):
+    path = f"/briefs/{get_brief(record_meeting(member_client))['id']}/ask"
+
+    assert get_error(member_client.post(path, {"jobId": uuid.uuid4(), "question": " \n"})) == (400, "invalid_request")
+
+
+def test_question_survives_a_sign_in_after_its_step_was_leased(guest, guest_client, member, member_client, monkeypatch):
+    path = f"/briefs/{get_brief(record_meeting(guest_client))['id']}/ask"
+    job_id = start_job(guest_client, path, question="Who sends the report?")
+    monkeypatch.setattr(execution, "start_step", lambda step: transfer_guest(guest=guest, account=member))
+
+    run_waiting_steps()
+    requeue_expired_steps()
+    run_waiting_steps()
+
+    assert get_result(member_client, job_id)["job"]["status"] == "ready"
