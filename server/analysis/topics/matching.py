@@ -1,67 +1,65 @@
-"""Decides from the terms that two meetings share whether one follows up the other."""
+"""Chooses the one earlier meeting that a new meeting follows up."""
 
-import math
 import uuid
 from collections import Counter
 from collections.abc import Mapping, Sequence
 
+from rapidfuzz import fuzz
+
+from analysis.linear_model import load_linear_model
+from analysis.topics.features import FeatureExtractor
 from analysis.topics.profiles import Profile, build_profile
+from analysis.topics.terms import DATA_DIRECTORY
 from analysis.types import Segment
 
-MIN_LEAD_RATIO = 1.25
+MODEL_PATH = DATA_DIRECTORY / "follow_up_model.json"
+MIN_PROBABILITY = 0.5
+MIN_ODDS_RATIO = 3.0
 MIN_SHARED_RARITY = 1.0
-MIN_REPEATED_SHARE = 0.7
-MISSING_NAME_PENALTY = 0.5
-SHORT_MEETING_WORD_COUNT = 100
-SHORT_MEETING_MIN_SIMILARITY = 0.137
-LONG_MEETING_WORD_COUNT = 4000
-LENGTH_EXPONENT = 0.12
-IMBALANCE_EXPONENT = 0.2
+MAX_MEMO_TERM_COUNT = 20
+MIN_REPEATED_SHARE = 0.75
+MIN_SPELLING_SCORE = 75
 
 
 def propose_topic_key(segments: Sequence[Segment], *, candidates: Mapping[str, Sequence[Segment]]) -> str:
     """Return the key of the one candidate that `segments` follow up, or a new key."""
+    probabilities = predict_follow_up_probabilities(segments, candidates=candidates)
+    best, second = sorted([*probabilities.values(), 0.0, 0.0], reverse=True)[:2]
+    # The odds ratio is cross-multiplied, since a probability can be 0 or 1.
+    is_unique = best * (1 - second) > MIN_ODDS_RATIO * second * (1 - best)
+    if best >= MIN_PROBABILITY and is_unique:
+        return max(probabilities, key=probabilities.__getitem__)
+    return uuid.uuid4().hex
+
+
+def predict_follow_up_probabilities(
+    segments: Sequence[Segment], *, candidates: Mapping[str, Sequence[Segment]]
+) -> dict[str, float]:
     profile = build_profile(segments)
-    others = {key: build_profile(other_segments) for key, other_segments in candidates.items()}
-    candidate_counts = Counter(stem for other in others.values() for stem in other.weights)
-    scores = {
-        key: _compute_similarity(profile, other, candidate_counts) / _compute_min_similarity(profile, other)
-        for key, other in others.items()
-        if _has_enough_shared_terms(profile, other)
-    }
-    best_score, second_score = sorted([*scores.values(), 0.0, 0.0], reverse=True)[:2]
-    is_match = best_score >= max(1.0, MIN_LEAD_RATIO * second_score)
-    return max(scores, key=scores.__getitem__) if is_match else uuid.uuid4().hex
+    earlier_profiles = {key: build_profile(earlier_segments) for key, earlier_segments in candidates.items()}
+    candidate_counts = Counter(key for earlier in earlier_profiles.values() for key in earlier.weights)
+    extractor = FeatureExtractor(profile, candidate_counts=candidate_counts)
+    return {key: _predict_probability(profile, earlier, extractor) for key, earlier in earlier_profiles.items()}
 
 
-def _has_enough_shared_terms(profile: Profile, other: Profile) -> bool:
-    """Ask for one rare word or several common ones, or for most of what the shorter of two memos says."""
-    shared_stems = profile.weights.keys() & other.weights.keys()
-    shared_rarity = math.fsum(profile.rarities[stem] for stem in shared_stems)
-    total_rarity = min(math.fsum(profile.rarities.values()), math.fsum(other.rarities.values()))
-    is_repetition = len(shared_stems) > 1 and shared_rarity >= MIN_REPEATED_SHARE * total_rarity
-    return shared_rarity >= MIN_SHARED_RARITY or is_repetition
+def _predict_probability(profile: Profile, earlier: Profile, extractor: FeatureExtractor) -> float:
+    if _is_repeated_memo(profile, earlier):
+        return 1.0
+    if not _has_enough_shared_terms(profile, earlier):
+        return 0.0
+    return load_linear_model(MODEL_PATH).predict_probability(extractor.extract_features(earlier))
 
 
-def _compute_similarity(profile: Profile, other: Profile, candidate_counts: Mapping[str, int]) -> float:
-    """Return the cosine of the weights. A term that several candidates have is the user's jargon, and counts less."""
-    product = math.fsum(
-        profile.weights[stem] * other.weights[stem] / math.sqrt(candidate_counts[stem])
-        for stem in profile.weights.keys() & other.weights.keys()
-    )
-    return product * MISSING_NAME_PENALTY ** (_lacks_subject_name(profile, other) + _lacks_subject_name(other, profile))
+def _is_repeated_memo(profile: Profile, earlier: Profile) -> bool:
+    """Tell whether two very short recordings say the same, allowing for a misheard word: "venue" and "menu"."""
+    shorter, longer = sorted((profile.counts, earlier.counts), key=len)
+    if len(longer) > MAX_MEMO_TERM_COUNT:
+        return False
+    repeated_count = sum(any(fuzz.ratio(key, other) >= MIN_SPELLING_SCORE for other in longer) for key in shorter)
+    return repeated_count > 1 and repeated_count >= MIN_REPEATED_SHARE * len(shorter)
 
 
-def _lacks_subject_name(profile: Profile, other: Profile) -> bool:
-    """Tell whether `other` is about a name, such as "Acme", that `profile` never mentions."""
-    return bool(other.subject_names) and other.subject_names.isdisjoint(profile.rarities)
-
-
-def _compute_min_similarity(profile: Profile, other: Profile) -> float:
-    """Long meetings share more words by chance. A short follow-up can repeat only a part of a long meeting."""
-    shorter, longer = sorted(
-        min(max(word_count, SHORT_MEETING_WORD_COUNT), LONG_MEETING_WORD_COUNT)
-        for word_count in (profile.word_count, other.word_count)
-    )
-    length_factor = (shorter / SHORT_MEETING_WORD_COUNT) ** LENGTH_EXPONENT
-    return SHORT_MEETING_MIN_SIMILARITY * length_factor * (shorter / longer) ** IMBALANCE_EXPONENT
+def _has_enough_shared_terms(profile: Profile, earlier: Profile) -> bool:
+    """Require one rare term or several common ones."""
+    shared_rarity = sum(profile.terms[key].rarity for key in profile.weights if key in earlier.weights)
+    return shared_rarity >= MIN_SHARED_RARITY

@@ -1,83 +1,63 @@
-"""Reduces a meeting to the terms that set it apart from general English."""
+"""Reduces a meeting to weighted terms."""
 
 import heapq
 import math
-import re
 from collections import Counter
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from functools import lru_cache
-from pathlib import Path
 
-from analysis.action_items.vocabulary import WORDS as ACTION_ITEM_WORDS
-from analysis.summaries.vocabulary import TIME_WORDS, WORD_CLASSES
-from analysis.text import STOP_WORDS, get_rarity, is_common_word, load_word_classes, stem_word
-from analysis.text.lexicon import WORD_CACHE_SIZE
+from analysis.text import is_common_word
+from analysis.topics.terms import MID_SENTENCE_NAME_PATTERN, WORD_PATTERN, Term, find_person_names, get_term
 from analysis.types import Segment
 
 MAX_TERM_COUNT = 120
-SUBJECT_TERM_COUNT = 3
-
-# Plain patterns in place of the tagging tokeniser, since one match reads dozens of whole meetings.
-WORD_PATTERN = re.compile(r"\b[^\W\d_]\w{2,}\b(?!['’]t)")
-_NAME = r"[A-Z][^\W\dA-Z_]+"
-PROPER_NAME_PATTERN = re.compile(rf"(?<=[a-z] ){_NAME}\b")
-ADDRESSEE_PATTERN = re.compile(rf"(?:^|[,.?!] |[Tt]hanks |Hi )({_NAME})(?=[,.?!])", re.MULTILINE)
-AGENT_PATTERN = re.compile(rf"\b({_NAME}) (?:(?:can|could|will|would|do|are) you|said|says|thinks|asked|please)\b")
-TOPIC_WORD_CLASSES = load_word_classes(Path(__file__).parent / "data" / "word_classes.txt")
-IGNORED_WORDS = STOP_WORDS | TIME_WORDS | WORD_CLASSES["ordinal"] | ACTION_ITEM_WORDS["given_name"]
-IGNORED_STEMS = frozenset(
-    stem_word(word)
-    for words in (*TOPIC_WORD_CLASSES.values(), WORD_CLASSES["generic_noun"], WORD_CLASSES["generic_adjective"])
-    for word in words
-)
+NAME_WEIGHT = 1.4
+NON_NOUN_WEIGHT = 0.6
+OPENING_TERM_COUNT = 12
 
 
 @dataclass(frozen=True)
 class Profile:
-    """`weights` is a unit vector over the stems that are most frequent here and rarest in general English.
+    """`counts` has every term key in order of first mention. `weights` is a unit vector over the top keys, heaviest first."""
 
-    `rarities` holds every stem. `subject_names` are the proper names among the top stems: a client or a project.
-    """
-
+    counts: Mapping[str, int]
     weights: Mapping[str, float]
-    rarities: Mapping[str, float]
-    subject_names: frozenset[str]
+    terms: Mapping[str, Term]
+    name_keys: frozenset[str]
+    text: str
     word_count: int
 
 
 def build_profile(segments: Sequence[Segment]) -> Profile:
     text = "\n".join(segment.text for segment in segments)
-    names = _find_person_names(text, segments)
+    person_names = find_person_names(text, {segment.speaker for segment in segments if segment.speaker})
+    mid_sentence_names = set(MID_SENTENCE_NAME_PATTERN.findall(text))
+    spelling_counts = Counter(WORD_PATTERN.findall(text))
     counts: Counter[str] = Counter()
-    rarities: dict[str, float] = {}
-    for word, count in Counter(WORD_PATTERN.findall(text.lower())).items():
-        if word not in names and (stem := _get_topic_stem(word)):
-            counts[stem] += count
-            rarities[stem] = min(get_rarity(word), rarities.get(stem, 1.0))
-    weights = {stem: rarities[stem] * math.log2(1 + count) for stem, count in counts.items()}
-    top_stems = heapq.nlargest(MAX_TERM_COUNT, weights, key=weights.__getitem__)
-    norm = math.hypot(*(weights[stem] for stem in top_stems)) or 1.0
-    name_counts = Counter(map(stem_word, PROPER_NAME_PATTERN.findall(text)))
-    return Profile(
-        weights={stem: weights[stem] / norm for stem in top_stems},
-        rarities=rarities,
-        subject_names=frozenset(
-            stem for stem in top_stems[:SUBJECT_TERM_COUNT] if name_counts[stem] >= max(2, counts[stem] / 2)
-        ),
-        word_count=len(text.split()),
-    )
-
-
-def _find_person_names(text: str, segments: Sequence[Segment]) -> set[str]:
-    """The same people meet about many topics, so their names are no evidence: "Thanks, Bisi." "Femi, can you ...?"."""
-    spoken_names = {name.lower() for pattern in (ADDRESSEE_PATTERN, AGENT_PATTERN) for name in pattern.findall(text)}
-    speaker_names = {
-        word for speaker in {segment.speaker or "" for segment in segments} for word in speaker.lower().split()
+    terms: dict[str, Term] = {}
+    name_keys = set()
+    for spelling, count in spelling_counts.items():
+        word = spelling.lower()
+        if word in person_names or not (term := get_term(word)):
+            continue
+        counts[term.key] += count
+        terms.setdefault(term.key, term)
+        if word not in spelling_counts and (spelling in mid_sentence_names or not is_common_word(word)):
+            name_keys.add(term.key)
+    weights = {
+        key: _compute_weight(term, count=counts[key], term_index=term_index, is_name=key in name_keys)
+        for term_index, (key, term) in enumerate(terms.items())
     }
-    return {name for name in spoken_names | speaker_names if not is_common_word(name)}
+    return Profile(counts, _normalize_top_weights(weights), terms, frozenset(name_keys), text, len(text.split()))
 
 
-@lru_cache(maxsize=WORD_CACHE_SIZE)
-def _get_topic_stem(word: str) -> str | None:
-    return None if word in IGNORED_WORDS or stem_word(word) in IGNORED_STEMS else stem_word(word)
+def _compute_weight(term: Term, *, count: int, term_index: int, is_name: bool) -> float:
+    """A meeting states its subject first, so its opening terms count up to double."""
+    class_weight = NAME_WEIGHT if is_name else 1.0 if term.is_noun else NON_NOUN_WEIGHT
+    return term.rarity * class_weight * math.log2(1 + count) * (1 + math.exp(-term_index / OPENING_TERM_COUNT))
+
+
+def _normalize_top_weights(weights: Mapping[str, float]) -> dict[str, float]:
+    top_keys = heapq.nlargest(MAX_TERM_COUNT, weights, key=weights.__getitem__)
+    norm = math.hypot(*(weights[key] for key in top_keys)) or 1.0
+    return {key: weights[key] / norm for key in top_keys}
