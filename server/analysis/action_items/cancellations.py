@@ -20,7 +20,7 @@ DISMISSAL = compile_pattern(
 
 
 IDEA = compile_pattern(
-    """(i | we) (could | might) | asked for | suggested | what if | was thinking
+    """(i | we) (could | might) | (can | should | shall) (i | we) | asked for | suggested | what if | was thinking
     | (thought | wondered) (about | of | i | we)"""
 )
 

@@ -24,6 +24,8 @@ from analysis.text import TokenMatch
 
 DIRECT_OBJECT_TAGS = frozenset({"DT", "PRP", "PRP$", "CD", "NN", "NNS", "JJ", NAME})
 OBJECT_LEAD_VERBS = frozenset({"need", "want", "leave"})
+# What follows is the content of another task: "let Tom know that Ana is leaving".
+MESSAGE_LEAD = compile_pattern("(let _{1,2} know that? | (tell | remind) _{1,2} that | make sure that?) $")
 PASSIVE_AGENT = compile_pattern(f"<particle>? by (?P<agent> {TEAM} | {PEOPLE})")
 DEPENDENT_STEP = compile_pattern(
     """_ <particle>? <preposition>? (it | them | that | those | him | her | one)
@@ -119,6 +121,12 @@ def _skip_previous_object(utterance: Utterance, construction: Construction, matc
 def build_head(utterance: Utterance, construction: Construction, match: TokenMatch) -> Candidate | None:
     if construction.is_clause_initial and not _is_clause_initial(utterance, match.start):
         return None
+    if (
+        construction.act is SpeechAct.ASSIGNMENT
+        and construction.is_tentative
+        and MESSAGE_LEAD.search(utterance.symbols[: match.start])
+    ):
+        return None
     verb_index = find_verb_index(utterance, construction, match.end)
     if verb_index is None:
         return None
@@ -134,8 +142,6 @@ def build_head(utterance: Utterance, construction: Construction, match: TokenMat
 
 def _is_clause_initial(utterance: Utterance, index: int) -> bool:
     """Without punctuation, a name starts a clause unless it is an object: "to March Ana to send", "ask Ana to send"."""
-    if utterance.symbols[:index][-2:] == ("make", "sure"):
-        return False
     if utterance.symbols[index] == NAME:
         return not is_object(utterance, index)
     return utterance.is_clause_start(index) or utterance.get_symbol(index - 1) == NAME

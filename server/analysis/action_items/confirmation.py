@@ -75,11 +75,11 @@ def _is_ongoing(mention: Mention) -> bool:
 
 def _is_reaction(meeting: Meeting, mention: Mention) -> bool:
     """Match "I'll take it" after good news, where nobody has raised a problem or asked a question."""
-    antecedent = mention.wording.antecedent
+    antecedent, candidate = mention.wording.antecedent, mention.candidate
     if (
         not antecedent
-        or not mention.wording.is_anaphoric
-        or mention.candidate.verb in WORDS["frequent_task_verb"] - WORDS["light_verb"]
+        or len(candidate.symbols) > 2
+        or candidate.verb in WORDS["frequent_task_verb"] - WORDS["light_verb"]
     ):
         return False
     since_topic = meeting.utterances[antecedent.utterance.index : mention.utterance.index + 1]

@@ -76,7 +76,7 @@ def continues_task(task: Task, mention: Mention) -> bool:
         return True
     if not mention.wording.is_anaphoric:
         shares_object = not terms.stems.isdisjoint(mention.terms.stems) and not has_conflict(terms, mention.terms)
-        return shares_object and _is_answer(task, mention)
+        return shares_object and is_answer(task, mention)
     if mention.terms.verb == terms.verb and not terms.has_generic_verb:
         return True
     if task.status is not Status.DECLINED and _has_newer_antecedent(task, mention):
@@ -90,7 +90,7 @@ def continues_task(task: Task, mention: Mention) -> bool:
     is_same_owner = bool(task.owner and mention.owner and task.owner.name == mention.owner.name)
     is_next_step = is_same_owner and mention.utterance.index - task.utterances[-1].index <= 2
     is_work = is_work_verb(mention.terms.verb) or mention.deadline is not None
-    return (is_next_step or _is_answer(task, mention)) and (is_work or task.status is Status.CONFIRMED)
+    return (is_next_step or is_answer(task, mention)) and (is_work or task.status is Status.CONFIRMED)
 
 
 def is_additional(task: Task, mention: Mention) -> bool:
@@ -117,7 +117,7 @@ def _is_settled_with_other_owner(task: Task, mention: Mention) -> bool:
     return has_other_owner and task.status is Status.CONFIRMED and task.deadline is not None
 
 
-def _is_answer(task: Task, mention: Mention) -> bool:
+def is_answer(task: Task, mention: Mention) -> bool:
     """Match "I'll tape them off" after "Can you quarantine the pallets?" or "The pallets need moving"."""
     previous = task.mentions[-1]
     if previous.is_unassigned or task.status is Status.DECLINED:

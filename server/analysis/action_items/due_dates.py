@@ -64,7 +64,9 @@ CORRECTION_MARKER = compile_pattern(
     """actually | sorry | wait | hang on | make (it | that) | i (mean | meant) | second thought | second thoughts
     | instead | ^ no"""
 )
-REPORTED_CLAUSE = compile_pattern("<inquiry_verb> _{1,5} (<subject_pronoun> | it <finite_auxiliary>)")
+REPORTED_CLAUSE = compile_pattern(
+    "<inquiry_verb> _{1,5} (<subject_pronoun> | it <finite_auxiliary>) | _+ (who | which)"
+)
 NEGATION_LEAD = compile_pattern("(not (do | make | manage | by)? | no way) $")
 
 

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 
 from analysis.action_items.candidates import Candidate
 from analysis.action_items.constructions import IMPERATIVE, SpeechAct, VerbForm
-from analysis.action_items.due_dates import find_own_deadline
+from analysis.action_items.due_dates import find_own_deadline, has_deadline_preposition
 from analysis.action_items.non_work import (
     is_absence,
     is_inside_meeting,
@@ -15,9 +15,11 @@ from analysis.action_items.non_work import (
 )
 from analysis.action_items.noun_phrases import is_person_noun
 from analysis.action_items.verb_forms import is_work_verb
+from analysis.action_items.verb_phrases import FINITE_TAGS
 from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
 from analysis.text import get_lemma
 
+BARE_VERB = compile_pattern("_ <tail>*")
 GENERIC_PHRASE = compile_pattern("<generic_verb>")
 AGENT = compile_pattern("<subject_pronoun> | me | myself | mine | you | yours | all | <everyone> | ^ <team> $")
 AGENT_NOUN_PATTERN = re.compile("(er|or|ist|ian|ant|man|men)s?$")
@@ -108,7 +110,7 @@ def lacks_required_deadline(candidate: Candidate) -> bool:
 
 def is_weak(candidate: Candidate) -> bool:
     """Example: "Mind the step", "I'm hunting next week": neither the construction nor the verb suggests work."""
-    if candidate.construction.verb_form is VerbForm.GERUND and len(candidate.symbols) == 1:
+    if candidate.construction.verb_form is VerbForm.GERUND and BARE_VERB.fullmatch(candidate.symbols):
         return True
     if is_work_verb(candidate.verb) or GENERIC_PHRASE.match(candidate.symbols):
         return False
@@ -131,9 +133,7 @@ def is_prediction(candidate: Candidate) -> bool:
         return is_estimate
     if candidate.act is not SpeechAct.ASSIGNMENT and subject != ("they",):
         return False
-    if not _is_agent(subject) and not (
-        candidate.verb in WORDS["deliberate_verb"] and _has_deadline(candidate) and candidate.has_direct_object
-    ):
+    if not _is_agent(subject) and not _is_deliberate(candidate):
         return True
     is_vague = len(candidate.symbols) == 1 or (candidate.verb == "have" and subject == ("they",))
     return is_estimate or (is_vague and not candidate.utterance.deadlines and NAME not in subject)
@@ -164,7 +164,10 @@ def is_statement(candidate: Candidate) -> bool:
         return True
     if utterance.get_tag(candidate.verb_index + 1) in {"DT", "PRP", "PRP$", NAME}:
         return False
-    return any(utterance.get_tag(index) in {"VBZ", "VBD", "VBP", "MD"} for index in candidate.complement[:3])
+    return any(
+        utterance.get_tag(index) in FINITE_TAGS and utterance.symbols[index - 1] != "and"
+        for index in candidate.complement[:3]
+    )
 
 
 def _is_own_work(candidate: Candidate) -> bool:
@@ -176,6 +179,15 @@ def _is_own_work(candidate: Candidate) -> bool:
 
 def _is_agent(subject: Sequence[str]) -> bool:
     return bool(AGENT.search(subject) or AGENT_NOUN_PATTERN.search(subject[-1]) or is_person_noun(subject[-1]))
+
+
+def _is_deliberate(candidate: Candidate) -> bool:
+    """Match "Civils will repaint the lines by Friday", whose unknown subject must be a team."""
+    deadline = find_own_deadline(candidate, [candidate])
+    if not deadline or not candidate.has_direct_object or candidate.verb in WORDS["generic_verb"]:
+        return False
+    is_named = candidate.subject_symbols[0] != "the" and candidate.states_work and has_deadline_preposition(deadline)
+    return is_named or candidate.verb in WORDS["deliberate_verb"]
 
 
 def _has_deadline(candidate: Candidate) -> bool:

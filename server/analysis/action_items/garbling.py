@@ -16,4 +16,6 @@ def is_garbled(tokens: Sequence[Token]) -> bool:
 
 
 def _is_non_word(word: str) -> bool:
-    return word.isalpha() and not is_common_word(word) and get_zipf_frequency(word.removesuffix("s")) == 0
+    return (
+        word.isalpha() and not is_common_word(word) and not any(map(get_zipf_frequency, (word, word.removesuffix("s"))))
+    )

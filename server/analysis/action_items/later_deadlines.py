@@ -17,7 +17,9 @@ from analysis.action_items.utterances import DeadlineMention, Utterance, get_pre
 from analysis.action_items.vocabulary import compile_pattern
 
 FOLLOW_UP_QUESTION = compile_pattern("and DATE+")  # "And the fourth?"
-RETRACTION = compile_pattern("oh? (actually no | no (not | wait | sorry | hang on) | wait no | sorry no)")
+RETRACTION = compile_pattern(
+    "oh? (actually no | no (not | wait | sorry | hang on | (i | we) (am | are | have)) | wait no | sorry no)"
+)
 
 
 def list_dated_tasks(focus: Sequence[Task], utterance: Utterance) -> list[Task]:
@@ -36,7 +38,10 @@ def is_deadline_of_task(meeting: Meeting, task: Task, utterance: Utterance, dead
     ):
         return False
     if _is_dated_in(task, utterance):
-        return has_correction_marker(utterance) and (is_bare or is_stated)
+        is_retracted = RETRACTION.search(utterance.symbols) is not None and deadline.indexes.stop == len(
+            utterance.tokens
+        )
+        return is_retracted or (has_correction_marker(utterance) and (is_bare or is_stated))
     if _answers_when_question(meeting, task, utterance) or _is_self_correction(task, [*between, utterance], deadline):
         return True
     if is_bare and (_is_afterthought(task, [*between, utterance]) or _is_date_disputed(task, between)):

@@ -9,7 +9,7 @@ from analysis.action_items.meeting import Meeting
 from analysis.action_items.mentions import Status, Task, find_wrap_up_tasks
 from analysis.action_items.readability import is_readable
 from analysis.action_items.relevance import predict_relevance
-from analysis.action_items.vocabulary import WORDS, compile_pattern
+from analysis.action_items.vocabulary import NAME, WORDS, compile_pattern
 
 MIN_RELEVANCE = 0.2
 # An utterance must also reach this share of the meeting's highest relevance.
@@ -82,7 +82,7 @@ def is_description(task: Task) -> bool:
 
 
 def is_plain_promise(task: Task) -> bool:
-    """Accept "I'll post the link" and "Someone needs to book the hall", but not "We need to fix the process"."""
+    """Accept "I'll post the link" and "Ana to add the test", but not "We need to fix the process"."""
     candidate = task.main_mention.candidate
     lead = candidate.utterance.symbols[: candidate.verb_index]
     if task.status is not Status.CONFIRMED or candidate.construction.implied_verb or THINKING_ALOUD.search(lead):
@@ -90,7 +90,8 @@ def is_plain_promise(task: Task) -> bool:
     if candidate.construction is IMPERATIVE and candidate.utterance.get_tag(candidate.verb_index + 1) in {"NN", "IN"}:
         return False
     has_taker = task.owner is not None or not WORDS["someone"].isdisjoint(lead[candidate.start :])
-    return has_taker and FOLLOW_UP.match(candidate.symbols) is not None
+    is_dictated = candidate.construction.name in {"minutes_style", "action_label"} and NAME in candidate.subject_symbols
+    return is_dictated or (has_taker and FOLLOW_UP.match(candidate.symbols) is not None)
 
 
 def _is_follow_up(meeting: Meeting, task: Task, assignment_indexes: set[int]) -> bool:

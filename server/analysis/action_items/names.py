@@ -21,7 +21,7 @@ from analysis.action_items.vocabulary import WORDS
 from analysis.text import Sentence, Token, get_zipf_frequency, is_common_word
 
 MIN_SPELLING_SIMILARITY = 0.75
-NAME_SHAPE_PATTERN = re.compile(r"(?:[od]')?[^\W\d_]{3,}(?:-[^\W\d_]+)?")
+NAME_SHAPE_PATTERN = re.compile(r"(?:[od]')?(?=.{3})[^\W\d_]{2,}(?:-[^\W\d_]+)?")
 WORD_SUFFIX_PATTERN = re.compile(r"\w{3}(?:ed|(?<![aeiou]{2}[lmpjqy])ing|tion|ment|ness|ly|[^aeiou]s)$")
 # Short and made of simple syllables, as "Thandeka" and "Pranil" are. Misheard English rarely is.
 UNATTESTED_NAME_PATTERN = re.compile(

@@ -5,7 +5,14 @@ from collections.abc import Sequence
 from analysis.action_items.cancellations import find_cancelled_tasks
 from analysis.action_items.confirmation import is_clear_request, is_confirmed
 from analysis.action_items.constructions import SpeechAct
-from analysis.action_items.continuations import continues_task, is_additional, is_aside, is_in_focus, is_settled
+from analysis.action_items.continuations import (
+    continues_task,
+    is_additional,
+    is_answer,
+    is_aside,
+    is_in_focus,
+    is_settled,
+)
 from analysis.action_items.due_dates import find_earlier_deadline
 from analysis.action_items.later_deadlines import is_deadline_of_task, list_dated_tasks
 from analysis.action_items.matching import find_same_task
@@ -97,7 +104,8 @@ class TaskTracker:
     def _find_mentioned_tasks(self, mention: Mention, focus: Sequence[Task]) -> list[Task]:
         continued = [task for task in focus if continues_task(task, mention)]
         if continued and mention.wording.is_anaphoric:
-            return [task for task in continued if task.main_mention.terms.verb == mention.terms.verb] or continued
+            same_verb = [task for task in continued if task.main_mention.terms.verb == mention.terms.verb]
+            return same_verb or [task for task in continued if is_answer(task, mention)] or continued
         open_tasks = self._open_tasks
         index = find_same_task(mention.wording.text, [task.text for task in open_tasks])
         return continued[-1:] if index is None else [open_tasks[index]]

@@ -62,7 +62,7 @@ def get_infinitive(word: str) -> str:
 
 def is_work_verb(verb: str) -> bool:
     """Accept a listed verb, and any verb that is rare enough to be a term of some trade: "flameproof"."""
-    is_listed = not WORDS["work_verb"].isdisjoint({verb, verb.removeprefix("re").removeprefix("-")})
+    is_listed = not WORDS["work_verb"].isdisjoint({verb, verb.removeprefix("re"), verb.rpartition("-")[2]})
     return is_listed or get_rarity(verb) >= MIN_TRADE_VERB_RARITY
 
 

@@ -56,7 +56,7 @@ def is_imperative_verb(utterance: Utterance, index: int) -> bool:
     symbol, next_symbol = utterance.get_symbol(index), utterance.get_symbol(index + 1)
     if (
         not has_verb_form(utterance, index, VerbForm.INFINITIVE)
-        or symbol in WORDS["opener"]
+        or symbol in WORDS["opener"] - {"look"}
         or symbol in WORDS["particle"] - {"round", "back"}
     ):
         return False
@@ -90,7 +90,9 @@ def starts_command(utterance: Utterance, index: int) -> bool:
     if not deadline or utterance.symbols[index] not in WORDS["work_verb"] or utterance.tokens[index].punctuation:
         return False
     *modifiers, head = utterance.tokens[index + 1 : deadline.indexes.start]
-    if head.tag not in NOUN_TAGS | {"CD"} or any(token.tag in FINITE_TAGS or token.punctuation for token in modifiers):
+    if head.tag not in NOUN_TAGS | {"CD", "VBZ"} or any(
+        token.tag in FINITE_TAGS or token.punctuation for token in modifiers
+    ):
         return False
     return utterance.get_symbol(index - 1) == NAME or (bool(modifiers) and deadline.tokens[0].word == "by")
 
@@ -116,12 +118,20 @@ def _opens_embedded_clause(utterance: Utterance, verb_index: int, index: int) ->
     preceding = utterance.symbols[max(verb_index, index - 5) : index]
     if symbol in {"what", "whether", "how", "why", "saying"}:
         return preceding[-1] != DATE or not WORDS["inquiry_verb"].isdisjoint(preceding)
+    if symbol in {"who", "that", "which"} and _opens_relative_clause(utterance, index):
+        return True
     if symbol in WORDS["complementizer"]:
         is_condition = symbol in {"if", "when"} and utterance.get_symbol(index + 1) in {"you", "i", "that"}
         return not WORDS["inquiry_verb"].isdisjoint(preceding) and not (is_condition and len(preceding) > 2)
     return not {"tell", "remind", "warn", "know", "ensure"}.isdisjoint(preceding[-3:]) and starts_clause(
         utterance, index
     )
+
+
+def _opens_relative_clause(utterance: Utterance, index: int) -> bool:
+    """Match "ring the customers *who* have not paid"."""
+    has_plural_verb = utterance.get_tag(index + 1) in {"VBP", "VBD"} and utterance.get_symbol(index + 1) != "was"
+    return utterance.get_tag(index - 1) == "NNS" and has_plural_verb
 
 
 def _is_phrase_end(utterance: Utterance, verb_index: int, index: int) -> bool:

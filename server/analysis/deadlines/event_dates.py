@@ -85,7 +85,7 @@ def parse_anchor(noun: str, first: str = "") -> str | None:
 
 
 @ANCHOR_RULES.register(
-    "DATED_WORD", f"noun:(WORD|EVENT_NAME|EVENT_NOUN) (day|up|off|out)? ({LINK}|on|for)? the? day:DAY"
+    "DATED_WORD", f"noun:(WORD|EVENT_NAME|EVENT_NOUN) (day|up|off|out|in)? ({LINK}|EVENT_VERB? on|for)? the? day:DAY"
 )
 def parse_dated_word(noun: str, day: date) -> Statement | None:
     """Example: "we aim for discharge on Wednesday". The word is an event only if it is an anchor elsewhere."""

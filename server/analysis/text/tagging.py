@@ -13,18 +13,23 @@ def tag_words(words: Sequence[str]) -> list[str]:
     previous_word, previous_tag = "", ""
     for index, word in enumerate(words):
         next_tag = tags[index + 1] if index + 1 < len(tags) else ""
-        if tags[index] in {"NN", "VBP", "JJ", "VBD", "VBN"} and is_base_verb(word):
-            if _is_infinitive_position(previous_word, previous_tag, next_tag):
-                tags[index] = "VB"
-            elif tags[index] == "NN" and previous_word in {"i", "we", "they"}:
-                tags[index] = "VBP"
-        if tags[index] in {"VB", "VBP", "VBZ"} and previous_word in WORD_CLASSES["article"] and is_noun(word):
-            tags[index] = "NNS" if tags[index] == "VBZ" else "NN"
-        if word in {"can", "will"} and next_tag == "NNS" and previous_tag in {"DT", "JJ", "VBG", "PRP$"}:
-            tags[index] = "NN"
+        tags[index] = _correct_tag(word, tags[index], previous_word, previous_tag, next_tag)
         if tags[index] != "RB":
             previous_word, previous_tag = word, tags[index]
     return tags
+
+
+def _correct_tag(word: str, tag: str, previous_word: str, previous_tag: str, next_tag: str) -> str:
+    if tag in {"NN", "VBP", "JJ", "VBD", "VBN"} and is_base_verb(word):
+        if _is_infinitive_position(previous_word, previous_tag, next_tag):
+            return "VB"
+        if tag == "NN" and (previous_word in {"i", "we", "they"} or (word == "need" and previous_tag == "NNS")):
+            return "VBP"  # "we book", "the gutters need"
+    if tag in {"VB", "VBP", "VBZ"} and previous_word in WORD_CLASSES["article"] and is_noun(word):
+        return "NNS" if tag == "VBZ" else "NN"  # "the permits"
+    if word in {"can", "will"} and next_tag == "NNS" and previous_tag in {"DT", "JJ", "VBG", "PRP$"}:
+        return "NN"  # "the can lids"
+    return tag
 
 
 def _is_infinitive_position(previous_word: str, previous_tag: str, next_tag: str) -> bool:

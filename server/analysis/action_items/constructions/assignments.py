@@ -106,7 +106,7 @@ def define_third_party_activity() -> Construction:
 
 def define_third_party_present() -> Construction:
     """Example: "Ana sends the report on Friday"."""
-    pattern = f"(?P<subject> {PEOPLE} | <team> | <everyone>)"
+    pattern = f"(?P<subject> {PEOPLE} | <team> | <everyone>) (?! _ (DATE | $))"
     return Construction(
         SpeechAct.ASSIGNMENT, compile_pattern(pattern), VerbForm.PRESENT, is_tentative=True, is_clause_initial=True
     )

@@ -122,7 +122,7 @@ def define_open_question() -> Construction:
 
 def define_imperative() -> Construction:
     """Example: "Email the contract today"."""
-    pattern = "<opener>* (?P<subject> <everyone>)?"
+    pattern = "((?! look (at | for | into | over | through)) <opener>)* (?P<subject> <everyone>)?"
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern), is_tentative=True)
 
 

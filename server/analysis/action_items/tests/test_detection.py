@@ -67,3 +67,11 @@ def test_list_of_objects_is_one_task():
 )
 def test_unusual_verb_starts_task(text, expected):
     assert extract_texts(text) == [expected]
+
+
+def test_promise_to_inform_named_person_is_task():
+    assert extract_texts("I'll let Devin know about the delay.") == ["Let Devin know about the delay"]
+
+
+def test_plural_subject_of_passive_becomes_object():
+    assert extract_texts("The gutters need clearing.") == ["Clear the gutters"]
