@@ -103,9 +103,8 @@ def _describe_decisions(decisions: Sequence[Line], transcript: Transcript) -> li
     ]
     named = (imperatives or statements)[:MAX_NAMED_DECISION_COUNT]
     if not named or (decisions[0].is_inferred and not decisions[0].is_imperative):
-        return [
-            build_sentence(f"One outcome was {_write_complement(line)}", line.segment_indexes) for line in decisions[:1]
-        ]
+        opening = "It was confirmed" if any(map(_is_verdict, decisions[:1])) else "One outcome was"
+        return [build_sentence(f"{opening} {_write_complement(line)}", line.segment_indexes) for line in decisions[:1]]
     words = [word for line in named for word in line.phrase.words]
     if len(words) > MAX_DECISION_WORD_COUNT or "and" in words:
         named = named[:1]

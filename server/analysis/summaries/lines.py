@@ -85,6 +85,9 @@ def _is_repeat(line: Line, other: Line) -> bool:
         return shared_count >= max(MIN_REPEATED_SHARE_IN_SEGMENT * min(len(stems), len(other_stems)), 1)
     if other.clause and line.phrase.subject_stems and line.phrase.subject_stems <= other.phrase.subject_stems:
         return line.claim.amounts <= other_stems and line.claim.subject <= other_stems
+    if other.clause is None and line.phrase.words[:2] == ("go", "with"):
+        # The task "Book the DJ" does not say that a DJ was chosen.
+        return False
     # "The venue holds ninety" adds to the task "Book the venue", so the share is that of the new line.
     is_covered = shared_count >= MIN_REPEATED_SHARE * len(stems)
     return is_covered or (other.clause is not None and len(other_stems) > 1 and other_stems <= stems)

@@ -9,19 +9,20 @@ from analysis.summaries.statements.phrases import Phrase
 from analysis.summaries.statements.references import is_self_contained
 from analysis.summaries.statements.trimming import list_prefixes, remove_final_punctuation
 from analysis.summaries.transcript import Transcript
-from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase, get_class_stems
+from analysis.summaries.vocabulary import compile_pattern, contains_phrase, get_class_stems
 from analysis.text import is_base_verb
 
 OPENING_CLAUSE_COUNT = 12
 LONG_OPENING_CLAUSE_COUNT = 60
 HEADING_CLAUSE_COUNT = 5
+EMPTY_NAME_STEMS = frozenset().union(*map(get_class_stems, ("generic_adjective", "evaluative_word", "ordinal")))
 
 _INTRODUCTION = (
     "(welcome _{0,2} | coming) (to | at) | this is | agenda (is | will be) | here for"
     " | (start | begin | open) with? | time for"
 )
 _ARTICLE = "(the | our | this | today 's)? (<generic_adjective> | <ordinal>)*"
-_NAME = f"{_ARTICLE} (?P<name> _{{1,3}}? <meeting_noun>+) number? (?P<number> _)?"
+_NAME = f"{_ARTICLE} (?P<name> _{{1,3}}? <meeting_noun>+) number?"
 INTRODUCED_NAME = compile_pattern(f"({_INTRODUCTION}) {_NAME}")
 HEADING = compile_pattern(f"^ {_NAME} $")
 
@@ -49,8 +50,7 @@ def find_meeting_name(transcript: Transcript) -> Phrase | None:
             (transcript.is_long or clause.index < HEADING_CLAUSE_COUNT) and HEADING.match(body.words)
         )
         if match and _is_name(name := remove_final_punctuation(body[match.groups["name"]])):
-            number = body[match.groups.get("number", slice(0))]
-            return name + number if number.text.lstrip("#").isdigit() else name
+            return name + _find_qualifier(body[match.end :])
     return None
 
 
@@ -65,12 +65,18 @@ def find_purpose(transcript: Transcript) -> Line | None:
 
 
 def _is_name(name: Phrase) -> bool:
-    has_subject = (
-        bool(name[:-1].subject_stems - get_class_stems("ordinal"))
-        or name.words[0] == "sprint"
-        or name.words[-2] in WORD_CLASSES["meeting_noun"]
-    )
-    return has_subject and set(name.shape[:-1]) <= set("JNEGCV") and "," not in name.text
+    if name.words[:2] == ("kick", "off"):
+        return True
+    has_subject = bool(name[:-1].stems - EMPTY_NAME_STEMS)
+    return has_subject and set(name.shape[:-1]) <= set("JNEGC") and "," not in name.text
+
+
+def _find_qualifier(following: Phrase) -> Phrase:
+    """Return the "85" or "for Istanbul" that follows a meeting's name."""
+    if following[:1].text.lstrip("#").isdigit():
+        return following[:1]
+    is_named_subject = following.words[:1] == ("for",) and following.shape == "IN" and following[1:].subject_stems
+    return following if is_named_subject else Phrase()
 
 
 def _is_purpose(phrase: Phrase) -> bool:

@@ -44,7 +44,9 @@ def _find_meeting_kind(transcript: Transcript) -> Phrase | None:
 
 
 def _list_subjects(name: Phrase, key_phrases: Sequence[KeyPhrase], transcript: Transcript) -> list[str]:
-    """Return what tells this meeting from others of its name. In a long meeting, only a subject that runs through it."""
+    """Return what tells this meeting from others of its name. In a long meeting, it must be a recurring subject."""
+    if "for" in name.words:
+        return []
     if transcript.is_long:
         recurring = (item for item in key_phrases if item.mention_count >= MIN_SUBJECT_MENTION_COUNT)
         key_phrases = [item for item in recurring if len(item.phrase) > 1]
@@ -59,7 +61,7 @@ def _has_second_topic(key_phrases: Sequence[KeyPhrase]) -> bool:
         return False
     first, second = key_phrases[:2]
     is_close = not first.is_stated_subject and second.score >= MIN_SECOND_TOPIC_SHARE * first.score
-    return is_close or len(first.phrase) == 1 and second.mention_count * len(second.phrase) > 1
+    return is_close or len(first.phrase) == 1
 
 
 def _add_month(topic: Phrase, decisions: Sequence[Line]) -> Phrase:

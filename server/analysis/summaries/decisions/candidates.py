@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass, replace
 
 from analysis.summaries.decisions.constructions import find_wording
-from analysis.summaries.decisions.cues import ASKING_CONSTRUCTIONS, MIN_CUE_SCORE, is_contested, score_cues
+from analysis.summaries.decisions.cues import ASKING_CONSTRUCTIONS, CHOICE_VERB, MIN_CUE_SCORE, is_contested, score_cues
 from analysis.summaries.decisions.wordings import Commitment, Wording
 from analysis.summaries.statements.antecedents import resolve_references, restore_unit
 from analysis.summaries.statements.clauses import Clause
@@ -20,7 +20,9 @@ from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contain
 # What follows one of these is not asserted.
 UNASSERTING_WORDS = WORD_CLASSES["conditional"] | WORD_CLASSES["negation"] | WORD_CLASSES["hedge"] | {"before", "until"}
 QUALIFYING_WORDS = WORD_CLASSES["conditional"] | {"or", "not", "only", "until", "except"}
-CHOOSING_VERB = compile_pattern("<choice_verb> | <inclusion_verb> | drop | we (want | need | will have | should have)")
+TRANSITIVE_CHOICE = compile_pattern(
+    "<choice_verb> | <inclusion_verb> | drop | we (want | need | will have | should have)"
+)
 OBJECT_PATTERN = re.compile(r"[DQ]?[RCJEN]*N(?=[WHSPY]|K[^DJN]|[IT][YOQHPW]|I.*[YOQH])")
 # "The first one is that ...", "We must keep in mind that ..."
 LEAD_IN = compile_pattern(
@@ -57,9 +59,11 @@ def _build_candidate(clause: Clause, transcript: Transcript) -> Candidate | None
 
 def _find_presentable_wording(clause: Clause, transcript: Transcript) -> Wording | None:
     for wording in _list_wordings(clause.body):
-        # "So we're going with Acme?" has the word order of a statement, and asks only for confirmation.
-        is_check = wording.commitment > Commitment.NONE and clause.body.shape[0] not in "WAM"
-        if not clause.is_question or is_check or wording.construction in ASKING_CONSTRUCTIONS:
+        if (
+            not clause.is_question
+            or _is_confirmation_request(wording, clause)
+            or wording.construction in ASKING_CONSTRUCTIONS
+        ):
             phrase = resolve_references(restore_unit(wording.phrase, clause, transcript), clause, transcript)
             for prefix in (*list_prefixes(phrase), *_cut_after_object(phrase, wording)):
                 if _is_presentable(shortened := replace(wording, phrase=prefix)):
@@ -67,9 +71,15 @@ def _find_presentable_wording(clause: Clause, transcript: Transcript) -> Wording
     return None
 
 
+def _is_confirmation_request(wording: Wording, clause: Clause) -> bool:
+    """Match "So we're going with Acme?", which has the word order of a statement."""
+    states_choice = wording.construction in {"decided", "intention"} or CHOICE_VERB.match(wording.phrase.words)
+    return bool(states_choice) and clause.body.shape[0] not in "WAM"
+
+
 def _cut_after_object(phrase: Phrase, wording: Wording) -> list[Phrase]:
     """Keep "go for a rubber case" of a choice that then loses its way. A condition or an alternative is never cut."""
-    verb = CHOOSING_VERB.match(phrase.words)
+    verb = TRANSITIVE_CHOICE.match(phrase.words)
     if verb is None or wording.construction == "statement" or not QUALIFYING_WORDS.isdisjoint(phrase.words[verb.end :]):
         return []
     match = OBJECT_PATTERN.match(phrase.shape, verb.end)

@@ -79,7 +79,7 @@ _HAS_RULED = "((decided | agreed | voted) not? to (?! <determiner>) | (approved 
 _MUST_HAVE = "(should | must | have to) <adverb>* have | are looking for"
 _CANNOT = "can not (afford | have | <inclusion_verb>)"
 _IS_CARRIED = "(passes | passed | carries | (is | was | has) (carried | passed | approved | adopted))"
-_HAS_CHOSEN = "(we have? (chose | chosen | picked (?! up) | selected | ended up (choosing | picking)) | the winner is)"
+_HAS_CHOSEN = "(we have? (chose | chosen | ended up (choosing | picking)) | we have landed on | the winner is)"
 _POLL = (
     "((are we all? | is? everyone | is? everybody) (happy | okay | good | fine | agreed) (with | on)"
     " | (all those? | those) in (favour | favor) of | any (objection | objections) to)"
@@ -196,6 +196,10 @@ CONSTRUCTIONS = (
     Construction("placement", Commitment.INTENDED, Wording, f"(?P<rest> {_THING} <placement_verb> _*)"),
     # "No deliveries before seven."
     Construction("prohibition", Commitment.INTENDED, rewrite_prohibition, "(?P<rest> no _+)"),
+    # "Nobody uses the yard until it is fixed."
+    Construction(
+        "prohibition", Commitment.INTENDED, Wording, "(?P<rest> (nobody | nothing | no one) _+ (until | till) _+)"
+    ),
     # "The case will be rubber."
     Construction(
         "requirement", Commitment.NONE, Wording, f"(?P<rest> (?! i) ((?! <conditional>) _){{1,7}} {_REQUIRED} _+)"

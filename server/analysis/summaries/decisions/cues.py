@@ -1,5 +1,6 @@
 """Scores the signs around a clause that it settles a matter. A score of `MIN_CUE_SCORE` makes a decision."""
 
+import re
 from itertools import takewhile
 
 from analysis.summaries.decisions.wordings import Wording
@@ -22,7 +23,7 @@ CHOICE_VERB = compile_pattern("(do not)? <choice_verb>")
 AGREEMENT = compile_pattern("<agreement>")
 CONFIRMATION_TAGS = frozenset({"okay", "ok", "agreed", "alright", "deal"})
 ENDORSEMENT = compile_pattern("<agreement>? that? <endorsement>")
-RULING_CONSTRUCTIONS = frozenset({"retention", "placement", "prohibition"})
+PLAN_CONSTRUCTIONS = frozenset({"intention", "progressive", "present", "suggestion"})
 ASKING_CONSTRUCTIONS = frozenset({"proposal", "idea", "question", "poll"})
 
 
@@ -31,7 +32,7 @@ def score_cues(wording: Wording, clause: Clause, transcript: Transcript) -> int:
         return MIN_CUE_SCORE * _picks_option(wording, clause, transcript)
     if wording.construction == "progressive" and not WORD_CLASSES["shortfall_word"].isdisjoint(wording.phrase.words):
         return 0
-    score = wording.commitment + _score_verb(wording)
+    score = wording.commitment + _score_verb(wording, clause, transcript)
     if _is_ratified(clause, transcript):
         return score + MIN_CUE_SCORE
     acceptance_score = _score_acceptance(clause, transcript)
@@ -65,11 +66,17 @@ def is_contested(clause: Clause, transcript: Transcript) -> bool:
     return compile_pattern("<refusal>").match(reply.spoken.words) is not None
 
 
-def _score_verb(wording: Wording) -> int:
+def _score_verb(wording: Wording, clause: Clause, transcript: Transcript) -> int:
     if not wording.is_imperative:
         has_definite_subject = wording.phrase.words[0] in {"the", "our"}
         return (1 + has_definite_subject) * (wording.construction == "retention")
     verb = wording.phrase.words[wording.phrase.shape.index("V")]
+    # "Let's do the buffet" and "We take the flat" choose only among options that were just discussed.
+    was_light_verb = wording.phrase.words[:2] == ("go", "with") and "with" not in clause.body.words
+    if (was_light_verb and wording.construction in PLAN_CONSTRUCTIONS) or (
+        verb == "take" and re.fullmatch("VDJ?N+", wording.phrase.shape)
+    ):
+        return 2 if _find_earlier_mentions(wording, clause, transcript) or has_figure(wording.phrase) else -1
     if CHOICE_VERB.match(wording.phrase.words):
         return 2
     if verb in WORD_CLASSES["policy_verb"]:
@@ -89,9 +96,14 @@ def _picks_option(wording: Wording, clause: Clause, transcript: Transcript) -> b
     questions = [other for other in preceding[-DIRECT_ANSWER_DISTANCE - 1 :] if _is_choice_question(other)]
     if clause.body.words[-1] == "only":
         return bool(questions) or _is_ratified(clause, transcript)
-    sources = [other for other in preceding if not other.body.stems.isdisjoint(wording.phrase.subject_stems)]
+    sources = _find_earlier_mentions(wording, clause, transcript)
     is_concluded = clause.spoken.words[-1] in {"then", "so"} or contains_phrase(clause.spoken.words, "ratification")
     return any(is_concluded or (other in questions and "or" in other.body.words) for other in sources)
+
+
+def _find_earlier_mentions(wording: Wording, clause: Clause, transcript: Transcript) -> list[Clause]:
+    preceding = transcript.get_preceding_clauses(clause, QUESTION_CLAUSE_COUNT)
+    return [other for other in preceding if not other.body.stems.isdisjoint(wording.phrase.subject_stems)]
 
 
 def _is_ruling(wording: Wording, clause: Clause, transcript: Transcript) -> bool:
@@ -103,8 +115,10 @@ def _is_ruling(wording: Wording, clause: Clause, transcript: Transcript) -> bool
     if any(other.is_question and not _is_choice_question(other) for other in previous[-len(turn_start) - 1 :]):
         return False
     if wording.construction == "progressive":
-        return wording.phrase.words[:2] == ("do", "not")
-    return wording.construction in RULING_CONSTRUCTIONS and _count_conclusion_markers(clause, transcript) > 0
+        return wording.phrase.words[:2] == ("do", "not") or not {"then", "fine", "great"}.isdisjoint(clause.opening)
+    if wording.construction == "prohibition":
+        return not {"then", "fine", "so"}.isdisjoint(clause.opening)
+    return wording.construction in {"retention", "placement"} and _count_conclusion_markers(clause, transcript) > 0
 
 
 def _names_value(wording: Wording) -> bool:

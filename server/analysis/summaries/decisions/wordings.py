@@ -42,7 +42,7 @@ def rewrite_verb_phrase(phrase: Phrase) -> Wording | None:
         return None if is_negated else rewrite_verb_phrase(phrase[index + 1 :])
     if lemma == "do" and is_negated and phrase.shape[index + 1 : index + 2] in {"D", "N", "J"}:
         verb_phrase = parse_imperative("go ahead with") + phrase[index + 1 :]
-    elif lemma == "do" and re.fullmatch(r"C+|[CJ]*N+R?|DJN", phrase.shape[index + 1 :]):
+    elif lemma == "do" and re.fullmatch(r"C+|[CJ]*N+R?|DJ?N+", phrase.shape[index + 1 :]):
         verb_phrase = parse_imperative("go with") + phrase[index + 1 :]
     if lemma == "have":
         return Wording(parse_phrase("we will not" if is_negated else "we will") + verb_phrase)

@@ -32,7 +32,7 @@ NEED = compile_pattern("we <adverb>* need to")
 LEAD_IN = compile_pattern(
     "((?! <conditional> | <negation> | <hedge>) _)+? (is | was | turns out | turned out | found out) that (?= _{4})"
 )
-FORECAST_WORDS = frozenset({"would", "could", "might", "probably", "usually"})
+FORECAST_WORDS = frozenset({"would", "could", "might", "probably"})
 # "I finished the migration" and "My pull request is waiting" are worth a line with a name. "I am sure" is not.
 PROGRESS_REPORT_PATTERN = re.compile(r"N?PA?R*E[IT]?[DCN]|D")
 SELF_EXPLANATORY_SUBJECT = compile_pattern(
@@ -47,7 +47,10 @@ def find_statements(transcript: Transcript) -> list[Line]:
 
 
 def _build_line(clause: Clause, transcript: Transcript) -> Line | None:
-    phrase = _find_presentable_phrase(clause, transcript) if len(clause.body) >= MIN_WORD_COUNT else None
+    is_too_short = len(clause.body) < MIN_WORD_COUNT or (
+        transcript.is_long and len(clause.body.stems) < MIN_LONG_MEETING_STEM_COUNT
+    )
+    phrase = None if is_too_short or clause.is_question else _find_presentable_phrase(clause, transcript)
     if phrase is None or not _is_asserted(clause, transcript):
         return None
     if transcript.is_long and _needs_context(phrase, transcript):
@@ -98,12 +101,11 @@ def _has_content(phrase: Phrase, transcript: Transcript) -> bool:
 
 
 def _is_asserted(clause: Clause, transcript: Transcript) -> bool:
-    """Reject a question, a plan, an example, and a statement that is taken back at once."""
+    """Reject a plan, an example, and a statement that is taken back at once."""
     following = transcript.get_following_clauses(clause, RETRACTION_CLAUSE_COUNT)
     opening_words = clause.body.words[:MAX_PLAN_LENGTH]
     return not (
-        clause.is_question
-        or transcript.is_hypothetical(clause)
+        transcript.is_hypothetical(clause)
         or (PLAN.search(opening_words) and not (transcript.is_long and NEED.search(opening_words)))
         or {"example", "instance", "or"}.intersection(clause.opening)
         or any(contains_phrase(other.spoken.words, "reversal") for other in following)
@@ -124,7 +126,7 @@ def _is_presentable(phrase: Phrase, transcript: Transcript) -> bool:
 
 def _needs_context(phrase: Phrase, transcript: Transcript) -> bool:
     """A long meeting has too many subjects for "The risk is lower" or "There was another release" to be clear."""
-    is_open_comparison = "than" not in phrase.words and any(token.tag in {"JJR", "RBR"} for token in phrase.tokens)
+    is_open_comparison = "than" not in phrase.words and any(token.tag in {"JJR", "RBR"} for token in phrase.tokens[-2:])
     is_terse = len(phrase.stems) < MIN_UNQUANTIFIED_STEM_COUNT and not has_figure(phrase)
     is_bare_existence = phrase.words[0] == "there" and not has_figure(phrase) and len(phrase.subject_stems) <= 2
     return (

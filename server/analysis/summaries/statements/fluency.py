@@ -30,7 +30,8 @@ BROKEN_SEQUENCE_PATTERN = re.compile(
     | [KS][KSM] | [WA]K | U           # "and but"
     | [^E]K[VZE]$ | QR[EV]            # "and gave", "no not decided"
     | IJI | [AV]JKDN$                 # "with fancy with", "be present and the colours"
-    | N{5} | ^NEK                     # "TBD implemented but"
+    | ^D?N+EK                         # "the power required and"
+    | N{5}
     """,
     re.VERBOSE,
 )

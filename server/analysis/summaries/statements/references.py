@@ -8,6 +8,7 @@ from analysis.text import inflect_verb, is_common_word
 
 DEMONSTRATIVES = frozenset({"this", "these", "those"})
 UNCERTAIN_WORDS = WORD_CLASSES["hedge"] | WORD_CLASSES["vague_word"]
+CLAUSE_INTRODUCERS = WORD_CLASSES["reporting_verb"] | {"until", "till"}
 THIRD_PERSON_FORMS = {"am": "is", "have": "has", "do": "does"}
 
 
@@ -85,7 +86,7 @@ def _has_antecedent(before: Phrase, pronoun: str) -> bool:
     """Tell whether `before` holds a noun that agrees with `pronoun`, in an earlier clause unless it is possessive."""
     if pronoun not in {"its", "their", "his", "her"}:
         links = [match.start() for match in re.finditer(r"[KSHW]", before.shape)]
-        links += [index for index, word in enumerate(before.words) if word in WORD_CLASSES["reporting_verb"]]
+        links += [index for index, word in enumerate(before.words) if word in CLAUSE_INTRODUCERS]
         before = before[: max(links, default=0)]
     nouns = [
         token

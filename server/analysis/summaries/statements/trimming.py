@@ -13,7 +13,8 @@ INNER_FILLER = compile_pattern(
     "<inner_filler> | you know | some? (sort | kind) of | like | got | do (?= have | need | want)"
     " | (i | we) (?= expected $)"
 )
-RULE_MARKER = compile_pattern("from (now | here) on")
+# These start a new thought even where the recogniser set no comma.
+AFTERTHOUGHT = compile_pattern("from (now | here) on | and (since | that | so) | i (do not care | am sick | am sorry)")
 COMMENT = compile_pattern("which (is | was | means)")
 MAX_OPENING_LENGTH = 10
 MAX_CLOSING_LENGTH = 4
@@ -57,16 +58,14 @@ def list_prefixes(phrase: Phrase) -> list[Phrase]:
 
 def _starts_afterthought(phrase: Phrase, index: int) -> bool:
     previous, token = phrase.tokens[index - 1 : index + 1]
-    if set(phrase.shape[index - 1 : index + 1]) <= {"N", "J"} and not token.text.istitle():
+    if set(phrase.shape[index - 1 : index + 1]) <= {"N", "J"} and not token.text.istitle() and token.word != "same":
         # The first item of "volume, channel and power" is not the whole list.
         return False
-    if token.word == "from" and RULE_MARKER.match(phrase.words, index):
+    if AFTERTHOUGHT.match(phrase.words[index : index + MAX_CLOSING_LENGTH]) and phrase.shape[index - 1] in "NJCEGR":
         return True
     if previous.punctuation or (
         token.word in {"which", "because", "cause", "so", "but"} and phrase.shape[index] != "N"
     ):
-        return True
-    if phrase.words[index : index + 2] in {("and", "since"), ("and", "then"), ("and", "that"), ("and", "so")}:
         return True
     if token.word in {"as", "since", "like", "and"} and phrase.shape[index + 1 : index + 2] in {"P", "Y"}:
         return previous.word not in {"long", "soon", "far"} and phrase.words[index + 2 :] not in {("is",), ("are",)}

@@ -1,6 +1,8 @@
 from analysis.summaries import summarize_meeting
 from analysis.types import Segment
 
+LONG_DISCUSSION = ["3: People tend to read the weekly report on the train.", "4: That matches my own report."] * 100
+
 
 def build_segments(*turns):
     """Each turn is a speaker's number, a colon and the text: "1: Let's start."."""

@@ -1,9 +1,7 @@
 import pytest
 
-from analysis.summaries.tests.helpers import get_texts, summarize_turns
+from analysis.summaries.tests.helpers import LONG_DISCUSSION, get_texts, summarize_turns
 from analysis.types import ActionItem
-
-LONG_DISCUSSION = ["3: People tend to read the weekly report on the train.", "4: That matches my experience."] * 100
 
 
 def find_decisions(*turns):
@@ -170,3 +168,50 @@ def test_work_with_a_deadline_stays_a_task():
 
 def test_long_meeting_drops_a_choice_that_nobody_discussed():
     assert find_decisions("1: Let's go for a small lunch.", *LONG_DISCUSSION) == []
+
+
+@pytest.mark.parametrize(
+    ("proposal", "reply", "expected"),
+    [
+        ("What if we moved the standup to ten?", "Good idea.", "Move the standup to ten."),
+        ("How about dropping the free tier?", "Yeah, let's do that.", "Drop the free tier."),
+        ("All in favour of raising the dues?", "Aye.", "Raise the dues."),
+        ("Any objections to moving the retro to Thursday?", "None.", "Move the retro to Thursday."),
+        ("So we're going with Acme?", "Yes.", "Go with Acme."),
+        ("Do we want oak or pine?", "Oak.", "Go with oak."),
+        ("The linen cover is cheaper.", "The linen cover, then.", "Go with the linen cover."),
+        ("The shed has a window.", "Fine, the batteries go in the shed.", "The batteries go in the shed."),
+        ("The roof takes eighteen panels.", "We'll go with fourteen.", "Go with fourteen panels."),
+        ("That is five to two.", "The motion to repave the yard passes.", "Repave the yard."),
+        ("Monday is a holiday.", "Tuesday it is for the release.", "Go with Tuesday for the release."),
+    ],
+)
+def test_exchange_that_settles_a_matter_is_a_decision(proposal, reply, expected):
+    assert find_decisions(f"1: {proposal}", f"2: {reply}") == [expected]
+
+
+@pytest.mark.parametrize(
+    ("remark", "reply"),
+    [
+        ("Okay, let's do the annual report.", "Sure."),
+        ("Are we making progress on the roof?", "Yes."),
+        ("So we're going with Acme?", "I don't know."),
+        ("So we're paying for two hundred seats?", "Yes."),
+        ("The hall is empty.", "We're not selling enough tickets."),
+        ("How is the server?", "The load remains high."),
+        ("Who has the key?", "Maria has it."),
+        ("The audit came back.", "Okay. No findings."),
+    ],
+)
+def test_exchange_that_only_reports_is_no_decision(remark, reply):
+    assert find_decisions(f"1: {remark}", f"2: {reply}") == []
+
+
+def test_reported_would_becomes_will():
+    assert find_decisions("1: We agreed that the cover would be linen.") == ["The cover will be linen."]
+
+
+def test_long_meeting_decision_cites_no_passage_that_shares_only_the_main_subject():
+    brief = summarize_turns(*LONG_DISCUSSION, "1: We decided to translate the report.")
+
+    assert brief.decisions[0].segment_indexes == (len(LONG_DISCUSSION),)

@@ -48,6 +48,42 @@ def test_title_is_the_subject_that_the_opening_states():
     assert brief.title == "Website redesign"
 
 
+def test_title_keeps_the_number_of_a_series():
+    assert summarize_turns("1: Welcome to the core developers call number 85.").title == "Core developers call 85"
+
+
+def test_title_of_a_meeting_that_opens_with_a_dated_event():
+    assert (
+        summarize_turns("1: So the regatta is on the 19th of June.", "2: The trailer is broken.").title
+        == "Regatta planning"
+    )
+
+
+def test_title_names_the_kind_of_meeting():
+    brief = summarize_turns("1: We are quorate.", "2: We decided to replace the elevator.")
+
+    assert brief.title == "Committee meeting: elevator"
+
+
+def test_stated_purpose_opens_the_summary_and_gives_the_title():
+    brief = summarize_turns("1: We're here to choose a payroll vendor.", "2: Let's go with Acme.")
+
+    assert brief.title == "Payroll vendor"
+    assert get_texts(brief.summary) == ["The purpose was to choose a payroll vendor.", "It was agreed to go with Acme."]
+
+
+def test_summary_leaves_out_a_fact_about_no_main_topic():
+    brief = summarize_turns("1: We decided to drop the hero video.", "2: We are at seventy-one percent.")
+
+    assert "percent" not in " ".join(get_texts(brief.summary))
+
+
+def test_mass_noun_topic_has_no_article():
+    brief = summarize_turns("1: Let's talk about speech recognition.", "2: I tried the speech recognition.")
+
+    assert brief.summary[0].text == "The meeting was about speech recognition."
+
+
 def test_greeting_in_another_language_is_no_topic():
     assert summarize_turns("1: Boa tarde.", "2: We decided to drop the hero video.").title == "Hero video"
 

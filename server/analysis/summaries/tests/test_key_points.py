@@ -2,7 +2,7 @@ import pytest
 
 from analysis.summaries.key_points.ranking import rank_key_points
 from analysis.summaries.lines import write_lines
-from analysis.summaries.tests.helpers import build_segments, get_texts
+from analysis.summaries.tests.helpers import LONG_DISCUSSION, build_segments, get_texts, summarize_turns
 from analysis.summaries.transcript import build_transcript
 
 
@@ -74,3 +74,24 @@ def test_unpunctuated_statement_keeps_its_time():
     assert find_key_points("last year we raised four thousand dollars") == [
         "Last year we raised four thousand dollars."
     ]
+
+
+def find_long_meeting_texts(*turns, speaker_names=None):
+    brief = summarize_turns(*turns, *["2: Which battery?"] * 2, *LONG_DISCUSSION, speaker_names=speaker_names)
+    return get_texts((*brief.summary, *brief.key_points))
+
+
+def test_long_meeting_forecast_keeps_its_hedge():
+    text = "A larger battery would raise the production cost by ten percent."
+
+    assert text in find_long_meeting_texts(f"1: {text}")
+
+
+def test_we_is_attributed_on_a_call_between_teams():
+    greetings = [f"{number}: Hello." for number in range(5, 11)]
+
+    texts = find_long_meeting_texts(
+        *greetings, "1: We fixed two battery driver bugs.", speaker_names={"Speaker 1": "Ana"}
+    )
+
+    assert "Ana said we fixed two battery driver bugs." in texts
