@@ -6,16 +6,14 @@ from collections.abc import Mapping
 from itertools import islice
 
 from analysis.text import load_word_list
-from analysis.topics.profiles import Profile
+from analysis.topics.profiles import OPENING_CHARACTER_COUNT, Profile
 from analysis.topics.terms import DATA_DIRECTORY, find_term_keys
 
 SHORT_MEETING_WORD_COUNT = 100
 LONG_MEETING_WORD_COUNT = 4000
 IMBALANCE_EXPONENT = 0.2
 REFERENCE_SMOOTHING = 0.2
-OPENING_NAME_TERM_COUNT = 4
 MAIN_TERM_COUNT = 10
-OPENING_CHARACTER_COUNT = 250
 
 REFERENCE_PATTERN = re.compile(r"\b(?:the|that|those|your) (\w+(?: \w+)?)", re.IGNORECASE)
 _ANNOUNCEMENT = "|".join(map(re.escape, sorted(load_word_list(DATA_DIRECTORY / "announcements.txt"))))
@@ -40,9 +38,9 @@ class FeatureExtractor:
         return {
             "similarity": math.sqrt(self._compute_cosine(earlier) / self._compute_length_balance(earlier)),
             "resolved_references": self._compute_resolved_share(earlier),
-            "missing_opening_name": self._compute_missing_name_weight(earlier),
-            "missing_announced_terms": _compute_missing_weight(self._announced_weights, earlier),
-            "missing_main_terms": _compute_missing_weight(self._main_weights, earlier),
+            "missing_opening_name": compute_missing_name_weight(self._profile, earlier),
+            "missing_announced_terms": math.hypot(*_list_missing_weights(self._announced_weights, earlier)),
+            "missing_main_terms": math.hypot(*_list_missing_weights(self._main_weights, earlier)),
         }
 
     def _find_weights(self, text: str) -> dict[str, float]:
@@ -66,23 +64,15 @@ class FeatureExtractor:
         return (shorter / longer) ** IMBALANCE_EXPONENT
 
     def _compute_resolved_share(self, earlier: Profile) -> float:
-        """A follow-up treats the earlier meeting's terms as known: "The quote came back."."""
+        """A follow-up treats the earlier meeting's terms as known: "The quote came back"."""
         resolved_weight = sum(weight for key, weight in self._reference_weights.items() if key in earlier.weights)
         return resolved_weight / (sum(self._reference_weights.values()) + REFERENCE_SMOOTHING)
 
-    def _compute_missing_name_weight(self, earlier: Profile) -> float:
-        """Return up to 1 when the meeting opens on a name that `earlier` never mentions: "So, the Globex renewal."."""
-        weights = self._profile.weights
-        missing_keys = {key for key in self._profile.name_keys if weights.get(key) and key not in earlier.counts}
-        return max(
-            (
-                math.exp(-term_index / OPENING_NAME_TERM_COUNT) * weights[key] / max(weights.values())
-                for term_index, key in enumerate(self._profile.counts)
-                if key in missing_keys
-            ),
-            default=0.0,
-        )
+
+def compute_missing_name_weight(profile: Profile, other: Profile) -> float:
+    """Return up to 1 when `profile` opens on a name that `other` never mentions: "So, the Globex renewal"."""
+    return max(_list_missing_weights(profile.opening_name_weights, other), default=0.0)
 
 
-def _compute_missing_weight(weights: Mapping[str, float], earlier: Profile) -> float:
-    return math.hypot(*(weight for key, weight in weights.items() if key not in earlier.counts))
+def _list_missing_weights(weights: Mapping[str, float], other: Profile) -> list[float]:
+    return [weight for key, weight in weights.items() if key not in other.counts and key not in other.person_keys]

@@ -1,14 +1,14 @@
 """Chooses the one earlier meeting that a new meeting follows up."""
 
+import re
 import uuid
 from collections import Counter
 from collections.abc import Mapping, Sequence
 
-from rapidfuzz import fuzz
-
 from analysis.linear_model import load_linear_model
-from analysis.topics.features import FeatureExtractor
-from analysis.topics.profiles import Profile, build_profile
+from analysis.topics.features import FeatureExtractor, compute_missing_name_weight
+from analysis.topics.profiles import OPENING_CHARACTER_COUNT, Profile, build_profile
+from analysis.topics.repetition import is_repeated_memo
 from analysis.topics.terms import DATA_DIRECTORY
 from analysis.types import Segment
 
@@ -16,9 +16,10 @@ MODEL_PATH = DATA_DIRECTORY / "follow_up_model.json"
 MIN_PROBABILITY = 0.5
 MIN_ODDS_RATIO = 3.0
 MIN_SHARED_RARITY = 1.0
-MAX_MEMO_TERM_COUNT = 20
-MIN_REPEATED_SHARE = 0.75
-MIN_SPELLING_SCORE = 75
+MIN_SHARED_RARITY_WITH_CUE = 0.4
+MIN_SUBJECT_NAME_WEIGHT = 0.3
+
+FOLLOW_UP_CUE_PATTERN = re.compile(r"\bfollow(?:ing)?[- ]?up\b", re.IGNORECASE)
 
 
 def propose_topic_key(segments: Sequence[Segment], *, candidates: Mapping[str, Sequence[Segment]]) -> str:
@@ -43,23 +44,23 @@ def predict_follow_up_probabilities(
 
 
 def _predict_probability(profile: Profile, earlier: Profile, extractor: FeatureExtractor) -> float:
-    if _is_repeated_memo(profile, earlier):
+    if _has_different_subject_names(profile, earlier):
+        return 0.0
+    if is_repeated_memo(profile, earlier):
         return 1.0
     if not _has_enough_shared_terms(profile, earlier):
         return 0.0
     return load_linear_model(MODEL_PATH).predict_probability(extractor.extract_features(earlier))
 
 
-def _is_repeated_memo(profile: Profile, earlier: Profile) -> bool:
-    """Tell whether two very short recordings say the same, allowing for a misheard word: "venue" and "menu"."""
-    shorter, longer = sorted((profile.counts, earlier.counts), key=len)
-    if len(longer) > MAX_MEMO_TERM_COUNT:
-        return False
-    repeated_count = sum(any(fuzz.ratio(key, other) >= MIN_SPELLING_SCORE for other in longer) for key in shorter)
-    return repeated_count > 1 and repeated_count >= MIN_REPEATED_SHARE * len(shorter)
+def _has_different_subject_names(profile: Profile, earlier: Profile) -> bool:
+    """Meetings of one kind about two clients can share every other term, which would outweigh the names."""
+    name_weights = compute_missing_name_weight(profile, earlier), compute_missing_name_weight(earlier, profile)
+    return min(name_weights) >= MIN_SUBJECT_NAME_WEIGHT
 
 
 def _has_enough_shared_terms(profile: Profile, earlier: Profile) -> bool:
-    """Require one rare term or several common ones."""
+    """Require one rare term or several common ones, or less after a cue: "A quick follow-up on the launch"."""
     shared_rarity = sum(profile.terms[key].rarity for key in profile.weights if key in earlier.weights)
-    return shared_rarity >= MIN_SHARED_RARITY
+    has_cue = FOLLOW_UP_CUE_PATTERN.search(profile.text[:OPENING_CHARACTER_COUNT])
+    return shared_rarity >= (MIN_SHARED_RARITY_WITH_CUE if has_cue else MIN_SHARED_RARITY)

@@ -41,6 +41,17 @@ def test_same_short_recording_matches_in_either_order(text):
     assert (find_match(text, launch=SAMPLE), find_match(SAMPLE, launch=text)) == ("launch", "launch")
 
 
+@pytest.mark.parametrize(("launch", "venue"), [("lunch", "menu"), ("lodge", "value"), ("ranch", "van you")])
+def test_same_short_recording_matches_with_two_misheard_words(launch, venue):
+    assert find_match(SAMPLE.replace("launch", launch).replace("venue", venue), launch=SAMPLE) == "launch"
+
+
+def test_same_memo_about_another_client_does_not_match():
+    memo = "Call Acme about the renewal and send the quote by Friday."
+
+    assert find_match(memo.replace("Acme", "Apex"), acme=memo) is None
+
+
 def test_same_sentence_frames_about_another_topic_do_not_match():
     text = SAMPLE.replace("launch", "audit").replace("venue", "trainer")
 
@@ -60,8 +71,36 @@ def test_same_kind_of_meeting_about_another_client_does_not_match():
     assert find_match(globex, acme=acme) is None
 
 
+def test_client_name_matches_in_another_spelling():
+    first = "So, the Halvorsen renewal. Half of their seats are idle and they want a discount."
+
+    assert find_match("Halverson accepted the discount and signed.", renewal=first) == "renewal"
+
+
+def test_opening_small_talk_does_not_prevent_a_match():
+    assert find_match(f"How was Lisbon? Lovely. {REDESIGN_FOLLOW_UP}", redesign=REDESIGN) == "redesign"
+
+
+def test_participant_who_opens_the_follow_up_is_not_another_subject():
+    text = f"Tendekai has finished the wireframes. {REDESIGN_FOLLOW_UP}"
+
+    assert find_match(text, redesign=f"Figma is slow today. Thanks, Tendekai. {REDESIGN}") == "redesign"
+
+
+def test_another_announced_subject_outweighs_shared_terms():
+    steps = "We had five bids. The incumbent is the cheapest."
+    cleaning = f"This is the cleaning contract. {steps} The labs need daily mopping and the cleaners want uniforms."
+    printers = f"Let's talk about printers. {steps} The printers jam, and toner is dear. Who supplies toner?"
+
+    assert find_match(printers, cleaning=cleaning) is None
+
+
 def test_one_common_word_is_not_enough():
     assert find_match("The budget is too high.", marketing="The budget is fine.") is None
+
+
+def test_one_common_word_is_enough_after_a_follow_up_cue():
+    assert find_match("A quick follow-up on the launch. Marcus will print flyers.", launch=SAMPLE) == "launch"
 
 
 def test_two_equally_good_candidates_match_neither():
