@@ -18,7 +18,6 @@ MIN_WORD_COUNT = 3
 MAX_WORD_COUNT_WITH_REASON = 22
 MIN_STEM_COUNT = 2
 MIN_LONG_MEETING_STEM_COUNT = 3
-MIN_UNQUANTIFIED_STEM_COUNT = 4
 MIN_MENTION_COUNT = 3
 MAX_PLAN_LENGTH = 6
 RETRACTION_CLAUSE_COUNT = 2
@@ -39,6 +38,8 @@ SELF_EXPLANATORY_SUBJECT = compile_pattern(
     "we all? | there | nobody | everyone | everybody | _* (people | team | work | percent)"
 )
 RELATIVE_REFERENCE = compile_pattern("another | previous | different | enough | ^ the <attribute_noun> <auxiliary>")
+# "The miner bribe is high."
+BARE_JUDGEMENT_PATTERN = re.compile(r"D?[JN]+AJ")
 MAIN_VERB_PATTERN = re.compile(r"[MAR]*(?:[VGE]?T|E(?=G))?[VZEG]")
 
 
@@ -127,11 +128,11 @@ def _is_presentable(phrase: Phrase, transcript: Transcript) -> bool:
 def _needs_context(phrase: Phrase, transcript: Transcript) -> bool:
     """A long meeting has too many subjects for "The risk is lower" or "There was another release" to be clear."""
     is_open_comparison = "than" not in phrase.words and any(token.tag in {"JJR", "RBR"} for token in phrase.tokens[-2:])
-    is_terse = len(phrase.stems) < MIN_UNQUANTIFIED_STEM_COUNT and not has_figure(phrase)
+    is_bare_judgement = BARE_JUDGEMENT_PATTERN.fullmatch(phrase.shape) is not None
     is_bare_existence = phrase.words[0] == "there" and not has_figure(phrase) and len(phrase.subject_stems) <= 2
     return (
         is_open_comparison
-        or is_terse
+        or is_bare_judgement
         or is_bare_existence
         or RELATIVE_REFERENCE.search(phrase.words) is not None
         or all(transcript.stem_counts[stem] < MIN_MENTION_COUNT for stem in phrase.subject_stems)
