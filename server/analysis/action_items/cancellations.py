@@ -13,10 +13,7 @@ from analysis.action_items.revisions import find_referenced_task
 from analysis.action_items.utterances import Utterance
 from analysis.action_items.vocabulary import compile_pattern
 
-# These also dismiss an idea that never became a task.
-DISMISSAL = compile_pattern(
-    "no point | no need | not worth | not needed | not necessary | we are not doing | let us not"
-)
+# "No need" after one of these dismisses an idea that never became a task.
 
 
 IDEA = compile_pattern(
@@ -37,8 +34,7 @@ def find_cancelled_tasks(
     if get_term_stems(tokens):
         index = find_referenced_task(tokens, [task.text for task in tasks])
         return [] if index is None else [tasks[index]]
-    is_dismissal = DISMISSAL.match(utterance.symbols, cancellation.start) is not None
-    return [task for task in focus[-1:] if not (is_dismissal and _follows_other_idea(meeting, task, utterance))]
+    return [task for task in focus[-1:] if not _follows_other_idea(meeting, task, utterance, cancellation.start)]
 
 
 def _is_direct_reply(task: Task, utterance: Utterance) -> bool:
@@ -47,9 +43,10 @@ def _is_direct_reply(task: Task, utterance: Utterance) -> bool:
     return is_next_turn and previous is task.mentions[-1].utterance and not _has_other_subject(task, utterance)
 
 
-def _follows_other_idea(meeting: Meeting, task: Task, utterance: Utterance) -> bool:
-    since_task = meeting.utterances[task.utterances[-1].index + 1 : utterance.index + 1]
-    return any(IDEA.search(other.symbols) for other in since_task)
+def _follows_other_idea(meeting: Meeting, task: Task, utterance: Utterance, token_index: int) -> bool:
+    between = [other.symbols for other in meeting.utterances[task.utterances[-1].index + 1 : utterance.index]]
+    own_lead = [] if task.utterances[-1] is utterance else [utterance.symbols[:token_index]]
+    return any(map(IDEA.search, [*between, *own_lead]))
 
 
 def _has_other_subject(task: Task, utterance: Utterance) -> bool:

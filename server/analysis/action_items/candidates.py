@@ -24,8 +24,13 @@ from analysis.text import TokenMatch
 
 DIRECT_OBJECT_TAGS = frozenset({"DT", "PRP", "PRP$", "CD", "NN", "NNS", "JJ", NAME})
 OBJECT_LEAD_VERBS = frozenset({"need", "want", "leave"})
-# What follows is the content of another task: "let Tom know that Ana is leaving".
-MESSAGE_LEAD = compile_pattern("(let _{1,2} know that? | (tell | remind) _{1,2} that | make sure that?) $")
+QUESTION_LEAD = compile_pattern(
+    """((check | ask _{0,2} | confirm | find out | (work | figure) out | list of) (if | what | who | when | how)
+    | whether) $"""
+)
+MESSAGE_LEAD = compile_pattern(
+    "(let _{1,2} know that? | (tell | remind) (NAME | them | the _) that? | make sure that?) $"
+)
 PASSIVE_AGENT = compile_pattern(f"<particle>? by (?P<agent> {TEAM} | {PEOPLE})")
 DEPENDENT_STEP = compile_pattern(
     """_ <particle>? <preposition>? (it | them | that | those | him | her | one)
@@ -121,11 +126,7 @@ def _skip_previous_object(utterance: Utterance, construction: Construction, matc
 def build_head(utterance: Utterance, construction: Construction, match: TokenMatch) -> Candidate | None:
     if construction.is_clause_initial and not _is_clause_initial(utterance, match.start):
         return None
-    if (
-        construction.act is SpeechAct.ASSIGNMENT
-        and construction.is_tentative
-        and MESSAGE_LEAD.search(utterance.symbols[: match.start])
-    ):
+    if _is_inside_other_task(utterance, construction, match.start):
         return None
     verb_index = find_verb_index(utterance, construction, match.end)
     if verb_index is None:
@@ -138,6 +139,19 @@ def build_head(utterance: Utterance, construction: Construction, match: TokenMat
     if construction.verb_form in {VerbForm.DELAYED_INFINITIVE, VerbForm.PERFECT_PASSIVE}:
         return replace(head, complement=tuple(range(match.end, verb_index - 1)))
     return _attach_passive_subject(head) if construction.verb_form is VerbForm.PASSIVE else head
+
+
+def _is_inside_other_task(utterance: Utterance, construction: Construction, index: int) -> bool:
+    """Match the second clause of "check whether we have to pay" and of "let Tom know that Ana is leaving"."""
+    if index == 0 or utterance.tokens[index - 1].punctuation:
+        return False
+    is_news = construction.act is SpeechAct.NEED or (
+        construction.act is SpeechAct.ASSIGNMENT and construction.is_tentative
+    )
+    end = index + (utterance.get_symbol(index) == "who")
+    return bool(
+        QUESTION_LEAD.search(utterance.symbols[:end]) or (is_news and MESSAGE_LEAD.search(utterance.symbols[:end]))
+    )
 
 
 def _is_clause_initial(utterance: Utterance, index: int) -> bool:

@@ -8,6 +8,7 @@ from analysis.action_items.task_objects import PROBLEM
 from analysis.action_items.verb_forms import is_work_verb
 from analysis.action_items.vocabulary import NAME, WORDS, compile_pattern
 
+POSSESSION = compile_pattern("have (my | our | the) _")  # "I'll have my laptop"
 RECAP = compile_pattern("<recap_marker>")
 
 
@@ -24,7 +25,7 @@ def is_confirmed(meeting: Meeting, task: Task, mention: Mention) -> bool:
     if mention.deadline and not _is_ongoing(mention):
         is_event = len(candidate.symbols) == 1 or candidate.verb in {"hold", "host", "have", "launch", "open", "close"}
         return candidate.act is not SpeechAct.PLAN or not is_event or has_deadline_preposition(mention.deadline)
-    if _is_reaction(meeting, mention):
+    if _is_reaction(meeting, mention) or POSSESSION.fullmatch(candidate.symbols):
         return False
     is_definite = not candidate.construction.is_tentative and not _awaits_acceptance(meeting, mention)
     return candidate.states_work and (is_definite or _is_addressed(meeting, mention))

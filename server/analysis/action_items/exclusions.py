@@ -24,12 +24,12 @@ GENERIC_PHRASE = compile_pattern("<generic_verb>")
 AGENT = compile_pattern("<subject_pronoun> | me | myself | mine | you | yours | all | <everyone> | ^ <team> $")
 AGENT_NOUN_PATTERN = re.compile("(er|or|ist|ian|ant|man|men)s?$")
 HABIT = compile_pattern("<habit_marker>")
-SPECULATION = compile_pattern("<speculation_marker>")
+SPECULATION = compile_pattern("<speculation_marker> (?! before | after | ahead)")
 SUPPOSITION = compile_pattern("<opener>* (suppose | supposing | imagine | pretend)")
 HEDGE = compile_pattern("<hedge> that? $")
 CONDITION = compile_pattern("(if | unless) (?! <politeness_condition>) (?P<subject> _)")
 QUOTATION = compile_pattern(
-    """(he | she | they | NAME | i | you | <someone>) _? <reporting_verb> that? (i | we)
+    """((he | she | they | NAME | i | you | <someone>) _? <reporting_verb> | told me) that? (i | we)
     | (keeps | keep | always) (saying | says | say | promising) _"""
 )
 SUBORDINATOR = compile_pattern(
@@ -135,7 +135,7 @@ def is_prediction(candidate: Candidate) -> bool:
         return False
     if not _is_agent(subject) and not _is_deliberate(candidate):
         return True
-    is_vague = len(candidate.symbols) == 1 or (candidate.verb == "have" and subject == ("they",))
+    is_vague = len(candidate.symbols) == 1 or candidate.verb == "have"
     return is_estimate or (is_vague and not candidate.utterance.deadlines and NAME not in subject)
 
 

@@ -20,7 +20,9 @@ OPENING_SHARE = 0.1
 
 FOLLOW_UP = compile_pattern("<follow_up_verb>")
 THINKING_ALOUD = compile_pattern("<thinking_marker>")
-LOOSE_TIME = compile_pattern("now | away | minute | minutes | hour | ^ (this | next) year | of this (meeting | call)")
+LOOSE_TIME = compile_pattern(
+    "now | away | minute | minutes | hour | years | ^ (this | next) year | of this (meeting | call)"
+)
 
 
 def select_long_meeting_tasks(meeting: Meeting, tasks: Sequence[Task]) -> list[Task]:
@@ -73,10 +75,12 @@ def is_self_contained(task: Task) -> bool:
 
 
 def is_description(task: Task) -> bool:
-    """Match "The client is calling it twice" and "I'm working on it right now", which assign nothing."""
+    """Match "The client is calling it twice", "We'll have a break" and "I'm working on it right now"."""
     if task.deadline and "now" in task.deadline.expression:
         return True
     construction = task.main_mention.candidate.construction
+    if construction.act is SpeechAct.PLAN and task.main_mention.candidate.verb == "have":
+        return True
     is_present_tense = construction.is_tentative and construction.verb_form in {VerbForm.GERUND, VerbForm.PRESENT}
     return is_present_tense and construction.act is not SpeechAct.REQUEST and task.status is not Status.CONFIRMED
 

@@ -79,5 +79,7 @@ def is_other_use(sentence: Sentence, index: int) -> bool:
     token = sentence.tokens[index]
     if index > 0 and sentence.words[index - 1] in WORDS["place_prefix"] and not sentence.tokens[index - 1].punctuation:
         return True
-    is_month = token.word in {"april", "may", "june", "august"} and MONTH_LEAD.search(sentence.words[:index])
+    is_month = token.word in {"april", "may", "june", "august"} and (
+        MONTH_LEAD.search(sentence.words[:index]) or sentence.words[max(0, index - 2)] == "a"
+    )
     return bool(is_month) or (token.opening_punctuation == "'" and token.tag == "UH")

@@ -6,7 +6,7 @@ from analysis.action_items.constructions.fragments import TEAM
 from analysis.action_items.due_dates import find_own_deadline
 from analysis.action_items.vocabulary import compile_pattern
 
-NON_TASK_VERB = compile_pattern("(?! <task_phrase> | go back to the <role_noun>) <non_task_verb>")
+NON_TASK_VERB = compile_pattern("(?! <task_phrase> | let _{1,2} know | go back to the <role_noun>) <non_task_verb>")
 NON_TASK_PHRASE = compile_pattern(
     """(?! take care of | sit down with) <non_task_phrase> | (tell | see what) $ | give (me | us) $
     | _ (something | anything) else | _ (everything | nothing) $

@@ -5,8 +5,14 @@ from collections import Counter
 from collections.abc import Collection, Iterator, Mapping, Sequence
 
 from analysis.action_items.names import format_name, is_homophone, is_listed_name
-from analysis.action_items.utterances import LONG_MEETING_UTTERANCE_COUNT, Utterance, get_previous_speaker, get_reply
-from analysis.action_items.vocabulary import compile_pattern
+from analysis.action_items.utterances import (
+    LONG_MEETING_UTTERANCE_COUNT,
+    Utterance,
+    get_preceding,
+    get_previous_speaker,
+    get_reply,
+)
+from analysis.action_items.vocabulary import WORDS, compile_pattern
 from analysis.action_items.vocatives import find_vocatives
 
 INTRODUCTION_WEIGHT = 10
@@ -19,6 +25,7 @@ FIRST_TURN_LENGTH = 3
 ANONYMOUS_LABEL_PATTERN = re.compile(r"speaker\W*\w{1,3}|\w{1,2}", re.IGNORECASE)
 
 INTRODUCTION = compile_pattern("(i am | my name (is | 's) | call me | you are (speaking | through) (to | with)) $")
+SELF_INTRODUCTION = compile_pattern("i am NAME")
 GREETING_INTRODUCTION = compile_pattern(
     "(^ <opener>* this is | (hi | hello | hey | morning | afternoon | evening | calling) _{0,4} (this | it) is) $"
 )
@@ -71,27 +78,38 @@ def is_acknowledgement(utterance: Utterance, vocative: range) -> bool:
 
 
 def _get_min_score(name: str, utterance_count: int) -> int:
-    """A long meeting has stray votes, so it takes one clear vote for a listed name and two for any other."""
+    """A long meeting has stray votes, so it takes two clear votes unless the word can only be a name."""
     if utterance_count < LONG_MEETING_UTTERANCE_COUNT:
         return GUESS_WEIGHT
-    return REPLY_WEIGHT if is_listed_name(name) else 2 * REPLY_WEIGHT
+    return REPLY_WEIGHT if is_listed_name(name) and name.lower() not in WORDS["ambiguous_name"] else 2 * REPLY_WEIGHT
 
 
 def _collect_votes(
     utterances: Sequence[Utterance], utterance: Utterance, first_indexes: Mapping[str | None, int]
 ) -> Iterator[Vote]:
     """`first_indexes` has the index of each speaker's first utterance."""
-    vocatives = find_vocatives(utterance)
+    is_first_turn = utterance.index - first_indexes[utterance.speaker] < FIRST_TURN_LENGTH
     for name in utterance.find_names():
-        if _is_introduction(
-            utterance, name, is_first_turn=utterance.index - first_indexes[utterance.speaker] < FIRST_TURN_LENGTH
-        ):
+        is_answer = is_first_turn and _answers_introduction(utterances, utterance, name)
+        if is_answer or _is_introduction(utterance, name, is_first_turn=is_first_turn):
             yield utterance.speaker, name, INTRODUCTION_WEIGHT
             continue
         yield utterance.speaker, name, OWN_MENTION_WEIGHT
-        if name in vocatives:
+        if name in find_vocatives(utterance):
             yield _vote_for_addressee(utterances, utterance, name, speaker_count=len(first_indexes))
     yield from _vote_for_assignee(utterances, utterance)
+
+
+def _answers_introduction(utterances: Sequence[Utterance], utterance: Utterance, name: range) -> bool:
+    """Match the reply in "I'm Shelby." "Arlen.", unless it repeats the name that it has just heard."""
+    if len(name) < len(utterance.tokens) or utterance.is_question:
+        return False
+    return any(
+        previous.speaker != utterance.speaker
+        and SELF_INTRODUCTION.search(previous.symbols)
+        and all(token.word != utterance.tokens[0].word for token in previous.tokens)
+        for previous in get_preceding(utterances, utterance, 1)
+    )
 
 
 def _is_introduction(utterance: Utterance, name: range, *, is_first_turn: bool) -> bool:
@@ -114,7 +132,7 @@ def _vote_for_addressee(
     """Name the previous speaker for "Thanks, Ana" or "Not yet, Ana", and the next for "Ana, how is it going?"."""
     reply = get_reply(utterances, utterance)
     previous_speaker = get_previous_speaker(utterances, utterance)
-    if is_acknowledgement(utterance, name) or (speaker_count == 2 and not reply):
+    if previous_speaker and (is_acknowledgement(utterance, name) or (speaker_count == 2 and not reply)):
         return previous_speaker, name, REPLY_WEIGHT
     if THIRD_PERSON.search(utterance.symbols[name.stop :]) and not _is_prompt(utterance, name):
         return None, name, 0  # "Bed ten, Mrs Adeyemi, coughing on her tea again."

@@ -22,7 +22,7 @@ PRONOUN_OBJECT = compile_pattern(
     | _ <particle>? $)"""
 )
 SECOND_OBJECT = compile_pattern(
-    """(up | out | over | back)? (a | an | the | our | some | about)
+    """(up | out | over | back)? (a | an | the | our | some | about | if | whether)
     (?! _? (call | ring | go | shout | try | nudge | look | bit) $)"""
 )
 OMITTED_OBJECT = compile_pattern("_ (you | me | us)? (a _? (look | go | call | ring | shout))? <particle>? $")

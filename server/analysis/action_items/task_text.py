@@ -17,16 +17,11 @@ from analysis.action_items.task_objects import (
     has_second_object,
     resolve_modifier,
 )
+from analysis.action_items.trimming import format_text, remove_hedges, remove_tail
 from analysis.action_items.utterances import get_previous_speaker
 from analysis.action_items.vocabulary import NAME, WORDS, compile_pattern
-from analysis.text import Token, capitalize_first, get_lemma, join_tokens, tokenize
+from analysis.text import Token, get_lemma, tokenize
 
-MIN_WORD_COUNT = 3
-MAX_WORD_COUNT = 16
-MIN_SHORTENED_WORD_COUNT = 5
-
-TAIL = compile_pattern("<tail>+ $")
-DANGLING_WORDS = compile_pattern("(for | of | with | about | from | at | as | that | what | which | how | is)+ $")
 COLLOQUIAL_SEND = compile_pattern("(shoot | flick | fire | ping | drop) (me | you | us | NAME+) (a | an | the | those)")
 PERSONAL_OBJECT = compile_pattern(
     "(call | ring | phone) you | (?! <generic_verb> | tell | ask | let | see) _ (him | her)"
@@ -72,9 +67,8 @@ def write_task_text(meeting: Meeting, candidate: Candidate) -> TaskText:
         tokens = fill_gap(tokens, gap, antecedent)
     tokens = add_topic(meeting.utterances, candidate, resolve_modifier(meeting.utterances, candidate, tokens))
     tokens = _replace_determiners(_replace_participants(meeting, candidate, tokens))
-    tokens = _remove_dangling_words(_shorten(_rewrite_causative(_remove_tail(tokens))))
-    text = _remove_unpaired_marks(join_tokens(_remove_stray_commas(tokens)).rstrip(",.;:?!-–—… "))
-    return TaskText(capitalize_first(text), is_anaphoric, is_complete and len(tokens) > 1, antecedent)
+    text = format_text(_rewrite_causative(remove_tail(tokens)))
+    return TaskText(text, is_anaphoric, is_complete and " " in text, antecedent)
 
 
 def _read_phrase(candidate: Candidate) -> list[Token]:
@@ -83,7 +77,7 @@ def _read_phrase(candidate: Candidate) -> list[Token]:
     deadlines = [deadline for deadline in utterance.deadlines if not is_part_of_task(candidate, deadline)]
     indexes = [index for index in candidate.complement if not any(index in deadline.indexes for deadline in deadlines)]
     verb = "send" if COLLOQUIAL_SEND.match(candidate.symbols) else candidate.verb
-    tokens = _remove_tail([*tokenize(verb), *copy_tokens(utterance, indexes)])
+    tokens = remove_tail([*tokenize(verb), *remove_hedges(copy_tokens(utterance, indexes))])
     handover = HANDOVER_TAIL.search(get_words(tokens)) if candidate.construction.implied_verb == "handle" else None
     return _rewrite_gerunds(candidate, tokens[: handover.start] if handover else tokens)
 
@@ -105,34 +99,6 @@ def _rewrite_gerunds(candidate: Candidate, tokens: list[Token]) -> list[Token]:
 
 def _is_gerund(token: Token) -> bool:
     return token.word.endswith("ing") and get_lemma(token.word, "VERB") != token.word
-
-
-def _remove_tail(tokens: list[Token]) -> list[Token]:
-    tail = TAIL.search(get_words(tokens[1:]))
-    return tokens[: tail.start + 1] if tail else tokens
-
-
-def _remove_dangling_words(tokens: list[Token]) -> list[Token]:
-    """Drop the end of "review the options for what", whose speaker broke off."""
-    dangling = DANGLING_WORDS.search(get_words(tokens[MIN_WORD_COUNT:]))
-    return tokens[: MIN_WORD_COUNT + dangling.start] if dangling else tokens
-
-
-def _remove_stray_commas(tokens: list[Token]) -> list[Token]:
-    """A comma outside a list was put at a pause: "redo the retention, chart"."""
-    if not {"and", "or"}.isdisjoint(get_words(tokens)):
-        return tokens
-    return [
-        token._replace(punctuation="") if token.punctuation == "," and token.tag not in {"JJ", "VBN"} else token
-        for token in tokens
-    ]
-
-
-def _remove_unpaired_marks(text: str) -> str:
-    """Drop the bracket or quotation mark of a task that starts or ends inside them."""
-    if text.count("(") != text.count(")"):
-        text = text.replace("(", "").replace(")", "")
-    return text.replace('"', "").rstrip(",.") if text.count('"') % 2 else text
 
 
 def _replace_participants(meeting: Meeting, candidate: Candidate, tokens: list[Token]) -> list[Token]:
@@ -183,15 +149,3 @@ def _rewrite_causative(tokens: list[Token]) -> list[Token]:
         return tokens if is_meeting else [*tokenize("deliver"), *tokens[1:]]
     verb = VERBS_BY_STATE.get(state.word) or get_lemma(state.word, "VERB")
     return [*tokenize(verb), *tokens[1:index], *tokens[index + 1 :]]
-
-
-def _shorten(tokens: list[Token]) -> list[Token]:
-    """Cut a long text after the last noun that fits and that a preposition or a conjunction follows."""
-    if len(tokens) <= MAX_WORD_COUNT:
-        return tokens
-    cut_indexes = (
-        index
-        for index in range(MAX_WORD_COUNT, MIN_SHORTENED_WORD_COUNT - 1, -1)
-        if tokens[index].tag in {"IN", "TO", "CC", "WDT"} and tokens[index - 1].tag in NOUN_TAGS
-    )
-    return _remove_tail(tokens[: next(cut_indexes, MAX_WORD_COUNT)])

@@ -10,7 +10,8 @@ from analysis.text import get_lemma, get_rarity, is_base_verb, is_common_word
 
 MIN_TRADE_VERB_RARITY = 0.68
 
-MOTION = "(run | nip | pop | head | go | come | pass | swing | log | hop | jump) (<particle> | by)? and"
+MOTION = """(run | nip | pop | head | go | come | pass | swing | log | hop | jump) (<particle> | by)? and
+    | go (?= <frequent_task_verb>)"""
 PADDING = compile_pattern(f"(<padding> | DATE | {MOTION})*")
 PADDING_WITH_NAME = compile_pattern(f"NAME* (<padding> | DATE | {MOTION} | be (a | an) _ and)*")
 OBJECT_START = compile_pattern("the | a | an | that | this | those | these | all | both | every | it | them | our | my")

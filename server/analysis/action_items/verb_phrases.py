@@ -20,6 +20,9 @@ VERB_FOLLOWER = compile_pattern(
 )
 ADDRESSED_COMMAND = compile_pattern("NAME (work | liaise | coordinate | sync | meet | deal) (with | on)")
 DATED_CLAUSE = compile_pattern("DATE+ (<subject_pronoun> | you | NAME)")
+CONTACT_RELATIVE = compile_pattern(
+    "that? (we | you | they) (need | want | discussed | mentioned | ordered | promised | asked for) (for | DATE | $)"
+)
 CONJUNCTION = compile_pattern("(and | then | plus) <padding>*")
 CONDITION = compile_pattern("if | when | where | which | who | (before | after | as) (<subject_pronoun> | you | it)")
 PRONOUN_CLAUSE = compile_pattern(
@@ -118,7 +121,7 @@ def _opens_embedded_clause(utterance: Utterance, verb_index: int, index: int) ->
     preceding = utterance.symbols[max(verb_index, index - 5) : index]
     if symbol in {"what", "whether", "how", "why", "saying"}:
         return preceding[-1] != DATE or not WORDS["inquiry_verb"].isdisjoint(preceding)
-    if symbol in {"who", "that", "which"} and _opens_relative_clause(utterance, index):
+    if _opens_relative_clause(utterance, index):
         return True
     if symbol in WORDS["complementizer"]:
         is_condition = symbol in {"if", "when"} and utterance.get_symbol(index + 1) in {"you", "i", "that"}
@@ -129,15 +132,21 @@ def _opens_embedded_clause(utterance: Utterance, verb_index: int, index: int) ->
 
 
 def _opens_relative_clause(utterance: Utterance, index: int) -> bool:
-    """Match "ring the customers *who* have not paid"."""
+    """Match "ring the customers *who* have not paid" and "order the parts *we* need for the boiler"."""
+    if CONTACT_RELATIVE.match(utterance.symbols, index):
+        return utterance.get_tag(index - 1) in {"NN", "NNS"}
     has_plural_verb = utterance.get_tag(index + 1) in {"VBP", "VBD"} and utterance.get_symbol(index + 1) != "was"
-    return utterance.get_tag(index - 1) == "NNS" and has_plural_verb
+    return (
+        utterance.symbols[index] in {"who", "that", "which"}
+        and utterance.get_tag(index - 1) == "NNS"
+        and has_plural_verb
+    )
 
 
 def _is_phrase_end(utterance: Utterance, verb_index: int, index: int) -> bool:
     symbols = utterance.symbols
     if CLAUSE_BREAK.match(symbols, index) or CONDITION.match(symbols, index):
-        return symbols[index - 1] != "let"
+        return symbols[index - 1] not in {"let", "root", "a"}  # "let you know", "root cause", "a thank you card"
     if symbols[index] in {"and", "or", "then", "plus"}:
         has_object = index > verb_index + 1
         is_new_task = has_object and find_coordinated_verb(utterance, index) is not None

@@ -93,5 +93,6 @@ def is_object(utterance: Utterance, index: int) -> bool:
     is_verb = (
         utterance.get_tag(index - 1) in {"VB", "VBP", "VBZ", "VBG"}
         or get_lemma(previous_symbol, "VERB") in OBJECT_VERBS
+        or (utterance.get_symbol(index - 2) == "to" and is_base_verb(previous_symbol))
     )
     return is_verb or previous_symbol in NAME_LINKS

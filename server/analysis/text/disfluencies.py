@@ -78,20 +78,19 @@ def _remove_stutters(tokens: Sequence[Token]) -> list[Token]:
 
 
 def _is_word_fragment(token: Token, next_token: Token) -> bool:
-    if token.text in WORD_CLASSES["word_onset"] and not token.punctuation and not token.is_clitic:
-        return next_token.tag != "CD" and len(next_token.word) > 1
-    if _is_mispronounced_start(token, next_token):
-        return True
-    if token.punctuation or len(token.word) > MAX_STUTTER_LENGTH or not next_token.word.startswith(token.word):
+    if token.punctuation or token.is_clitic or not token.text.islower():
         return False
-    is_letter = len(token.word) == 1 and token.word not in {"a", "i"}
-    return token.text.islower() and (is_letter or not is_common_word(token.word))
+    if token.word in WORD_CLASSES["word_onset"]:
+        return next_token.tag != "CD"
+    if len(token.word) > MAX_STUTTER_LENGTH or not next_token.word.startswith(token.word):
+        return _is_mispronounced_start(token, next_token)
+    return (len(token.word) == 1 and token.word not in {"a", "i"}) or not is_common_word(token.word)
 
 
 def _is_mispronounced_start(token: Token, next_token: Token) -> bool:
     """Match the first word of "protu product"."""
     has_same_start = token.word[:MIN_SHARED_PREFIX_LENGTH] == next_token.word[:MIN_SHARED_PREFIX_LENGTH]
-    return has_same_start and token.text.islower() and not token.punctuation and get_zipf_frequency(token.word) == 0
+    return has_same_start and get_zipf_frequency(token.word) == 0
 
 
 def _remove_repeats(tokens: Sequence[Token]) -> list[Token]:

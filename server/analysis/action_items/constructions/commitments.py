@@ -70,7 +70,7 @@ def define_reported_promise() -> Construction:
 def define_offer() -> Construction:
     """Example: "I can print the flyers tomorrow"."""
     pattern = """(?P<subject> i) (can | could | should | ought to | (am | would be) (happy | glad) to | would like to
-        | want to | (may | might) as well) | ^ <opener>* happy to | let me
+        | want to | (may | might) as well) | ^ <opener>* happy to | let me (?! know)
         | i (was thinking | thought | figured) i would | why do not i | how about i"""
     return Construction(SpeechAct.OFFER, compile_pattern(pattern), is_tentative=True)
 

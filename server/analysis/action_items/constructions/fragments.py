@@ -7,8 +7,9 @@ TEAM = f"""((the | our | my | their | your | NAME 's) {MODIFIER}{{0,2}}
     (<group_noun> | <role_noun>) | (night | day | morning | evening) <group_noun> | <team> <group_noun>?)"""
 DESCRIBED_PARTY = f"""((the | our) ((?! NAME) {MODIFIER}){{1,3}}
     | ^ (?! <opener> | <everyone> | who | what | there) {MODIFIER})"""
+TEAM_PAIR = f"((^ | (?= the _{{0,2}} <role_noun> and)) {TEAM} and {TEAM})"
 AFFILIATION = f"((from | in | at) the? {MODIFIER}{{1,2}}?)"
-THIRD_PARTY = f"(?P<subject> {TEAM} (and {TEAM})? | {PEOPLE} | <everyone> | he | she) {AFFILIATION}??"
+THIRD_PARTY = f"(?P<subject> {TEAM_PAIR} | {TEAM} | {PEOPLE} | <everyone> | he | she) {AFFILIATION}??"
 BE = "(am | is | are | 's)"
 FUTURE = f"""(will | shall | {BE} <padding>* ((going | heading) <particle>? | planning | aiming | fixing | down) to
     | (plan | intend | intends | aim | aims | undertake | undertakes) to)"""

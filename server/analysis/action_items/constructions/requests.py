@@ -81,7 +81,7 @@ def define_stated_future() -> Construction:
     """Example: "Murugan, you send the samples by Wednesday"."""
     pattern = f"""(?P<subject> you (two | both | and NAME+)? | the two of you)
         ({FUTURE} | should | can | might want to | are to | get to | (want | okay | good | happy | able) to)?
-        (?! <padding>* (have | get | go | look | sound))"""
+        (?! <padding>* (have | get | go | know | look | sound))"""
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern), is_tentative=True, is_clause_initial=True)
 
 
@@ -122,7 +122,7 @@ def define_open_question() -> Construction:
 
 def define_imperative() -> Construction:
     """Example: "Email the contract today"."""
-    pattern = "((?! look (at | for | into | over | through)) <opener>)* (?P<subject> <everyone>)?"
+    pattern = "((?! look (at | for | into | over | through | up)) <opener>)* (?P<subject> <everyone>)?"
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern), is_tentative=True)
 
 

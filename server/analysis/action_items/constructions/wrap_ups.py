@@ -1,10 +1,10 @@
 """Clipped constructions that state a task only in a passage where work is being handed out."""
 
-from analysis.action_items.constructions.fragments import PEOPLE, TEAM
+from analysis.action_items.constructions.fragments import PEOPLE, TEAM, TEAM_PAIR
 from analysis.action_items.constructions.types import Construction, SpeechAct, VerbForm
 from analysis.action_items.vocabulary import compile_pattern
 
-SUBJECT = f"(?P<subject> {TEAM} (and {TEAM})? | {PEOPLE} | you two? | i)"
+SUBJECT = f"(?P<subject> {TEAM_PAIR} | {TEAM} | {PEOPLE} | you two? | i)"
 AUXILIARIES = "(<finite_auxiliary> | <padding> | going | supposed | get | be | to | together)*"
 
 
@@ -16,7 +16,7 @@ def define_clipped_assignment() -> Construction:
 
 def define_clipped_activity() -> Construction:
     """Example: "Marketing gonna be thinking about the trends"."""
-    pattern = f"{SUBJECT} {AUXILIARIES} (be | is | are) <padding>* | be | keep"
+    pattern = f"{SUBJECT} {AUXILIARIES} (be | is | are) <padding>* | be | keep | ^ and"
     return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern), VerbForm.GERUND, is_tentative=True)
 
 

@@ -75,3 +75,8 @@ def test_promise_to_inform_named_person_is_task():
 
 def test_plural_subject_of_passive_becomes_object():
     assert extract_texts("The gutters need clearing.") == ["Clear the gutters"]
+
+
+@pytest.mark.parametrize("task", ["Check whether we have to pay VAT", "Find out who's going to sign the lease"])
+def test_construction_inside_embedded_question_starts_no_task(task):
+    assert extract_texts(f"I'll {task[0].lower()}{task[1:]}.") == [task]

@@ -88,3 +88,11 @@ def test_reworded_task_is_same_task(text):
 @pytest.mark.parametrize("text", ["Send the tax report", "Send the sales report to Tom", "Review the sales report"])
 def test_other_object_recipient_or_verb_is_other_task(text):
     assert find_same_task(text, ["Send the sales report to Ana"]) is None
+
+
+def test_dismissal_of_later_idea_keeps_task():
+    assert extract_texts("I'll book a survey.", "Should I be bleaching it?", "No, leave it.") == ["Book a survey"]
+
+
+def test_request_for_information_with_deadline_is_task():
+    assert extract_fields("Can you let me know the headcount by Friday?", "Sure.")[0][1:] == ("Speaker 2", FRIDAY)
