@@ -36,7 +36,7 @@ def find_phrase_end(utterance: Utterance, verb_index: int, limit: int) -> int:
     limit = min(limit, verb_index + MAX_PHRASE_LENGTH)
     allows_clause = False
     for index in range(verb_index + 1, limit):
-        if utterance.symbols[index] == DATE:
+        if utterance.symbols[index] == DATE or utterance.symbols[index - 1 : index + 1] == ("let", "you"):
             continue
         if _opens_embedded_clause(utterance, verb_index, index):
             allows_clause = True
@@ -146,7 +146,7 @@ def _opens_relative_clause(utterance: Utterance, index: int) -> bool:
 def _is_phrase_end(utterance: Utterance, verb_index: int, index: int) -> bool:
     symbols = utterance.symbols
     if CLAUSE_BREAK.match(symbols, index) or CONDITION.match(symbols, index):
-        return symbols[index - 1] not in {"let", "root", "a"}  # "let you know", "root cause", "a thank you card"
+        return symbols[index - 1] not in {"root", "a"}  # "root cause", "a thank you card"
     if symbols[index] in {"and", "or", "then", "plus"}:
         has_object = index > verb_index + 1
         is_new_task = has_object and find_coordinated_verb(utterance, index) is not None
