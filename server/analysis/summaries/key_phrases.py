@@ -47,6 +47,8 @@ def rank_key_phrases(
 ) -> list[KeyPhrase]:
     """Return phrases that share no word, best first. One that is in a line of the brief gains that line's weight."""
     groups = group_mentions(transcript, [line for _, line in weighted_lines], person_names)
+    if transcript.is_long:
+        groups = [group for group in groups if len(group) >= MIN_MENTION_COUNT]
     candidates = [_build_key_phrase(group, weighted_lines, transcript) for group in groups]
     selected: list[KeyPhrase] = []
     for candidate in sorted(

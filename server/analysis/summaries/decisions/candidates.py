@@ -15,7 +15,7 @@ from analysis.summaries.statements.references import is_self_contained
 from analysis.summaries.statements.trimming import list_prefixes
 from analysis.summaries.supersession import list_value_kinds
 from analysis.summaries.transcript import Transcript
-from analysis.summaries.vocabulary import WORD_CLASSES, compile_pattern, contains_phrase
+from analysis.summaries.vocabulary import TIME_WORDS, WORD_CLASSES, compile_pattern, contains_phrase
 
 # What follows one of these is not asserted.
 UNASSERTING_WORDS = WORD_CLASSES["conditional"] | WORD_CLASSES["negation"] | WORD_CLASSES["hedge"] | {"before", "until"}
@@ -94,8 +94,9 @@ def _list_wordings(body: Phrase) -> Iterator[Wording]:
             return
         if body.words[index] in {"we", "let"} and body.shape[index - 1] not in "MA":
             wording = find_wording(body[index:])
-            is_refusal = wording.phrase.words[:2] == ("do", "not")
-            if wording.commitment == Commitment.EXPLICIT or is_refusal or body.shape[index - 1] not in "NH":
+            is_firm = wording.commitment == Commitment.EXPLICIT or wording.phrase.words[:2] == ("do", "not")
+            is_relative_clause = body.shape[index - 1] in "NH" and body.words[index - 1] not in TIME_WORDS
+            if is_firm or not is_relative_clause:
                 yield wording
         if body.words[index - 1] == "that" and LEAD_IN.search(body.words[max(index - 3, 0) : index]):
             yield find_wording(body[index:])

@@ -76,7 +76,8 @@ def _score_verb(wording: Wording, clause: Clause, transcript: Transcript) -> int
     if (was_light_verb and wording.construction in PLAN_CONSTRUCTIONS) or (
         verb == "take" and re.fullmatch("VDJ?N+", wording.phrase.shape)
     ):
-        return 2 if _find_earlier_mentions(wording, clause, transcript) or has_figure(wording.phrase) else -1
+        is_conclusion = "instead" in clause.spoken.words or has_figure(wording.phrase)
+        return 2 if is_conclusion or _find_earlier_mentions(wording, clause, transcript) else -1
     if CHOICE_VERB.match(wording.phrase.words):
         return 2
     if verb in WORD_CLASSES["policy_verb"]:
@@ -95,7 +96,7 @@ def _picks_option(wording: Wording, clause: Clause, transcript: Transcript) -> b
         return any(contains_phrase(other.spoken.words, "vote") or "vote" in other.body.stems for other in preceding)
     questions = [other for other in preceding[-DIRECT_ANSWER_DISTANCE - 1 :] if _is_choice_question(other)]
     if clause.body.words[-1] == "only":
-        return bool(questions) or _is_ratified(clause, transcript)
+        return bool(questions) or clause.spoken.words[-1] == "then" or _is_ratified(clause, transcript)
     sources = _find_earlier_mentions(wording, clause, transcript)
     is_concluded = clause.spoken.words[-1] in {"then", "so"} or contains_phrase(clause.spoken.words, "ratification")
     return any(is_concluded or (other in questions and "or" in other.body.words) for other in sources)

@@ -78,7 +78,7 @@ def _split_sentence(sentence: Phrase) -> Iterator[Phrase]:
     start = 0
     for index in range(1, len(sentence)):
         previous, token = sentence.tokens[index - 1 : index + 1]
-        is_pause = bool(previous.punctuation) or previous.segment_index != token.segment_index
+        is_pause = bool(previous.punctuation.strip("'’")) or previous.segment_index != token.segment_index
         is_boundary = (is_pause or token.word in CLAUSE_LINKS) and _is_clause_boundary(
             sentence[start:index], sentence[index : index + LOOKAHEAD_LENGTH]
         )

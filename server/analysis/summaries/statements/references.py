@@ -8,6 +8,9 @@ from analysis.text import inflect_verb, is_common_word
 
 DEMONSTRATIVES = frozenset({"this", "these", "those"})
 UNCERTAIN_WORDS = WORD_CLASSES["hedge"] | WORD_CLASSES["vague_word"]
+REFERRING_WORDS = DEMONSTRATIVES.union(
+    {"that", "one", "ones", "same"}, *(WORD_CLASSES[name] for name in ("anaphor", "deictic", "first_person"))
+)
 CLAUSE_INTRODUCERS = WORD_CLASSES["reporting_verb"] | {"until", "till"}
 THIRD_PERSON_FORMS = {"am": "is", "have": "has", "do": "does"}
 
@@ -19,7 +22,7 @@ def is_self_contained(phrase: Phrase) -> bool:
 
 def has_dangling_reference(phrase: Phrase) -> bool:
     """Tell whether a reader would have to ask "who?" or "which one?"."""
-    return any(_is_dangling(phrase, index) for index in range(len(phrase)))
+    return any(word in REFERRING_WORDS and _is_dangling(phrase, index) for index, word in enumerate(phrase.words))
 
 
 def replace_first_person(phrase: Phrase, name: str | None) -> Phrase:
@@ -68,9 +71,7 @@ def _is_dangling(phrase: Phrase, index: int) -> bool:
         return re.match(r"XR*[AM]", phrase.shape[index:]) is None
     if word in {"itself", "themselves"} and phrase.shape[index - 1 : index] == "N":
         return False
-    if word in WORD_CLASSES["anaphor"]:
-        return not _has_antecedent(phrase[:index], word)
-    return word in WORD_CLASSES["deictic"] or word in WORD_CLASSES["first_person"]
+    return not (word in WORD_CLASSES["anaphor"] and _has_antecedent(phrase[:index], word))
 
 
 def _is_clause_link(phrase: Phrase, index: int) -> bool:

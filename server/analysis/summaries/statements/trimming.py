@@ -61,7 +61,7 @@ def _starts_afterthought(phrase: Phrase, index: int) -> bool:
     if set(phrase.shape[index - 1 : index + 1]) <= {"N", "J"} and not token.text.istitle() and token.word != "same":
         # The first item of "volume, channel and power" is not the whole list.
         return False
-    if AFTERTHOUGHT.match(phrase.words[index : index + MAX_CLOSING_LENGTH]) and phrase.shape[index - 1] in "NJCEGR":
+    if phrase.shape[index - 1] in "NJCEGR" and phrase.shape[index] in "IKP" and AFTERTHOUGHT.match(phrase.words, index):
         return True
     if previous.punctuation or (
         token.word in {"which", "because", "cause", "so", "but"} and phrase.shape[index] != "N"
@@ -73,6 +73,8 @@ def _starts_afterthought(phrase: Phrase, index: int) -> bool:
 
 
 def remove_final_punctuation(phrase: Phrase) -> Phrase:
+    if not phrase.tokens[-1].punctuation:
+        return phrase
     return Phrase((*phrase.tokens[:-1], phrase.tokens[-1]._replace(punctuation="")), phrase.shape)
 
 
