@@ -23,6 +23,8 @@ AMBIGUOUS_ABBREVIATION_PATTERN = re.compile(
     rf"\b(?:{_MONTHS}|inc|ltd|co|corp|nos?|art|sec|fig|ref|tel|ext|apt|est|rs|pp?|[a-z]\.[a-z])$", re.IGNORECASE
 )
 LETTERED_PART_PATTERN = re.compile(r"(?:Exhibit|Schedule|Appendix|Annex|Part|Plan|Unit|Building|Option|Block) [A-Z]$")
+# A surname follows an initial, so the full stop in "Clinic C. The nurse" ends a sentence.
+LETTER_BEFORE_OPENER_PATTERN = re.compile(r" [A-Z]\. +(?:An?|The|This|It|If|We|You|Your|Please|There|All|Any) ")
 LOOKBEHIND_LENGTH = 12
 
 
@@ -53,5 +55,6 @@ def _is_sentence_end(text: str, match: re.Match[str]) -> bool:
     if next_character.islower():
         return False
     if INNER_ABBREVIATION_PATTERN.search(text, *window):
-        return bool(LETTERED_PART_PATTERN.search(text, *window))
+        has_opener = LETTER_BEFORE_OPENER_PATTERN.match(text, max(0, match.start() - 2))
+        return bool(has_opener or LETTERED_PART_PATTERN.search(text, *window))
     return next_character.isupper() or not AMBIGUOUS_ABBREVIATION_PATTERN.search(text, *window)

@@ -57,7 +57,14 @@ def train_answer_models(sources: Iterable[LabelledSource]) -> Models:
         name: fit_ranking_model(list(build_ranking_examples(sources, name)), feature_names)
         for name, feature_names in RANKING_FEATURE_NAMES.items()
     }
-    feature_rows, labels = zip(*(row for source in sources for row in build_support_rows(source, models)), strict=True)
+    # A file whose rows share one domain has no unrelated questions of its own.
+    pooled_questions = sorted({question for source in sources for question in source.unrelated_questions})
+    rows = (
+        row
+        for source in sources
+        for row in build_support_rows(source, source.unrelated_questions or pooled_questions, models)
+    )
+    feature_rows, labels = zip(*rows, strict=True)
     return models | {ModelName.SUPPORT: fit_linear_model(feature_rows, labels, regularization=SUPPORT_REGULARIZATION)}
 
 
@@ -104,12 +111,14 @@ def mark_right_sentences(sentences: Sequence[SourceSentence], label: Label) -> l
     return [has_answer[index] and sentence.segment_index in segment_indexes for index, sentence in enumerate(sentences)]
 
 
-def build_support_rows(source: LabelledSource, ranking_models: Models) -> Iterator[tuple[dict[str, float], bool]]:
+def build_support_rows(
+    source: LabelledSource, unrelated_questions: Sequence[str], ranking_models: Models
+) -> Iterator[tuple[dict[str, float], bool]]:
     """The source's own unanswerable questions are left out: SQuAD's differ from answerable ones by one word."""
     generator = random.Random(len(source.content.index.sentences))
-    sample_size = min(UNRELATED_QUESTIONS_PER_SOURCE, len(source.unrelated_questions))
+    sample_size = min(UNRELATED_QUESTIONS_PER_SOURCE, len(unrelated_questions))
     own_questions = [label["question"] for label in source.labels if label["is_answerable"]]
-    for question in [*own_questions, *generator.sample(source.unrelated_questions, sample_size)]:
+    for question in [*own_questions, *generator.sample(unrelated_questions, sample_size)]:
         search = build_search(question, source.content)
         if search and (candidates := rank_sentences(search, ranking_models)):
             yield build_support_features(search, candidates[0].sentence_index), question in own_questions

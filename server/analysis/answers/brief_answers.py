@@ -5,10 +5,10 @@ from collections.abc import Collection, Sequence
 from dataclasses import replace
 
 from analysis.answers.content import Content
-from analysis.answers.facts import FactType, find_fact_type
+from analysis.answers.facts import EXPLICIT_STRENGTH, FactType, find_fact_type
 from analysis.answers.matching import has_topic
 from analysis.answers.questions import Question, list_name_words, parse_question
-from analysis.answers.terms import build_alternation, split_words
+from analysis.answers.terms import WORDS, build_alternation, split_words
 from analysis.dates import format_date
 from analysis.types import ActionItem, Answer, BriefLine
 
@@ -49,6 +49,17 @@ def answer_from_brief(text: str, content: Content) -> Answer | None:
         lines = []
     lines = lines or find_fact_lines(parse_question(text, people), content)
     return join_lines(lines, is_list=len(lines) > 1 and subject != "summary") if lines else None
+
+
+def answer_from_amounts(text: str, content: Content) -> Answer | None:
+    """Answer "What will it cost?", which has no topic, with a document's totals, or else with all its amounts."""
+    question = parse_question(text)
+    if question.fact_type != FactType.PRICE or any(term.word not in WORDS["general_amount"] for term in question.terms):
+        return None
+    lines = map(describe_line, content.brief.key_numbers)
+    amounts = [line for line in lines if question.measure_fact_strength(line.text) == EXPLICIT_STRENGTH]
+    amounts = [line for line in amounts if WORDS["general_amount"].intersection(split_words(line.text))] or amounts
+    return join_lines(amounts, is_list=len(amounts) > 1) if amounts else None
 
 
 def extract_exact_names(text: str, names: Collection[str]) -> tuple[set[str], str]:

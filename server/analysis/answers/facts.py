@@ -23,6 +23,8 @@ class FactType(StrEnum):
     DATE = auto()
     PERSON = auto()
     LOCATION = auto()
+    COLOR = auto()
+    NAME = auto()
 
 
 NUMBER_PART = rf"(?:\b\d{{1,12}}(?:[.,]\d{{1,6}}){{0,4}}|{build_alternation('number')})"
@@ -50,6 +52,7 @@ DATE = "|".join(
         build_alternation("day"),
     ]
 )
+WAITING_PERIOD = rf"\b(?:not|avoid|wait)(?: \w+){{0,5}} for (?:at least )?{DURATION}"
 PERCENTAGE = r"%|\bper ?cent|\b(?:half|thirds?|quarters?|fifths?)\b"
 MONEY = rf"[$£€¥₹]|{build_alternation('currency')}|{build_alternation('no_charge')}(?! (?:of|from|to)\b(?! charge))"
 # A price without a currency: "4,200", "40k" or "forty thousand", but not "4" or "two".
@@ -72,13 +75,14 @@ EXPLICIT_PATTERNS = {
     FactType.TIME: CLOCK_TIME,
     FactType.DATE: rf"{DATE}|\b(?:in|within|after) (?:about )?{DURATION}|{DURATION} (?:ago|later|after|before|from)",
     FactType.LOCATION: rf"{PLACE_PREPOSITION} (?:the |our |\d+ )?(?-i:[A-Z])|{build_alternation('place')}",
+    FactType.COLOR: build_alternation("color"),
 }
 LOOSE_PATTERNS = {
     FactType.DURATION: rf"\b(?:until|till|through|since|to|and|ends? on) (?:the )?(?:{DATE})",
     FactType.PRICE: rf"{PERCENTAGE}|{BARE_AMOUNT}|{DURATION}['’]s? (?:rent|salary|pay|fee)",
     FactType.QUANTITY: build_alternation("quantity"),
     FactType.TIME: rf"{SPOKEN_TIME}|\b(?:morning|afternoon|evening|night)\b",
-    FactType.DATE: rf"{SPOKEN_TIME}{PHRASE_END}|{build_alternation('time_clause')}",
+    FactType.DATE: rf"{SPOKEN_TIME}{PHRASE_END}|{build_alternation('time_clause')}|{WAITING_PERIOD}",
     FactType.LOCATION: PLACE_PREPOSITION,
 }
 EXPLICIT_STRENGTH = 1.0
@@ -114,6 +118,8 @@ def measure_fact_strength(text: str, fact_type: FactType, *, question_terms: Col
     """Return EXPLICIT_STRENGTH, LOOSE_STRENGTH, or 0 when `text` states no fact of that type."""
     if fact_type == FactType.PERSON:
         return measure_person_strength(text, question_terms)
+    if fact_type == FactType.NAME:
+        return EXPLICIT_STRENGTH if has_new_name(text, question_terms) else 0
     if fact_type in (FactType.PRICE, FactType.QUANTITY):
         text = TIME_EXPRESSION_PATTERN.sub("date", REFERENCE_NUMBER_PATTERN.sub("", text))
     for strength, patterns in ((EXPLICIT_STRENGTH, EXPLICIT_PATTERNS), (LOOSE_STRENGTH, LOOSE_PATTERNS)):
@@ -124,12 +130,16 @@ def measure_fact_strength(text: str, fact_type: FactType, *, question_terms: Col
 
 def measure_person_strength(text: str, question_terms: Collection[str]) -> float:
     """Match a name, a speaker's "I" or a role that the question does not itself contain."""
-    names = " ".join(match[0] for match in NAME_PATTERN.finditer(text) if is_name(match))
     words = split_words(text)
-    if set(extract_terms(names)).difference(question_terms) or not WORDS["first_person"].isdisjoint(words):
+    if has_new_name(text, question_terms) or not WORDS["first_person"].isdisjoint(words):
         return EXPLICIT_STRENGTH
     roles = [word for word in words if get_lemma(word, "NOUN") in WORDS["role"] or word.endswith(("ists", "ians"))]
     return LOOSE_STRENGTH if set(map(get_term, roles)).difference(question_terms) else 0
+
+
+def has_new_name(text: str, question_terms: Collection[str]) -> bool:
+    names = " ".join(match[0] for match in NAME_PATTERN.finditer(text) if is_name(match))
+    return bool(set(extract_terms(names)).difference(question_terms))
 
 
 def is_name(match: re.Match[str]) -> bool:

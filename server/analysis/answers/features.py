@@ -8,6 +8,7 @@ from analysis.answers.search import NEARBY_DISTANCE, Array, Search
 
 AGENDA_ITEM_DISTANCE = 400
 COUNT_SATURATION = 1.5
+HEADING_STRENGTH = 0.9
 LENGTH_SCALE = 3
 OPENING_TERM_COUNT = 3
 
@@ -15,7 +16,7 @@ OPENING_TERM_COUNT = 3
 def build_ranking_features(search: Search) -> dict[str, Array]:
     index, weights = search.index, search.term_weights
     is_heading = np.array([[sentence.is_heading] for sentence in index.sentences])
-    heading_matches = (search.sentence_matches * is_heading)[index.heading_indexes]
+    heading_matches = (search.sentence_matches * is_heading)[index.heading_indexes] * HEADING_STRENGTH
     return {
         "sentence_coverage": np.maximum(search.sentence_matches, heading_matches) @ weights,
         "context_coverage": search.context_matches @ weights,

@@ -11,6 +11,7 @@ from analysis.text import STOP_WORDS, stem_word
 FRAME_PATTERN = re.compile(build_alternation("frame"))
 DISCUSSION_TERMS = frozenset(map(get_term, WORDS["discussion"]))
 NON_NAME_WORDS = STOP_WORDS | WORDS["non_name"]
+EXPLANATION_OPENERS = WORDS["non_wh_opener"] | {"why", "how"}
 PARENTHESIS_PATTERN = re.compile(r"\([^()]*\)+")
 COURTESY_PATTERN = re.compile(build_alternation("courtesy"), re.IGNORECASE)
 GET_BACK_PATTERN = re.compile(r"\b(?:get|give) ((?:\w+ ){1,3})(?<!money )back\b")
@@ -36,6 +37,8 @@ class Question:
     fact_type: FactType | None
     # Whether it asks what was said about a topic, and not for one statement.
     is_about_discussion: bool
+    # Whether it asks why or how, or for a yes or no. In speech, the answer often follows the topic's sentence.
+    asks_for_explanation: bool
 
     def measure_fact_strength(self, text: str) -> float:
         if self.fact_type is None:
@@ -51,7 +54,13 @@ def parse_question(text: str, speakers: Collection[str] = ()) -> Question:
     fact_type = find_fact_type(text)
     is_about_discussion = fact_type is None and not DISCUSSION_TERMS.isdisjoint(map(get_term, words))
     names = split_words(" ".join(NAME_PATTERN.findall(text)))
-    return Question(build_terms(words, fact_type, names), named_speakers, fact_type, is_about_discussion)
+    return Question(
+        terms=build_terms(words, fact_type, names),
+        speakers=named_speakers,
+        fact_type=fact_type,
+        is_about_discussion=is_about_discussion,
+        asks_for_explanation=fact_type is None and not EXPLANATION_OPENERS.isdisjoint(words[:1]),
+    )
 
 
 def build_terms(words: list[str], fact_type: FactType | None, names: Collection[str]) -> tuple[QuestionTerm, ...]:

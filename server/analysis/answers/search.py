@@ -17,6 +17,7 @@ BACKGROUND_WEIGHT = 0.5
 TITLE_STRENGTH = 0.9
 # Distances are counted in terms, of which speech has about 50 a minute.
 NEARBY_DISTANCE = 40
+WINDOW_LENGTH = 2 * NEARBY_DISTANCE
 
 
 class Search:
@@ -71,8 +72,14 @@ class Search:
         inverse_frequencies = np.log(1 + len(self.index.sentences) / np.maximum(sentence_counts, 1))
         is_secondary = np.array([term.is_background for term in self.question.terms]) | ~self.is_required
         weights = inverse_frequencies * np.sqrt(self.rarities) * np.where(is_secondary, BACKGROUND_WEIGHT, 1)
-        weights *= sentence_counts > 0
+        weights *= self.measure_concentrations() * (sentence_counts > 0)
         return weights / (weights.sum() or 1)
+
+    def measure_concentrations(self) -> Array:
+        """Return BM25's inverse frequency over windows. It is near 0 for the subject of a whole meeting."""
+        window_indexes = np.cumsum(self.index.term_counts) // WINDOW_LENGTH
+        window_counts = np.array([len(set(window_indexes[column > 0])) for column in self.sentence_matches.T])
+        return np.log((window_indexes[-1] + 2) / (window_counts + 0.5))
 
     def sum_within(self, values: Array, *, before: int, after: int) -> Array:
         """Add up the rows of `values` from `before` terms before each sentence to `after` terms after it."""

@@ -1,6 +1,7 @@
 """The source text as sentences, with the sentences in which each term occurs."""
 
 import re
+import textwrap
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -8,12 +9,16 @@ from itertools import groupby
 
 import numpy as np
 
-from analysis.answers.terms import WORDS, extract_terms, split_words
+from analysis.answers.terms import WORDS, build_alternation, extract_terms, split_words
 from analysis.types import Segment
 
 SENTENCE_GAP_PATTERN = re.compile(r"(?:(?<=[.?!])|(?<=[.?!][\"”)]))\s+(?![a-z])")
 INITIALS_PATTERN = re.compile(r"\(?(?:[A-Z]\.)+|(?:[a-z]\.){2,}")
 LIST_NUMBER_PATTERN = re.compile(r"[\d.]+")
+ANNOUNCEMENT_PATTERN = re.compile(build_alternation("announcement"), re.IGNORECASE)
+# Unpunctuated text is split at this length, which bounds the length and the cost of a quote.
+MAX_SENTENCE_LENGTH = 1000
+MAX_ANNOUNCEMENT_TERM_COUNT = 6
 MAX_LABEL_WORD_COUNT = 4
 MAX_TITLE_TERM_COUNT = 8
 MAX_FRAGMENT_TERM_COUNT = 3
@@ -70,7 +75,7 @@ def is_title(sentence: SourceSentence) -> bool:
 
 
 def is_label(text: str, *, is_alone: bool) -> bool:
-    words = [word for word in text.rstrip(".:").split() if word not in ("and", "of", "&")]
+    words = [word for word in text.rstrip(".:,").split() if word not in ("and", "of", "&")]
     words = words[1:] if words and LIST_NUMBER_PATTERN.fullmatch(words[0]) else words
     if len(words) > MAX_LABEL_WORD_COUNT or not all(word.isalpha() for word in words):
         return False
@@ -80,8 +85,10 @@ def is_label(text: str, *, is_alone: bool) -> bool:
 def split_sentences(text: str) -> list[str]:
     sentences: list[str] = []
     for part in SENTENCE_GAP_PATTERN.split(text.strip()):
-        if sentences and is_unfinished(sentences[-1]):
+        if sentences and len(sentences[-1]) + len(part) < MAX_SENTENCE_LENGTH and is_unfinished(sentences[-1]):
             sentences[-1] += f" {part}"
+        elif len(part) > MAX_SENTENCE_LENGTH:
+            sentences += textwrap.wrap(part, MAX_SENTENCE_LENGTH)
         elif part:
             sentences.append(part)
     return sentences
@@ -108,12 +115,20 @@ def find_antecedents(sentences: Sequence[SourceSentence]) -> list[int]:
 
 def is_continuation(sentence: SourceSentence, previous: SourceSentence) -> bool:
     """Match a reply, a spoken fragment ("Four hundred pounds.") and a sentence such as "It costs $40."."""
-    if previous.is_question or (sentence.speaker and len(sentence.terms) <= MAX_FRAGMENT_TERM_COUNT):
-        return previous.is_question or not WORDS["new_subject"] & set(split_words(sentence.text)[:1])
+    if previous.is_question or is_announcement(previous):
+        return True
+    if sentence.speaker and len(sentence.terms) <= MAX_FRAGMENT_TERM_COUNT:
+        return not WORDS["new_subject"] & set(split_words(sentence.text)[:1])
     if not sentence.speaker and sentence.segment_index != previous.segment_index:
         return False
     opening = " ".join(sentence.text.split(maxsplit=MAX_ANAPHOR_INDEX)[:MAX_ANAPHOR_INDEX])
     return not WORDS["anaphor"].isdisjoint(split_words(opening))
+
+
+def is_announcement(sentence: SourceSentence) -> bool:
+    """Example: "Item two, the ash trees."."""
+    is_short = len(sentence.terms) <= MAX_ANNOUNCEMENT_TERM_COUNT
+    return bool(sentence.speaker and is_short and ANNOUNCEMENT_PATTERN.match(sentence.text))
 
 
 def find_headings(sentences: Sequence[SourceSentence]) -> list[int]:

@@ -9,7 +9,7 @@ from analysis.answers.models import ModelName, Models
 from analysis.answers.questions import parse_question
 from analysis.answers.ranking import Candidate, rank_sentences, select_ranking_model
 from analysis.answers.search import Search
-from analysis.answers.sentence_index import SourceSentence
+from analysis.answers.sentence_index import SourceSentence, is_announcement
 from analysis.answers.support import is_supported
 from analysis.answers.terms import build_alternation, split_words
 from analysis.text import capitalize_first, join_tokens, remove_disfluencies, tokenize
@@ -73,12 +73,22 @@ def select_direct_sentences(search: Search, candidates: Sequence[Candidate]) -> 
         is_next = 0 < candidate.sentence_index - best_index <= MAX_CORRECTION_DISTANCE
         if is_next and CORRECTION_PATTERN.search(" ".join(split_words(sentences[candidate.sentence_index].text))):
             return [candidate.sentence_index, best_index]
+    if search.index.is_meeting and search.question.asks_for_explanation:
+        return [best_index, *list_following_sentences(sentences, best_index)]
     antecedent_index = int(search.index.antecedent_indexes[best_index])
     lacks_term = any(search.sentence_matches[antecedent_index] > search.sentence_matches[best_index])
     is_dependent = not sentences[best_index].speaker and antecedent_index != best_index
     if lacks_term or is_dependent:
         return [best_index, antecedent_index]
     return list_close_sentences(candidates, QUOTE_SCORE_MARGIN)[: 1 if search.question.fact_type else MAX_QUOTE_COUNT]
+
+
+def list_following_sentences(sentences: Sequence[SourceSentence], index: int) -> list[int]:
+    """Return the next sentence unless it opens another topic, and the reply too if it is a question."""
+    indexes = list(range(len(sentences))[index + 1 : index + 3])
+    if not indexes or is_announcement(sentences[indexes[0]]):
+        return []
+    return indexes if sentences[indexes[0]].is_question else indexes[:1]
 
 
 def list_close_sentences(candidates: Sequence[Candidate], margin: float) -> list[int]:

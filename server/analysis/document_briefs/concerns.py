@@ -28,6 +28,7 @@ HEADING_PATTERNS = {
     for kind, phrases in load_word_classes(DATA_DIRECTORY / "concern_headings.txt").items()
 }
 SCORES_BY_KIND = {"renewal": 5, "penalty": 4, "overrun": 4, "risk": 3, "termination": 3, "liability": 3, "exclusion": 3}
+STRAIGHT_QUOTES = str.maketrans("’“”", '\'""')
 DEFAULT_SCORE = 2
 REPEATED_KIND_PENALTY = 1.5
 MAX_CONCERN_COUNT = 6
@@ -42,6 +43,8 @@ DENIAL = compile_pattern(
     "_{0,3} ((is | are | was | were | be | been) <adverb>? <dismissed> | (not | never) (apply | be? charged))"
 )
 EMPTY_VALUE_PATTERN = re.compile(r"(?:none|no|n/a|nil|low|waived|[$£€]?0(?:\.00)?)(?![\w.,%-]\w)\b", re.IGNORECASE)
+_AMOUNT = r"[$£€](\d{1,3}(?:,\d{3}){1,4})"
+BUDGET_COMPARISON_PATTERN = re.compile(rf"{_AMOUNT} (?:against|versus|compared (?:to|with)) \w+ budget of {_AMOUNT}")
 CONDITIONAL_CHARGE = compile_pattern("<default_word> _* <charge_noun> | <charge_noun> _* <default_word>")
 
 
@@ -70,15 +73,14 @@ def find_concerns(statements: Sequence[Statement]) -> list[Concern]:
 
 
 def classify_statement(statement: Statement, previous: Statement | None) -> Concern | None:
-    cues = list(CUE_PATTERN.finditer(statement.text.translate(str.maketrans("’“”", '\'""'))))
-    section_kind = get_section_kind(statement)
-    is_charge = has_conditional_charge(statement)
-    if not (cues or section_kind or is_charge) or not is_substantive(statement, is_listed=bool(section_kind)):
+    cues = list(CUE_PATTERN.finditer(statement.text.translate(STRAIGHT_QUOTES)))
+    section_kind, amount_kind = get_section_kind(statement), find_amount_kind(statement)
+    if not (cues or section_kind or amount_kind) or not is_substantive(statement, is_listed=bool(section_kind)):
         return None
     kinds = [KINDS_BY_CUE.get(cue.group().lower(), "risk") for cue in cues if not is_negated(statement, cue)]
     if cues and not kinds:
         return None
-    kinds += filter(None, [section_kind, "penalty" if is_charge else None])
+    kinds += filter(None, [section_kind, amount_kind])
     kind = max(kinds, key=lambda kind: SCORES_BY_KIND.get(kind, DEFAULT_SCORE))
     has_amount = any(quantity.kind != "date" for quantity in find_quantities(statement.text))
     return Concern(
@@ -91,6 +93,21 @@ def get_section_kind(statement: Statement) -> str | None:
     if not statement.lead_in and has_phrase(title, "document_type"):
         return None
     return next((kind for kind, pattern in HEADING_PATTERNS.items() if pattern.search(title)), None)
+
+
+def find_amount_kind(statement: Statement) -> str | None:
+    if has_conditional_charge(statement):
+        return "penalty"
+    return "overrun" if exceeds_budget(statement.text) else None
+
+
+def exceeds_budget(text: str) -> bool:
+    """Example: "Spending has reached $742,000 against a budget of $690,000"."""
+    match = BUDGET_COMPARISON_PATTERN.search(text)
+    if match is None or not re.search(r"(?i)\b(?:spen[dt]|cost|expen)", text):
+        return False
+    spent_amount, budget_amount = (int(digits.replace(",", "")) for digits in match.groups())
+    return spent_amount > budget_amount
 
 
 def has_conditional_charge(statement: Statement) -> bool:

@@ -32,7 +32,7 @@ def build_introduction(caption: BriefLine, parts_by_preposition: dict[str, Brief
     *_, last_type = get_class_pattern("document_type").finditer(caption.text)
     end = None if caption.text.startswith(" of ", last_type.end()) else last_type.end()
     name = lower_first(convert_to_sentence_case(caption.text[:end])).removeprefix("your ")
-    opening = "These are the" if name.endswith("s") else "This is an" if name[0] in "aeio" else "This is a"
+    opening = "These are the" if name.endswith("s") else "This is an" if name[0].lower() in "aeio" else "This is a"
     parts = {preposition: part for preposition, part in parts_by_preposition.items() if part}
     text = " ".join([opening, name, *(f"{preposition} {part.text}" for preposition, part in parts.items())])
     return BriefLine(write_line(text), tuple(dict.fromkeys(part.segment_indexes[0] for part in parts.values())))

@@ -1,6 +1,7 @@
 """Names a quantity from the sentence around it. Each rule reads one construction, and the first result counts."""
 
 import re
+from collections.abc import Collection
 
 from analysis.document_briefs.contexts import Context
 from analysis.document_briefs.phrases import (
@@ -27,6 +28,7 @@ CHANGE = compile_pattern(
     "((expected | forecast | projected) to)? ((?P<increase> <increase_verb>) | (?P<decrease> <decrease_verb>) "
     "| <change_verb>) (?P<target> _{0,6} to)? by? $"
 )
+ADJECTIVES_BY_CHANGE = {"increase": "increased", "decrease": "reduced"}
 DATED_EVENT = compile_pattern("((?P<start> <start_verb>) | (?P<end> <end_verb>) | valid until) on? <weekday>? the? $")
 PURPOSES_BY_KIND = {
     "money": compile_pattern("(as | for | towards) <determiner>? | in"),
@@ -115,10 +117,17 @@ def read_changed_subject(context: Context) -> str:
     if not match or not is_informative(subject):
         return ""
     if "target" in match.groups:
-        return subject
+        return qualify_changed_subject(subject, match.groups) if "if" in context.statement.words else subject
     if context.quantity.kind != "percentage" and context.words_before[-1] not in ("by", "up", "down"):
         return ""
     return next((f"{subject} {name}" for name in ("increase", "decrease") if name in match.groups), "")
+
+
+def qualify_changed_subject(subject: str, group_names: Collection[str]) -> str:
+    """Example: "The fine is reduced to $35 if paid early" has "reduced fine", since $35 is not the fine."""
+    return next(
+        (f"{adjective} {subject}" for name, adjective in ADJECTIVES_BY_CHANGE.items() if name in group_names), subject
+    )
 
 
 def read_changed_object(context: Context) -> str:
@@ -131,6 +140,9 @@ def read_apposition(context: Context) -> str:
     """Examples: "Rent $900 per month", "Take amoxicillin 500 mg", "as base rent the sum of $900"."""
     phrase = read_phrase_before(context.before)
     others = context.before[: len(context.before) - len(phrase)]
+    if context.bound and context.quantity.kind == "duration":
+        # "Flights under six hours" selects flights, and is not their value.
+        return ""
     if not others:
         return "" if [token.tag for token in phrase] == ["VB"] else spell_phrase(phrase)
     return spell_phrase(phrase) if others[-1].word == "as" or [token.tag for token in others] == ["VB"] else ""

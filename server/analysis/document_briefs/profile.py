@@ -78,8 +78,15 @@ def find_caption(header_lines: Sequence[BriefLine], segments: Sequence[Segment])
     """Prefers a line that names a type of document, and then the first heading. A letter starts with its sender."""
     is_letter = any(SALUTATION_PATTERN.match(segment.text) for segment in segments)
     typed_lines = (line for line in header_lines if names_document_type(line.text))
-    headings = (line for line in header_lines[is_letter:] if can_be_caption(line, segments))
+    has_sender = is_letter and not any(is_descriptive_heading(line, segments) for line in header_lines[:1])
+    headings = (line for line in header_lines[has_sender:] if can_be_caption(line, segments))
     return next(typed_lines, None) or next(headings, None)
+
+
+def is_descriptive_heading(line: BriefLine, segments: Sequence[Segment]) -> bool:
+    """Example: "School Trip to Whitby", but not "Bank of Avon"."""
+    has_preposition = not {"to", "about", "on", "your"}.isdisjoint(line.text.lower().split())
+    return has_preposition and segments[line.segment_indexes[0]].is_heading
 
 
 def can_be_caption(line: BriefLine, segments: Sequence[Segment]) -> bool:

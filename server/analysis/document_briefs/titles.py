@@ -57,6 +57,8 @@ def write_topic_title(profile: Profile, statements: Sequence[Statement]) -> str:
 def describe_origin(profile: Profile) -> str:
     if profile.premises:
         return f": {profile.premises.text}"
-    if profile.parties and profile.has_type("contract_type"):
-        return f": {profile.parties[0].text} and {profile.parties[1].text}"
+    if profile.caption and profile.parties and profile.has_type("contract_type"):
+        names = [LEGAL_FORM_PATTERN.sub("", party.text) for party in profile.parties]
+        new_names = [name for name in names if name not in profile.caption.text]
+        return f": {' and '.join(new_names)}" if new_names else ""
     return f" from {profile.issuer.text}" if profile.issuer else ""

@@ -12,8 +12,9 @@ from documents.limits import MAX_PAGE_CHARACTER_COUNT, check_limit
 
 BOLD_FONT_PATTERN = re.compile(rb"bold|black|heavy|demi|cmbx|sfbx|-medi$", re.IGNORECASE)
 FONT_NAME_BUFFER_SIZE = 256
-# PDFium's substitute for a hyphen at the end of a line.
+# PDFium's substitutes for a hyphen at the end of a line: by character, and in `get_text_range`.
 LINE_END_HYPHEN = "\x02"
+RANGE_LINE_END_HYPHEN = "\ufffe"
 MAX_SKEW_DEGREES = 10
 MIN_FONT_SIZE = 0.1
 
@@ -32,9 +33,15 @@ class PageGlyphs:
         self._font_name = ctypes.create_string_buffer(FONT_NAME_BUFFER_SIZE)
         character_count = self._text_page.count_chars()
         check_limit("page_character_count", character_count, MAX_PAGE_CHARACTER_COUNT)
-        # `get_text_range` leaves out some characters, so its indexes are not those of the other functions.
+        self.text = self._read_text(character_count)
+
+    def _read_text(self, character_count: int) -> str:
+        """`get_text_range` is one call, but it can leave out characters, which shifts the indexes after them."""
+        text: str = self._text_page.get_text_range()
+        if len(text) == character_count:
+            return text.replace(RANGE_LINE_END_HYPHEN, LINE_END_HYPHEN)
         codes = (pdfium.FPDFText_GetUnicode(self._handle, index) for index in range(character_count))
-        self.text = "".join([chr(code) if code <= sys.maxunicode else "\0" for code in codes])
+        return "".join([chr(code) if code <= sys.maxunicode else "\0" for code in codes])
 
     def get_page_height(self, quarter_turns: int) -> float:
         left, bottom, right, top = self._page_bounds

@@ -2,14 +2,17 @@ import io
 import zipfile
 import zlib
 from contextlib import closing
+from dataclasses import replace
+from itertools import pairwise, starmap
 from pathlib import Path
 
 from docx2python.bullets_and_numbering import BulletGenerator
 from docx2python.docx_reader import DocxReader
 from lxml import etree
 
-from documents.blocks import DocumentText
+from documents.blocks import Block, DocumentText
 from documents.errors import DocumentError
+from documents.headings import is_unstyled_heading
 from documents.limits import (
     MAX_CHARACTER_COUNT,
     MAX_PAGE_COUNT,
@@ -77,7 +80,13 @@ def read_package(package: DocxReader) -> DocumentText:
     }
     runs = RunReader(notes)
     blocks = list(BodyReader(runs, BulletGenerator(package.numId2Attrs), heading_style_ids).read_blocks(root))
-    return DocumentText(runs.page, blocks)
+    return DocumentText(runs.page, [*starmap(mark_unstyled_heading, pairwise(blocks)), *blocks[-1:]])
+
+
+def mark_unstyled_heading(block: Block, next_block: Block) -> Block:
+    """Example: "Risks" in body type above a sentence."""
+    is_heading = block.kind == "paragraph" and is_unstyled_heading(block.text, next_block.text)
+    return replace(block, kind="heading") if is_heading else block
 
 
 def parse_parts(package: DocxReader, part_type: str) -> list[Element]:

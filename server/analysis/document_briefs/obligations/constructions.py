@@ -9,6 +9,7 @@ from analysis.document_briefs.obligations.clause_parts import (
     starts_with_action,
 )
 from analysis.document_briefs.obligations.passive_constructions import (
+    parse_appointment,
     parse_closing,
     parse_due,
     parse_expected_receipt,
@@ -28,6 +29,7 @@ ACTIVE = compile_pattern("(?P<modal> <obligation>) <adverb>*")
 REQUEST = compile_pattern("<request>+ <adverb>*")
 RESPONSIBILITY = compile_pattern("(is | are | (shall | will) be) responsible for (?P<verb> _)")
 OPTION = compile_pattern("(may | can) <option_verb> | (has | have) the (right | option) to _")
+VERB_WITH_OBJECT = compile_pattern("_ ((and | or) _)? (<determiner> | <pronoun>)")
 REPORTED_REQUEST = compile_pattern("we <adverb>? (ask | request | require) that <determiner>? (?P<owner> <party_role>)")
 
 
@@ -44,6 +46,7 @@ def parse_obligation(tokens: Sequence[Token]) -> Obligation | None:
         parse_due,
         parse_named_deadline,
         parse_closing,
+        parse_appointment,
         parse_assignment,
         parse_imperative,
     )
@@ -115,7 +118,7 @@ def parse_assignment(tokens: Sequence[Token]) -> Obligation | None:
 
 
 def parse_imperative(tokens: Sequence[Token]) -> Obligation | None:
-    """Examples: "Return the form", "To avoid a fee, pay the balance"."""
+    """Examples: "Sign and return the form", "To avoid a fee, pay the balance"."""
     if list_words(tokens) in (["rsvp"], ["please", "rsvp"]):
         return Obligation(tokens[-1:])
     starts = [0, *(index + 1 for index, token in enumerate(tokens[:-1]) if token.punctuation in (",", ":"))]
@@ -124,7 +127,7 @@ def parse_imperative(tokens: Sequence[Token]) -> Obligation | None:
         predicate = tokens[start:]
         if len(predicate) < 2 or not starts_with_action(predicate) or predicate[0].punctuation:
             continue
-        has_object = predicate[1].word in WORDS["determiner"] | WORDS["pronoun"] or predicate[0].tag == "VB"
+        has_object = VERB_WITH_OBJECT.match(list_words(predicate)) or predicate[0].tag == "VB"
         if has_object and WORDS["auxiliary"].isdisjoint(list_words(predicate[:5])):
             return Obligation(predicate)
     return None

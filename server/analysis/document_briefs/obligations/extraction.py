@@ -8,12 +8,12 @@ from itertools import dropwhile, pairwise
 
 from analysis.deadlines import Deadline
 from analysis.document_briefs.key_numbers import KeyNumber
-from analysis.document_briefs.obligations.clause_parts import Obligation, starts_with_action
+from analysis.document_briefs.obligations.clause_parts import Obligation, is_object, starts_with_action
 from analysis.document_briefs.obligations.constructions import parse_obligation
 from analysis.document_briefs.obligations.due_dates import TIME_PATTERN, Calendar, build_calendar
 from analysis.document_briefs.obligations.fields import read_bill_payment, read_task_row
 from analysis.document_briefs.obligations.passive_constructions import parse_ultimatum
-from analysis.document_briefs.obligations.task_text import trim_phrase, write_task_text
+from analysis.document_briefs.obligations.task_text import find_reader_condition, trim_phrase, write_task_text
 from analysis.document_briefs.phrases import spell_phrase
 from analysis.document_briefs.profile import Profile
 from analysis.document_briefs.statements import Statement
@@ -30,21 +30,32 @@ def find_obligations(
     profile: Profile, statements: Sequence[Statement], numbers: Sequence[KeyNumber], *, reference_date: date
 ) -> list[ActionItem]:
     calendar = build_calendar(profile, statements, reference_date)
-    timed_statements = [statement for statement in statements if TIME_PATTERN.search(statement.text)]
+    timed_statements = (statement for statement in statements if TIME_PATTERN.search(statement.text))
     items = list(read_bill_payment(profile, statements, numbers, calendar))
     for statement in timed_statements:
-        candidates = (
-            read_task_row(statement, calendar) if statement.is_row else read_sentence(statement, calendar, profile)
-        )
-        for item in candidates:
-            if has_room(item, items) and not any(is_repeat(item, other) for other in items):
+        for item in read_statement(statement, calendar, profile, items):
+            if has_room(item.due_date, items) and not any(is_repeat(item, other) for other in items):
                 items.append(item)
+        if len(items) >= MAX_DATED_COUNT + MAX_UNDATED_COUNT:
+            break
     return sorted(items, key=lambda item: item.segment_indexes[0])
 
 
-def has_room(item: ActionItem, items: Sequence[ActionItem]) -> bool:
-    similar_count = sum(bool(other.due_date) == bool(item.due_date) for other in items)
-    return similar_count < (MAX_DATED_COUNT if item.due_date else MAX_UNDATED_COUNT)
+def read_statement(
+    statement: Statement, calendar: Calendar, profile: Profile, items: Sequence[ActionItem]
+) -> Iterator[ActionItem]:
+    """Skips tagging, the main cost, for a sentence whose deadlines `items` has no room for."""
+    if statement.is_row:
+        yield from read_task_row(statement, calendar)
+        return
+    deadlines = calendar.find_deadlines(statement.text)
+    if any(has_room(deadline.due_date, items) for deadline in deadlines):
+        yield from read_sentence(statement, deadlines, profile)
+
+
+def has_room(due_date: date | None, items: Sequence[ActionItem]) -> bool:
+    similar_count = sum(bool(other.due_date) == bool(due_date) for other in items)
+    return similar_count < (MAX_DATED_COUNT if due_date else MAX_UNDATED_COUNT)
 
 
 def is_repeat(item: ActionItem, other: ActionItem) -> bool:
@@ -55,9 +66,8 @@ def is_repeat(item: ActionItem, other: ActionItem) -> bool:
     return stems <= other_stems or other_stems <= stems or bool(item.due_date and is_same_payment)
 
 
-def read_sentence(statement: Statement, calendar: Calendar, profile: Profile) -> Iterator[ActionItem]:
+def read_sentence(statement: Statement, deadlines: Sequence[Deadline], profile: Profile) -> Iterator[ActionItem]:
     """Reads the clause around each deadline. In "shall pay by May and leave by June", both have one owner."""
-    deadlines = calendar.find_deadlines(statement.text)
     obligation = None
     for deadline, tokens in zip(deadlines, split_clauses(statement.tokens, deadlines), strict=True):
         if statement.is_in_condition(deadline.start):
@@ -65,9 +75,16 @@ def read_sentence(statement: Statement, calendar: Calendar, profile: Profile) ->
         elif obligation and starts_with_action(predicate := list(dropwhile(lambda token: token.word == "to", tokens))):
             obligation = Obligation(predicate, obligation.owner)
         else:
-            obligation = parse_obligation(tokens)
+            obligation = parse_obligation(tokens) or (obligation and parse_further_object(tokens, obligation))
         if obligation and (deadline.due_date or not obligation.needs_date):
             yield from build_item(statement, cut_after_deadline(obligation, deadline), deadline, profile)
+
+
+def parse_further_object(tokens: Sequence[Token], previous: Obligation) -> Obligation | None:
+    """Example: "the artwork" in "shall deliver the sketches by May and the artwork by June"."""
+    if not is_object(tokens) or any(token.tag in ("VBZ", "VBD") for token in tokens):
+        return None
+    return Obligation(tokens, previous.owner, previous.verb or previous.predicate[0].word, needs_date=True)
 
 
 def split_clauses(tokens: Sequence[Token], deadlines: Sequence[Deadline]) -> Iterator[list[Token]]:
@@ -125,7 +142,7 @@ def build_item(
     task_tokens = [token for token in task_tokens if token.end <= deadline.start] or task_tokens
     spans.append(statement.build_span("task", task_tokens[0].start, task_tokens[-1].end))
     yield ActionItem(
-        text=write_task_text(obligation),
+        text=write_task_text(obligation) + find_reader_condition(statement.text),
         segment_indexes=(statement.segment_index,),
         owner=owner,
         due_date=deadline.due_date,

@@ -21,7 +21,8 @@ DUE = compile_pattern(
     "(due and payable | due | payable | (required | needed) $)"
 )
 RECEIPT = compile_pattern(
-    "we (must | need to) (receive | have) | (?P<arrival> (must | should) (reach | be with us | be in $))"
+    "we (must | need to) (receive | have) | we will? <adverb>? (need | require) (?! to | you | that) "
+    "| (?P<arrival> (must | should) (reach | be with us | be in $))"
 )
 ULTIMATUM = compile_pattern(
     "(unless (?P<subject> _{1,6}) (is | are) | if (?P<object> _{1,6}) (is | are) not) (?P<verb> _)"
@@ -30,6 +31,10 @@ NAMED_DEADLINE = compile_pattern(
     "(deadline | closing date | last day) (?P<link> for | to) (?P<object> ((?! is) _){1,8}) (is | $)"
 )
 CLOSING = compile_pattern("(applications | entries | nominations | submissions | bids | tenders) will? close")
+APPOINTMENT = compile_pattern(
+    "(?P<event> your _{0,2} <appointment_noun>) (is | has been | will be | (will take | takes) place) "
+    "(scheduled | booked | set | arranged | held)? ((on | for | at | in) | $)"
+)
 # "The form must be received by Friday" asks the reader to send it.
 CONVERSE_VERBS = {"receive": "submit", "postmark": "mail"}
 
@@ -56,13 +61,29 @@ def parse_due(tokens: Sequence[Token]) -> Obligation | None:
     """Examples: "The balance is due", "The final report is due"."""
     words = list_words(tokens)
     match = DUE.search(words)
-    subject = read_subject(tokens[: match.start]) if match else []
+    subject = (
+        read_due_subject(tokens[: match.start], is_appositive=words[match.start] in ("due", "payable")) if match else []
+    )
     if match is None or not is_object(subject) or words[match.end : match.end + 1] in (["to"], ["date"], ["is"]):
         return None
     is_payment = "payable" in words or any(
         word in WORDS["payment_noun"] or word[0] in "$£€" or "%" in word for word in list_words(subject)
     )
     return Obligation([], verb="pay" if is_payment else "submit", subject=subject)
+
+
+def read_due_subject(tokens: Sequence[Token], *, is_appositive: bool) -> Sequence[Token]:
+    """Before ", payable", the subject of "It is funded by a levy of $320" is "a levy of $320"."""
+    subject = read_subject(tokens)
+    if not is_appositive or is_object(subject):
+        return subject
+    return subject[max((index for index, token in enumerate(subject) if token.word in ("a", "an")), default=0) :]
+
+
+def parse_appointment(tokens: Sequence[Token]) -> Obligation | None:
+    """Example: "Your follow-up appointment is"."""
+    match = APPOINTMENT.search(list_words(tokens))
+    return Obligation([], verb="attend", subject=tokens[match.groups["event"]], needs_date=True) if match else None
 
 
 def parse_expected_receipt(tokens: Sequence[Token]) -> Obligation | None:

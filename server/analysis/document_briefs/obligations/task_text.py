@@ -13,6 +13,7 @@ MIN_WORD_COUNT = 4
 MAX_WORD_COUNT = 16
 DANGLING_WORDS = (WORDS["function_word"] | {"due", "payable"}) - WORDS["pronoun"]
 TRAILING_CLAUSE = compile_pattern("<trailing_clause>")
+READER_CONDITION_PATTERN = re.compile(r"If (you (?:do not )?(?:wish|want|would like|intend|disagree)[^,]{0,40}),")
 PAYMENT_PATTERN = re.compile(r"^Pay (?:(?:a |the |your )?payment of |(?=(?:\w+ ){0,2}payments?\b))", re.IGNORECASE)
 
 
@@ -21,6 +22,12 @@ def write_task_text(obligation: Obligation) -> str:
     text = simplify_text(f"{obligation.verb} {subject} {spell_phrase(trim_phrase(obligation.predicate))}")
     text = PAYMENT_PATTERN.sub(lambda match: "pay " if match.group().endswith("of ") else "make ", text)
     return convert_to_sentence_case(text) if text.isupper() else capitalize_first(text)
+
+
+def find_reader_condition(sentence: str) -> str:
+    """Returns " if you wish to cancel" for "If you wish to cancel, call us", a task that is the reader's choice."""
+    match = READER_CONDITION_PATTERN.match(sentence)
+    return f" if {match[1]}" if match else ""
 
 
 def trim_phrase(tokens: Sequence[Token]) -> Sequence[Token]:
