@@ -9,7 +9,11 @@ import {buildCitedLine} from '../../../test/samples/evidence';
 import {buildMeeting, MEETING_SEGMENTS} from '../../../test/samples/meeting';
 
 const MEETING = {...SAMPLE_DEVICE, path: '/briefs/launch'};
-const UNNAMED_SPEAKER = {...MEETING, briefs: [buildMeeting({}, {name: null})]};
+const UNNAMED_SPEAKER = {
+  ...MEETING,
+  briefs: [buildMeeting({}, {name: null})],
+  tasks: SAMPLE_DEVICE.tasks.filter(task => task.briefId === 'launch'),
+};
 
 const showMeeting = fields => ({...MEETING, briefs: [buildMeeting(fields)]});
 const showRun = (request, fields) => ({
