@@ -1,6 +1,7 @@
 """The written form of a document's passages, which `documents` produces and the analysis reads."""
 
 import re
+from collections.abc import Iterator
 
 CELL_SEPARATOR = " | "
 SUPERSCRIPT_DIGITS = "⁰¹²³⁴⁵⁶⁷⁸⁹"
@@ -14,18 +15,20 @@ _CLOSING_MARKS = rf"[\"'”’)\]»」{SUPERSCRIPT_DIGITS}]*"
 FINAL_MARK_PATTERN = re.compile(rf"[.!?؟।。！？]{_CLOSING_MARKS}$")
 SENTENCE_END_PATTERN = re.compile(rf"[.!?؟।]{_CLOSING_MARKS}(?P<space>\s+)|[。！？]{_CLOSING_MARKS}\s*")
 
-_TITLES = "Mr|Mrs|Ms|Mx|Dr|Dra|Prof|St|Sr|Sra|Dña|Rev|Hon|Messrs"
+_TITLES = "Mr|Mrs|Ms|Mx|Dr|Dra|Prof|St|Sr|Sra|Dña|Rev|Hon|hon|Messrs|Mt"
 _CONNECTIVES = r"e\.g|i\.e|vs?|cf|approx|incl|excl|U\.S|U\.K"
 INNER_ABBREVIATION_PATTERN = re.compile(rf"(?<![\w.°])(?:{_TITLES}|{_CONNECTIVES}|[A-Z])$")
 # These end a sentence only before a capitalized word: "Acme Inc. The", but not "Acme Inc. (the Seller)" or "No. 5".
 _MONTHS = "jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec"
 AMBIGUOUS_ABBREVIATION_PATTERN = re.compile(
-    rf"\b(?:{_MONTHS}|inc|ltd|co|corp|nos?|art|sec|fig|ref|tel|ext|apt|est|rs|pp?|[a-z]\.[a-z])$", re.IGNORECASE
+    rf"\b(?:{_MONTHS}|inc|ltd|co|corp|nos?|art|sec|fig|ref|tel|ext|apt|est|rs|ca?|pp?|[a-z]\.[a-z])$", re.IGNORECASE
 )
 LETTERED_PART_PATTERN = re.compile(r"(?:Exhibit|Schedule|Appendix|Annex|Part|Plan|Unit|Building|Option|Block) [A-Z]$")
 # A surname follows an initial, so the full stop in "Clinic C. The nurse" ends a sentence.
 LETTER_BEFORE_OPENER_PATTERN = re.compile(r" [A-Z]\. +(?:An?|The|This|It|If|We|You|Your|Please|There|All|Any) ")
 LOOKBEHIND_LENGTH = 12
+MAX_SENTENCE_LENGTH = 2000
+SENTENCE_PART_PATTERN = re.compile(r"\S.{0,400}(?<=\S)(?!\S)|\S{1,400}", re.DOTALL)
 
 
 def has_final_mark(text: str) -> bool:
@@ -47,6 +50,15 @@ def find_sentence_ranges(text: str) -> list[tuple[int, int]]:
             ranges.append((start, match.start() + len(match.group().rstrip())))
             start = match.end()
     return [*ranges, (start, len(text))] if start < len(text) else ranges
+
+
+def iterate_bounded_ranges(text: str) -> Iterator[tuple[int, int]]:
+    """Yields the sentence ranges, and splits unpunctuated text, since a rule's cost can be quadratic in a sentence."""
+    for start, end in find_sentence_ranges(text):
+        if end - start > MAX_SENTENCE_LENGTH:
+            yield from (match.span() for match in SENTENCE_PART_PATTERN.finditer(text, start, end))
+        else:
+            yield start, end
 
 
 def _is_sentence_end(text: str, match: re.Match[str]) -> bool:

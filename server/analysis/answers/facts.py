@@ -5,6 +5,7 @@ from collections.abc import Collection
 from enum import StrEnum, auto
 
 from analysis.answers.terms import WORDS, build_alternation, extract_terms, get_term, split_words
+from analysis.passages import CELL_SEPARATOR
 from analysis.text import STOP_WORDS, get_lemma, is_common_word
 
 
@@ -146,4 +147,5 @@ def is_name(match: re.Match[str]) -> bool:
     word = match[0].lower()
     if word in STOP_WORDS or word in WORDS["number"] or TIME_EXPRESSION_PATTERN.fullmatch(word):
         return False
-    return match.start() > 0 or not is_common_word(word)
+    is_first_word = match.start() == 0 or match.string.endswith(CELL_SEPARATOR, 0, match.start())
+    return not is_first_word or not is_common_word(word)

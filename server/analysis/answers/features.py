@@ -16,6 +16,8 @@ OPENING_TERM_COUNT = 3
 def build_ranking_features(search: Search) -> dict[str, Array]:
     index, weights = search.index, search.term_weights
     is_heading = np.array([[sentence.is_heading] for sentence in index.sentences])
+    # The title is the context of every sentence, and not the heading of the date line below it.
+    is_heading[0] &= not index.has_title
     heading_matches = (search.sentence_matches * is_heading)[index.heading_indexes] * HEADING_STRENGTH
     return {
         "sentence_coverage": np.maximum(search.sentence_matches, heading_matches) @ weights,

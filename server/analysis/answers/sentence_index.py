@@ -1,7 +1,6 @@
 """The source text as sentences, with the sentences in which each term occurs."""
 
 import re
-import textwrap
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -10,14 +9,11 @@ from itertools import groupby
 import numpy as np
 
 from analysis.answers.terms import WORDS, build_alternation, extract_terms, split_words
+from analysis.passages import iterate_bounded_ranges
 from analysis.types import Segment
 
-SENTENCE_GAP_PATTERN = re.compile(r"(?:(?<=[.?!])|(?<=[.?!][\"”)]))\s+(?![a-z])")
-INITIALS_PATTERN = re.compile(r"\(?(?:[A-Z]\.)+|(?:[a-z]\.){2,}")
 LIST_NUMBER_PATTERN = re.compile(r"[\d.]+")
 ANNOUNCEMENT_PATTERN = re.compile(build_alternation("announcement"), re.IGNORECASE)
-# Unpunctuated text is split at this length, which bounds the length and the cost of a quote.
-MAX_SENTENCE_LENGTH = 1000
 MAX_ANNOUNCEMENT_TERM_COUNT = 6
 MAX_LABEL_WORD_COUNT = 4
 MAX_TITLE_TERM_COUNT = 8
@@ -83,24 +79,8 @@ def is_label(text: str, *, is_alone: bool) -> bool:
 
 
 def split_sentences(text: str) -> list[str]:
-    sentences: list[str] = []
-    for part in SENTENCE_GAP_PATTERN.split(text.strip()):
-        if sentences and len(sentences[-1]) + len(part) < MAX_SENTENCE_LENGTH and is_unfinished(sentences[-1]):
-            sentences[-1] += f" {part}"
-        elif len(part) > MAX_SENTENCE_LENGTH:
-            sentences += textwrap.wrap(part, MAX_SENTENCE_LENGTH)
-        elif part:
-            sentences.append(part)
-    return sentences
-
-
-def is_unfinished(text: str) -> bool:
-    """Match a full stop that belongs to "Dr.", "J." or the number of a clause."""
-    last_word = text.rsplit(maxsplit=1)[-1]
-    if last_word in ("a.m.", "p.m."):
-        return False
-    is_abbreviation = last_word.lower().removesuffix(".") in WORDS["abbreviation"]
-    return is_abbreviation or bool(INITIALS_PATTERN.fullmatch(last_word) or LIST_NUMBER_PATTERN.fullmatch(text))
+    text = text.strip()
+    return [text[start:end] for start, end in iterate_bounded_ranges(text)]
 
 
 def find_antecedents(sentences: Sequence[SourceSentence]) -> list[int]:

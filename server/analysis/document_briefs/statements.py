@@ -7,7 +7,7 @@ from functools import cached_property
 
 from analysis.document_briefs.quantities import find_quantities
 from analysis.document_briefs.vocabulary import WORDS
-from analysis.passages import CELL_SEPARATOR, SUPERSCRIPT_DIGITS, find_sentence_ranges, get_marker_length
+from analysis.passages import CELL_SEPARATOR, SUPERSCRIPT_DIGITS, get_marker_length, iterate_bounded_ranges
 from analysis.text import Token, tokenize
 from analysis.types import EvidenceSpan, Segment, SpanKind
 
@@ -127,7 +127,7 @@ def find_contents_entries(segments: Sequence[Segment]) -> set[int]:
 
 def split_sentences(text: str) -> Iterator[tuple[int, str]]:
     """Yields offset and text, without the list marker. Footnote marks become spaces, which keeps the offsets."""
-    for start, end in [(0, len(text))] if CELL_SEPARATOR in text else find_sentence_ranges(text):
+    for start, end in [(0, len(text))] if CELL_SEPARATOR in text else iterate_bounded_ranges(text):
         sentence = FOOTNOTE_MARK_PATTERN.sub(" ", text[start + get_marker_length(text[start:end]) : end]).lstrip()
         if any(map(str.isalnum, sentence)):
             yield end - len(sentence), sentence.rstrip()

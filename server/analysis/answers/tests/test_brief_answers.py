@@ -104,3 +104,9 @@ def test_long_list_says_how_many_lines_it_omits():
     brief = replace(BRIEF, decisions=BRIEF.decisions * 12)
 
     assert ask_question("What was decided?", brief).text.endswith("\nThe brief has 4 more.")
+
+
+def test_price_question_without_a_topic_gets_the_key_amounts():
+    brief = BriefDraft("Renewal", key_numbers=(BriefLine("£497", (0,), "Premium"),))
+
+    assert answer_question("What will it cost?", Content([Segment("It rises to £497.")], brief)).text == "Premium: £497"

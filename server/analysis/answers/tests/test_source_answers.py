@@ -128,3 +128,33 @@ def test_citations_exist_for_any_input(question, segments):
     answer = ask_question(question, segments)
 
     assert answer is None or set(answer.segment_indexes) <= set(range(len(segments)))
+
+
+@pytest.mark.parametrize("question", ["What colour is the boiler?", "Which company inspects the boiler?"])
+def test_missing_attribute_is_not_covered(question):
+    assert ask_question(question, LEASE) is None
+
+
+def test_sentence_inherits_the_announced_topic():
+    segments = [Segment("Now, the chairs.", "Tom"), Segment("We should order sixty new ones before summer.", "Tom")]
+
+    assert ask_question("How many chairs?", segments).segment_indexes[0] == 1
+
+
+def test_spoken_explanation_includes_the_next_sentence():
+    segments = [Segment("We cancelled the picnic. Heavy rain flooded the whole park.", "Tom")]
+
+    assert "Heavy rain" in ask_question("Why was the picnic cancelled?", segments).text
+
+
+def test_stray_synonym_in_a_long_meeting_is_not_covered():
+    segments = [Segment("The remote control needs bigger rubber buttons.", "Tom")] * 600
+    segments.append(Segment("We could move the logo.", "Ana"))
+
+    assert ask_question("What did the team think about delays?", segments) is None
+
+
+def test_quote_of_unpunctuated_text_is_bounded():
+    segments = [Segment("so we kept talking " * 1000 + "and the deposit is $400", "Tom")]
+
+    assert len(ask_question("How much is the deposit?", segments).text) < 500

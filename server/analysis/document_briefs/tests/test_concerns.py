@@ -16,6 +16,7 @@ def list_concerns(*texts):
         "The policy renews automatically each year.",
         "Landlord is not liable for damage to Tenant's property.",
         "The bank may terminate this agreement without notice.",
+        "Spending has reached $742,000 against a budget of $690,000.",
         "The project is three weeks behind schedule.",
         "Failure to insure the car may result in repossession.",
     ],
@@ -28,6 +29,7 @@ def test_concern_is_quoted(text):
     "text",
     [
         "There is no penalty for early repayment.",
+        "Spending has reached $642,000 against a budget of $690,000.",
         "You may prepay at any time without penalty.",
         "The agreement does not renew automatically.",
         "The late fee is waived for the first month.",

@@ -26,6 +26,11 @@ def list_tasks(*texts):
         ("To accept, please sign this letter by March 15.", "Sign this letter", None),
         ("Please let us know by 15 March whether you accept.", "Let us know whether you accept", None),
         ("Consent forms must be returned to the office by 15 March.", "Return consent forms to the office", None),
+        ("To accept, sign and return this letter by 15 March.", "Sign and return this letter", None),
+        ("We will also need proof of address by 15 March.", "Submit proof of address", None),
+        ("The work is funded by a levy of $320, payable by 15 March.", "Pay a levy of $320", None),
+        ("Your hearing is on 15 March 2027 in Room C. A clerk will call you.", "Attend your hearing", None),
+        ("If you wish to cancel, call us by 15 March.", "Call us if you wish to cancel", None),
         ("The first premium is due on 15 March 2027.", "Pay the first premium", None),
         ("We must receive your payment by 15 March.", "Make your payment", None),
         ("Book the webinar (Devon, March 15)", "Book the webinar", "Devon"),
@@ -121,3 +126,9 @@ def test_spans_point_into_the_passage():
         ("task", 1, "pay the deposit"),
         ("deadline", 1, "by 15 March"),
     ]
+
+
+def test_second_object_shares_the_verb():
+    tasks = list_tasks("Designer shall deliver sketches by 10 March 2027 and final artwork by 15 March 2027.")
+
+    assert tasks[1] == ("Deliver final artwork", "Designer", MARCH_15)
