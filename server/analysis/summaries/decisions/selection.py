@@ -15,6 +15,8 @@ from analysis.summaries.lines import Line
 from analysis.summaries.transcript import Transcript
 
 SHORTLIST_LENGTH = 30
+# `find_sources` scans every clause, so this limit keeps the total time linear.
+MAX_SEARCHED_CANDIDATE_COUNT = 60
 MIN_MODEL_SCORE = 0.09
 MIN_OWN_SCORE = 0.03
 LIKELY_PROBABILITY = 0.1
@@ -36,12 +38,13 @@ def rank_decisions(transcript: Transcript) -> list[Line]:
 def _accept_with_model(candidates: Sequence[Candidate], transcript: Transcript) -> Iterator[Candidate]:
     """In a long meeting most intentions are passing ideas, so only an explicit decision needs no model score."""
     probabilities = predict_probabilities(transcript)
-    for candidate in candidates:
-        probability = probabilities[candidate.clause.index]
-        if not is_plausible_decision(candidate, transcript, is_likely=probability >= LIKELY_PROBABILITY):
-            continue
+    scored = (replace(item, score=probabilities[item.clause.index]) for item in candidates)
+    plausible = [
+        item for item in scored if is_plausible_decision(item, transcript, is_likely=item.score >= LIKELY_PROBABILITY)
+    ]
+    for candidate in _sort_by_score(plausible)[:MAX_SEARCHED_CANDIDATE_COUNT]:
         sources = find_sources(candidate.wording.phrase, candidate.clause, probabilities, transcript)
-        own_score = probability * (CUE_WEIGHT if candidate.cue_score >= MIN_CUE_SCORE else 1)
+        own_score = candidate.score * (CUE_WEIGHT if candidate.cue_score >= MIN_CUE_SCORE else 1)
         subject_score = 1 - math.prod(1 - probabilities[clause.index] for clause in (candidate.clause, *sources))
         score = math.sqrt(own_score * subject_score)
         is_inferred = candidate.cue_score < Commitment.EXPLICIT
