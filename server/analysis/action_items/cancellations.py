@@ -14,8 +14,6 @@ from analysis.action_items.utterances import Utterance
 from analysis.action_items.vocabulary import compile_pattern
 
 # "No need" after one of these dismisses an idea that never became a task.
-
-
 IDEA = compile_pattern(
     """(i | we) (could | might) | (can | should | shall) (i | we) | asked for | suggested | what if | was thinking
     | (thought | wondered) (about | of | i | we)"""

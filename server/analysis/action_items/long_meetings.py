@@ -21,7 +21,7 @@ OPENING_SHARE = 0.1
 FOLLOW_UP = compile_pattern("<follow_up_verb>")
 THINKING_ALOUD = compile_pattern("<thinking_marker>")
 LOOSE_TIME = compile_pattern(
-    "now | away | minute | minutes | hour | years | ^ (this | next) year | of this (meeting | call)"
+    "right (now | away) | minute | minutes | hour | years | ^ (this | next) year | of this (meeting | call)"
 )
 
 
@@ -43,12 +43,7 @@ def select_long_meeting_tasks(meeting: Meeting, tasks: Sequence[Task]) -> list[T
 def find_assignment_indexes(probabilities: Sequence[float]) -> set[int]:
     """Return the indexes of the utterances that hand out work. Each is judged together with its best neighbour."""
     threshold = max(MIN_RELEVANCE, MIN_RELATIVE_RELEVANCE * max(probabilities, default=0))
-    return {
-        index
-        for index, probability in enumerate(probabilities)
-        if probability + max(probabilities[max(0, index - SMOOTHING_DISTANCE) : index + SMOOTHING_DISTANCE + 1])
-        >= 2 * threshold
-    }
+    return {index for index in range(len(probabilities)) if _smooth_probability(probabilities, index) >= threshold}
 
 
 def has_firm_deadline(task: Task) -> bool:
@@ -59,14 +54,13 @@ def has_firm_deadline(task: Task) -> bool:
     words = [token.word for token in deadline.tokens]
     if LOOSE_TIME.search(words) or not (deadline.due_date or "next" in words):
         return False
+    if deadline.due_date and has_deadline_preposition(deadline):
+        return True
     candidate = mention.candidate
     is_vague = mention.wording.is_anaphoric or (candidate.verb in WORDS["light_verb"] and "in" in words)
-    is_clear = (
-        candidate.states_work and is_readable(task.text) and not (is_vague and candidate.construction.is_tentative)
-    )
-    return (is_clear and task.owner is not None) or (
-        deadline.due_date is not None and has_deadline_preposition(deadline)
-    )
+    if is_vague and candidate.construction.is_tentative:
+        return False
+    return task.owner is not None and candidate.states_work and is_readable(task.text)
 
 
 def is_self_contained(task: Task) -> bool:
@@ -76,7 +70,7 @@ def is_self_contained(task: Task) -> bool:
 
 def is_description(task: Task) -> bool:
     """Match "The client is calling it twice", "We'll have a break" and "I'm working on it right now"."""
-    if task.deadline and "now" in task.deadline.expression:
+    if task.deadline and task.deadline.expression.lower() == "right now":
         return True
     construction = task.main_mention.candidate.construction
     if construction.act is SpeechAct.PLAN and task.main_mention.candidate.verb == "have":
@@ -96,6 +90,11 @@ def is_plain_promise(task: Task) -> bool:
     has_taker = task.owner is not None or not WORDS["someone"].isdisjoint(lead[candidate.start :])
     is_dictated = candidate.construction.name in {"minutes_style", "action_label"} and NAME in candidate.subject_symbols
     return is_dictated or (has_taker and FOLLOW_UP.match(candidate.symbols) is not None)
+
+
+def _smooth_probability(probabilities: Sequence[float], index: int) -> float:
+    neighbours = probabilities[max(0, index - SMOOTHING_DISTANCE) : index + SMOOTHING_DISTANCE + 1]
+    return (probabilities[index] + max(neighbours)) / 2
 
 
 def _is_follow_up(meeting: Meeting, task: Task, assignment_indexes: set[int]) -> bool:

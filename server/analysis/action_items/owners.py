@@ -138,8 +138,7 @@ def _resolve_listeners(meeting: Meeting, utterance: Utterance, subject: range) -
 def _resolve_people(meeting: Meeting, utterance: Utterance, indexes: range) -> Owner | None:
     owners: list[Owner | None] = []
     for name_indexes in utterance.find_names():
-        if name_indexes.start in indexes:
-            tokens = utterance.get_tokens(name_indexes)
+        if tokens := utterance.get_tokens([index for index in name_indexes if index in indexes]):
             name = format_name(tokens, meeting.known_names)
             owners.append(
                 get_speaker_owner(meeting, meeting.find_speaker_label(name), tokens) or Owner(name, tokens=tokens)

@@ -52,3 +52,7 @@ def test_garbled_transcript_drops_undated_imperative():
 
 def test_garbled_transcript_keeps_dated_imperative():
     assert extract_texts((1, MISHEARD_TALK), (1, "Bring the mule tomorrow.")) == ["Bring the mule"]
+
+
+def test_long_meeting_keeps_deadline_counted_from_now():
+    assert extract_from_long_meeting("I'll add a test two weeks from now.") == ["Add a test"]
