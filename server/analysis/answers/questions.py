@@ -15,6 +15,7 @@ EXPLANATION_OPENERS = WORDS["non_wh_opener"] | {"why", "how"}
 PARENTHESIS_PATTERN = re.compile(r"\([^()]*\)+")
 COURTESY_PATTERN = re.compile(build_alternation("courtesy"), re.IGNORECASE)
 GET_BACK_PATTERN = re.compile(r"\b(?:get|give) ((?:\w+ ){1,3})(?<!money )back\b")
+COUNTED_NOUN_PATTERN = re.compile(r"\bhow many (\w+)")
 NAME_PATTERN = re.compile(r"(?<= )[A-Z]\w+")
 BACKGROUND_PATTERN = re.compile(rf"(?<=\w ){build_alternation('background')}")
 
@@ -66,7 +67,8 @@ def parse_question(text: str, speakers: Collection[str] = ()) -> Question:
 def build_terms(words: list[str], fact_type: FactType | None, names: Collection[str]) -> tuple[QuestionTerm, ...]:
     topic_words = {get_term(word): word for word in list_topic_words(words, fact_type)}
     optional_terms = set(map(get_term, WORDS["light"] | WORDS.get(f"{fact_type}_cue", frozenset())))
-    required_terms = topic_words.keys() - optional_terms or topic_words.keys()
+    counted_terms = set(map(get_term, COUNTED_NOUN_PATTERN.findall(" ".join(words)))) & topic_words.keys()
+    required_terms = topic_words.keys() - optional_terms or counted_terms or topic_words.keys()
     main_clause = BACKGROUND_PATTERN.split(" ".join(words))[0]
     main_terms = set(map(get_term, list_content_words(main_clause.split())))
     return tuple(

@@ -12,6 +12,7 @@ from analysis.document_briefs.statements import Statement
 from analysis.document_briefs.vocabulary import (
     DATA_DIRECTORY,
     WORDS,
+    build_alternation,
     compile_pattern,
     compile_phrases,
     get_class_pattern,
@@ -22,7 +23,10 @@ from analysis.text import load_word_classes
 from analysis.types import BriefLine
 
 KINDS_BY_CUE = {cue: kind for kind, cues in load_word_classes(DATA_DIRECTORY / "concerns.txt").items() for cue in cues}
-CUE_PATTERN = compile_phrases(KINDS_BY_CUE)
+_MODAL = r"\b(?:may|might|could|can|will|shall)(?: also| then)?"
+_REFUSAL = f" ?not be {build_alternation(WORDS['granting_participle'])}"
+_LOSS = rf"{_MODAL}(?: {build_alternation(WORDS['adverse_verb'])}|{_REFUSAL})\b"
+CUE_PATTERN = re.compile(f"{compile_phrases(KINDS_BY_CUE).pattern}|{_LOSS}")
 HEADING_PATTERNS = {
     kind: compile_phrases(phrases)
     for kind, phrases in load_word_classes(DATA_DIRECTORY / "concern_headings.txt").items()

@@ -40,6 +40,7 @@ GENERAL_PURPOSE = compile_pattern(
     "(<auxiliary>* (applies | apply | charged | payable) (to | for | on) | for) <determiner>?"
 )
 FORMER_VALUE = compile_pattern("from _{1,4} to $")
+NEW_VALUE = compile_pattern("(raise | increase | reduce | lower | cut) <determiner>? (?P<object> _{1,3}) to $")
 SALE = compile_pattern(
     "(sell | sells | sold | buy | buys | bought | purchase | purchases | acquire | acquired) _{0,8} for $"
 )
@@ -131,7 +132,9 @@ def qualify_changed_subject(subject: str, group_names: Collection[str]) -> str:
 
 
 def read_changed_object(context: Context) -> str:
-    """Example: "We will raise the annual fee from £40 to £48"."""
+    """Example: "We will raise the annual fee from £40 to £48", or only "to £48"."""
+    if match := NEW_VALUE.search(context.words_before):
+        return spell_phrase(read_phrase_after(context.before[match.groups["object"]]))
     match = FORMER_VALUE.search(context.words_before)
     return spell_phrase(read_phrase_before(context.before[: match.start])) if match else ""
 
@@ -187,7 +190,8 @@ def read_heading(context: Context) -> str:
     is_first_amount = not any(token.text[0] in "$£€" for token in context.before)
     if context.quantity.kind != "money" or not is_first_amount or len(heading.split()) > MAX_HEADING_WORD_COUNT:
         return ""
-    is_object = not WORDS["transfer_verb"].isdisjoint(context.words_before[-4:]) or "deposit" in context.words_before
+    finite_words = [word for word in context.words_before[-4:] if not word.endswith("ing")]
+    is_object = not WORDS["transfer_verb"].isdisjoint(finite_words) or "deposit" in context.words_before
     return heading if (is_object or context.bound) and not has_phrase(heading, "document_type") else ""
 
 

@@ -22,7 +22,7 @@ DUE = compile_pattern(
 )
 RECEIPT = compile_pattern(
     "we (must | need to) (receive | have) | we will? <adverb>? (need | require) (?! to | you | that) "
-    "| (?P<arrival> (must | should) (reach | be with us | be in $))"
+    "| (?P<arrival> (must | should) (reach | be with | be in $))"
 )
 ULTIMATUM = compile_pattern(
     "(unless (?P<subject> _{1,6}) (is | are) | if (?P<object> _{1,6}) (is | are) not) (?P<verb> _)"

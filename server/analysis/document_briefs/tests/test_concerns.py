@@ -17,6 +17,8 @@ def list_concerns(*texts):
         "Landlord is not liable for damage to Tenant's property.",
         "The bank may terminate this agreement without notice.",
         "Spending has reached $742,000 against a budget of $690,000.",
+        "The owner may auction the contents.",
+        "Claims after the deadline will not be honored.",
         "The project is three weeks behind schedule.",
         "Failure to insure the car may result in repossession.",
     ],

@@ -23,6 +23,7 @@ def list_key_numbers(*texts):
         ("Operating profit fell to £3.1 million from £3.9 million.", "Operating profit: £3.1 million"),
         ("We will raise the plot fee from £40 to £48.", "Plot fee: £48"),
         ("The charge is reduced to £35 if paid early.", "Reduced charge: £35"),
+        ("We voted to raise plot rent to £55.", "Plot rent: £55"),
         ("You accrue 20 days of paid time off.", "Paid time off: 20 days"),
         ("The deposit is 1.200,50 €.", "Deposit: 1.200,50 €"),
         ("TOTAL DUE $158.42", "Total due: $158.42"),
