@@ -25,7 +25,7 @@ UNMARKED_IMPERATIVE = compile_pattern(
 
 def find_candidates(utterance: Utterance) -> list[Candidate]:
     """Return one candidate for each task verb, in order. "I'll print the flyers and book the hall" has two."""
-    if len(utterance.tokens) == 1:
+    if len(utterance.tokens) == 1 or all(token.tag == "UH" for token in utterance.tokens):
         return []
     candidates = match_constructions(utterance, CONSTRUCTIONS)
     candidates += list(_find_imperatives(utterance, candidates))

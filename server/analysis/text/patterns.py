@@ -31,7 +31,8 @@ class TokenPattern:
 
     def __init__(self, pattern: str, word_classes: Mapping[str, frozenset[str]] | None = None) -> None:
         elements = (_translate_element(element, word_classes or {}) for element in ELEMENT_PATTERN.findall(pattern))
-        self._regex = re.compile(rf"(?<!\S)(?:{''.join(elements)})")
+        # The literal space lets `re` skip from word to word instead of trying the pattern at every character.
+        self._regex = re.compile(f" ({''.join(elements)})")
 
     def match(self, words: Sequence[str], start: int = 0) -> TokenMatch | None:
         """Match at `words[start]`."""
@@ -47,12 +48,18 @@ class TokenPattern:
         return _convert_match(match) if match else None
 
     def finditer(self, words: Sequence[str]) -> Iterator[TokenMatch]:
-        return map(_convert_match, self._regex.finditer(_join_words(words)))
+        text, position = _join_words(words), 0
+        while match := self._regex.search(text, position):
+            yield _convert_match(match)
+            # A match's last space is the first of the next match.
+            position = max(match.end() - 1, match.start() + 1)
 
 
 def _translate_element(element: str, word_classes: Mapping[str, frozenset[str]]) -> str:
     if element == "_":
         return r"(?:\S+ )"
+    if element == "^":
+        return r"(?<!\S )"
     if element == "(":
         return "(?:"
     if re.fullmatch(_WORD_CLASS, element):
@@ -73,13 +80,13 @@ def _build_prefix_tree(phrases: frozenset[str]) -> str:
 
 
 def _join_words(words: Sequence[str]) -> str:
-    return " ".join(words) + " " if words else ""
+    return f" {' '.join(words)} " if words else " "
 
 
 def _convert_match(match: re.Match[str], offset: int = 0) -> TokenMatch:
     def get_slice(group: int | str) -> slice:
-        return slice(*(offset + match.string.count(" ", 0, position) for position in match.span(group)))
+        return slice(*(offset + match.string.count(" ", 1, position) for position in match.span(group)))
 
     groups = {name: get_slice(name) for name, text in match.groupdict().items() if text is not None}
-    whole = get_slice(0)
+    whole = get_slice(1)
     return TokenMatch(whole.start, whole.stop, groups)

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from functools import cached_property
+from functools import cached_property, lru_cache
 
 from analysis.text.boundaries import find_sentence_ends
 from analysis.text.disfluencies import remove_disfluencies
@@ -50,6 +50,12 @@ class Sentence:
 
 def build_sentences(segments: Sequence[Segment]) -> list[Sentence]:
     """Return the sentences of `segments` in the order in which they start."""
+    return list(_build_sentences(tuple(segments)))
+
+
+# Action items and the summary read the same transcript one after the other.
+@lru_cache(maxsize=1)
+def _build_sentences(segments: tuple[Segment, ...]) -> list[Sentence]:
     unpunctuated_indexes = _find_unpunctuated_indexes(segments)
     sentences = [
         sentence

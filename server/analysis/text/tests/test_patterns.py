@@ -34,3 +34,11 @@ def test_word_classes_are_read_from_headed_lists(tmp_path):
     path.write_text("# Comment\n[padding]\njust, go ahead and\ngo\n")
 
     assert load_word_classes(path) == WORD_CLASSES
+
+
+def test_adjacent_matches_are_both_found():
+    assert [match.start for match in TokenPattern("go").finditer(["go", "go"])] == [0, 1]
+
+
+def test_anchor_matches_only_first_word():
+    assert [match.start for match in TokenPattern("^ go").finditer(["go", "go"])] == [0]
