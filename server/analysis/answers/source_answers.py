@@ -20,7 +20,7 @@ MAX_QUOTE_COUNT = 2
 MIN_QUOTE_COVERAGE = 0.5
 # How far below the best score a sentence of a direct answer is still quoted, and its segment still cited.
 QUOTE_SCORE_MARGIN = 0.5
-CITATION_SCORE_MARGIN = 2.5
+CITATION_SCORE_MARGIN = 4.5
 # The citations of a discussion are at least this many terms apart, so that each opens another part of it.
 MIN_CITATION_DISTANCE = 60
 MAX_CORRECTION_DISTANCE = 3
