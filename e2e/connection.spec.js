@@ -56,10 +56,10 @@ test('an upload that was cut off by a restart goes on', async ({page}) => {
   await app.submitAudio(page);
   await failedRequest;
 
-  await page.reload();
+  await page.goto('/');
   await page.unrouteAll();
 
-  await app.waitForBrief(page);
+  await expect(app.getBriefRows(page)).toHaveAccessibleName(/Tasks done/);
 });
 
 test('a brief arrives while the WebSocket is down', async ({page}) => {
