@@ -22,10 +22,10 @@ _PLAN = (
 )
 _PRONOUN = "(that | this | it)"
 _WH = "(whether | if | who | what | when | where | which | why | how)"
-_MUST_DECIDE = "will? (need | have | have yet) to (decide | figure out | work out) | have not yet? decided"
+_HAS_NOT_DECIDED = "have not yet? (decided | agreed | settled | figured out | worked out)"
+_MUST_DECIDE = f"will? (need | have | have yet) to (decide | figure out | work out) | {_HAS_NOT_DECIDED}"
 _IS_UNSURE = "we still? (do not yet? know | are still? not sure) | (i am)? still not sure | i still do not know"
 _IS_UNKNOWN = f"{_IS_UNSURE} | nobody knows | it is still? (unclear | not clear)"
-_IS_LEFT = "we still? (have not yet? (decided | figured out | worked out) | need to (decide | figure out | work out))"
 
 
 class Rewrite(NamedTuple):
@@ -50,7 +50,7 @@ REWRITES = (
     # "The open question is who pays for shipping."
     Rewrite("work out", f"_? (open | remaining | big)? question (is | remains) (?P<rest> {_WH} _+)"),
     # "One thing we haven't figured out is who pays for shipping."
-    Rewrite("work out", f"(_{{1,2}} thing that? | what) {_IS_LEFT} yet? is (?P<rest> {_WH} _+)"),
+    Rewrite("work out", f"(_{{1,2}} thing that? | what) we still? ({_MUST_DECIDE}) yet? is (?P<rest> {_WH} _+)"),
     # "We're still waiting on the permit."
     Rewrite("", "(?P<rest> we (are still? waiting (on | for | to hear) | still? have not heard) _+)"),
     # "The venue is still undecided."

@@ -14,6 +14,7 @@ def find_follow_ups(*turns):
         ("Let's park the rebrand for now.", "Revisit the rebrand."),
         ("We'll discuss the budget next week.", "Discuss the budget next week."),
         ("We haven't decided whether to renew the lease.", "Decide whether to renew the lease."),
+        ("We still haven't figured out who pays for the server.", "Decide who pays for the server."),
         ("We don't know yet when the permit arrives.", "Find out when the permit arrives."),
         ("The open question is who pays for the insurance.", "Work out who pays for the insurance."),
         ("We're still waiting on the permit.", "We are still waiting on the permit."),
