@@ -23,14 +23,15 @@ from analysis.action_items.vocatives import is_object
 from analysis.text import TokenMatch
 
 DIRECT_OBJECT_TAGS = frozenset({"DT", "PRP", "PRP$", "CD", "NN", "NNS", "JJ", NAME})
-OBJECT_LEAD_VERBS = frozenset({"need", "want", "leave"})
+OBJECT_LEAD_VERBS = frozenset({"need", "want", "leave", "give", "hand", "assign"})
 QUESTION_LEAD = compile_pattern(
-    """((check | ask _{0,2} | confirm | find out | (work | figure) out | list of) (if | what | who | when | how)
-    | whether) $"""
+    """((check | (ask | asked | asking) _{0,2} | confirm | find out | (work | figure) out | list of)
+    (if | what | who | when | how) | whether) $"""
 )
 MESSAGE_LEAD = compile_pattern(
     "(let _{1,2} know that? | (tell | remind) (NAME | them | the _) that? | make sure that?) $"
 )
+ARRANGEMENT_LEAD = compile_pattern("(arrange | arranging | organise | organize | ask | push) for _{1,5} $")
 PASSIVE_AGENT = compile_pattern(f"<particle>? by (?P<agent> {TEAM} | {PEOPLE})")
 DEPENDENT_STEP = compile_pattern(
     """_ <particle>? <preposition>? (it | them | that | those | him | her | one)
@@ -65,7 +66,8 @@ class Candidate:
     @property
     def has_direct_object(self) -> bool:
         """True for "grease the crane" and "hose it down", and false for "sail on Friday"."""
-        complement = self.complement[2:] if self.symbols[1:3] == ("for", "you") else self.complement
+        is_phrasal = " ".join(self.symbols[:2]) in WORDS["phrasal_verb"]
+        complement = self.complement[2:] if self.symbols[1:3] == ("for", "you") else self.complement[is_phrasal:]
         indexes = [
             index for index in complement if self.utterance.symbols[index] not in WORDS["particle"] - {"on", "in"}
         ]
@@ -136,15 +138,17 @@ def build_head(utterance: Utterance, construction: Construction, match: TokenMat
     head = Candidate(utterance, construction, match.start, range(subject.start, subject.stop), verb_index, verb)
     if construction.verb_form is VerbForm.RESULT:
         return replace(head, complement=tuple(range(match.end, verb_index)))
-    if construction.verb_form in {VerbForm.DELAYED_INFINITIVE, VerbForm.PERFECT_PASSIVE}:
+    if construction.verb_form in {VerbForm.DELAYED_INFINITIVE, VerbForm.PASSIVE_CLAUSE}:
         return replace(head, complement=tuple(range(match.end, verb_index - 1)))
-    return _attach_passive_subject(head) if construction.verb_form is VerbForm.PASSIVE else head
+    return _attach_passive_subject(head) if construction.verb_form in {VerbForm.PASSIVE, VerbForm.ACTION_NOUN} else head
 
 
 def _is_inside_other_task(utterance: Utterance, construction: Construction, index: int) -> bool:
     """Match the second clause of "check whether we have to pay" and of "let Tom know that Ana is leaving"."""
     if index == 0 or utterance.tokens[index - 1].punctuation:
         return False
+    if construction.verb_form is VerbForm.PASSIVE and ARRANGEMENT_LEAD.search(utterance.symbols[:index]):
+        return True
     is_news = construction.act is SpeechAct.NEED or (
         construction.act is SpeechAct.ASSIGNMENT and construction.is_tentative
     )
@@ -171,12 +175,18 @@ def _attach_passive_subject(head: Candidate) -> Candidate | None:
     if not adjacent and previous_symbol in {"that", "which"} and not head.construction.implied_verb:
         adjacent = phrases[-1:]
     if adjacent:
-        indexes = range(adjacent[0].indexes.start, min(adjacent[0].indexes.stop, head.start))
+        indexes = range(_find_subject_start(head, adjacent[0].indexes.start), min(adjacent[0].indexes.stop, head.start))
     elif previous_symbol in WORDS["object_pronoun"] | {"they"}:
         indexes = range(head.start - 1, head.start)
     else:
         return None
     return replace(head, start=indexes.start, complement=tuple(indexes))
+
+
+def _find_subject_start(head: Candidate, noun_phrase_start: int) -> int:
+    """Include the gerund of "booking the venue is my job"."""
+    follows_gerund = has_verb_form(head.utterance, noun_phrase_start - 1, VerbForm.GERUND)
+    return noun_phrase_start - (follows_gerund and head.construction.implied_verb == "handle")
 
 
 def read_phrases(head: Candidate, limit: int) -> Iterator[Candidate]:
@@ -205,7 +215,20 @@ def _complete_phrase(head: Candidate, verb_index: int, end: int) -> Candidate:
     verb = head.verb if verb_index == head.verb_index else get_infinitive(head.utterance.tokens[verb_index].word)
     complement = (*head.complement, *range(verb_index + 1, end))
     candidate = replace(head, verb_index=verb_index, verb=verb, complement=complement, end=end)
-    return _detach_passive_agent(candidate) if head.construction.verb_form is VerbForm.PASSIVE else candidate
+    if head.construction.verb_form is VerbForm.PASSIVE:
+        return _detach_passive_agent(candidate)
+    return _attach_relative_object(candidate) if head.utterance.deadlines else candidate
+
+
+def _attach_relative_object(candidate: Candidate) -> Candidate:
+    """Make "the catalogue" the object of "the catalogue, which I'll send to press on Friday"."""
+    if candidate.utterance.get_symbol(candidate.start - 1) != "which" or candidate.has_direct_object:
+        return candidate
+    phrases = (
+        phrase for phrase in find_noun_phrases(candidate.utterance) if phrase.indexes.stop == candidate.start - 1
+    )
+    phrase = next(phrases, None)
+    return replace(candidate, complement=(*phrase.indexes, *candidate.complement)) if phrase else candidate
 
 
 def _detach_passive_agent(candidate: Candidate) -> Candidate:

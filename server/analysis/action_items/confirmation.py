@@ -1,6 +1,7 @@
 """Decides whether what was said leaves no doubt that the work is to be done."""
 
-from analysis.action_items.constructions import IMPERATIVE, SpeechAct, VerbForm
+from analysis.action_items.constructions import IMPERATIVE, PARAPHRASES, SpeechAct, VerbForm
+from analysis.action_items.constructions.fragments import REPORTED
 from analysis.action_items.due_dates import has_deadline_preposition
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.mentions import Mention, Status, Task
@@ -9,6 +10,7 @@ from analysis.action_items.verb_forms import is_work_verb
 from analysis.action_items.vocabulary import NAME, WORDS, compile_pattern
 
 POSSESSION = compile_pattern("have (my | our | the) _")  # "I'll have my laptop"
+REPORT = compile_pattern(REPORTED)
 RECAP = compile_pattern("<recap_marker>")
 
 
@@ -19,13 +21,19 @@ def is_confirmed(meeting: Meeting, task: Task, mention: Mention) -> bool:
         return False
     if task.mentions:
         is_definite = not candidate.construction.is_tentative or mention.deadline is not None
-        return is_definite or (mention.owner is not None and task.status is not Status.CANCELLED)
+        is_taken = mention.owner is not None and not _is_musing(task, mention)
+        return is_definite or (is_taken and task.status is not Status.CANCELLED)
     if candidate.subject_symbols in {("he",), ("she",), ("they",)}:
-        return mention.owner is not None and (mention.deadline is not None or _is_delivery(mention))
+        has_object = not WORDS["particle"].issuperset(candidate.symbols[1:])
+        return has_object and mention.owner is not None and (mention.deadline is not None or _is_delivery(mention))
     if mention.deadline and not _is_ongoing(mention):
         is_event = len(candidate.symbols) == 1 or candidate.verb in {"hold", "host", "have", "launch", "open", "close"}
         return candidate.act is not SpeechAct.PLAN or not is_event or has_deadline_preposition(mention.deadline)
-    if _is_reaction(meeting, mention) or POSSESSION.fullmatch(candidate.symbols):
+    if (
+        candidate.construction in PARAPHRASES
+        or _is_reaction(meeting, mention)
+        or POSSESSION.fullmatch(candidate.symbols)
+    ):
         return False
     is_definite = not candidate.construction.is_tentative and not _awaits_acceptance(meeting, mention)
     return candidate.states_work and (is_definite or _is_addressed(meeting, mention))
@@ -38,6 +46,12 @@ def is_clear_request(mention: Mention) -> bool:
         return is_work_verb(candidate.verb)
     is_plain = candidate.verb in WORDS["deliberate_verb"] and candidate.has_direct_object
     return is_plain and not mention.wording.is_anaphoric
+
+
+def _is_musing(task: Task, mention: Mention) -> bool:
+    """Match "I could run it" after the same speaker's "We should get a second truck"."""
+    is_own_idea = task.mentions[-1].utterance.speaker == mention.utterance.speaker
+    return is_own_idea and "could" in mention.utterance.symbols[mention.candidate.start : mention.candidate.verb_index]
 
 
 def _awaits_acceptance(meeting: Meeting, mention: Mention) -> bool:
@@ -59,7 +73,8 @@ def _is_addressed(meeting: Meeting, mention: Mention) -> bool:
     if candidate.act is SpeechAct.REQUEST and candidate.construction.verb_form is VerbForm.INFINITIVE:
         has_addressee = mention.owner is not None and (candidate.construction is IMPERATIVE or not meeting.is_memo)
         return has_addressee and not mention.wording.is_anaphoric
-    is_owned = candidate.verb in WORDS["ownership_verb"] | WORDS["deliberate_verb"]
+    is_reported = candidate.states_work and REPORT.search(mention.utterance.symbols[: candidate.verb_index]) is not None
+    is_owned = is_reported or candidate.verb in WORDS["ownership_verb"] | WORDS["deliberate_verb"]
     is_recap = candidate.subject_symbols == ("i",) and RECAP.search(mention.utterance.symbols[: candidate.start])
     return (
         candidate.construction.verb_form is VerbForm.GERUND

@@ -12,12 +12,13 @@ from analysis.action_items.vocabulary import NAME, compile_pattern
 
 MAX_FOCUS_DISTANCE = 8
 MAX_DIGRESSION_COUNT = 2
+IDEA_CONSTRUCTIONS = frozenset({"proposal", "open_proposal"})
 
 WHEN_QUESTION = compile_pattern(
-    """by when | when (by | for | $) | how (soon | quickly | long)
-    | when (do | can | could | will | would) (you | he | she | they | we) | (what | which) (day | date)
-    | (the | a | your) (deadline | timeline | timeframe | eta) | when (is | does) (it | that)
-    | when (it | that) is due"""
+    """by when | when (by | for | $) | how (urgent | soon | quickly | quick | fast | long | far (ahead | in advance)
+    | much (time | notice)) | (until | till) when | when (do | can | could | will | would) (you | he | she | they | we)
+    | (what | which) (day | date) | (the | a | your) (deadline | timeline | timeframe | eta)
+    | when (is | does) (it | that) | when (it | that) is due"""
 )
 INNER_QUESTION = compile_pattern(
     "(do | did | have) (you | i | we) (want | need | got | get) | (shall | should) (i | we)"
@@ -31,7 +32,11 @@ PRO_VERB_PHRASE = compile_pattern(
 CAUSATIVE_PRONOUN = compile_pattern("(have | get) (it | them | that | those | one) _ <particle>? $")
 OUTCOME = compile_pattern(
     """do (the needful | so) | (have | get you | give you) (an answer | an update | something | news)
-    ((for | to) you)? | (let you know | get back to you | report back)"""
+    ((for | to) you | from _{1,2})? | (let you know | get back to you | report back)"""
+)
+
+NEXT_ITEM = compile_pattern(
+    "^ <agreement>* (and | also | next | now | lastly) (?! i | you) | (wants | asked for) (a | an)"
 )
 ADDITION = compile_pattern("also | too | as well | (his | her | my | your | their) own")
 
@@ -44,13 +49,20 @@ def is_in_focus(meeting: Meeting, task: Task, utterance: Utterance) -> bool:
         (other.is_question or INNER_QUESTION.search(other.symbols)) and not is_when_question(other)
         for other in digressions
     )
-    return len(between) < MAX_FOCUS_DISTANCE and len(digressions) <= MAX_DIGRESSION_COUNT and not has_new_topic
+    max_digression_count = 0 if _is_idea(task) else MAX_DIGRESSION_COUNT
+    return len(between) < MAX_FOCUS_DISTANCE and len(digressions) <= max_digression_count and not has_new_topic
+
+
+def _is_idea(task: Task) -> bool:
+    return task.status is Status.TENTATIVE and task.mentions[-1].candidate.construction.name in IDEA_CONSTRUCTIONS
 
 
 def is_settled(meeting: Meeting, task: Task, utterance: Utterance) -> bool:
     """Tell whether a task has an owner and a date and the talk has moved on, so "That's mine" means another."""
     since_task = meeting.utterances[task.utterances[-1].index + 1 : utterance.index + 1]
-    has_new_topic = any(is_digression(task, other) and _raises_topic(other) for other in since_task)
+    has_new_topic = any(
+        is_digression(task, other) and (_raises_topic(other) or NEXT_ITEM.search(other.symbols)) for other in since_task
+    )
     return task.status is Status.CONFIRMED and bool(task.owner and task.deadline) and has_new_topic
 
 
@@ -76,7 +88,7 @@ def continues_task(task: Task, mention: Mention) -> bool:
         return True
     if not mention.wording.is_anaphoric:
         shares_object = not terms.stems.isdisjoint(mention.terms.stems) and not has_conflict(terms, mention.terms)
-        return shares_object and is_answer(task, mention)
+        return (shares_object or _is_means(task, mention)) and is_answer(task, mention)
     if mention.terms.verb == terms.verb and not terms.has_generic_verb:
         return True
     if task.status is not Status.DECLINED and _has_newer_antecedent(task, mention):
@@ -91,6 +103,14 @@ def continues_task(task: Task, mention: Mention) -> bool:
     is_next_step = is_same_owner and mention.utterance.index - task.utterances[-1].index <= 2
     is_work = is_work_verb(mention.terms.verb) or mention.deadline is not None
     return (is_next_step or is_answer(task, mention)) and (is_work or task.status is Status.CONFIRMED)
+
+
+def _is_means(task: Task, mention: Mention) -> bool:
+    """Match "Yes, I'll phone the surgery today" or "You'll have a date today" after "Can you get the dentist in?"."""
+    if task.deadline or not mention.deadline or ADDITION.search(mention.utterance.symbols):
+        return False
+    is_accepted = task.mentions[-1].candidate.act is SpeechAct.REQUEST and task.status is Status.CONFIRMED
+    return is_accepted or mention.candidate.construction.name == "owed_object"
 
 
 def is_additional(task: Task, mention: Mention) -> bool:
@@ -108,8 +128,11 @@ def _has_newer_antecedent(task: Task, mention: Mention) -> bool:
     is_new_request = (mention.candidate.act is SpeechAct.REQUEST and task.status is Status.TENTATIVE) or (
         mention.is_unassigned and task.owner is not None
     )
-    is_topic = is_sentence_topic(antecedent) or is_new_request or _is_settled_with_other_owner(task, mention)
-    return is_topic and is_digression(task, antecedent.utterance)
+    is_own_topic = antecedent.utterance is mention.utterance and task.deadline is not None
+    is_topic = (
+        is_sentence_topic(antecedent) or is_own_topic or is_new_request or _is_settled_with_other_owner(task, mention)
+    )
+    return (is_topic or _is_idea(task)) and is_digression(task, antecedent.utterance)
 
 
 def _is_settled_with_other_owner(task: Task, mention: Mention) -> bool:

@@ -9,9 +9,10 @@ SPECIFIC_VERBS = WORDS["work_verb"] - WORDS["non_task_verb"] - WORDS["light_verb
 
 OBJECT = compile_pattern("<particle>? (the | a | an | our | your | their | another | some | those | it | them | NAME)")
 NON_TASK_LEAD = compile_pattern(
-    """(not | never | no | nobody | if | was | were | would | might | used) _{0,4} $
+    """(not | never | no | nobody | if | was | were | would | might | used | went | thought | considered)
+    _{0,4} $
     | (we | they | he | she | it | that | who) _? $ | (has | have | had) $
-    | (decided | agreed | (told | asked) _) to $"""
+    | (decided | agreed | (told | asked | wanted) _) to $"""
 )
 MISHEARD_FUTURE_LEAD = compile_pattern("(i (?! have | had) _? | please | kindly | <everyone>) $")
 

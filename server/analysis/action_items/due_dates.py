@@ -42,6 +42,11 @@ DUE_LEAD = compile_pattern(
     | (need | needs | want | wants | expect | expects | asked for) ((?P<object> {PRONOUN}) | _{{1,5}}?) {DELIVERED}?)
     $"""
 )
+# Matched up to the deadline's first word, since "until" and "due" can be a part of the deadline.
+LIMIT_LEAD = compile_pattern(
+    f"""((have | has | got | (give | gives | gave | given) _) (until | till) | {PRONOUN} (is | are | 's) due
+    | not (wait | go | slip | run | leave {PRONOUN}) (past | beyond | later than)) _? $"""
+)
 REPORT_LEAD = compile_pattern(
     f"(he | she | they | NAME) _? (said | says | promised | reckons | thinks) {APPROXIMATELY}* $"
 )
@@ -100,7 +105,7 @@ def find_earlier_deadline(
 
 def _refers_to_date(candidate: Candidate, dated_utterance: Utterance) -> bool:
     """Example: "They gave us until Friday, so I'll send it by then". A bare "then" reaches only its own sentence."""
-    anaphor = DATE_ANAPHOR.search(candidate.utterance.symbols[candidate.verb_index : candidate.end])
+    anaphor = DATE_ANAPHOR.search(candidate.utterance.symbols[candidate.verb_index : candidate.end + 1])
     return anaphor is not None and ("weak" not in anaphor.groups or dated_utterance is candidate.utterance)
 
 
@@ -130,6 +135,7 @@ def is_deadline_statement(utterance: Utterance, deadline: DeadlineMention) -> bo
     return (
         (deadline.is_time_allowance and not is_bare_date(utterance, deadline))
         or any(lead.search(preceding) for lead in (PROPOSAL_LEAD, DELIVERY_LEAD, REPORT_LEAD))
+        or LIMIT_LEAD.search((*preceding, deadline.tokens[0].word)) is not None
         or APPROVAL_TAIL.match(utterance.symbols, deadline.indexes.stop) is not None
     )
 
@@ -138,7 +144,7 @@ def is_part_of_task(candidate: Candidate, deadline: DeadlineMention) -> bool:
     """Match the date of "move the delivery to Friday" and of "tell them we ship on Friday", which is no deadline."""
     preceding = candidate.utterance.symbols[candidate.verb_index : deadline.indexes.start]
     is_reported = deadline.tokens[0].word == "on" and REPORTED_CLAUSE.match(preceding) is not None
-    return is_reported or preceding[-1:] == ("to",)
+    return is_reported or (preceding[-1:] == ("to",) and not has_deadline_preposition(deadline))
 
 
 def is_opportunity(utterance: Utterance, deadline: DeadlineMention) -> bool:

@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 
 from analysis.action_items.candidates import Candidate
-from analysis.action_items.constructions import IMPERATIVE, SpeechAct, VerbForm
+from analysis.action_items.constructions import IMPERATIVE, PARAPHRASES, SpeechAct, VerbForm
 from analysis.action_items.due_dates import find_own_deadline, has_deadline_preposition
 from analysis.action_items.non_work import (
     is_absence,
@@ -19,11 +19,14 @@ from analysis.action_items.verb_phrases import FINITE_TAGS
 from analysis.action_items.vocabulary import DATE, NAME, WORDS, compile_pattern
 from analysis.text import get_lemma
 
+NON_SUBJECT_LEADS = frozenset({"to", "with", "for", "from", "of", "at", "the", "a", "if"})
 BARE_VERB = compile_pattern("_ <tail>*")
 GENERIC_PHRASE = compile_pattern("<generic_verb>")
-AGENT = compile_pattern("<subject_pronoun> | me | myself | mine | you | yours | all | <everyone> | ^ <team> $")
+AGENT = compile_pattern(
+    "<subject_pronoun> | me | my | myself | mine | you | your | yours | all | <everyone> | ^ <team> $"
+)
 AGENT_NOUN_PATTERN = re.compile("(er|or|ist|ian|ant|man|men)s?$")
-HABIT = compile_pattern("<habit_marker>")
+HABIT = compile_pattern("(?! never (got | gotten)) <habit_marker>")
 SPECULATION = compile_pattern("<speculation_marker> (?! before | after | ahead)")
 SUPPOSITION = compile_pattern("<opener>* (suppose | supposing | imagine | pretend)")
 HEDGE = compile_pattern("<hedge> that? $")
@@ -32,6 +35,11 @@ QUOTATION = compile_pattern(
     """((he | she | they | NAME | i | you | <someone>) _? <reporting_verb> | told me) that? (i | we)
     | (keeps | keep | always) (saying | says | say | promising) _"""
 )
+RECOLLECTION = compile_pattern(
+    """(used to | (he | she | they | NAME | <role_noun>) would always?) (say | shout | yell | tell (me | us))
+    | (he | she | they | NAME) asked me? (would | could | can | if | whether) $"""
+)
+OWN_PROMISE = compile_pattern("i have? (said | promised) that? i will")
 SUBORDINATOR = compile_pattern(
     "(when | whenever | how | what | why | where | before | until | whether | than | unless | nobody) $"
 )
@@ -66,12 +74,16 @@ def is_hypothetical(candidate: Candidate) -> bool:
 def is_quoted(candidate: Candidate) -> bool:
     """Example: "He keeps writing, I'll come home by Christmas", but not "Like I said, I'll send it"."""
     utterance = candidate.utterance
+    if RECOLLECTION.search(utterance.symbols[: candidate.start]):
+        return True
     if utterance.get_symbol(candidate.start - 1) in WORDS["reporting_verb"]:
-        is_aside = not {"like", "as", "that"}.isdisjoint(utterance.symbols[: candidate.start][-3:])
+        is_aside = not {"like", "as", "that", "in"}.isdisjoint(utterance.symbols[: candidate.start][-3:])
         if candidate.construction is IMPERATIVE or (utterance.tokens[candidate.start - 1].punctuation and not is_aside):
             return True
     match = QUOTATION.search(utterance.symbols[: candidate.start + 1])
-    return match is not None and utterance.get_symbol(match.start - 1) not in {"like", "as"}
+    if not match or OWN_PROMISE.match(utterance.symbols, match.start):
+        return False
+    return utterance.get_symbol(match.start - 1) not in {"like", "as"}
 
 
 def is_embedded(candidate: Candidate) -> bool:
@@ -90,10 +102,14 @@ def is_embedded(candidate: Candidate) -> bool:
         and utterance.get_tag(candidate.start - 2) == "DT"
     ):
         return True
-    if candidate.act is SpeechAct.ASSIGNMENT and preceding[-1] in {"to", "with", "for", "from", "of", "the", "a", "if"}:
+    if candidate.act is SpeechAct.ASSIGNMENT and preceding[-1] in NON_SUBJECT_LEADS:
         return True
+    if preceding[-1] == "i" and utterance.symbols[candidate.start] in {"can", "could"}:
+        return True  # "I can, I have the keys"
     if preceding[-1] == "what" and "is" in utterance.symbols[candidate.start + 2 : candidate.verb_index + 1]:
         return False  # "What I'll do is send it"
+    if preceding[-1] == "do" and candidate.construction in PARAPHRASES:
+        return candidate.act is not SpeechAct.REQUEST
     is_deadline_question = preceding[-1] == "when" and candidate.act is SpeechAct.REQUEST
     is_inverted = preceding[-1] in {"do", "does", "did"} and utterance.get_tag(candidate.start - 2) != "PRP"
     return (is_inverted or SUBORDINATOR.search(preceding) is not None) and not is_deadline_question

@@ -9,8 +9,9 @@ MIN_NON_WORD_SHARE = 0.005
 
 
 def is_garbled(tokens: Sequence[Token]) -> bool:
-    """Count non-words such as "snurged". Without capitals they cannot be told from names, so none is counted."""
-    non_words = {token.word for token in tokens if token.text.islower() and _is_non_word(token.word)}
+    """Count respelled words and non-words such as "snurged". Without capitals, names would count, so none does."""
+    non_words = set(filter(_is_non_word, {token.word for token in tokens if token.text.islower()}))
+    non_words |= {token.word for token in tokens if _is_respelled(token)}
     has_capitals = any(token.text.istitle() and token.word != "i" for token in tokens)
     return has_capitals and len(non_words) >= max(MIN_NON_WORD_COUNT, MIN_NON_WORD_SHARE * len(tokens))
 
@@ -19,3 +20,8 @@ def _is_non_word(word: str) -> bool:
     return (
         word.isalpha() and not is_common_word(word) and not any(map(get_zipf_frequency, (word, word.removesuffix("s"))))
     )
+
+
+def _is_respelled(token: Token) -> bool:
+    """Match "Thursday" for "thirsty": the offsets of a respelled token still cover the original words."""
+    return token.end - token.start != len(token.text)

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from analysis.action_items.constructions import SpeechAct
 from analysis.action_items.continuations import is_digression, is_when_question
 from analysis.action_items.due_dates import (
     has_correction_marker,
@@ -11,12 +12,16 @@ from analysis.action_items.due_dates import (
     is_opportunity,
 )
 from analysis.action_items.meeting import Meeting
-from analysis.action_items.mentions import Task
+from analysis.action_items.mentions import Status, Task
 from analysis.action_items.responses import Reply, classify_reply
 from analysis.action_items.utterances import DeadlineMention, Utterance, get_preceding, get_reply
 from analysis.action_items.vocabulary import compile_pattern
 
 FOLLOW_UP_QUESTION = compile_pattern("and DATE+")  # "And the fourth?"
+OTHER_EVENT = compile_pattern(
+    """not | because | since | was | were | (i | we) (am | are | have) (?! on to? (it | that)) | away | off
+    | ^ <opener>* (the | my | our | their)"""
+)
 RETRACTION = compile_pattern(
     "oh? (actually no | no (not | wait | sorry | hang on | (i | we) (am | are | have)) | wait no | sorry no)"
 )
@@ -46,6 +51,8 @@ def is_deadline_of_task(meeting: Meeting, task: Task, utterance: Utterance, dead
         return True
     if is_bare and (_is_afterthought(task, [*between, utterance]) or _is_date_disputed(task, between)):
         return True
+    if not task.deadline and _is_owners_elaboration(meeting, task, utterance, deadline):
+        return True
     if is_stated:
         is_on_topic = not any(is_digression(task, other) for other in between)
         return is_on_topic or has_correction_marker(utterance) or not task.deadline
@@ -63,6 +70,20 @@ def _is_dated_in(task: Task, utterance: Utterance) -> bool:
 
 def _answers_when_question(meeting: Meeting, task: Task, utterance: Utterance) -> bool:
     return not task.deadline and any(map(is_when_question, get_preceding(meeting.utterances, utterance, 2)))
+
+
+def _is_owners_elaboration(meeting: Meeting, task: Task, utterance: Utterance, deadline: DeadlineMention) -> bool:
+    """Match a date later in the task's sentence, or in the turn that accepts it: "Gladly. It goes out on Monday"."""
+    mention = task.mentions[-1]
+    if mention.utterance is utterance:
+        lead = utterance.symbols[mention.candidate.end : deadline.indexes.start]
+        is_past = any(token.tag == "VBD" for token in utterance.tokens[mention.candidate.end : deadline.indexes.start])
+        is_related = task.owner is not None and bool(lead) and (has_deadline_preposition(deadline) or not is_past)
+    else:
+        lead = utterance.symbols[: deadline.indexes.start]
+        is_accepted = mention.candidate.act is SpeechAct.REQUEST and task.status is Status.CONFIRMED
+        is_related = is_accepted and utterance in get_reply(meeting.utterances, mention.utterance)
+    return is_related and deadline.due_date is not None and not OTHER_EVENT.search(lead)
 
 
 def _is_afterthought(task: Task, utterances: Sequence[Utterance]) -> bool:

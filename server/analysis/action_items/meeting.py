@@ -6,7 +6,7 @@ from datetime import date
 
 from analysis.action_items.names import is_homophone
 from analysis.action_items.speakers import find_speaker_names
-from analysis.action_items.utterances import Utterance, build_utterances
+from analysis.action_items.utterances import LONG_MEETING_UTTERANCE_COUNT, Utterance, build_utterances
 from analysis.types import Segment
 
 
@@ -20,6 +20,10 @@ class Meeting:
     @property
     def is_memo(self) -> bool:
         return len(self.speaker_labels) == 1
+
+    @property
+    def is_long(self) -> bool:
+        return len(self.utterances) >= LONG_MEETING_UTTERANCE_COUNT
 
     def find_speaker_label(self, name: str) -> str | None:
         """Return the label of the only speaker called `name`. A label can itself be a name, as in "Tim Beiko"."""

@@ -10,7 +10,7 @@ from analysis.action_items.candidates import Candidate, match_constructions
 from analysis.action_items.constructions import WRAP_UP_CONSTRUCTIONS, SpeechAct
 from analysis.action_items.detection import find_candidates
 from analysis.action_items.due_dates import find_own_deadline
-from analysis.action_items.exclusions import is_excluded, is_negated
+from analysis.action_items.exclusions import GENERIC_PHRASE, is_excluded, is_negated
 from analysis.action_items.matching import TaskTerms, parse_task_terms
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.non_work import is_inside_meeting, is_state_or_idiom
@@ -39,12 +39,13 @@ class Mention:
 
     @cached_property
     def specificity(self) -> tuple[bool, ...]:
-        """Ranks "I'll write the notice" above "Staff need to be told", "I'll do the notice" and "I'll write it"."""
+        """Ranks "I'll write the notice" above "Staff need to be told", "I'll write it" and "I'll do the notice"."""
         has_stated_verb = not self.candidate.construction.implied_verb
+        is_pro_verb = self.wording.is_anaphoric and GENERIC_PHRASE.match(self.candidate.symbols) is not None
         return (
             self.wording.is_complete,
+            has_stated_verb and not (self.terms.has_generic_verb or is_pro_verb),
             not self.wording.is_anaphoric and (has_stated_verb or not self.is_unassigned),
-            has_stated_verb and not self.terms.has_generic_verb,
             not self.wording.is_anaphoric,
             not self.is_unassigned,
             self.candidate.act is not SpeechAct.OFFER,
@@ -107,7 +108,7 @@ class Task:
 
 
 def find_mentions(meeting: Meeting, utterance: Utterance) -> list[Mention]:
-    candidates = find_candidates(utterance)
+    candidates = find_candidates(utterance, allows_paraphrases=not meeting.is_long)
     return [_build_mention(meeting, candidate, candidates) for candidate in candidates if not is_excluded(candidate)]
 
 

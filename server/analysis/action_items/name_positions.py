@@ -7,11 +7,14 @@ from analysis.text import Sentence, Token, is_base_verb, is_common_word
 
 NON_NAME_PREDECESSOR_TAGS = frozenset({"DT", "PRP$", "CD"})
 AFTER_FIRST_NAME = frozenset({"to", "'s", "is", "has", "said", "says", "i", "we", "and", "the", "think", "if"})
+AFTER_NAME_OR_VERB = frozenset({"you", "your", "i", "we", "they", "what", "how", "where", "anything", "do", "be"})
 AFTER_NAME = compile_pattern(
     """(can | could | would | will | do | did | are | have) you | you | your | please | what | how | where | anything
     | (is | 's | are) going to | will | can | needs to | has (agreed | offered) | and i | here $ | <honorific>
-    | (said | says) (he | she) | to <work_verb> (the | a | an)"""
+    | (said | says | say | reckons) (he | she) | to <work_verb> (the | a | an)"""
 )
+TEAM_PREDICATE = compile_pattern("will | are | is going | (have | has) (agreed | offered | promised) | to <work_verb>")
+QUESTION_TO_NAME = compile_pattern("(can | could | would | will) you | ^ how (is | are)")
 MONTH_LEAD = compile_pattern(
     """((?! loop | bring | copy | rope) _ in | until | till | since | last | next | maybe
     | (move | moved | push | pushed | postpone | postponed | delay | delayed) _{1,4} to) $"""
@@ -31,6 +34,13 @@ def is_capitalized_word(tokens: Sequence[Token], index: int) -> bool:
     word = tokens[index].word
     is_other_word = word == "i" or word in WORDS["team"] or word in WORDS["non_name"]
     return is_capitalized_inside_sentence(tokens, index) and is_common_word(word) and not is_other_word
+
+
+def is_team_name(sentence: Sentence, index: int) -> bool:
+    """Match the capitalised ordinary word of "and Acquisitions will order the books"."""
+    if not is_capitalized_word(sentence.tokens, index) or not TEAM_PREDICATE.match(sentence.words, index + 1):
+        return False
+    return sentence.tokens[index].tag in {"NN", "NNS", "VBG"} and sentence.words[index - 1] in WORDS["opener"]
 
 
 def is_nickname(tokens: Sequence[Token], index: int) -> bool:
@@ -64,7 +74,7 @@ def is_ambiguous_name_position(sentence: Sentence, index: int) -> bool:
     next_word = words[index + 1] if index + 1 < len(words) else ""
     if token.is_clitic or previous_word in WORDS["subject_pronoun"] | {"it", "that", "you", "to", "will", "please"}:
         return False
-    if not token.punctuation and next_word in {"you", "your", "i", "what", "how", "where", "anything", "do", "be"}:
+    if not token.punctuation and next_word in AFTER_NAME_OR_VERB:
         return token.tag != "MD" and token.word != "hope" and previous_word not in {"the", "a"}
     if not token.punctuation and next_word == "the" and is_base_verb(token.word):
         return False
@@ -74,12 +84,26 @@ def is_ambiguous_name_position(sentence: Sentence, index: int) -> bool:
     return is_name_position(sentence, index) or (is_first and token.tag != "MD" and is_base_verb(next_word))
 
 
+def is_plain_address(sentence: Sentence, index: int) -> bool:
+    """Match "Okay, joy, could you", where a recogniser wrote the name as an ordinary word."""
+    is_set_off = index > 0 and bool(sentence.tokens[index - 1].punctuation) and sentence.tokens[index].tag != "MD"
+    if not is_set_off:
+        return False
+    has_comma = "," in sentence.tokens[index].punctuation
+    following = sentence.words[index + 1 :]
+    return bool(QUESTION_TO_NAME.search(following) if has_comma else QUESTION_TO_NAME.match(following))
+
+
 def is_other_use(sentence: Sentence, index: int) -> bool:
     """Match "North Carolina", the "'Kay" of "okay", and the month of "move the launch to June"."""
     token = sentence.tokens[index]
     if index > 0 and sentence.words[index - 1] in WORDS["place_prefix"] and not sentence.tokens[index - 1].punctuation:
         return True
+    if token.word == "eve" and sentence.words[index - 1] in {"christmas", "'s"}:
+        return True
     is_month = token.word in {"april", "may", "june", "august"} and (
-        MONTH_LEAD.search(sentence.words[:index]) or sentence.words[max(0, index - 2)] == "a"
+        MONTH_LEAD.search(sentence.words[:index])
+        or "".join(sentence.words[index + 1 : index + 2])[:1].isdigit()
+        or sentence.words[max(0, index - 2)] == "a"
     )
     return bool(is_month) or (token.opening_punctuation == "'" and token.tag == "UH")

@@ -16,6 +16,7 @@ from analysis.action_items.name_positions import (
     is_name_position,
     is_nickname,
     is_other_use,
+    is_plain_address,
 )
 from analysis.action_items.vocabulary import WORDS
 from analysis.text import Sentence, Token, get_zipf_frequency, is_common_word
@@ -62,7 +63,8 @@ class NameDetector:
             return True
         is_capitalized = is_capitalized_inside_sentence(sentence.tokens, index)
         if word in WORDS["ambiguous_name"] or token.word in self._known_words:
-            return is_capitalized or (self._allows_name(token) and is_ambiguous_name_position(sentence, index))
+            is_name_use = self._allows_name(token) and is_ambiguous_name_position(sentence, index)
+            return is_capitalized or is_name_use or is_plain_address(sentence, index)
         if is_capitalized and sentence.words[index - 1] in WORDS["title"] and sentence.tokens[index - 1].text.istitle():
             return "," not in sentence.tokens[index - 1].punctuation and word != "i"
         if is_nickname(sentence.tokens, index):
@@ -95,7 +97,8 @@ class NameDetector:
         """Extend a name to its title ("Dr. Menon"), its first half ("Xiao Ling") or its partner ("Grace and Minh")."""
         if index > 0 and "," not in (previous := tokens[index - 1]).punctuation:
             is_first_half = previous.text.istitle() and not previous.punctuation and self._is_plausible_name(previous)
-            if is_first_half or previous.word in WORDS["title"]:
+            is_relative = index > 1 and tokens[index - 2].tag == "PRP$"  # "my sister Ana"
+            if is_first_half or (previous.word in WORDS["title"] and not is_relative):
                 yield index - 1
         if index + 1 < len(tokens) and tokens[index + 1].word in WORDS["honorific"]:
             yield index + 1

@@ -9,6 +9,7 @@ from analysis.action_items.vocabulary import compile_pattern
 NON_TASK_VERB = compile_pattern("(?! <task_phrase> | let _{1,2} know | go back to the <role_noun>) <non_task_verb>")
 NON_TASK_PHRASE = compile_pattern(
     """(?! take care of | sit down with) <non_task_phrase> | (tell | see what) $ | give (me | us) $
+    | give (me | us) _{1,3} (day | days | week | weeks) | give you a _? (job | task | mission)
     | _ (something | anything) else | _ (everything | nothing) $
     | (give | send) _{1,2} (my | our) (best | love | regards)
     | (grab | get | take | find | pull up) (yourself | yourselves)? a _? (chair | seat | plate | cup | drink)

@@ -15,7 +15,7 @@ MODIFIER_TAGS = frozenset({"JJ", "JJR", "JJS", "CD"})
 VERB_MODIFIER_TAGS = frozenset({"VBN", "VBG", "VBD", "VB"})
 PERSON_NOUNS = WORDS["role_noun"] | WORDS["group_noun"]
 NON_NOUNS = WORDS["finite_auxiliary"] | {"coming", "going", "looking", "doing", "getting"}
-ATTACHED_PREPOSITIONS = frozenset({"of", "for", "on", "in", "from", "at"})
+ATTACHED_PREPOSITIONS = frozenset({"of", "for", "on", "in", "from", "at", "over", "under", "behind", "above"})
 
 
 @dataclass(frozen=True)
@@ -76,7 +76,7 @@ def find_noun_phrases(utterance: Utterance) -> Sequence[NounPhrase]:
 def read_noun_phrase(utterance: Utterance, start: int) -> NounPhrase | None:
     """Read a determiner, modifiers and nouns from `start`: "the rejected Medicare claims", "door six"."""
     head_index = None
-    index = start + (utterance.get_tag(start) in DETERMINER_TAGS)
+    index = start + (utterance.get_tag(start) in DETERMINER_TAGS or (start == 0 and utterance.symbols[0] == "that"))
     while index == start or (index < len(utterance.tokens) and not _ends_phrase(utterance, index - 1)):
         if _is_noun(utterance, index, start):
             head_index = index

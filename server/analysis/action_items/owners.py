@@ -13,12 +13,17 @@ from analysis.action_items.speakers import is_acknowledgement
 from analysis.action_items.utterances import Utterance, get_preceding, get_reply
 from analysis.action_items.vocabulary import NAME, WORDS, compile_pattern
 from analysis.action_items.vocatives import find_vocatives
-from analysis.text import Token, capitalize_first, join_tokens
+from analysis.text import Token, TokenPattern, capitalize_first, join_tokens
 
 EVERYONE = "Everyone"
 MAX_VOCATIVE_DISTANCE = 3
 MAX_ACRONYM_LENGTH = 2
-CALLED_ROLE = compile_pattern(f"<opener>* (for | as)? (?P<role> {TEAM}) <opener>*")
+NAMED_GROUP = compile_pattern(
+    f"""(^ <opener>* that? | told | asked | (spoke | spoken | talked | been on) (to | with))
+    (?P<party> {TEAM} | NAME+ and NAME+)"""
+)
+NAMED_OWNER = compile_pattern("(?P<party> NAME+) 's <duty_noun>")
+CALLED_ROLE = compile_pattern(f"^ <opener>* (for | as)? (?P<party> {TEAM}) <opener>* $")
 
 
 @dataclass(frozen=True)
@@ -42,6 +47,8 @@ def resolve_owner(meeting: Meeting, candidate: Candidate) -> Owner | None:
         return addressee or (get_speaker_owner(meeting, utterance.speaker) if meeting.is_memo else None)
     if candidate.construction.verb_form is VerbForm.RESULT:
         return find_addressee(meeting, utterance, candidate.verb_index)
+    if meeting.is_memo and candidate.construction.name == "passive_need" and not candidate.subject:
+        return get_speaker_owner(meeting, utterance.speaker)
     if candidate.act is not SpeechAct.REQUEST and not {"all", "each"}.isdisjoint(
         utterance.symbols[candidate.start + 1 : candidate.verb_index]
     ):
@@ -61,7 +68,7 @@ def resolve_subject(meeting: Meeting, utterance: Utterance, subject: range) -> O
         return get_speaker_owner(meeting, utterance.speaker, tokens)
     if phrase in {"he", "she", "they"}:
         return _resolve_pronoun(meeting, utterance, subject.start)
-    if "you" in symbols or phrase == "yours":
+    if "you" in symbols or phrase in {"your", "yours"}:
         return _resolve_listeners(meeting, utterance, subject)
     if NAME in symbols and "'s" not in symbols and symbols[0] != "the":
         return _resolve_people(meeting, utterance, subject)
@@ -91,12 +98,7 @@ def find_addressee(meeting: Meeting, utterance: Utterance, token_index: int) -> 
 
 def find_called_role(meeting: Meeting, candidate: Candidate) -> Owner | None:
     """Return the role that opens the sentence, or stands alone before it: "Marketing. You'll watch the trends"."""
-    utterance = candidate.utterance
-    earlier = [other for other in get_preceding(meeting.utterances, utterance, 1) if other.speaker == utterance.speaker]
-    for other, end in ((utterance, candidate.start), *((other, len(other.tokens)) for other in earlier)):
-        if match := CALLED_ROLE.fullmatch(other.symbols[:end]):
-            return resolve_subject(meeting, other, range(match.groups["role"].start, match.groups["role"].stop))
-    return None
+    return _find_named_party(meeting, candidate.utterance, candidate.start, CALLED_ROLE)
 
 
 def join_owners(owners: Sequence[Owner | None]) -> Owner | None:
@@ -150,10 +152,22 @@ def _resolve_people(meeting: Meeting, utterance: Utterance, indexes: range) -> O
 
 
 def _resolve_pronoun(meeting: Meeting, utterance: Utterance, token_index: int) -> Owner | None:
+    is_plural = utterance.symbols[token_index] == "they"
+    if named_party := _find_named_party(meeting, utterance, token_index, NAMED_GROUP if is_plural else NAMED_OWNER):
+        return named_party
     person = find_antecedent(meeting.utterances, Reference(utterance, token_index, Referent.PERSON))
-    if not person or (utterance.symbols[token_index] == "they" and person.head == NAME):
+    if not person or (is_plural and person.head == NAME):
         return None
     return resolve_subject(meeting, person.utterance, range(person.indexes.start, person.head_index + 1))
+
+
+def _find_named_party(meeting: Meeting, utterance: Utterance, token_index: int, pattern: TokenPattern) -> Owner | None:
+    """Search the words before `token_index`, and then the speaker's previous sentence, for the group `party`."""
+    earlier = [other for other in get_preceding(meeting.utterances, utterance, 1) if other.speaker == utterance.speaker]
+    for other, end in ((utterance, token_index), *((other, len(other.tokens)) for other in earlier)):
+        if match := pattern.search(other.symbols[:end]):
+            return resolve_subject(meeting, other, range(match.groups["party"].start, match.groups["party"].stop))
+    return None
 
 
 def _format_team(tokens: Sequence[Token]) -> str:

@@ -139,7 +139,8 @@ def _score_fit(phrase: NounPhrase, reference: Reference) -> float:
     """Penalise the wrong number or a person for "it", and favour a document after "write" or "send"."""
     if reference.referent is Referent.PERSON:
         is_place = phrase.head == NAME and phrase.utterance.get_symbol(phrase.indexes.start - 1) in {"in", "at", "from"}
-        return 0 if phrase.is_person and not is_place else -3 * MISMATCH_PENALTY
+        is_apposition = phrase.head != NAME and phrase.utterance.get_symbol(phrase.indexes.stop) == NAME
+        return 0 if phrase.is_person and not (is_place or is_apposition) else -3 * MISMATCH_PENALTY
     if reference.referent is Referent.PEOPLE:
         return 0 if phrase.is_person and phrase.head != NAME else -0.7 * MISMATCH_PENALTY
     if phrase.head == NAME:

@@ -71,7 +71,7 @@ def _correct_ordinal(tokens: Sequence[Token], start: int, end: int) -> str | Non
 
 def _recover_date(tokens: Sequence[Token], start: int, end: int) -> str | None:
     """Example: "by thirsty", "on fry day", "to marrow", at the end of a clause. "On sundries" is left alone."""
-    if start == 0 or (end < len(tokens) and not tokens[end - 1].punctuation):
+    if start == 0 or tokens[start - 1].word in {"a", "an"} or (end < len(tokens) and not tokens[end - 1].punctuation):
         return None
     words = [token.word for token in tokens[start:end]]
     letters = "".join(words).replace("-", "")

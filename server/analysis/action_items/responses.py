@@ -13,8 +13,8 @@ MAX_REPLY_LENGTH = 2
 
 HESITATION = "(oh | well | so | ooh | sorry | actually | honestly | ha | NAME)*"
 COMMITMENT = compile_pattern(
-    f"""{HESITATION} <agreement>* (<commitment> (?! not | be)
-    | i (will | can | shall) ($ | do | <agreement> | <tail> | i | DATE))"""
+    f"""{HESITATION} <agreement>* (<commitment> (?! not | be | but) | no that is (fine | okay | grand)
+    | i (will | can | shall) (?! say) ($ | do | <agreement> | <tail> | i | DATE))"""
 )
 AGREEMENT = compile_pattern(f"{HESITATION} (<agreement> (?! not | you | we) | _{{0,4}} (thanks | thank you))")
 # "No" refuses only before a new clause: "no bother" and "no wahala" accept.
@@ -24,6 +24,7 @@ REFUSAL = compile_pattern(
 # Recognisers confuse "can" with "can't", and nobody refuses with only "Yeah, can't do" or "I can't, yes".
 MISHEARD_CAN = compile_pattern("(yes | yeah | yep | sure) can not do | i can not (yes | yep | sure)")
 ADMISSION = compile_pattern("<opener>* (not yet | no sorry | sorry no | i forgot)")
+APOLOGY = compile_pattern("<opener>* (oops | whoops | guilty | (that is)? my (bad | fault) | it slipped my mind)")
 EXCUSE = compile_pattern("<excuse>")
 CANCELLATION = compile_pattern(
     "<cancellation> | so no (?= _ $) | (then | case | okay) i will not $ | i will not (then | bother)"
@@ -48,7 +49,7 @@ HANDOVERS = {
         (?P<owner> me | mine | yours | you (two | both | and NAME+)?) (?= $ | <tail> | please | NAME | DATE | i)"""
     ),
     "That one goes to Ana.": compile_pattern(
-        f"{IT} ((is | 's) (on | down to | one for) | goes to | can go to) {OWNER}"
+        f"{IT} ((is | 's) (on | down to | one for | over to) | (goes | belongs | can go) to) {OWNER}"
     ),
     "Add it to my list.": compile_pattern(f"_ {IT} (on | to | onto) (?P<owner> my) (list | plate | pile)"),
     "Tom instead of Ana.": compile_pattern(
@@ -64,9 +65,14 @@ HANDOVERS = {
         | am happy to | do not mind) (<tail> | DATE)* $"""
     ),
     "Ana's on it.": compile_pattern(
-        f"""(?P<owner> i | {PEOPLE} | <team>) ((am | is | 's | are) on | (have | has | 's) got) {IT}
+        f"""(?P<owner> i | {PEOPLE} | <team>) ((am | is | 's | are) on | (have | has | 's) (got | taken | picked)) {IT}
+        (?= $ | <tail> | DATE | on | over | up)"""
+    ),
+    "That's a job for Ana.": compile_pattern(
+        f"""((is | like) (a job | one) for | (might | may) as well be | (had | would) better be | falls to) {OWNER}
         (?= $ | <tail> | DATE)"""
     ),
+    "That has my name on it.": compile_pattern("(?P<owner> my | your) name (on | all over) it"),
     "Me.": compile_pattern("^ <opener>* (?P<owner> me | mine) (<tail> | i (guess | suppose))* $"),
 }
 
@@ -116,7 +122,7 @@ def find_cancellation(utterance: Utterance) -> Cancellation | None:
     """Example: "Scratch that", "Don't bother with the flyers", "Actually, don't order the toner"."""
     match = CANCELLATION.search(utterance.symbols) or NEGATED_IMPERATIVE.search(utterance.symbols)
     if not match or (
-        utterance.get_symbol(match.start - 1) in {"not", "will", "can", "you", "to"}
+        utterance.get_symbol(match.start - 1) in {"not", "will", "can", "you", "to", "thing", "job", "a", "the"}
         and utterance.symbols[match.start] != "do"
     ):
         return None
@@ -135,6 +141,6 @@ def is_completion_report(utterance: Utterance) -> bool:
     return COMPLETION.search(utterance.symbols) is not None
 
 
-def is_admission(utterance: Utterance) -> bool:
-    """Example: "Not yet" or "No, sorry", after "Did you call the bank?"."""
-    return ADMISSION.match(utterance.symbols) is not None
+def is_admission(utterance: Utterance, *, is_asked: bool) -> bool:
+    """Example: "My fault" after "Nobody has called the bank", or "Not yet" when `is_asked`: "Did you call it?"."""
+    return bool(APOLOGY.match(utterance.symbols) or (is_asked and ADMISSION.match(utterance.symbols)))

@@ -7,7 +7,6 @@ from analysis.action_items.garbling import is_garbled
 from analysis.action_items.long_meetings import select_long_meeting_tasks
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.mentions import Status, Task
-from analysis.action_items.utterances import LONG_MEETING_UTTERANCE_COUNT
 from analysis.action_items.vocabulary import WORDS
 
 
@@ -15,7 +14,7 @@ def select_tasks(meeting: Meeting, tasks: Sequence[Task]) -> list[Task]:
     tasks = [task for task in tasks if task.main_mention.wording.is_complete]
     if is_garbled([token for utterance in meeting.utterances for token in utterance.tokens]):
         tasks = [task for task in tasks if not is_weakly_stated(task)]
-    if len(meeting.utterances) >= LONG_MEETING_UTTERANCE_COUNT:
+    if meeting.is_long:
         return select_long_meeting_tasks(meeting, tasks)
     return [task for task in tasks if task.status is Status.CONFIRMED]
 

@@ -4,6 +4,7 @@ import re
 from collections import Counter
 from collections.abc import Collection, Iterator, Mapping, Sequence
 
+from analysis.action_items.garbling import is_garbled
 from analysis.action_items.names import format_name, is_homophone, is_listed_name
 from analysis.action_items.utterances import (
     LONG_MEETING_UTTERANCE_COUNT,
@@ -29,6 +30,7 @@ SELF_INTRODUCTION = compile_pattern("i am NAME")
 GREETING_INTRODUCTION = compile_pattern(
     "(^ <opener>* this is | (hi | hello | hey | morning | afternoon | evening | calling) _{0,4} (this | it) is) $"
 )
+OWN_ROLE = compile_pattern("(_{0,2} (<role_noun> | <team>) | from _{1,3})?")
 AFTER_OWN_NAME = compile_pattern("here | speaking | calling")
 ACKNOWLEDGEMENT = compile_pattern(
     """(thanks | thank you | cheers | ta | bless you | sorry | well done
@@ -60,10 +62,11 @@ def find_speaker_names(utterances: Sequence[Utterance], known_names: Collection[
                 scores[label, name] += weight
                 totals[name] += weight
     names: dict[str, str] = {}
+    has_misheard_words = is_garbled([token for utterance in utterances for token in utterance.tokens])
     # Of two names with equal scores, the one that is talked about less is the likelier to be in the room.
     for (label, name), score in sorted(scores.items(), key=lambda entry: (-entry[1], -totals[entry[0][1]])):
         if (
-            score >= _get_min_score(name, len(utterances))
+            score >= _get_min_score(name, len(utterances), has_misheard_words=has_misheard_words)
             and label not in names
             and not any(is_homophone(name, other) for other in names.values())
         ):
@@ -77,10 +80,10 @@ def is_acknowledgement(utterance: Utterance, vocative: range) -> bool:
     return not is_followed_by_request and ACKNOWLEDGEMENT.search(utterance.symbols[: vocative.start]) is not None
 
 
-def _get_min_score(name: str, utterance_count: int) -> int:
+def _get_min_score(name: str, utterance_count: int, *, has_misheard_words: bool) -> int:
     """A long meeting has stray votes, so it takes two clear votes unless the word can only be a name."""
     if utterance_count < LONG_MEETING_UTTERANCE_COUNT:
-        return GUESS_WEIGHT
+        return REPLY_WEIGHT if has_misheard_words and not is_listed_name(name) else GUESS_WEIGHT
     return REPLY_WEIGHT if is_listed_name(name) and name.lower() not in WORDS["ambiguous_name"] else 2 * REPLY_WEIGHT
 
 
@@ -102,7 +105,7 @@ def _collect_votes(
 
 def _answers_introduction(utterances: Sequence[Utterance], utterance: Utterance, name: range) -> bool:
     """Match the reply in "I'm Shelby." "Arlen.", unless it repeats the name that it has just heard."""
-    if len(name) < len(utterance.tokens) or utterance.is_question:
+    if name.start > 0 or not OWN_ROLE.fullmatch(utterance.symbols[name.stop :]) or utterance.is_question:
         return False
     return any(
         previous.speaker != utterance.speaker
@@ -143,7 +146,9 @@ def _vote_for_addressee(
     rest_of_turn = utterances[utterance.index + 1 : reply[0].index]
     if name != find_vocatives(utterance)[-1] or any(find_vocatives(other) for other in rest_of_turn):
         return None, name, 0
-    if _is_prompt(utterance, name) or (not rest_of_turn and utterance.is_clause_start(name.start)):
+    # A word that only "okay" or "yes" follows is more often a foreign exclamation than a name.
+    is_address = utterance.is_clause_start(name.start) and not OPENERS.fullmatch(utterance.symbols[name.stop :])
+    if _is_prompt(utterance, name) or (not rest_of_turn and is_address):
         return reply[0].speaker, name, REPLY_WEIGHT
     return reply[0].speaker, name, WEAK_WEIGHT if any(other.is_question for other in rest_of_turn) else GUESS_WEIGHT
 

@@ -14,16 +14,17 @@ from analysis.text import Token, capitalize_first, get_lemma, tokenize
 # No pronoun points at an added topic, so it must be close to be trusted.
 MAX_TOPIC_DISTANCE = 4
 
+PURCHASE_VERBS = frozenset({"order", "reorder", "buy", "get", "fetch", "pick", "grab", "source"})
 RECIPIENT = "(you | me | us | NAME+)"
 PRONOUN_OBJECT = compile_pattern(
-    f"""_ (<particle>? and _)? {RECIPIENT}? (a _? (look | go | word | stab | crack | start | pass))? <particle>?
-    <preposition>? (all | both)? of? (?P<pronoun> <object_pronoun> | they) (all | both)?
+    f"""_ (<particle>? and _)? {RECIPIENT}? (a _? (look | go | word | stab | crack | start | pass) | care | charge)?
+    <particle>? <preposition>? (all | both)? of? (?P<pronoun> <object_pronoun> | they) (all | both)?
     (?= $ | <particle> | <preposition> | and | a | an | the | know | what | if | whether | <subject_pronoun>
     | _ <particle>? $)"""
 )
 SECOND_OBJECT = compile_pattern(
     """(up | out | over | back)? (a | an | the | our | some | about | if | whether)
-    (?! _? (call | ring | go | shout | try | nudge | look | bit) $)"""
+    (?! _? (call | ring | go | shout | try | nudge | look | bit) $) | to <work_verb> (the | a | an)"""
 )
 OMITTED_OBJECT = compile_pattern("_ (you | me | us)? (a _? (look | go | call | ring | shout))? <particle>? $")
 LATER_PRONOUN = compile_pattern(
@@ -39,8 +40,8 @@ CONTACT_ONLY = compile_pattern(
     (NAME+ | (the | our) _? <role_noun> | <team> | them | him | her) (know | <particle>)? $"""
 )
 BARE_OBJECT = compile_pattern(
-    f"""_ {RECIPIENT}? <particle>? (a | an | the | some | two | three | a few | a couple of | another)?
-    (?P<noun> _) <particle>? $"""
+    f"""_ {RECIPIENT}? <particle>? (a | an | the | some | a few | a couple of | another)? <quantity>*
+    (fresh | new | spare | extra | more)? (?P<noun> _) <particle>? $"""
 )
 DELEGATION = compile_pattern("(get | ask | tell | remind) them to <work_verb>")
 REPRESENTATION = compile_pattern("copy | copies | photo | photos | picture | pictures | sample | draft | version")
@@ -142,10 +143,15 @@ def add_topic(utterances: Sequence[Utterance], candidate: Candidate, tokens: lis
     """Complete "get a quote" with "for the roof", and "call the plumber" with "about the leak" after a complaint."""
     words = get_words(tokens)
     bare_object = BARE_OBJECT.match(words)
-    is_relational = (
-        bare_object and get_lemma(words[bare_object.groups["noun"].start], "NOUN") in WORDS["relational_noun"]
+    noun = get_lemma(words[bare_object.groups["noun"].start], "NOUN") if bare_object else ""
+    is_container = (
+        noun in WORDS["container_noun"]
+        and candidate.verb in PURCHASE_VERBS
+        and "the" not in words
+        and words[-1] not in WORDS["particle"]
     )
-    if not is_relational and not CONTACT_ONLY.match(words):
+    is_relational = noun in WORDS["relational_noun"]
+    if not (is_relational or is_container or CONTACT_ONLY.match(words)):
         return tokens
     reference = Reference(candidate.utterance, candidate.start, Referent.TOPIC)
     topic = find_antecedent(utterances, replace(reference, max_distance=MAX_TOPIC_DISTANCE))
@@ -156,7 +162,7 @@ def add_topic(utterances: Sequence[Utterance], candidate: Candidate, tokens: lis
     is_handled = any(PROMISE.search(utterance.symbols) for utterance in since_topic[:-1])
     if not is_relational and (is_handled or not is_problem):
         return tokens
-    preposition = "about" if not is_relational else "of" if REPRESENTATION.search(words) else "for"
+    preposition = "of" if is_container or REPRESENTATION.search(words) else "for" if is_relational else "about"
     return [*tokens, *tokenize(preposition), *_write_definite(topic)]
 
 
@@ -165,7 +171,8 @@ def _write_definite(phrase: NounPhrase) -> list[Token]:
     tokens = copy_tokens(phrase.utterance, phrase.indexes)
     if tokens[0].word in {NAME, "his", "her", "their", "more"}:
         return tokens
-    return [*tokenize("the"), *(tokens[1:] if tokens[0].tag in {"DT", "PRP$"} else tokens)]
+    has_determiner = tokens[0].tag in {"DT", "PRP$"} or tokens[0].word == "that"
+    return [*tokenize("the"), *(tokens[1:] if has_determiner else tokens)]
 
 
 def _write_noun_group(phrase: NounPhrase) -> list[Token]:

@@ -26,10 +26,11 @@ COLLOQUIAL_SEND = compile_pattern("(shoot | flick | fire | ping | drop) (me | yo
 PERSONAL_OBJECT = compile_pattern(
     "(call | ring | phone) you | (?! <generic_verb> | tell | ask | let | see) _ (him | her)"
 )
-HANDOVER_TAIL = compile_pattern("(with | to | on)? (me | you | mine | yours) $")
+HANDOVER_TAIL = compile_pattern("((with | to | on)? (me | you | mine | yours) | over? to NAME+) $")
 GERUND_LEAD = compile_pattern(
-    """(take care of | see (about | to) | handle | take on | start)
-    (?= _ (the | a | an | our | their | it | them | about | on))"""
+    """(take care of | see (about | to) | handle | take on | start | (have | take) a (go | crack | stab | bash) at
+    | make a start on | get (on with | started on | (round | around) to) | set about)
+    (?= _ (NAME | the | a | an | our | their | it | them | about | on))"""
 )
 CAUSATIVE = compile_pattern(
     """have (?! a (look | word | chat | go | think)) (_+ (?= done | ready) | _+?) (?P<state> _) <particle>?

@@ -19,6 +19,7 @@ from analysis.action_items.matching import find_same_task
 from analysis.action_items.meeting import Meeting
 from analysis.action_items.mentions import Mention, Status, Task, find_mentions
 from analysis.action_items.owners import get_speaker_owner, join_owners, resolve_subject
+from analysis.action_items.redirections import find_redirected_owner
 from analysis.action_items.responses import (
     Reply,
     classify_reply,
@@ -56,6 +57,7 @@ class TaskTracker:
         self._apply_reply(utterance)
         self._apply_cancellation(utterance, range(first_start + 1))
         self._apply_handover(utterance)
+        self._apply_redirection(utterance)
         revised_deadlines = self._apply_revisions(utterance, mentions)
         free_deadlines = [
             deadline
@@ -130,7 +132,7 @@ class TaskTracker:
                 self._answer_request(task, utterance, answer)
             elif mention.candidate.act in {SpeechAct.OFFER, SpeechAct.NEED}:
                 self._answer_proposal(task, utterance, answer)
-            elif mention.is_unassigned and mention.utterance.is_question and is_admission(utterance):
+            elif mention.is_unassigned and is_admission(utterance, is_asked=mention.utterance.is_question):
                 task.status = Status.DECLINED
                 task.utterances.append(utterance)
 
@@ -171,6 +173,12 @@ class TaskTracker:
             task.set_owner(owner)
             task.status = Status.CONFIRMED
             task.utterances.append(utterance)
+
+    def _apply_redirection(self, utterance: Utterance) -> None:
+        for task in self.focus:
+            if owner := find_redirected_owner(self.meeting, task, utterance):
+                task.status, task.owner = Status.CONFIRMED, owner
+                task.utterances += [utterance, get_reply(self.meeting.utterances, utterance)[0]]
 
     def _apply_cancellation(self, utterance: Utterance, indexes: range) -> None:
         tasks = find_cancelled_tasks(self.meeting, utterance, indexes, focus=self.focus, tasks=self._open_tasks)

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import date
 from itertools import groupby
 
+from analysis.action_items.name_positions import is_team_name
 from analysis.action_items.names import NameDetector
 from analysis.action_items.respelling import respell_sentence
 from analysis.action_items.time_allowances import find_time_allowances
@@ -35,7 +36,7 @@ class DeadlineMention:
 
 @dataclass(frozen=True, eq=False)
 class Utterance:
-    """The sentence at `index` of the meeting. `symbols` has each token's word, NAME, DATE, or IT for the team."""
+    """The sentence at `index` of the meeting. `symbols` has each token's word, NAME, DATE, TEAM_NAME or IT."""
 
     index: int
     speaker: str | None
@@ -85,10 +86,7 @@ def build_utterances(
     utterances = []
     for index, sentence in enumerate(sentences):
         deadlines = tuple(_find_deadline_mentions(sentence, reference_date, event_dates))
-        marks = {token_index: "IT" for token_index, token in enumerate(sentence.tokens) if token.text in {"IT", "I.T"}}
-        marks |= dict.fromkeys(name_detector.find_name_indexes(sentence), NAME)
-        marks |= {token_index: DATE for deadline in deadlines for token_index in deadline.indexes}
-        symbols = tuple(marks.get(token_index, word) for token_index, word in enumerate(sentence.words))
+        symbols = _build_symbols(sentence, name_detector.find_name_indexes(sentence), deadlines)
         utterances.append(Utterance(index, sentence.speaker, sentence.tokens, symbols, deadlines))
     return utterances
 
@@ -108,6 +106,20 @@ def get_preceding(utterances: Sequence[Utterance], utterance: Utterance, count: 
 def get_previous_speaker(utterances: Sequence[Utterance], utterance: Utterance) -> str | None:
     preceding = get_preceding(utterances, utterance, MAX_REPLY_DISTANCE)
     return next((other.speaker for other in preceding if other.speaker != utterance.speaker), None)
+
+
+def _build_symbols(sentence: Sentence, name_indexes: set[int], deadlines: Sequence[DeadlineMention]) -> tuple[str, ...]:
+    marks = dict.fromkeys(name_indexes, NAME) | {index: DATE for deadline in deadlines for index in deadline.indexes}
+    return tuple(marks.get(index) or _get_word_symbol(sentence, index) for index in range(len(sentence.tokens)))
+
+
+def _get_word_symbol(sentence: Sentence, index: int) -> str:
+    token = sentence.tokens[index]
+    if token.text in {"IT", "I.T"}:
+        return "IT"
+    if index > 0 and token.word in WORDS["dialect_you"]:
+        return "you"
+    return "TEAM_NAME" if is_team_name(sentence, index) else token.word
 
 
 def _find_deadline_mentions(

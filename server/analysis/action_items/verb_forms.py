@@ -10,12 +10,17 @@ from analysis.text import get_lemma, get_rarity, is_base_verb, is_common_word
 
 MIN_TRADE_VERB_RARITY = 0.68
 
-MOTION = """(run | nip | pop | head | go | come | pass | swing | log | hop | jump) (<particle> | by)? and
-    | go (?= <frequent_task_verb>)"""
+MOTION = """(run | nip | pop | head | go | come | pass | swing | log | hop | jump)
+    (<particle> | by)? there? DATE* and
+    | go (?= <frequent_task_verb>)
+    | (go | come) (?! <particle> | <preposition>) (?= _ (the | a | an | it | them | NAME))"""
 PADDING = compile_pattern(f"(<padding> | DATE | {MOTION})*")
-PADDING_WITH_NAME = compile_pattern(f"NAME* (<padding> | DATE | {MOTION} | be (a | an) _ and)*")
+PADDING_WITH_NAME = compile_pattern(
+    f"NAME* (<padding> | DATE | {MOTION} | be (a | an) _ and | help (me | us) to? (?= <work_verb>))*"
+)
 OBJECT_START = compile_pattern("the | a | an | that | this | those | these | all | both | every | it | them | our | my")
 UNINFLECTED_WORD_PATTERN = re.compile(r"[a-z-]+(?<!ing)(?<!ed)(?<!ly)")
+PASSIVE_AUXILIARIES = frozenset({"been", "is", "are", "'s", "get", "gets"})
 RESULT_VERBS = {"done": "finish", "ready": "prepare"}
 
 
@@ -26,7 +31,7 @@ def find_verb_index(utterance: Utterance, construction: Construction, index: int
         return index - 1 if is_pronoun or read_noun_phrase(utterance, index) else None
     if construction.implied_verb:
         return index
-    if construction.verb_form in {VerbForm.RESULT, VerbForm.DELAYED_INFINITIVE, VerbForm.PERFECT_PASSIVE}:
+    if construction.verb_form in {VerbForm.RESULT, VerbForm.DELAYED_INFINITIVE, VerbForm.PASSIVE_CLAUSE}:
         return _find_verb_after_object(utterance, index, construction.verb_form)
     padding = (PADDING_WITH_NAME if construction.act is SpeechAct.REQUEST else PADDING).match(utterance.symbols, index)
     verb_index = padding.end if padding else index
@@ -39,12 +44,14 @@ def find_verb_index(utterance: Utterance, construction: Construction, index: int
 def has_verb_form(utterance: Utterance, index: int, verb_form: VerbForm) -> bool:
     symbol = utterance.get_symbol(index)
     is_inflected = get_lemma(symbol, "VERB") != symbol
-    if verb_form is VerbForm.INFINITIVE:
+    if verb_form in {VerbForm.INFINITIVE, VerbForm.ACTION_NOUN}:
         return (symbol.islower() and is_base_verb(symbol) and get_infinitive(symbol) == symbol) or _is_unlisted_verb(
             utterance, index
         )
     if verb_form is VerbForm.GERUND or utterance.get_symbol(index - 1) in {"need", "needs", "wants", "with"}:
-        return is_inflected and symbol.endswith(("ing",) if verb_form is VerbForm.GERUND else ("ing", "ed"))
+        return is_inflected and symbol.endswith(
+            ("ing",) if verb_form is VerbForm.GERUND else ("ing", "ed", "done", "sent")
+        )
     if verb_form is VerbForm.PRESENT:
         return (
             is_inflected
@@ -89,8 +96,8 @@ def _find_verb_after_object(utterance: Utterance, start: int, verb_form: VerbFor
         if verb_form is VerbForm.DELAYED_INFINITIVE and symbol == "to" and is_base_verb(utterance.get_symbol(end + 1)):
             return end + 1
         if (
-            verb_form is VerbForm.PERFECT_PASSIVE
-            and symbol == "been"
+            verb_form is VerbForm.PASSIVE_CLAUSE
+            and symbol in PASSIVE_AUXILIARIES
             and has_verb_form(utterance, end + 1, VerbForm.PARTICIPLE)
         ):
             return end + 1

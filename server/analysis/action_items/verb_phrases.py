@@ -23,8 +23,11 @@ DATED_CLAUSE = compile_pattern("DATE+ (<subject_pronoun> | you | NAME)")
 CONTACT_RELATIVE = compile_pattern(
     "that? (we | you | they) (need | want | discussed | mentioned | ordered | promised | asked for) (for | DATE | $)"
 )
+NON_PREDICATE = compile_pattern("(will | would | can | could) not? you | do (it | that | them | those)")
 CONJUNCTION = compile_pattern("(and | then | plus) <padding>*")
-CONDITION = compile_pattern("if | when | where | which | who | (before | after | as) (<subject_pronoun> | you | it)")
+CONDITION = compile_pattern(
+    "if | when | where | which | who | (before | after | as) (<subject_pronoun> | <someone> | you | it)"
+)
 PRONOUN_CLAUSE = compile_pattern(
     """<subject_pronoun> | (it | that | there | this | you | what | who | nobody | <someone>)
     (<finite_auxiliary> | needs)"""
@@ -110,6 +113,8 @@ def starts_clause(utterance: Utterance, index: int) -> bool:
     subject = read_noun_phrase(utterance, index)
     if not subject or utterance.get_tag(subject.indexes.stop) == "NN":
         return False
+    if NON_PREDICATE.match(utterance.symbols, subject.indexes.stop):
+        return False
     return utterance.get_symbol(subject.indexes.stop) in WORDS["finite_auxiliary"] - {"'s"}
 
 
@@ -149,7 +154,9 @@ def _is_phrase_end(utterance: Utterance, verb_index: int, index: int) -> bool:
         return symbols[index - 1] not in {"root", "a"}  # "root cause", "a thank you card"
     if symbols[index] in {"and", "or", "then", "plus"}:
         has_object = index > verb_index + 1
-        is_new_task = has_object and find_coordinated_verb(utterance, index) is not None
+        is_new_task = has_object and (
+            find_coordinated_verb(utterance, index) is not None or _joins_gerunds(utterance, verb_index, index)
+        )
         is_set_off = symbols[index - 1] == DATE or bool(utterance.tokens[index - 1].punctuation)
         return (
             is_new_task
@@ -165,6 +172,12 @@ def _is_phrase_end(utterance: Utterance, verb_index: int, index: int) -> bool:
     if symbols[index - 1] == DATE:
         return symbols[index] not in WORDS["preposition"] and symbols[verb_index + 1] != DATE
     return False
+
+
+def _joins_gerunds(utterance: Utterance, verb_index: int, index: int) -> bool:
+    """Match the "and" of "cleaning the filter and testing the pump"."""
+    are_gerunds = all(has_verb_form(utterance, other, VerbForm.GERUND) for other in (verb_index, index + 1))
+    return are_gerunds and utterance.get_tag(index + 2) in OBJECT_START_TAGS
 
 
 def _is_in_list(utterance: Utterance, verb_index: int, index: int) -> bool:

@@ -23,6 +23,7 @@ BEFORE_VOCATIVE = compile_pattern(
 )
 AFTER_MENTIONED_NAME = frozenset({"who", "our", "he", "she", "from", "will", "to", NAME})
 OBJECT_VERBS = WORDS["contact_verb"] | WORDS["transfer_verb"] | {"want", "need", "expect", "have", "see"}
+NON_COMMAND_VERBS = WORDS["finite_auxiliary"] | {"still", "even", "say", "last", "back", "well", "up", "down", "like"}
 NAME_LINKS = WORDS["preposition"] | WORDS["name_link"] | {NAME}
 
 
@@ -54,7 +55,7 @@ def _is_leading_vocative(utterance: Utterance, name: range) -> bool:
         return True
     next_symbol = utterance.get_symbol(name.stop)
     if not utterance.tokens[name.stop - 1].punctuation:
-        return is_base_verb(next_symbol) and next_symbol not in WORDS["finite_auxiliary"]
+        return is_base_verb(next_symbol) and next_symbol not in NON_COMMAND_VERBS
     if next_symbol == "is":
         is_parenthetical = name.start > 0 and utterance.get_tag(name.start - 1).startswith("VB")
         return is_parenthetical or "?" in utterance.tokens[-1].punctuation

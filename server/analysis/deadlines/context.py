@@ -15,6 +15,7 @@ ATTRIBUTIVE_DETERMINERS = DETERMINERS - {"this", "that", "these", "those", "her"
 EVENT_OBJECT_PATTERN = compile_suffix_pattern("(for|about|from|of) EVENT on")
 NEGATION_PATTERN = compile_suffix_pattern("(not|instead of|rather than) (on|by|before|in)|(can't|cannot) (do|make)")
 POSTPONEMENT_PATTERN = compile_suffix_pattern(f"{build_alternation('postponing_verbs')} WORD* to")
+LIMIT_PATTERN = compile_suffix_pattern("(wait|slip|go|run|it) past")
 CONTEXT_LENGTH = 8
 
 
@@ -25,7 +26,7 @@ def is_deadline(tokens: Sequence[Token], index: int, first_symbol: str) -> bool:
         return False
     if first_symbol in ("in", "within", "before", "VAGUE") or is_postponement(preceding_tokens):
         return True
-    return not (
+    return bool(LIMIT_PATTERN.search(join_symbols(preceding_tokens))) or not (
         get_symbol(tokens, index - 1) in NON_DEADLINE_WORDS
         or is_attribute(tokens, index, has_article=first_symbol == "the")
         or is_date_of_object(preceding_tokens)
@@ -33,8 +34,8 @@ def is_deadline(tokens: Sequence[Token], index: int, first_symbol: str) -> bool:
 
 
 def is_possessive(tokens: Sequence[Token], index: int) -> bool:
-    """Example: "Friday's meeting", but not "Friday's fine"."""
-    if get_symbol(tokens, index + 1) != "'s":
+    """Example: "Friday's meeting", but not "Friday's fine" or "before Friday's run"."""
+    if get_symbol(tokens, index + 1) != "'s" or get_symbol(tokens, index - 1) in ("by", "before"):
         return False
     return get_symbol(tokens, index + 2) not in WORD_LISTS["acceptance_words"]
 

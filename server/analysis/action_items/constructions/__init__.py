@@ -9,6 +9,7 @@ from analysis.action_items.constructions import (
     implied_verbs,
     needs,
     omissions,
+    paraphrases,
     requests,
     wrap_ups,
 )
@@ -20,7 +21,9 @@ __all__ = [
     "DATED_WORK",
     "DEFINITIONS",
     "IMPERATIVE",
+    "NAMED_DATED_WORK",
     "OWN_DATED_WORK",
+    "PARAPHRASES",
     "PEOPLE",
     "WRAP_UP_CONSTRUCTIONS",
     "Construction",
@@ -46,6 +49,8 @@ def _build_construction(define: Callable[[], Construction]) -> Construction:
 CONSTRUCTIONS = tuple(map(_build_construction, DEFINITIONS))
 WRAP_UP_CONSTRUCTIONS = tuple(map(_build_construction, wrap_ups.DEFINITIONS))
 # These require no particular words before the verb, so they are tried only where no other construction matches.
+PARAPHRASES = tuple(map(_build_construction, paraphrases.DEFINITIONS))
 IMPERATIVE = _build_construction(requests.define_imperative)
 OWN_DATED_WORK = _build_construction(commitments.define_own_dated_work)
+NAMED_DATED_WORK = _build_construction(assignments.define_named_dated_work)
 DATED_WORK = _build_construction(needs.define_dated_work)

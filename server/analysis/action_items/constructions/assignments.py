@@ -9,6 +9,7 @@ from analysis.action_items.constructions.fragments import (
     REPORTED,
     TEAM,
     THIRD_PARTY,
+    THIRD_PARTY_OR_THEY,
 )
 from analysis.action_items.constructions.types import Construction, SpeechAct, VerbForm
 from analysis.action_items.vocabulary import compile_pattern
@@ -37,10 +38,10 @@ def define_third_party_future() -> Construction:
 
 def define_third_party_promise() -> Construction:
     """Example: "Desmond has offered to write the letters"."""
-    pattern = f"""{THIRD_PARTY} (has | have | 's | is)? (already | kindly)?
+    pattern = f"""{THIRD_PARTY_OR_THEY} (has | have | 's | is)? (already | kindly)?
         ((agreed | offered | promised | volunteered | committed | undertook | undertaken) to
         | {REPORTED}
-        (will | would | can | (is | are) going to))"""
+        (will | would | can | (is | are)? going to?))"""
     return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern))
 
 
@@ -53,7 +54,8 @@ def define_reported_agreement() -> Construction:
 
 def define_appointment() -> Construction:
     """Example: "The clerk is directed to publish the notice"."""
-    pattern = f"""{THIRD_PARTY} ((is | are | 's | was | (has | have | 's) been) <padding>* <appointed> to
+    pattern = f"""{THIRD_PARTY_OR_THEY} ((is | are | 's | was | (has | have | 's) been) <padding>* <appointed> to
+        | (is | are) to
         | 's (job | task | action) is to)"""
     return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern))
 
@@ -99,8 +101,8 @@ def define_third_party_future_activity() -> Construction:
 
 def define_third_party_activity() -> Construction:
     """Example: "Ana's writing the announcement by Friday"."""
-    pattern = f"""(?P<subject> {TEAM} | {PEOPLE} | {DESCRIBED_PARTY} | <everyone> | he | she)
-        ((has | have)? {REPORTED})? (is | are | 's)"""
+    pattern = f"""(?P<subject> {TEAM} | {PEOPLE} | {DESCRIBED_PARTY} | <everyone> | he | she | they)
+        ((has | have)? {REPORTED} (is | are)? | is | are | 's)"""
     return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern), VerbForm.GERUND, is_tentative=True)
 
 
@@ -122,10 +124,14 @@ def define_joint_present() -> Construction:
 
 def define_responsibility_for_activity() -> Construction:
     """Example: "Ana is in charge of booking the venue"."""
-    pattern = (
-        f"(?P<subject> i | you | {TEAM} | {PEOPLE}) (am | is | are | 's | will be) (in charge of | responsible for)"
-    )
+    pattern = f"(?P<subject> i | you | {TEAM} | {PEOPLE}) (am | is | are | 's | will be) <in_charge>"
     return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern), VerbForm.GERUND)
+
+
+def define_named_dated_work() -> Construction:
+    """Example: "I've roped Ana into painting the fence by Friday", whatever words link the name and the verb."""
+    pattern = f"(?P<subject> {PEOPLE}) (((?! <subject_pronoun> | you | NAME) _){{0,4}} (to | into))? $"
+    return Construction(SpeechAct.ASSIGNMENT, compile_pattern(pattern), is_tentative=True)
 
 
 DEFINITIONS = (

@@ -7,7 +7,9 @@ from analysis.action_items.vocabulary import compile_pattern
 
 def define_shared_need() -> Construction:
     """Example: "We need to raise the threshold"."""
-    pattern = f"""(we | <someone> {AFFILIATION}?) (do | will | (are | is | 's) going to)? <padding>* {OBLIGATION}"""
+    pattern = f"""(we | <someone> {AFFILIATION}?) (do | will | (are | is | 's) going to)? <padding>* {OBLIGATION}
+        | we have got? (until | till)? DATE+ to
+        | it is (essential | vital | critical | crucial | imperative | urgent) that? we"""
     return Construction(SpeechAct.NEED, compile_pattern(pattern))
 
 
@@ -24,11 +26,25 @@ def define_shared_plan() -> Construction:
     return Construction(SpeechAct.PLAN, compile_pattern(pattern), is_tentative=True)
 
 
+def define_remaining_work() -> Construction:
+    """Example: "There's still the gate to fix by Friday"."""
+    pattern = "(there (is | are) | we still? have got?) (still | also | just)? (?= the)"
+    return Construction(SpeechAct.NEED, compile_pattern(pattern), VerbForm.DELAYED_INFINITIVE, is_tentative=True)
+
+
 def define_passive_need() -> Construction:
     """Example: "The register has to be audited"."""
     pattern = f"""(will | is going to)? <padding>* (({OBLIGATION} | (has | have) yet to | (remains | remain) to)
         <padding>* (be | get) | needs | need | wants | could do with)"""
     return Construction(SpeechAct.NEED, compile_pattern(pattern), VerbForm.PASSIVE)
+
+
+def define_needed_treatment() -> Construction:
+    """Example: "The extractor could do with a clean"."""
+    pattern = """(needs | need | could (do with | use) | (is | are | 's) (due | overdue) for?) (a | an)
+        (good | proper | quick | thorough)? (?= <treatment_verb>
+        ($ | DATE | <particle> | <tail> | <clause_break> | before))"""
+    return Construction(SpeechAct.NEED, compile_pattern(pattern), VerbForm.ACTION_NOUN, is_tentative=True)
 
 
 def define_outgoing_object() -> Construction:
@@ -39,7 +55,7 @@ def define_outgoing_object() -> Construction:
 
 def define_scheduled_dispatch() -> Construction:
     """Example: "The draft goes to the lawyer by Friday"."""
-    pattern = "(will | is going to)? (?= (go | goes) (out | off)? to)"
+    pattern = "(will | is going to)? (?= (go | goes) (out | off)? (to | from (?P<subject> me)))"
     return Construction(
         SpeechAct.NEED,
         compile_pattern(pattern),
@@ -52,7 +68,8 @@ def define_scheduled_dispatch() -> Construction:
 
 def define_passive_future() -> Construction:
     """Example: "The invoice will be sent tomorrow"."""
-    pattern = f"{FUTURE} <padding>* be (?= <delivery_participle>)"
+    pattern = f"""({FUTURE} <padding>* (be | get) | (is | are | 's) (being | getting))
+        (?= <delivery_participle> | _ <particle>? by (NAME | <team>))"""
     return Construction(
         SpeechAct.NEED, compile_pattern(pattern), VerbForm.PASSIVE, is_tentative=True, needs_deadline=True
     )
@@ -81,15 +98,28 @@ def define_dated_work() -> Construction:
     return Construction(SpeechAct.NEED, compile_pattern(""), is_tentative=True)
 
 
+def define_demanded_result() -> Construction:
+    """Example: "Head office wants the accounts closed by Friday"."""
+    pattern = (
+        "(<team> | <role_noun> | NAME | he | she | they) (wants | want | needs | need | expects | expect | would like)"
+    )
+    return Construction(
+        SpeechAct.NEED, compile_pattern(pattern), VerbForm.RESULT, is_tentative=True, needs_deadline=True
+    )
+
+
 DEFINITIONS = (
     define_shared_need,
     define_proposal,
     define_shared_plan,
+    define_remaining_work,
     define_passive_need,
+    define_needed_treatment,
     define_outgoing_object,
     define_scheduled_dispatch,
     define_passive_future,
     define_passive_plan,
     define_requested_result,
     define_needed_result,
+    define_demanded_result,
 )

@@ -6,7 +6,7 @@ from analysis.action_items.vocabulary import compile_pattern
 
 def define_unfinished_work() -> Construction:
     """Example: "Nobody has booked the room. I'll do it"."""
-    pattern = """(has | have) (you | we | <someone> | NAME+) | (i | we) <padding>* have not (yet | even)?
+    pattern = """(has | have) (you | we | <someone> | NAME+) | (i | we | ^ <opener>*) <padding>* have not (yet | even)?
         | (nobody | no one) (has | 's)"""
     return Construction(SpeechAct.OMISSION, compile_pattern(pattern), VerbForm.PARTICIPLE, is_tentative=True)
 
@@ -20,14 +20,21 @@ def define_neglected_object() -> Construction:
 def define_forgotten_work() -> Construction:
     """Example: "I forgot to book the room. I'll do it"."""
     pattern = """did (you | we | <someone> | NAME+) ever? (manage to | get a chance to)?
-        | (forgot | meant | meaning | (was | were) (supposed | going) | not had (time | a chance) | yet) to"""
+        | (forgot | forgotten | keep forgetting | neglected | meant | meaning | (was | were) (supposed | going)
+        | not had (time | a chance) | yet) to"""
     return Construction(SpeechAct.OMISSION, compile_pattern(pattern), is_tentative=True)
+
+
+def define_postponed_work() -> Construction:
+    """Example: "I never got round to booking the room. I'll do it"."""
+    pattern = "(never | not) (got | gotten | get) (round | around) to | (keep | been) putting off"
+    return Construction(SpeechAct.OMISSION, compile_pattern(pattern), VerbForm.GERUND, is_tentative=True)
 
 
 def define_status_question() -> Construction:
     """Example: "Have the licences been renewed? I'll do it"."""
     pattern = "has | have"
-    return Construction(SpeechAct.OMISSION, compile_pattern(pattern), VerbForm.PERFECT_PASSIVE, is_tentative=True)
+    return Construction(SpeechAct.OMISSION, compile_pattern(pattern), VerbForm.PASSIVE_CLAUSE, is_tentative=True)
 
 
 def define_wished_work() -> Construction:
@@ -46,6 +53,7 @@ DEFINITIONS = (
     define_unfinished_work,
     define_neglected_object,
     define_forgotten_work,
+    define_postponed_work,
     define_status_question,
     define_wished_work,
     define_open_proposal,

@@ -14,16 +14,18 @@ def define_question_request() -> Construction:
 def define_indirect_request() -> Construction:
     """Example: "Any chance you could review the contract?"."""
     pattern = f"""(if | any chance | something | (do you)? (think | reckon) | hoping | any way | maybe | perhaps
-        | do not suppose) {ADDRESSEE} (could | can | would)
+        | (do not)? suppose | please (tell me | say) | (wonder | wondered | wondering) whether) {ADDRESSEE}
+        (could | can | would | might) (?! mind | fancy)
         | (how about | why do not | (i will | i would) ask that | i (suggest | request | recommend) that? | see that)
-        you | you (could | would) not (?= _+ (could | would) you)"""
+        you | you (could | would) not (?= _+ (could | would) you)
+        | (any (way | chance) | if) your (side | end | <group_noun>) (could | can)"""
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern))
 
 
 def define_willingness_request() -> Construction:
     """Example: "Are you able to review the contract?"."""
     pattern = f"""(are | would | will | do) {ADDRESSEE} be? still?
-        (able | okay | ok | happy | willing | all right | alright | good | free | have time | want | like) to"""
+        (<willing> | have time | want | like | care) to | you (are | be) the (one | person) (to | who will)"""
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern))
 
 
@@ -32,7 +34,8 @@ def define_feasibility_question() -> Construction:
     pattern = f"""(is | would | will) (it | that | DATE+) be? (at all)? (<feasibility> | too DATE) DATE*
         (for {ADDRESSEE})? to | (do | would | will | have) you (have | got) (a | an | any | the | some)? _?
         <spare_time> DATE* to | (would | will) you be (so (kind | good) as | (kind | good) enough) to
-        | (can | could | may) (i | we) (trouble | bother | persuade | (count | rely) on) you to"""
+        | (can | could | may | might) (i | we) ((trouble | bother | persuade | trust | tempt | beg | convince | rope
+        | (count | rely | lean | prevail | impose | depend | bank) (on | upon)) you in? | twist your arm) to"""
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern))
 
 
@@ -51,7 +54,11 @@ def define_intention_question() -> Construction:
 def define_mind_request() -> Construction:
     """Example: "Would you mind reviewing the contract?"."""
     pattern = f"""(would | do | are) {ADDRESSEE} (mind | (okay | happy | all right | alright) with?
-        | be? (up for | open to) | fancy) | (^ | NAME) you? (mind | fancy)"""
+        | be? (up for | open to) | fancy | feel like) | you would (mind | fancy)
+        | (any chance | the chances) of (you | your)?
+        | (^ | NAME) (you? (mind | fancy | feel like | up for) | you (okay | good | happy) with?)
+        | how (do | would) you feel about | (i | we) (am | are)? (task | tasking | trust) you with
+        | (talk | rope) you into | (put | putting) you (in charge of | down for | on)"""
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern), VerbForm.GERUND)
 
 
@@ -63,10 +70,12 @@ def define_wishful_request() -> Construction:
 
 def define_stated_request() -> Construction:
     """Example: "I need you to review the contract"."""
-    pattern = f"""((i | we) (will | am going to | do)? <padding>*
+    pattern = f"""((i | we) (will | would | am going to | are going to | do)? <padding>*
         (need | want | would like | would love | ask | am asking | request | expect
-        | (am | are) (counting | relying) on | leave it (to | with) | leave)
-        | (can | could | may) (i | we) <padding>* (ask | get | leave) | ^ need) {ADDRESSEE} to"""
+        | (am | are) ((counting | relying | depending | banking) on | looking to) | leave it (to | with) | leave)
+        | (can | could | may) (i | we) <padding>* (ask | get | leave) | ^ need
+        | i am (volunteering | nominating | trusting)) {ADDRESSEE} to | beg you to?
+        | i will let you (?= <deliberate_verb>) | would it kill you to | (got | put | putting | have) you down to"""
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern))
 
 
@@ -80,8 +89,10 @@ def define_stated_duty() -> Construction:
 def define_stated_future() -> Construction:
     """Example: "Murugan, you send the samples by Wednesday"."""
     pattern = f"""(?P<subject> you (two | both | and NAME+)? | the two of you)
-        ({FUTURE} | should | can | might want to | are to | get to | (want | okay | good | happy | able) to)?
-        (?! <padding>* (have | get | go | know | look | sound))"""
+        ({FUTURE} | should | can | could (?= _+ DATE) | might want to | are to | get to
+        | (want | okay | good | happy | able) to)? (?! <padding>*
+        (have | get (?! (the _{{1,2}} | NAME+) to | the _{{2,3}} DATE) | go (?! <particle>? and) | know | look | sound
+        | speak (?! to | with)))"""
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern), is_tentative=True, is_clause_initial=True)
 
 
@@ -98,11 +109,17 @@ def define_polite_imperative() -> Construction:
     return Construction(SpeechAct.REQUEST, compile_pattern(pattern))
 
 
+def define_requested_assurance() -> Construction:
+    """Example: "Ana, see that the gate is fixed by Friday"."""
+    pattern = "(^ <opener>* | NAME | you | please) see (to it)? that"
+    return Construction(SpeechAct.REQUEST, compile_pattern(pattern), VerbForm.PASSIVE_CLAUSE)
+
+
 def define_open_request() -> Construction:
     """Example: "Who can call the venue?"."""
-    pattern = """who (can | could | wants to | would like to | is (able | free | willing | happy) to
+    pattern = """who (can | could | wants to | would like to | is <willing> to
         | (has | 's | is) got? (a | an | any | the | some)? _? <spare_time> DATE* to)
-        | (can | could | would | will) <someone> | (does | is)? <someone> (want | able | free | willing | happy) to
+        | (can | could | would | will) <someone> | (does | is)? <someone> (want | care | <willing>) to
         | (any | a) (volunteer | volunteers | takers) to | (need | needs | want) <someone> to
         | if <someone> (could | can)"""
     return Construction(SpeechAct.NEED, compile_pattern(pattern))
@@ -140,6 +157,7 @@ DEFINITIONS = (
     define_stated_future,
     define_stated_activity,
     define_polite_imperative,
+    define_requested_assurance,
     define_open_request,
     define_open_future,
     define_open_question,

@@ -22,8 +22,9 @@ class VerbForm(Enum):
     PRESENT = auto()  # "Ana sends"
     PARTICIPLE = auto()  # "nobody has sent"
     RESULT = auto()  # The task's object stands before the verb: "I need the gate fixed".
-    PERFECT_PASSIVE = auto()  # The task's object stands before "been" and the verb: "has the gate been fixed".
+    PASSIVE_CLAUSE = auto()  # The task's object stands before an auxiliary and the verb: "has the gate been fixed".
     DELAYED_INFINITIVE = auto()  # The task's object stands before "to" and the verb: "I have the gate to fix".
+    ACTION_NOUN = auto()  # As PASSIVE, with a noun that is also the verb: "the gate needs a repair".
     ABSENT = auto()  # Only the object follows, and `implied_verb` is the verb: "I owe her a quote".
     PASSIVE = auto()  # The task's object stands before the pattern: "the gate needs fixing".
 

@@ -6,15 +6,24 @@ from analysis.action_items.candidates import match_constructions
 from analysis.action_items.constructions import (
     DEFINITIONS,
     WRAP_UP_CONSTRUCTIONS,
+    assignments,
     commitments,
     needs,
+    paraphrases,
     requests,
     wrap_ups,
 )
 from analysis.action_items.detection import find_candidates
 from analysis.action_items.tests.helpers import build_utterance, extract_texts
 
-ALL_DEFINITIONS = (*DEFINITIONS, requests.define_imperative, commitments.define_own_dated_work, needs.define_dated_work)
+ALL_DEFINITIONS = (
+    *DEFINITIONS,
+    *paraphrases.DEFINITIONS,
+    assignments.define_named_dated_work,
+    requests.define_imperative,
+    commitments.define_own_dated_work,
+    needs.define_dated_work,
+)
 
 
 def get_example(define):

@@ -15,7 +15,7 @@ UNIT = f"unit:{CALENDAR_UNIT}"
 @RULES.register("PAST", "(the? day before)? yesterday", "DURATION (ago|back|earlier)")
 @RULES.register(
     "PAST",
-    f"(the|this)? (last|past|previous) (WEEKDAY|MONTH|HOLIDAY|DAY_PART|DURATION|{CALENDAR_UNIT})",
+    f"((the|this)? (last|previous)|(the|this) past) (WEEKDAY|MONTH|HOLIDAY|DAY_PART|DURATION|{CALENDAR_UNIT})",
     not_before="of|in (MONTH|AMBIGUOUS_MONTH|the month)",
 )
 def match_past_reference() -> bool:
