@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 from datetime import date
+from functools import lru_cache
 from types import MappingProxyType
 
 from analysis.deadlines.patterns import Rule, apply_rules
@@ -38,12 +39,14 @@ DATE_RULES = (
     *events.NAME_RULES,
 )
 DEADLINE_RULES = (*DATE_RULES, *events.RULES, *offsets.RULES, *phrases.RULES)
+# About four hours of talk.
+SENTENCE_CACHE_SIZE = 4096
 
 
 def parse_text(
     text: str, rules: Sequence[Rule], reference_date: date, event_dates: Mapping[str, date] = NO_EVENT_DATES
 ) -> list[Token]:
-    tokens = tokenize_text(text)
+    tokens = list(_tokenize_sentence(text))
     if not any(token.symbol.isupper() or token.symbol in TRIGGER_WORDS for token in tokens):
         return tokens
     return apply_rules(rules, tokens, {"reference_date": reference_date, "event_dates": event_dates})
@@ -51,3 +54,9 @@ def parse_text(
 
 def get_token_date(token: Token) -> date | None:
     return token.value if isinstance(token.value, date) else None
+
+
+@lru_cache(maxsize=SENTENCE_CACHE_SIZE)
+def _tokenize_sentence(text: str) -> tuple[Token, ...]:
+    """Cached, since each sentence is parsed once for event dates and once for deadlines."""
+    return tuple(tokenize_text(text))
