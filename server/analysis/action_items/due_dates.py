@@ -44,7 +44,7 @@ DUE_LEAD = compile_pattern(
 )
 # Matched up to the deadline's first word, since "until" and "due" can be a part of the deadline.
 LIMIT_LEAD = compile_pattern(
-    f"""((have | has | got | (give | gives | gave | given) _) (until | till) | {PRONOUN} (is | are | 's) due
+    f"""((have | has | got | need | (give | gives | gave | given) _) (until | till) | {PRONOUN} (is | are | 's) due
     | not (wait | go | slip | run | leave {PRONOUN}) (past | beyond | later than)) _? $"""
 )
 REPORT_LEAD = compile_pattern(

@@ -46,7 +46,7 @@ BARE_OBJECT = compile_pattern(
 DELEGATION = compile_pattern("(get | ask | tell | remind) them to <work_verb>")
 REPRESENTATION = compile_pattern("copy | copies | photo | photos | picture | pictures | sample | draft | version")
 PROMISE = compile_pattern("i will")
-PROBLEM = compile_pattern("<problem_marker>")
+PROBLEM = compile_pattern("<problem_marker> (?! to)")  # "I need to" is an intention.
 REFERENTS = {
     "it": Referent.THING,
     "one": Referent.KIND,

@@ -95,3 +95,7 @@ def test_misheard_day_is_recovered(expression):
 @pytest.mark.parametrize("ending", ["on sundries", "by Mandy", "on Tuscany", "to Sandy", "on money"])
 def test_word_that_resembles_day_is_kept(ending):
     assert extract_due_dates(f"I'll send the report {ending}.") == [None]
+
+
+def test_time_that_the_owner_needs_replaces_the_requested_deadline():
+    assert extract_due_dates("Can you send the report today?", "Yes. I'll need until Thursday.") == [THURSDAY]

@@ -51,3 +51,13 @@ def test_long_text_is_cut_after_a_noun():
     )
 
     assert text == "Send the revised floor plan to the architect with the notes on the stairs"
+
+
+def test_call_after_a_complaint_names_its_subject():
+    assert extract_texts("The boiler is broken again.", "I'll call the plumber.") == [
+        "Call the plumber about the boiler"
+    ]
+
+
+def test_call_after_another_task_borrows_no_subject():
+    assert extract_texts("Renew the insurance by Friday. I need to call the dentist.")[-1] == "Call the dentist"
