@@ -62,7 +62,7 @@ class TaskTracker:
         free_deadlines = [
             deadline
             for deadline in utterance.deadlines
-            if deadline not in revised_deadlines and not any(_covers(mention, deadline) for mention in mentions)
+            if deadline not in revised_deadlines and not any(_has_deadline(mention, deadline) for mention in mentions)
         ]
         if mentions:
             self._add_mentions(mentions)
@@ -222,5 +222,5 @@ class TaskTracker:
             task.utterances.append(utterance)
 
 
-def _covers(mention: Mention, deadline: DeadlineMention) -> bool:
+def _has_deadline(mention: Mention, deadline: DeadlineMention) -> bool:
     return deadline is mention.deadline or mention.candidate.start <= deadline.indexes.start < mention.candidate.end

@@ -18,7 +18,7 @@ DANGLING_WORDS = compile_pattern("(for | of | with | about | from | at | as | th
 
 
 def format_text(tokens: list[Token]) -> str:
-    tokens = _remove_stray_commas(_remove_stray_letters(_remove_dangling_words(_shorten(tokens))))
+    tokens = _remove_stray_commas(_remove_stray_letters(_remove_dangling_words(_shorten_text(tokens))))
     return capitalize_first(_remove_unpaired_marks(join_tokens(tokens).rstrip(",.;:?!-–—… ")))
 
 
@@ -69,7 +69,7 @@ def _remove_unpaired_marks(text: str) -> str:
     return text.replace('"', "").rstrip(",.") if text.count('"') % 2 else text
 
 
-def _shorten(tokens: list[Token]) -> list[Token]:
+def _shorten_text(tokens: list[Token]) -> list[Token]:
     """Cut a long text after the last noun that fits and that a preposition or a conjunction follows."""
     if len(tokens) <= MAX_WORD_COUNT:
         return tokens

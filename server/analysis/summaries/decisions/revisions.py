@@ -29,7 +29,9 @@ def apply_revisions(
     updates = {parse_claim(item.wording.phrase).subject: item for item in candidates if _is_update(item)}
     revised: list[Candidate] = []
     for decision in decisions:
-        if decision.clause.index in by_clause_index and (final := _revise(decision, by_clause_index, transcript)):
+        if decision.clause.index in by_clause_index and (
+            final := _revise_decision(decision, by_clause_index, transcript)
+        ):
             revised.append(_apply_update(final, updates))
     claims = [parse_claim(decision.wording.phrase) for decision in revised]
     return [
@@ -70,7 +72,9 @@ def _replace_phrase(decision: Candidate, phrase: Phrase, correction: Clause) -> 
     return replace(decision, clause=correction, wording=wording, sources=(decision.clause, *decision.sources))
 
 
-def _revise(decision: Candidate, by_clause_index: dict[int, Candidate], transcript: Transcript) -> Candidate | None:
+def _revise_decision(
+    decision: Candidate, by_clause_index: dict[int, Candidate], transcript: Transcript
+) -> Candidate | None:
     """Return the corrected `decision`, or None when withdrawn. A correcting clause leaves `by_clause_index`."""
     is_withdrawn = is_doubted = False
     for clause in transcript.get_following_clauses(decision.clause, REVISION_CLAUSE_COUNT):
